@@ -1,0 +1,23 @@
+export const alertTypes = [
+  'visitor_registered',
+  'remote_battery_low',
+  'package_arrived',
+  'plate_rotation',
+  'message',
+] as const;
+export type AlertType = (typeof alertTypes)[number];
+
+export type PanicStatus = 'sent' | 'acknowledged' | 'closed';
+
+/** The frames that the app's socket, opened with a ticket, receives. They carry ids and nothing personal. */
+export type TicketFrame =
+  | { type: 'alert'; alert: { id: string; resident_id: string } }
+  | { type: 'panic_status'; id: string; status: PanicStatus }
+  /** Alerts were marked read, perhaps on another device. */
+  | { type: 'alerts_read'; resident_id: string }
+  /** The account's units, or their condominiums, changed: fetch `/me` again. */
+  | { type: 'account_changed' }
+  /** First frame: from here on nothing is missed, so a fetch now leaves no gap. */
+  | { type: 'ready' }
+  /** The answer to a `{"type":"ping"}` frame. */
+  | { type: 'pong' };

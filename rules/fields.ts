@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { normalizePhone } from './contact.ts';
+import { problem } from './wording.ts';
+
+const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+const checkedText = (base: z.ZodString, min: number, max: number) =>
+  base
+    .trim()
+    .normalize('NFC')
+    .min(min)
+    .max(max)
+    .refine(
+      (typed) => !controlCharacters.test(typed),
+      problem({ pt: 'Remova os caracteres de controle.', en: 'Remove the control characters.' }),
+    );
+
+/** Trimmed text that may run over several lines. */
+export const paragraph = (max: number, min = 1) => checkedText(z.string(), min, max);
+
+/** One line of text, with runs of white space folded. */
+export const line = (max: number, min = 1) =>
+  checkedText(
+    z.string().overwrite((typed) => typed.replace(/\s+/g, ' ')),
+    min,
+    max,
+  );
+
+/** A field that may be left out, null or blank; all three give null. */
+export const blankable = <Field extends z.ZodType<string, string>>(field: Field) =>
+  z
+    .string()
+    .nullish()
+    .transform((text) => text?.trim() || null)
+    .pipe(field.nullable());
+
+export const idField = z.guid().toLowerCase();
+
+const inSupportedYears = (text: string) => text >= '1970' && text < '2200';
+
+export const dayField = z
+  .string()
+  .refine(
+    (text) => z.regexes.date.test(text) && inSupportedYears(text),
+    problem({ pt: 'Use uma data real, como 2026-03-10.', en: 'Use a real date, such as 2026-03-10.' }),
+  )
+  .meta({ format: 'date' });
+
+const clockPattern = /^[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4])(:?[0-5]\d)?)?$/;
+
+/** ISO 8601. Without an offset it is the condominium's local time, which the server resolves. */
+export const instantField = z
+  .string()
+  .refine(
+    (text) =>
+      z.regexes.date.test(text.slice(0, 10)) && clockPattern.test(text.slice(10)) && inSupportedYears(text),
+    problem({
+      pt: 'Use data e hora em ISO 8601, como 2026-03-10T22:30:00-03:00.',
+      en: 'Use an ISO 8601 date and time, such as 2026-03-10T22:30:00-03:00.',
+    }),
+  )
+  .describe("ISO 8601. Without an offset it is the condominium's local time.");
+
+export const nameField = line(120);
+
+export const documentField = z
+  .string()
+  .overwrite((text) => text.replace(/[\s./\-\u2010-\u2015]/g, '').toUpperCase())
+  .refine(
+    (text) => /^[A-Z0-9]{5,20}$/.test(text),
+    problem({ pt: 'Use de 5 a 20 letras ou números.', en: 'Use 5 to 20 letters or digits.' }),
+  );
+
+const isEmail = (text: string) => text.length <= 254 && z.regexes.email.test(text);
+const isPhone = (text: string) => normalizePhone(text) === text;
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine(
+    isEmail,
+    problem({ pt: 'Use um e-mail como nome@exemplo.com.', en: 'Use an e-mail such as name@example.com.' }),
+  );
+
+export const phoneField = z
+  .string()
+  .overwrite((text) => normalizePhone(text) ?? text)
+  .refine(
+    isPhone,
+    problem({
+      pt: 'Use um telefone com DDD, como (11) 98765-4321.',
+      en: 'Use a phone number with its area code, such as (11) 98765-4321.',
+    }),
+  );
+
+/** What a resident signs in with: a lower-case e-mail or an E.164 phone number. */
+export const identifierField = z
+  .string()
+  .overwrite((text) => normalizePhone(text) ?? text.trim().toLowerCase())
+  .refine(
+    (text) => isEmail(text) || isPhone(text),
+    problem({
+      pt: 'Digite um e-mail ou um telefone com DDD.',
+      en: 'Enter an e-mail, or a phone with its area code.',
+    }),
+  );

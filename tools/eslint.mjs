@@ -1,0 +1,81 @@
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+/** Each package, and the packages of ours that it may import. */
+const layers = {
+  shell: ['features', 'ui', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  features: ['ui', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  ui: ['theme', 'i18n', 'device', 'rules'],
+  client: ['state', 'device', 'rules'],
+  state: ['device', 'rules'],
+  device: [],
+  theme: [],
+  i18n: ['rules'],
+  rules: [],
+  server: ['rules'],
+};
+
+/** A relative import stays inside its package, and inside its feature in the app's `features/`. */
+const stayInside = {
+  create(context) {
+    const homeOf = (path) => {
+      const [top, folder] = path.slice(root.length).split('/');
+      return top === 'features' && !folder.includes('.') ? `${top}/${folder}` : top;
+    };
+    const file = new URL(`file:///${context.filename.replaceAll('\\', '/').replace(/^\//, '')}`);
+    const home = homeOf(file.href);
+    const check = ({ source }) => {
+      if (!source?.value?.startsWith?.('.')) return;
+      if (!`${new URL(source.value, file).href}/`.startsWith(`${root}${home}/`))
+        context.report({ node: source, message: `A relative import may not leave ${home}/.` });
+    };
+    return {
+      ImportDeclaration: check,
+      ImportExpression: check,
+      ExportNamedDeclaration: check,
+      ExportAllDeclaration: check,
+    };
+  },
+};
+const root = new URL('..', import.meta.url).href;
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'client/generated/', '**/test-results/'] },
+  ...expo,
+  ...typescript.configs.recommended.map(({ rules }) => ({ files: ['**/*.{ts,tsx}'], rules: rules ?? {} })),
+  {
+    settings: { react: { version: '19.3' } },
+    rules: {
+      // The compiler and the bundlers check these, many times faster.
+      'import/no-unresolved': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  ...Object.entries(layers).map(([name, allowed]) => ({
+    files: [`${name}/**`],
+    plugins: { layout: { rules: { 'stay-inside': stayInside } } },
+    rules: {
+      'layout/stay-inside': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: `^@concierge/(?!(${allowed.join('|')})(/|$))`,
+              message: `${name}/ may import ${allowed.join(', ') || 'none of our packages'}.`,
+            },
+          ],
+        },
+      ],
+    },
+  })),
+];
