@@ -42,7 +42,7 @@ catalog:
   '@tamagui/config': 3.3.3
   '@tamagui/core': 3.3.3
   '@tanstack/query-async-storage-persister': 5.108.4
-  '@tanstack/react-query': 5.109.1
+  '@tanstack/react-query': 5.109.0
   '@tanstack/react-query-persist-client': 5.109.0
   '@testing-library/react-native': 14.2.0
   '@types/luxon': ^3.7.0

@@ -1,0 +1,51 @@
+import { dayMs } from '@concierge/rules';
+import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
+import { ApiError } from '../http/apiError';
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export const accountPath = '/me';
+
+/** Holds the account, and the chosen resident's data and no one else's. */
+export const queryClient = new QueryClient({
+  // Offline, a request fails at once: nothing spins for ever, and no save is sent later behind the resident's back.
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      gcTime: 7 * dayMs,
+      retry: (failures, error) =>
+        failures === 0 && error instanceof ApiError && error.status >= 500 && !error.offline,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+// Generated keys are `[path, params]`, led by this word for a paged list.
+const paged = 'infinite';
+const paging: object = { getNextPageParam: (page: Page<unknown>) => page.next_cursor };
+queryClient.setQueryDefaults([paged], paging);
+
+export const isPaged = ({ queryKey }: Pick<Query, 'queryKey'>) => queryKey[0] === paged;
+export const pathOf = (query: Pick<Query, 'queryKey'>) => String(query.queryKey[isPaged(query) ? 1 : 0]);
+
+/** The rows of every loaded page. */
+export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/**
+ * Fetches again whatever lies at or under these paths, or everything when none is given:
+ * `refreshLists('/visitors')` covers each filter of the list and each visitor.
+ */
+export async function refreshLists(...paths: string[]): Promise<void> {
+  const predicate = (query: Query) =>
+    !query.isStatic() &&
+    (paths.length === 0 || paths.some((path) => `${pathOf(query)}/`.startsWith(`${path}/`)));
+  // Invalidating alone would wait on a first load that is under way, whose answer may predate the change.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
+}

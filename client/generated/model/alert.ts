@@ -1,0 +1,17 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { AlertType } from './alertType.ts';
+
+export interface Alert {
+  id: string;
+  resident_id: string;
+  type: AlertType;
+  title: string;
+  body: string;
+  /** @nullable */
+  ref_id: string | null;
+  /** @nullable */
+  read_at: string | null;
+  created_at: string;
+}

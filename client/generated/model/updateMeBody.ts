@@ -1,0 +1,9 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { UpdateMeBodyAlertPrefs } from './updateMeBodyAlertPrefs.ts';
+
+export type UpdateMeBody = {
+  name?: string;
+  alert_prefs?: UpdateMeBodyAlertPrefs;
+};

@@ -1,0 +1,16 @@
+export * from './account/session';
+export { isEnabled, type ResidentRecord } from './account/standing';
+export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
+export { itemsOf, type Page, refreshLists } from './cache/queryClient';
+export * from './clientProvider';
+export * from './generated';
+export * from './http/apiError';
+export * from './http/download';
+export type { RequestOptions } from './http/request';
+export * from './http/useIdempotencyKey';
+export { useFrames } from './live/frames';
+export type { AlertPointer } from './push/announce';
+export * from './push/devicePushChannel';
+export type * from './push/pushChannel';
+export * from './push/queuePushChannel';
+export * from './push/usePush';

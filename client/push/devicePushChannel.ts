@@ -1,0 +1,33 @@
+import { backgroundCheck, cacheStore, notifications, onForeground, randomId } from '@concierge/device';
+import { onFrame } from '../live/frames';
+import { checkForAlerts } from './newAlerts';
+import type { PushChannel } from './pushChannel';
+
+const tokenKey = 'push-token';
+
+/** The real channel, with no vendor: the socket while the app is open, and the background check while it is not. */
+export function devicePushChannel(channelName: string): PushChannel {
+  return {
+    async register() {
+      if ((await notifications.ask(channelName)) !== 'granted') return null;
+      await backgroundCheck.start();
+      const token = (await cacheStore.getItem(tokenKey)) ?? `local:${randomId()}`;
+      await cacheStore.setItem(tokenKey, token);
+      return token;
+    },
+
+    onMessage(listener) {
+      // A check that fails has lost nothing: the next one finds the same alerts.
+      const check = (heardId?: string) => void checkForAlerts(listener, heardId).catch(() => undefined);
+      const stops = [
+        onForeground(check),
+        onFrame((frame) => {
+          if (frame.type === 'alert') check(frame.alert.id);
+          if (frame.type === 'ready' || frame.type === 'alerts_read') check();
+        }),
+      ];
+      check();
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

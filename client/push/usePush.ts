@@ -1,0 +1,41 @@
+import { notifications } from '@concierge/device';
+import { useEffect, useEffectEvent } from 'react';
+import { isEnabled } from '../account/standing';
+import { useAccount } from '../account/useAccount';
+import { setPushToken } from '../generated';
+import { type AlertPointer, announce, isAlertPointer } from './announce';
+import type { PushChannel, PushedAlert } from './pushChannel';
+
+interface PushHandlers {
+  /** A notification was tapped. */
+  onOpen(alert: AlertPointer): void;
+  /** An alert that the resident wants to hear of arrived, and the system would not show it. */
+  onUnannounced(alert: PushedAlert): void;
+}
+
+/** Registers a channel for every unit of the account, and turns its alerts into notifications. */
+export function usePush(channel: PushChannel, { onOpen, onUnannounced }: PushHandlers): void {
+  const residents = useAccount().residents.filter(isEnabled);
+  const residentIds = residents.map(({ id }) => id).join();
+
+  useEffect(() => {
+    const register = async () => {
+      const push_token = await channel.register();
+      if (!push_token) return;
+      for (const residentId of residentIds.split(',')) await setPushToken({ push_token }, { residentId });
+    };
+    // Delivery does not wait on the token, and the next start sends it again.
+    register().catch(() => undefined);
+  }, [channel, residentIds]);
+
+  const hear = useEffectEvent(async (alert: PushedAlert) => {
+    const resident = residents.find(({ id }) => id === alert.resident_id);
+    if (resident && (await announce(alert, resident)) === 'not_allowed') onUnannounced(alert);
+  });
+  useEffect(() => channel.onMessage((alert) => hear(alert)), [channel]);
+
+  const tapped = useEffectEvent((data: Record<string, unknown>) => {
+    if (isAlertPointer(data) && residents.some(({ id }) => id === data.resident_id)) onOpen(data);
+  });
+  useEffect(() => notifications.onTap((data) => tapped(data)), []);
+}

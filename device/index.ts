@@ -1,0 +1,14 @@
+export * from './backgroundCheck';
+export * from './cacheStore';
+export * from './connection';
+export * from './dial';
+export * from './foreground';
+export * from './haptics';
+export * from './language';
+export * from './notifications';
+export * from './randomId';
+export * from './secureStore';
+export * from './serverUrl';
+export * from './shareFile';
+export * from './storage';
+export type * from './types';

@@ -1,0 +1,63 @@
+import * as System from 'expo-notifications';
+import { Linking } from 'react-native';
+import type { NotificationPermission, Notifications } from './types';
+
+const channelId = 'alerts';
+
+System.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function permissionOf({ granted, status }: System.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'unasked' : 'denied';
+}
+
+const permission = async () => permissionOf(await System.getPermissionsAsync());
+
+export const notifications: Notifications = {
+  permission,
+
+  async ask(name) {
+    // Android puts its question only once a channel exists.
+    await System.setNotificationChannelAsync(channelId, { name, importance: System.AndroidImportance.HIGH });
+    const current = await permission();
+    return current === 'unasked' ? permissionOf(await System.requestPermissionsAsync()) : current;
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  async show({ id, ...content }) {
+    if ((await permission()) !== 'granted') return false;
+    await System.scheduleNotificationAsync({
+      identifier: id,
+      content: { ...content, sound: true },
+      trigger: { channelId },
+    });
+    return true;
+  },
+
+  async dismiss(ids) {
+    if (!ids) return System.dismissAllNotificationsAsync();
+    const shown = (await System.getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    await Promise.all(
+      shown.filter((id) => ids.includes(id)).map((id) => System.dismissNotificationAsync(id)),
+    );
+  },
+
+  onTap(listener) {
+    const hear = (response: System.NotificationResponse | null) => {
+      if (!response) return;
+      System.clearLastNotificationResponse();
+      listener(response.notification.request.content.data ?? {});
+    };
+    hear(System.getLastNotificationResponse());
+    const subscription = System.addNotificationResponseReceivedListener(hear);
+    return () => subscription.remove();
+  },
+};
