@@ -39,7 +39,6 @@ catalog:
   '@react-native/jest-preset': 0.88.2
   '@react-native/metro-config': 0.88.2
   '@shopify/flash-list': 2.3.3
-  '@tamagui/config': 3.3.3
   '@tamagui/core': 3.3.3
   '@tanstack/query-async-storage-persister': 5.108.4
   '@tanstack/react-query': 5.109.0

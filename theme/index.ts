@@ -1,0 +1,4 @@
+export * from './fontFiles';
+export * from './metrics';
+export type { AccentName, ColorName, Palette, Scheme, Tone } from './palette';
+export * from './provider';

@@ -1,0 +1,32 @@
+import { TamaguiProvider, Theme, useThemeName } from '@tamagui/core';
+import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { tamaguiConfig, themes } from './config';
+import type { AccentName, Palette, Scheme } from './palette';
+
+export function useScheme(): Scheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+/** Light or dark as the system is, with the purple accent. */
+export function ThemeRoot({ children }: PropsWithChildren) {
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={useScheme()}>
+      {children}
+    </TamaguiProvider>
+  );
+}
+
+/** Gives everything inside it this accent. */
+export function Accent({ name, children }: PropsWithChildren<{ name: AccentName }>) {
+  return <Theme name={name}>{children}</Theme>;
+}
+
+export function useAccentName(): AccentName {
+  return (useThemeName().split('_')[1] ?? 'purple') as AccentName;
+}
+
+/** The current colours as plain values, for SVG and for components that are not Tamagui's. */
+export function useColors(): Palette {
+  return themes[`${useScheme()}_${useAccentName()}`];
+}

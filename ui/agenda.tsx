@@ -1,0 +1,102 @@
+import { common, useStrings } from '@concierge/i18n';
+import type { Day } from '@concierge/rules';
+import { radius, space, type Tone, useColors } from '@concierge/theme';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useDates } from './dates';
+import { Icon } from './icon';
+import { Card, Column, Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** A quiet heading over a group or a run of cards. */
+export function Subheading({ children }: { children: string }) {
+  return (
+    <Text kind="label" color="muted" role="heading" aria-level={2} paddingHorizontal="tight">
+      {children}
+    </Text>
+  );
+}
+
+export function DayHeading({ day }: { day: Day }) {
+  return <Subheading>{useDates().relativeDay(day)}</Subheading>;
+}
+
+export interface Status {
+  label: string;
+  tone: Tone;
+}
+
+export function StatusWord({ label, tone }: Status) {
+  return (
+    <Text kind="label" color={tone}>
+      {label}
+    </Text>
+  );
+}
+
+interface AgendaCardProps extends PropsWithChildren {
+  title: string;
+  /** The grey second line. */
+  detail?: string;
+  /** Cuts the second line short after this many lines. */
+  detailLines?: number;
+  /** At the right. */
+  time?: string;
+  status?: Status;
+  /** At the left: usually an `IconBadge`. */
+  leading?: ReactNode;
+  unread?: boolean;
+  onPress?: () => void;
+}
+
+/** The card of every list. Its children go under the status. */
+export function AgendaCard(props: AgendaCardProps) {
+  const { title, detail, detailLines, time, status, leading, unread, onPress, children } = props;
+  const t = useStrings(common);
+  const colors = useColors();
+  const content = (
+    <Row gap="inner">
+      {leading}
+      <Column flex={1} gap={2}>
+        <Row gap="gap" alignItems="flex-start">
+          <Text kind="title" flex={1}>
+            {title}
+          </Text>
+          <Row gap={6} minHeight={22}>
+            {!!time && <Text kind="detail">{time}</Text>}
+            {unread && (
+              <Column
+                accessible
+                role="img"
+                aria-label={t('unread')}
+                width={10}
+                height={10}
+                borderRadius="pill"
+                backgroundColor="accent"
+              />
+            )}
+          </Row>
+        </Row>
+        {!!detail && (
+          <Text kind="detail" numberOfLines={detailLines}>
+            {detail}
+          </Text>
+        )}
+        {status && <StatusWord {...status} />}
+        {children}
+      </Column>
+      {onPress && !time && <Icon icon={faChevronRight} size={13} color="muted" />}
+    </Row>
+  );
+  if (!onPress) return <Card>{content}</Card>;
+  return (
+    <Touchable
+      feedback="fill"
+      onPress={() => onPress()}
+      style={{ backgroundColor: colors.card, borderRadius: radius.surface, padding: space.margin }}
+    >
+      {content}
+    </Touchable>
+  );
+}

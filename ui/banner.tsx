@@ -1,0 +1,40 @@
+import type { Tone } from '@concierge/theme';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { Icon, type IconDefinition } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconDefinition;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone = 'accent', icon, action }: BannerProps) {
+  const grave = tone === 'danger' || tone === 'warning';
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      gap={10}
+      paddingHorizontal="inner"
+      borderRadius="control"
+      backgroundColor={`${tone}Tint`}
+    >
+      <Icon icon={icon ?? (grave ? faCircleExclamation : faCircleInfo)} size={16} color={tone} />
+      <Text kind="detail" color="text" flex={1} paddingVertical="inner">
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={{ maxWidth: '40%' }}>
+          <Text kind="label" textDecorationLine="underline" textAlign="center">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}

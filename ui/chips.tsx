@@ -1,0 +1,70 @@
+import { haptics } from '@concierge/device';
+import { common, useStrings } from '@concierge/i18n';
+import { space } from '@concierge/theme';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import type { PropsWithChildren } from 'react';
+import { ScrollView } from 'react-native';
+import { IconButton } from './button';
+import { Icon, type IconDefinition } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  /** Shows a chevron, for a chip that opens a sheet. */
+  opens?: boolean;
+  icon?: IconDefinition;
+  disabled?: boolean;
+}
+
+export function Chip({ label, onPress, selected = false, opens, icon, disabled }: ChipProps) {
+  const ink = selected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      accessibilityState={{ selected }}
+      aria-pressed={opens ? undefined : selected}
+      disabled={disabled}
+      onPress={() => {
+        haptics.select();
+        onPress();
+      }}
+    >
+      <Row
+        gap={6}
+        minHeight={34}
+        paddingHorizontal={14}
+        justifyContent="center"
+        borderRadius="pill"
+        backgroundColor={selected ? 'accent' : 'fill'}
+        opacity={disabled ? 0.5 : 1}
+      >
+        {icon && <Icon icon={icon} size={13} color={ink} />}
+        <Text kind="label" color={ink}>
+          {label}
+        </Text>
+        {opens && <Icon icon={faChevronDown} size={11} color={ink} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Runs to the screen's edges from inside the page's margins. Pass `onClear` while a filter is set. */
+export function ChipRow({ onClear, children }: PropsWithChildren<{ onClear?: () => void }>) {
+  const t = useStrings(common);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -space.margin }}
+      contentContainerStyle={{ gap: space.gap, paddingHorizontal: space.margin, alignItems: 'center' }}
+    >
+      {onClear && <IconButton icon={faXmark} label={t('clearFilters')} onPress={onClear} />}
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,49 @@
+import { common, useStrings } from '@concierge/i18n';
+import { useEffect, useState } from 'react';
+import { Button } from './button';
+import { Card, Column } from './layout';
+import { Overlay } from './overlay';
+import type { Question } from './question';
+import { Text } from './text';
+
+type Asked = Question & { resolve: (agreed: boolean) => void };
+
+let show: (asked: Asked) => void;
+
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => show({ ...question, resolve }));
+}
+
+/** Draws the dialog, since `Alert.alert` does nothing in a browser. */
+export function ConfirmHost() {
+  const t = useStrings(common);
+  const [asked, setAsked] = useState<Asked>();
+  useEffect(() => {
+    show = setAsked;
+  }, []);
+  if (!asked) return null;
+  const answer = (agreed: boolean) => {
+    setAsked(undefined);
+    asked.resolve(agreed);
+  };
+  return (
+    <Overlay open title={asked.title} onClose={() => answer(false)}>
+      <Card margin={32} padding="section" gap="section">
+        <Column gap={6}>
+          <Text kind="heading" role="heading" aria-level={2}>
+            {asked.title}
+          </Text>
+          {!!asked.body && <Text color="muted">{asked.body}</Text>}
+        </Column>
+        <Column gap="gap">
+          <Button variant="secondary" label={asked.dismiss ?? t('cancel')} onPress={() => answer(false)} />
+          <Button
+            variant={asked.destructive ? 'destructive' : 'primary'}
+            label={asked.action}
+            onPress={() => answer(true)}
+          />
+        </Column>
+      </Card>
+    </Overlay>
+  );
+}

@@ -1,0 +1,49 @@
+import { useColors } from '@concierge/theme';
+import { useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { FieldFrame, type FieldProps, useFieldStyle } from './fieldFrame';
+
+type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+  Omit<TextInputProps, 'value'>;
+
+/** Takes `TextInput`'s props too: `multiline`, `inputMode`, `autoComplete` and so on. */
+export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
+  const { control, name, label, hint, style, onChangeText, ...input } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error, invalid },
+  } = useController({ control, name });
+  const [focused, setFocused] = useState(false);
+  const { box, text } = useFieldStyle({ invalid, focused });
+  const colors = useColors();
+  return (
+    <FieldFrame label={label} hint={hint} error={error?.message}>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        {...input}
+        value={value ?? ''}
+        onChangeText={(typed) => {
+          onChange(typed);
+          onChangeText?.(typed);
+        }}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
+        style={[
+          box,
+          text,
+          { paddingVertical: 12, outlineStyle: 'solid', outlineWidth: 0 },
+          input.multiline && { minHeight: 132, textAlignVertical: 'top' },
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}

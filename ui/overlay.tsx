@@ -1,0 +1,44 @@
+import { Accent, columnWidth, useAccentName, useColors } from '@concierge/theme';
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+export interface OverlayProps extends PropsWithChildren {
+  title: string;
+  open: boolean;
+  onClose: () => void;
+}
+
+/** Covers the app and holds the focus. Android's back button, Escape and a tap outside close it. */
+export function Overlay({ title, open, onClose, children }: OverlayProps) {
+  const colors = useColors();
+  const accent = useAccentName();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={open}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <GestureHandlerRootView
+          style={{
+            flex: 1,
+            width: '100%',
+            maxWidth: Platform.select({ web: columnWidth }),
+            alignSelf: 'center',
+            justifyContent: 'center',
+            pointerEvents: 'box-none',
+          }}
+        >
+          {/* In a browser the modal lies outside the elements that carry the accent. */}
+          <Accent name={accent}>{children}</Accent>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

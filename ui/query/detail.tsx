@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Page } from '../screen';
+import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
+import { type QueryState, useQueryView } from './queryState';
+
+interface DetailProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** The scaffold of a page that shows one query. Goes inside `<Screen scroll={false}>`. */
+export function Detail<Data>({ query, children }: DetailProps<Data>) {
+  const { data, offline } = useQueryView(query);
+  const refreshControl = usePullToRefresh(query.refetch, offline);
+  return (
+    <>
+      <SavedDataBanner query={query} />
+      <Page refreshControl={refreshControl}>
+        {data === undefined ? <QueryFallback query={query} /> : children(data)}
+      </Page>
+    </>
+  );
+}

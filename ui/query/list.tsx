@@ -1,0 +1,82 @@
+import type { Day } from '@concierge/rules';
+import { space } from '@concierge/theme';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { DayHeading } from '../agenda';
+import { Column } from '../layout';
+import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
+import { itemsOf, type ListData, listRows } from './listRows';
+import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
+import { type QueryState, useQueryView } from './queryState';
+
+export interface ListQuery<Item> extends QueryState<ListData<Item>> {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+interface ListProps<Item> {
+  query: ListQuery<Item>;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  /** Puts the items under day headings. */
+  dayOf?: (item: Item) => Day;
+  /** Scrolls with the list and shows in every state: filters, totals. */
+  header?: ReactNode;
+  /** Under the last item. */
+  footer?: ReactNode;
+  empty: EmptyStateProps;
+  /** Refreshes what the header shows, on a pull. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The scaffold of every list. Goes inside `<Screen scroll={false}>`. */
+export function List<Item>({
+  query,
+  keyOf,
+  renderItem,
+  dayOf,
+  header,
+  footer,
+  empty,
+  onRefresh,
+}: ListProps<Item>) {
+  const { data, offline } = useQueryView(query);
+  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]), offline);
+  const rows = listRows(itemsOf(data), keyOf, dayOf);
+  const loadMore = async () => {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    await query.fetchNextPage?.();
+  };
+  return (
+    <>
+      <SavedDataBanner query={query} />
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item: row, index }) => (
+          <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
+            {row.kind === 'day' ? <DayHeading day={row.day} /> : renderItem(row.item)}
+          </Column>
+        )}
+        ListHeaderComponent={
+          <Column gap="gap" paddingTop="gap" paddingBottom={header ? 'inner' : 0}>
+            {header}
+          </Column>
+        }
+        ListEmptyComponent={data === undefined ? <QueryFallback query={query} /> : <EmptyState {...empty} />}
+        ListFooterComponent={query.isFetchingNextPage ? <LoadingState small /> : <>{footer}</>}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        // The default would keep the old first row in place and hide a new one above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+        contentContainerStyle={{ paddingHorizontal: space.margin, paddingBottom: space.margin }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { common, useStrings } from '@concierge/i18n';
+import { useColors } from '@concierge/theme';
+import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { Banner } from '../banner';
+import { Column } from '../layout';
+import { ErrorState, LoadingState } from '../states';
+import { type QueryState, useQueryView } from './queryState';
+
+/** Says that the data on screen is a saved copy, when it is. */
+export function SavedDataBanner({ query }: { query: QueryState<unknown> }) {
+  const t = useStrings(common);
+  const { data, offline } = useQueryView(query);
+  if (data === undefined || !(offline || query.error)) return null;
+  return (
+    <Column paddingHorizontal="margin" paddingBottom="gap">
+      {offline ? (
+        <Banner tone="muted" icon={faWifi} message={t('savedData.offline')} />
+      ) : (
+        <Banner
+          tone="warning"
+          message={t('savedData.failed')}
+          action={{ label: t('retry'), onPress: query.refetch }}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** Stands in for data that has not come: loading, failed, or offline with no saved copy. */
+export function QueryFallback({ query }: { query: QueryState<unknown> }) {
+  const { offline } = useQueryView(query);
+  if (!offline && !query.error) return <LoadingState />;
+  return <ErrorState error={query.error} offline={offline} onRetry={query.refetch} />;
+}
+
+/** A scroll view's `refreshControl`. It spins for a pull only, never for a refetch in the background. */
+export function usePullToRefresh(refresh: () => Promise<unknown>, offline = false) {
+  const colors = useColors();
+  const [pulled, setPulled] = useState(false);
+  return (
+    <RefreshControl
+      refreshing={pulled && !offline}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+      onRefresh={() => {
+        setPulled(true);
+        void refresh().finally(() => setPulled(false));
+      }}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useOnline } from '@concierge/device';
+import { asFailure } from '../failure';
+
+/** The part of a TanStack Query result that the scaffolds read. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isPaused?: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** The data worth showing, and whether the server is out of reach. */
+export function useQueryView<Data>({ data, error, isPaused }: QueryState<Data>) {
+  const online = useOnline();
+  const failure = asFailure(error);
+  return {
+    // A saved copy of something that the server now denies would mislead.
+    data: failure.status === 404 ? undefined : data,
+    offline: !online || !!isPaused || !!failure.offline,
+  };
+}

@@ -1,0 +1,48 @@
+import { space, useColors } from '@concierge/theme';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header, type HeaderProps } from './header';
+import { Column } from './layout';
+
+/** A scrolling page with the page's margins, whose children are sections. */
+export function Page(props: Pick<ScrollViewProps, 'children' | 'refreshControl'>) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: space.section,
+        padding: space.margin,
+        paddingTop: space.gap,
+      }}
+      {...props}
+    />
+  );
+}
+
+interface ScreenProps extends Partial<HeaderProps>, PropsWithChildren {
+  /** Set false around a `List` or a `Detail`, which scroll by themselves. */
+  scroll?: boolean;
+  /** Stays at the bottom, above the keyboard: the screen's main button. */
+  footer?: ReactNode;
+}
+
+/** The frame of every screen. Without a title it has no header. */
+export function Screen({ title, scroll = true, footer, children, ...header }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const colors = useColors();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
+      <Column flex={1} minHeight={0} paddingTop={insets.top} role="main">
+        {title !== undefined && <Header title={title} {...header} />}
+        {scroll ? <Page>{children}</Page> : children}
+        {footer && (
+          <Column paddingHorizontal="margin" paddingVertical="inner" gap="gap">
+            {footer}
+          </Column>
+        )}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}

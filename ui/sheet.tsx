@@ -1,0 +1,52 @@
+import { common, useStrings } from '@concierge/i18n';
+import { space, useColors } from '@concierge/theme';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Overlay, type OverlayProps } from './overlay';
+import { Text } from './text';
+
+function Handle() {
+  return (
+    <Column alignItems="center" paddingTop="gap" paddingBottom="tight">
+      <Column width={36} height={5} borderRadius="pill" backgroundColor="hairline" />
+    </Column>
+  );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it must. */
+export function Sheet({ title, open, onClose, children }: OverlayProps) {
+  const t = useStrings(common);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay title={title} open={open} onClose={onClose}>
+      <BottomSheet
+        enablePanDownToClose
+        onClose={onClose}
+        topInset={insets.top + space.section}
+        // Left on, the library reads the whole sheet to a screen reader as one English-named slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={{ backgroundColor: colors.card, borderTopLeftRadius: 20, borderTopRightRadius: 20 }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Row paddingLeft="margin" paddingRight="tight">
+            <Text kind="heading" role="heading" aria-level={2} flex={1}>
+              {title}
+            </Text>
+            <IconButton bare icon={faXmark} color="muted" label={t('close')} onPress={onClose} />
+          </Row>
+          <Column gap="margin" padding="margin" paddingTop="gap" paddingBottom={insets.bottom + space.margin}>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}

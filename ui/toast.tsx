@@ -1,0 +1,26 @@
+import { fontFamilies, useScheme } from '@concierge/theme';
+import { toast as show } from 'burnt';
+import { Toaster } from 'burnt/web';
+import { explainFailure } from './failure';
+
+export const toast = {
+  done: (title: string) => void show({ title, preset: 'done', haptic: 'success', duration: 3 }),
+  /** Takes what a request threw. */
+  failed: (error: unknown) =>
+    void show({ title: explainFailure(error), preset: 'error', haptic: 'error', duration: 5 }),
+};
+
+const aboveTabBar = { bottom: 72 };
+
+/** Draws toasts in a browser; phones have their own. */
+export function ToastHost() {
+  return (
+    <Toaster
+      theme={useScheme()}
+      position="bottom-center"
+      offset={aboveTabBar}
+      mobileOffset={aboveTabBar}
+      toastOptions={{ style: { fontFamily: fontFamilies.regular, fontSize: 14, pointerEvents: 'none' } }}
+    />
+  );
+}
