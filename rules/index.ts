@@ -1,5 +1,6 @@
 export * from './alerts.ts';
 export * from './battery.ts';
+export * from './buildings.ts';
 export * from './calendar.ts';
 export * from './contact.ts';
 export * from './fields.ts';

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import {
+  blankable,
+  dayField,
+  documentField,
+  emailField,
+  idField,
+  line,
+  nameField,
+  phoneField,
+} from './fields.ts';
+
+export const unitSchema = z.object({ condominium_id: idField, label: line(80) });
+
+export const residentSchema = z.object({
+  unit_id: idField,
+  name: nameField,
+  document: documentField,
+  email: blankable(emailField),
+  phone: blankable(phoneField),
+  moved_in_on: dayField
+    .nullish()
+    .describe('Left out, it stays as it is, or is today for someone new to the unit'),
+  moved_out: z.boolean().optional().describe('Left out, it stays as it is'),
+});
+
+export const serialField = line(64);
+
+/** Serials match whatever their letter case. */
+export const serialKey = (serial: string) => serial.toUpperCase();
+
+export const remoteSchema = z.object({
+  unit_id: idField,
+  serial: serialField,
+  label: blankable(line(60)),
+  retired: z.boolean().optional().describe('Left out, it stays as it is'),
+});

@@ -1,0 +1,73 @@
+import type { Day } from '@concierge/rules';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Db } from './database/tables.ts';
+import type { CodeSenders } from './features/signIn/senders.ts';
+import type { EventBus } from './realtime/events.ts';
+import type { Clock } from './time/clock.ts';
+
+/** What routes and jobs work with. */
+export interface Context {
+  db: Db;
+  clock: Clock;
+  events: EventBus;
+  senders: CodeSenders;
+  providerKey: string;
+}
+
+export type Routes = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export type AddRoutes = (routes: Routes, context: Context) => void | Promise<void>;
+
+/** Runs on its schedule on one server, and on every server as it starts, so running twice must be harmless. */
+export interface Job {
+  name: string;
+  /** In UTC. */
+  cron: string;
+  run(context: Context): Promise<void>;
+}
+
+/** A resident left a unit, by moving out or to another one. */
+export interface Departure {
+  residentId: string;
+  unitId: string;
+  /** Nobody lives there now. */
+  unitEmpty: boolean;
+  now: Date;
+}
+
+/** Who may call a route: anyone, any sign-in, a resident of an active condominium, or the provider. */
+export const audiences = ['anyone', 'account', 'resident', 'provider'] as const;
+export type Audience = (typeof audiences)[number];
+
+/** What a feature folder exports. Each audience's routes get that audience's guard; the provider's go under `/provider`. */
+export interface Feature extends Partial<Record<Audience, AddRoutes>> {
+  jobs?: Job[];
+  /** Runs in the transaction that records the departure. */
+  onDeparture?(tx: Db, departure: Departure): Promise<void>;
+}
+
+/** The resident record that a request acts as. */
+export interface CurrentResident {
+  id: string;
+  unit_id: string;
+  unit_label: string;
+  /** The unit's history is visible from this day. */
+  moved_in_on: Day;
+  condominium_id: string;
+  time_zone: string;
+  reservations_enabled: boolean;
+  qr_access_enabled: boolean;
+}

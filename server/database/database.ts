@@ -1,0 +1,27 @@
+import type { ConstructorOptions } from 'pg-boss';
+import type { Db } from './tables.ts';
+
+export interface Listener {
+  onMessage(payload: string): void;
+  /** The connection was lost and is back: messages in between were missed. */
+  onGap(): void;
+}
+
+/** What the server needs of a database, embedded or not. */
+export interface Database {
+  db: Db;
+  /** Where the job scheduler keeps its own tables. */
+  jobStore: ConstructorOptions;
+  listen(channel: string, listener: Listener): Promise<void>;
+  close(): Promise<void>;
+}
+
+const [int8, date, timestamptz, numeric] = [20, 1082, 1184, 1700];
+
+/** Both drivers read these types the same way. Sessions run in UTC. */
+export const columnParsers: Record<number, (text: string) => unknown> = {
+  [int8]: Number,
+  [numeric]: Number,
+  [date]: (text) => text,
+  [timestamptz]: (text) => new Date(text).toISOString(),
+};

@@ -1,0 +1,3 @@
+// Migrations run in the order of these names. One that has been released never changes.
+export { m0001Accounts } from './0001Accounts.ts';
+export { m0002Remotes } from './0002Remotes.ts';

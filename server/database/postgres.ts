@@ -1,0 +1,88 @@
+import { setTimeout } from 'node:timers/promises';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import pg from 'pg';
+import { columnParsers, type Database, type Listener } from './database.ts';
+import type { Tables } from './tables.ts';
+
+const maxPreparedStatements = 500;
+const retryMs = 500;
+const probeMs = 10_000;
+
+/** A connection reports its loss as an event too; the query that was using it fails by itself. */
+const ignore = () => {};
+
+/** Kysely sends unnamed statements. Naming them lets PostgreSQL parse and plan each once per connection. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  const nameOf = (text: string) => {
+    if (!names.has(text) && names.size < maxPreparedStatements) names.set(text, `s${names.size}`);
+    return names.get(text);
+  };
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({ text, values, name: values.length ? nameOf(text) : undefined });
+      return { query, release: client.release } as unknown as Awaited<ReturnType<PostgresPool['connect']>>;
+    },
+  };
+}
+
+/** Listens on a connection of its own, and on a new one whenever that ends or stops answering. */
+async function keepListening(
+  config: pg.ClientConfig,
+  channel: string,
+  listener: Listener,
+  closing: AbortSignal,
+) {
+  const connect = async () => {
+    const client = new pg.Client({ ...config, query_timeout: probeMs });
+    const end = () => void client.end();
+    const probe = setInterval(() => client.query('select 1').catch(end), probeMs).unref();
+    const ended = new Promise<void>((resolve) => client.once('end', resolve)).finally(() => {
+      clearInterval(probe);
+      closing.removeEventListener('abort', end);
+    });
+    closing.addEventListener('abort', end);
+    client.on('error', end).on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
+    try {
+      await client.connect();
+      await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    } catch (error) {
+      end();
+      throw error;
+    }
+    return { ended };
+  };
+
+  let connection: { ended: Promise<void> } | undefined = await connect();
+  void (async () => {
+    for (;;) {
+      await connection?.ended;
+      await setTimeout(retryMs, undefined, { ref: false });
+      if (closing.aborted) return;
+      connection = await connect().catch(() => undefined);
+      if (connection) listener.onGap();
+    }
+  })();
+}
+
+export function openPostgres(url: string): Database {
+  const config = { connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true };
+  const types = new pg.TypeOverrides();
+  for (const [type, parser] of Object.entries(columnParsers)) types.setTypeParser(Number(type), parser);
+  const pool = new pg.Pool({ ...config, types, options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off' });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const closing = new AbortController();
+  return {
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) }),
+    jobStore: { connectionString: url, max: 2 },
+    listen: (channel, listener) => keepListening(config, channel, listener, closing.signal),
+    async close() {
+      closing.abort();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import swagger from '@fastify/swagger';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+  serializerCompiler,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Audience } from '../context.ts';
+import { invalidIssues, notFound } from './errors.ts';
+
+const errorReply = z
+  .object({ code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+  .meta({ id: 'Refusal' });
+
+const security: Record<Audience, Record<string, string[]>[]> = {
+  anyone: [],
+  account: [{ signInToken: [] }],
+  resident: [{ signInToken: [] }],
+  provider: [{ providerKey: [] }],
+};
+
+/** Adds to a route's schema what follows from its feature and audience. */
+export function describeRoute(
+  schema: FastifySchema | undefined,
+  feature: string,
+  audience: Audience,
+): FastifySchema {
+  const response = { ...(schema?.response as object), default: errorReply };
+  return {
+    ...schema,
+    response,
+    tags: [feature],
+    security: security[audience],
+    'x-audience': audience,
+  } as FastifySchema;
+}
+
+/** Makes the routes' zod schemas check requests, shape replies and write the OpenAPI document. */
+export async function useContract(app: FastifyInstance): Promise<void> {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart, method }) => (input) => {
+    const { data, error } = schema.safeParse(input ?? {}, { reportInput: true });
+    if (!error) return { value: data };
+    // A malformed id in a path names nothing, unless the caller is choosing it.
+    return { error: httpPart === 'params' && method !== 'PUT' ? notFound() : invalidIssues(error.issues) };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+
+  // Many HTTP clients name a content type on calls that have no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null, undefined),
+  );
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Condominium Concierge API', version: '1' },
+      components: {
+        securitySchemes: {
+          signInToken: {
+            type: 'http',
+            scheme: 'bearer',
+            description:
+              'From `POST /auth/verify`. An account with several units also sends `X-Resident-Id`.',
+          },
+          providerKey: {
+            type: 'http',
+            scheme: 'bearer',
+            description: 'The value of `CONCIERGE_PROVIDER_KEY`.',
+          },
+        },
+      },
+    },
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
+  });
+}

@@ -1,0 +1,77 @@
+import type { FastifyRequest } from 'fastify';
+import { type Expression, sql } from 'kysely';
+import type { Audience, Context, CurrentResident } from '../context.ts';
+import type { Db } from '../database/tables.ts';
+import { invalid, notEnabled, unauthenticated } from './errors.ts';
+import { hashSecret } from './secrets.ts';
+
+export interface Session {
+  id: string;
+  /** The e-mail or phone that this sign-in verified. */
+  identifier: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on account and resident routes. */
+    session: Session;
+    /** Set on resident routes. */
+    resident: CurrentResident;
+  }
+}
+
+/** The `residents` rows that a verified identifier reaches. */
+export const reachedBy = (identifier: string | Expression<string>) =>
+  sql<boolean>`(residents.email = ${identifier} or residents.phone = ${identifier}) and not residents.moved_out`;
+
+/** Sessions joined to the records they reach, a row for each; a session that reaches none has one row of nulls. */
+export const sessionRecords = (db: Db) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('residents', (join) => join.on(reachedBy(sql.ref('sessions.identifier'))))
+    .leftJoin('units', 'units.id', 'residents.unit_id')
+    .leftJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+    .select(['sessions.id as session_id', 'sessions.identifier', 'condominiums.status']);
+
+export function bearerToken(request: FastifyRequest): string {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+/** Asks the database on every request, so a sign-out, a move-out or a suspension holds from the next one. */
+async function signIn(request: FastifyRequest, db: Db) {
+  const records = await sessionRecords(db)
+    .select(['residents.id', 'residents.unit_id', 'residents.moved_in_on'])
+    .select(['units.label as unit_label', 'units.condominium_id'])
+    .select(['condominiums.time_zone', 'condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
+    .where('sessions.token_hash', '=', hashSecret(bearerToken(request)))
+    .execute();
+  if (!records[0]) throw unauthenticated();
+  request.session = { id: records[0].session_id, identifier: records[0].identifier };
+  return records;
+}
+
+async function pickResident(request: FastifyRequest, db: Db) {
+  const records = await signIn(request, db);
+  const enabled = records.filter(({ status }) => status === 'active');
+  const chosen = request.headers['x-resident-id']?.toString().toLowerCase();
+  if (!chosen && records.length > 1 && enabled.length > 0)
+    throw invalid({
+      'X-Resident-Id': { pt: 'Escolha a unidade.', en: 'This account has several units. Choose one.' },
+    });
+  const record = enabled.find(({ id }) => !chosen || id === chosen);
+  if (!record) throw notEnabled();
+  // A status means that every join matched, so no column is null.
+  request.resident = record as CurrentResident;
+}
+
+export function checkProviderKey(key: string, { providerKey }: Context): void {
+  // Comparing hashes tells a caller nothing by its timing.
+  if (hashSecret(key) !== hashSecret(providerKey)) throw unauthenticated();
+}
+
+export const guards: Record<Audience, (request: FastifyRequest, context: Context) => unknown> = {
+  anyone: () => {},
+  account: (request, { db }) => signIn(request, db),
+  resident: (request, { db }) => pickResident(request, db),
+  provider: (request, context) => checkProviderKey(bearerToken(request), context),
+};

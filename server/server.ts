@@ -1,0 +1,47 @@
+import { EventEmitter } from 'node:events';
+import type { Context } from './context.ts';
+import type { Database } from './database/database.ts';
+import { migrate } from './database/migrate.ts';
+import * as features from './features/index.ts';
+import type { CodeSenders } from './features/signIn/senders.ts';
+import { buildApp, type HttpOptions } from './http/app.ts';
+import { startJobs } from './jobs.ts';
+import { relayEvents } from './realtime/events.ts';
+import { type Clock, systemClock } from './time/clock.ts';
+
+export interface ServerOptions extends HttpOptions {
+  database: Database;
+  providerKey: string;
+  senders: CodeSenders;
+  clock?: Clock;
+}
+
+export const featureJobs = Object.values(features).flatMap((feature) => feature.jobs ?? []);
+
+/** The server on a migrated database, not yet listening. It closes the database when it closes. */
+export async function createServer({
+  database,
+  providerKey,
+  senders,
+  clock = systemClock,
+  ...http
+}: ServerOptions) {
+  const context: Context = { db: database.db, clock, events: new EventEmitter(), senders, providerKey };
+  await migrate(database.db);
+  await relayEvents(database, context.events);
+  const app = await buildApp(context, http);
+  let stopJobs: (() => Promise<void>) | undefined;
+  return {
+    app,
+    context,
+    async startJobs() {
+      stopJobs = await startJobs(featureJobs, database, context, app.log);
+    },
+    async close() {
+      await Promise.all([app.close(), stopJobs?.()]);
+      await database.close();
+    },
+  };
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>;

@@ -1,0 +1,65 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import { onTestFinished } from 'vitest';
+import { createBuilders, testProviderKey } from './builders.ts';
+import { createPostgresDatabase, postgresUrl } from './database.ts';
+
+const main = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'concierge-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** Runs the command line with only the given settings, until the test ends. */
+export function runCli(args, settings = {}) {
+  const child = spawn(process.execPath, [main, ...args], { env: { PATH: process.env.PATH, ...settings } });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => (output += data));
+  const ended = once(child, 'close').then(([code]) => ({ code, output }));
+  const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
+  onTestFinished(() => stop('SIGKILL'));
+  const printed = (pattern) =>
+    new Promise((resolve, reject) => {
+      const look = () => pattern.test(output) && resolve(pattern.exec(output));
+      child.stdout.on('data', look);
+      look();
+      void ended.then(() => reject(new Error(`The command ended with: ${output}`)));
+    });
+  return { ended, stop, printed, output: () => output };
+}
+
+/** Settings for `serve` on an empty, lasting database, and the texts that its SMS hook receives. */
+export async function prepareServe() {
+  const texts = [];
+  const hook = createServer(async (request, response) => {
+    texts.push(await json(request));
+    response.end();
+  });
+  await once(hook.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void hook.close());
+  const postgres = postgresUrl && (await createPostgresDatabase());
+  if (postgres) onTestFinished(postgres.drop);
+  const settings = {
+    PORT: '0',
+    CONCIERGE_PROVIDER_KEY: testProviderKey,
+    CONCIERGE_SMS_URL: `http://127.0.0.1:${hook.address().port}`,
+    ...(postgres ? { DATABASE_URL: postgres.url } : { CONCIERGE_DATA_DIR: scratchFolder() }),
+  };
+  return { settings, texts };
+}
+
+/** `concierge serve` as its own process. Its residents sign in by phone. */
+export async function startServe({ settings, texts }) {
+  const cli = runCli(['serve'], settings);
+  const [, url] = await cli.printed(/Listening on (\S+)/);
+  const lastCode = (phone) => /\d{6}/.exec(texts.findLast(({ to }) => to === phone).text)[0];
+  return { ...cli, ...createBuilders(url, lastCode) };
+}

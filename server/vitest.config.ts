@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000, interval: 20 } },
+    // Every file starts its own server, so files can share a worker, its modules and its compiled PGlite.
+    isolate: false,
+    // No rule may depend on the machine's zone.
+    env: { TZ: 'Asia/Tokyo' },
+  },
+});
