@@ -1,0 +1,52 @@
+import { type AlertType, alertTypes } from '@concierge/rules';
+import { z } from 'zod';
+import type { Db } from '../../database/tables.ts';
+import { reachedBy } from '../../http/guards.ts';
+import { id } from '../../http/shapes.ts';
+import { condominiumShape, residentShape } from '../buildings/shapes.ts';
+
+export const alertPrefsShape = z.object(
+  Object.fromEntries(alertTypes.map((type) => [type, z.boolean()])) as Record<AlertType, z.ZodBoolean>,
+);
+
+const allOn = Object.fromEntries(alertTypes.map((type) => [type, true])) as Record<AlertType, boolean>;
+
+export const accountShape = z
+  .object({
+    residents: z.array(
+      residentShape
+        .omit({ moved_out: true })
+        .extend({
+          auth_user_id: z.string().describe('The e-mail or phone that this sign-in verified'),
+          photo_url: z.string().nullable(),
+          push_token: z.string().nullable(),
+          alert_prefs: alertPrefsShape,
+          unit: z.object({ id, condominium_id: id, label: z.string() }),
+          condominium: condominiumShape,
+        })
+        .meta({ id: 'Resident' }),
+    ),
+  })
+  .meta({ id: 'Account' });
+
+/** The resident records that hold an identifier, with their units and condominiums, enabled or not. */
+export async function loadAccount(db: Db, identifier: string): Promise<z.infer<typeof accountShape>> {
+  const records = await db
+    .selectFrom('residents')
+    .innerJoin('units', 'units.id', 'residents.unit_id')
+    .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+    .selectAll('residents')
+    .select(({ fn }) => [fn.toJson('units').as('unit'), fn.toJson('condominiums').as('condominium')])
+    .where(reachedBy(identifier))
+    .orderBy('condominiums.name')
+    .orderBy('units.label')
+    .orderBy('residents.name')
+    .execute();
+  return {
+    residents: records.map((record) => ({
+      ...record,
+      auth_user_id: identifier,
+      alert_prefs: { ...allOn, ...record.alert_prefs },
+    })),
+  };
+}

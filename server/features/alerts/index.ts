@@ -1,0 +1,118 @@
+import { alertTypes, instantField } from '@concierge/rules';
+import type { Expression, SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Feature } from '../../context.ts';
+import { notFound } from '../../http/errors.ts';
+import { languageOf } from '../../http/language.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams, noContent, queryFlag } from '../../http/shapes.ts';
+import { publish } from '../../realtime/events.ts';
+import { resolveInstant } from '../../time/zones.ts';
+import { alertShape } from './shapes.ts';
+import { wordAlert } from './wording.ts';
+
+export const alerts: Feature = {
+  resident(routes, { db, clock }) {
+    const inboxOf = (residentId: string) => db.selectFrom('alerts').where('resident_id', '=', residentId);
+
+    const findAlert = (residentId: string, id: string) =>
+      inboxOf(residentId).selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+    const markRead = (residentId: string, which: Expression<SqlBool>) =>
+      db.transaction().execute(async (tx) => {
+        const { numUpdatedRows } = await tx
+          .updateTable('alerts')
+          .set({ read_at: clock.now() })
+          .where('resident_id', '=', residentId)
+          .where('read_at', 'is', null)
+          .where(which)
+          .executeTakeFirstOrThrow();
+        if (numUpdatedRows > 0)
+          await publish(tx, 'resident_frame', {
+            residentId,
+            frame: { type: 'alerts_read', resident_id: residentId },
+          });
+      });
+
+    routes.get(
+      '/alerts',
+      {
+        schema: {
+          operationId: 'listAlerts',
+          summary: 'The inbox, worded in the language of `Accept-Language`',
+          querystring: pagingQuery.extend({
+            type: z.enum(alertTypes).optional(),
+            unread: queryFlag.optional(),
+          }),
+          response: {
+            200: listOf(alertShape).extend({ unread_count: z.int().describe('Of the whole inbox') }),
+          },
+        },
+      },
+      async (request) => {
+        const { query, resident } = request;
+        let chosen = inboxOf(resident.id).selectAll();
+        if (query.type) chosen = chosen.where('type', '=', query.type);
+        if (query.unread) chosen = chosen.where('read_at', 'is', null);
+        const page = await newestFirst(chosen, ['created_at', 'id'], query);
+        const unread = await inboxOf(resident.id)
+          .select(({ fn }) => fn.countAll<number>().as('unread_count'))
+          .where('read_at', 'is', null)
+          .executeTakeFirstOrThrow();
+        const language = languageOf(request);
+        return { ...page, ...unread, items: page.items.map((alert) => wordAlert(alert, language)) };
+      },
+    );
+
+    routes.get(
+      '/alerts/:id',
+      {
+        schema: {
+          operationId: 'getAlert',
+          summary: 'One alert',
+          params: idParams,
+          response: { 200: alertShape },
+        },
+      },
+      async (request) =>
+        wordAlert(await findAlert(request.resident.id, request.params.id), languageOf(request)),
+    );
+
+    routes.patch(
+      '/alerts/:id',
+      {
+        schema: {
+          operationId: 'markAlertRead',
+          summary: 'Mark an alert read',
+          params: idParams,
+          body: z.object({ read: z.literal(true) }),
+          response: { 200: alertShape },
+        },
+      },
+      async (request) => {
+        await markRead(request.resident.id, sql`id = ${request.params.id}`);
+        return wordAlert(await findAlert(request.resident.id, request.params.id), languageOf(request));
+      },
+    );
+
+    routes.post(
+      '/alerts/read-all',
+      {
+        schema: {
+          operationId: 'markAllAlertsRead',
+          summary: 'Mark the inbox read',
+          body: z.object({ up_to: instantField.optional().describe('Alerts newer than this stay unread') }),
+          response: noContent,
+        },
+      },
+      async ({ body: { up_to }, resident }, reply) => {
+        await markRead(
+          resident.id,
+          up_to ? sql`created_at <= ${resolveInstant(up_to, resident.time_zone)}` : sql`true`,
+        );
+        return reply.code(204).send(undefined);
+      },
+    );
+  },
+};

@@ -1,0 +1,43 @@
+import type { AlertType } from '@concierge/rules';
+import { sql } from 'kysely';
+import { jsonb } from '../../database/sqlParts.ts';
+import type { Db } from '../../database/tables.ts';
+import { publish } from '../../realtime/events.ts';
+import type { AlertParams } from './wording.ts';
+
+export interface NewAlert<Type extends AlertType> {
+  unit_id: string;
+  ref_id: string;
+  params: AlertParams[Type];
+  /** A resident gets at most one alert with this key, ever. */
+  once_key?: string;
+}
+
+/** As many ids as fit in one event. */
+const idsPerEvent = 200;
+
+/**
+ * Puts each alert in the inbox of every current resident of its unit, if the condominium is active, and sends it to
+ * their sockets on commit. Call it in the transaction that records the cause. Returns the `ref_id`s that reached someone.
+ */
+export async function raiseAlerts<Type extends AlertType>(
+  tx: Db,
+  type: Type,
+  alerts: NewAlert<Type>[],
+  now: Date,
+): Promise<Set<string>> {
+  if (alerts.length === 0) return new Set();
+  const { rows } = await sql<{ id: string; ref_id: string }>`
+    insert into alerts (resident_id, type, params, ref_id, once_key, created_at)
+    select residents.id, ${type}, given.params, given.ref_id, given.once_key, ${now}
+    from jsonb_to_recordset(${jsonb(alerts)}) as given (unit_id uuid, ref_id uuid, params jsonb, once_key text)
+    join units on units.id = given.unit_id
+    join condominiums on condominiums.id = units.condominium_id and condominiums.status = 'active'
+    join residents on residents.unit_id = units.id and not residents.moved_out
+    order by residents.id, given.once_key
+    on conflict do nothing
+    returning id, ref_id`.execute(tx);
+  for (let start = 0; start < rows.length; start += idsPerEvent)
+    await publish(tx, 'alerts_raised', { ids: rows.slice(start, start + idsPerEvent).map(({ id }) => id) });
+  return new Set(rows.map(({ ref_id }) => ref_id));
+}

@@ -1,0 +1,18 @@
+import { alertTypes } from '@concierge/rules';
+import { z } from 'zod';
+import { id, instant } from '../../http/shapes.ts';
+
+export const alertTypeShape = z.enum(alertTypes).meta({ id: 'AlertType' });
+
+export const alertShape = z
+  .object({
+    id,
+    resident_id: id,
+    type: alertTypeShape,
+    title: z.string(),
+    body: z.string(),
+    ref_id: id.nullable().describe('The visitor, remote, package, vehicle or message'),
+    read_at: instant.nullable(),
+    created_at: instant,
+  })
+  .meta({ id: 'Alert' });

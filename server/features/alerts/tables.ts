@@ -1,0 +1,19 @@
+import type { AlertType } from '@concierge/rules';
+import type { Generated } from 'kysely';
+import type { Instant, Json, OptionalInstant } from '../../database/tables.ts';
+import type { AlertParams } from './wording.ts';
+
+declare module '../../database/tables.ts' {
+  interface Tables {
+    alerts: {
+      id: Generated<string>;
+      resident_id: string;
+      type: AlertType;
+      params: Json<AlertParams[AlertType]>;
+      ref_id: string | null;
+      once_key: string | null;
+      read_at: OptionalInstant;
+      created_at: Instant;
+    };
+  }
+}

@@ -1,0 +1,89 @@
+import { type AlertType, type Day, formatDay, type Language, type Wording } from '@concierge/rules';
+
+/** What each type of alert stores. Stored alerts are read for years, so fields are only ever added. */
+export interface AlertParams {
+  /** `battery_pct` is null for a receiver that reports only a flag. */
+  remote_battery_low: { serial: string; label: string | null; battery_pct: number | null };
+  /** The first and last local days of the pass. */
+  visitor_registered: { name: string; from: Day; to: Day };
+  package_arrived: { carrier: string | null };
+  /** `date` is the restricted day. */
+  plate_rotation: { plate: string; date: Day };
+  message: { sender_role: 'manager' | 'janitor' | 'doorman'; subject: string };
+}
+
+interface Words {
+  title: Wording;
+  body: Wording;
+}
+
+const senders: Record<AlertParams['message']['sender_role'], Wording> = {
+  manager: { pt: 'Mensagem do síndico', en: 'Message from the manager' },
+  janitor: { pt: 'Mensagem do zelador', en: 'Message from the janitor' },
+  doorman: { pt: 'Mensagem do porteiro', en: 'Message from the doorman' },
+};
+
+const writers: { [Type in AlertType]: (params: AlertParams[Type]) => Words } = {
+  remote_battery_low({ serial, label, battery_pct }) {
+    const level: Wording =
+      battery_pct === null
+        ? { pt: 'está com a bateria fraca', en: 'has a low battery' }
+        : { pt: `está com ${battery_pct}% de bateria`, en: `is at ${battery_pct}%` };
+    const remote = label ? `“${label}” (${serial})` : serial;
+    return {
+      title: { pt: 'Controle com bateria fraca', en: 'Remote battery low' },
+      body: {
+        pt: `O controle ${remote} ${level.pt}. Troque a bateria para não ficar do lado de fora.`,
+        en: `The remote ${remote} ${level.en}. Replace the battery so that the gate keeps opening.`,
+      },
+    };
+  },
+
+  visitor_registered({ name, from, to }) {
+    const date = (day: Day, language: Language) => formatDay(day, language, { short: true });
+    const period: Wording =
+      from === to
+        ? { pt: `em ${date(from, 'pt')}`, en: `on ${date(from, 'en')}` }
+        : {
+            pt: `de ${date(from, 'pt')} a ${date(to, 'pt')}`,
+            en: `from ${date(from, 'en')} to ${date(to, 'en')}`,
+          };
+    return {
+      title: { pt: 'Visitante cadastrado', en: 'Visitor registered' },
+      body: { pt: `${name} pode entrar ${period.pt}.`, en: `${name} may come in ${period.en}.` },
+    };
+  },
+
+  package_arrived: ({ carrier }) => ({
+    title: { pt: 'Chegou uma encomenda', en: 'A package arrived' },
+    body: {
+      pt: `Uma encomenda${carrier ? ` (${carrier})` : ''} espera por você na portaria.`,
+      en: `A package${carrier ? ` (${carrier})` : ''} is waiting for you at the concierge.`,
+    },
+  }),
+
+  plate_rotation({ plate, date }) {
+    const when = (language: Language) => formatDay(date, language, { weekday: true, year: false });
+    return {
+      title: { pt: 'Rodízio de veículos', en: 'Plate rotation' },
+      body: {
+        pt: `O veículo ${plate} está no rodízio na ${when('pt')}.`,
+        en: `The vehicle ${plate} is restricted on ${when('en')}.`,
+      },
+    };
+  },
+
+  message: ({ sender_role, subject }) => ({
+    title: senders[sender_role],
+    body: { pt: subject, en: subject },
+  }),
+};
+
+/** Adds the title and body to a stored alert, in the reader's language. */
+export function wordAlert<Type extends AlertType, Rest>(
+  alert: Rest & { type: Type; params: AlertParams[Type] },
+  language: Language,
+) {
+  const { title, body } = writers[alert.type](alert.params);
+  return { ...alert, title: title[language], body: body[language] };
+}

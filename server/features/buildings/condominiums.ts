@@ -1,0 +1,63 @@
+import { defaultTimeZone, line, nameField, problem } from '@concierge/rules';
+import { z } from 'zod';
+import type { AddRoutes } from '../../context.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { publish } from '../../realtime/events.ts';
+import { isTimeZone } from '../../time/zones.ts';
+import { condominiumShape } from './shapes.ts';
+
+const condominiumBody = condominiumShape.omit({ id: true }).extend({
+  name: nameField,
+  // Concierge lines are often 0800 or 4004 numbers, which have no international form, so this is kept as typed.
+  concierge_phone: line(30).refine(
+    (text) => /^\+?([ ().-]*\d){3,15}$/.test(text),
+    problem({ pt: 'Use um número de telefone.', en: 'Use a phone number.' }),
+  ),
+  time_zone: z
+    .string()
+    .refine(
+      isTimeZone,
+      problem({ pt: 'Use um fuso como America/Manaus.', en: 'Use a zone such as America/Manaus.' }),
+    )
+    .optional()
+    .describe(`Left out, it stays as it is, or is ${defaultTimeZone} for a new condominium`),
+});
+
+export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
+  routes.put(
+    '/condominiums/:id',
+    {
+      schema: {
+        operationId: 'putCondominium',
+        summary: 'Create or update a condominium',
+        params: idParams,
+        body: condominiumBody,
+        response: { 200: condominiumShape },
+      },
+    },
+    ({ params: { id }, body }) =>
+      db.transaction().execute(async (tx) => {
+        await publish(tx, 'condominium_changed', { id });
+        return tx
+          .insertInto('condominiums')
+          .values({ ...body, id, time_zone: body.time_zone ?? defaultTimeZone, created_at: clock.now() })
+          .onConflict((conflict) => conflict.column('id').doUpdateSet(body))
+          .returningAll()
+          .executeTakeFirstOrThrow();
+      }),
+  );
+
+  routes.get(
+    '/condominiums',
+    {
+      schema: {
+        operationId: 'listCondominiums',
+        summary: 'List condominiums',
+        querystring: pagingQuery,
+        response: { 200: listOf(condominiumShape) },
+      },
+    },
+    ({ query }) => newestFirst(db.selectFrom('condominiums').selectAll(), ['created_at', 'id'], query),
+  );
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { day, id, instant } from '../../http/shapes.ts';
+
+export const condominiumShape = z
+  .object({
+    id,
+    name: z.string(),
+    status: z.enum(['active', 'suspended']),
+    reservations_enabled: z.boolean(),
+    qr_access_enabled: z.boolean(),
+    concierge_phone: z.string(),
+    plate_rotation_city: z.boolean(),
+    time_zone: z.string(),
+  })
+  .meta({ id: 'Condominium' });
+
+export const unitShape = z.object({ id, condominium_id: id, label: z.string() }).meta({ id: 'Unit' });
+
+export const residentShape = z
+  .object({
+    id,
+    unit_id: id,
+    name: z.string(),
+    document: z.string(),
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+    moved_in_on: day,
+    moved_out: z.boolean(),
+    created_at: instant,
+  })
+  .meta({ id: 'ResidentRecord' });

@@ -1,0 +1,41 @@
+import type { AlertType, Day } from '@concierge/rules';
+import type { ColumnType } from 'kysely';
+import type { Instant, Json } from '../../database/tables.ts';
+
+/** The details that both the provider and the resident can change. */
+export interface EditableDetails {
+  name: string;
+  email: string | null;
+  phone: string | null;
+}
+
+declare module '../../database/tables.ts' {
+  interface Tables {
+    condominiums: {
+      id: string;
+      name: string;
+      status: 'active' | 'suspended';
+      reservations_enabled: boolean;
+      qr_access_enabled: boolean;
+      concierge_phone: string;
+      plate_rotation_city: boolean;
+      time_zone: string;
+      created_at: Instant;
+    };
+    units: { id: string; condominium_id: string; label: string; created_at: Instant };
+    residents: EditableDetails & {
+      id: string;
+      unit_id: string;
+      document: string;
+      /** The details as the provider last sent them. */
+      provided: Json<EditableDetails>;
+      photo_url: string | null;
+      push_token: string | null;
+      /** A type that is missing is on. */
+      alert_prefs: ColumnType<Partial<Record<AlertType, boolean>>, never, string>;
+      moved_in_on: Day;
+      moved_out: boolean;
+      created_at: Instant;
+    };
+  }
+}

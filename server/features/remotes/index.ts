@@ -1,0 +1,99 @@
+import { remoteSchema } from '@concierge/rules';
+import { z } from 'zod';
+import type { Feature } from '../../context.ts';
+import { batchBodyLimit, batchReply, batchRows } from '../../http/batch.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { describeRemote } from './detail.ts';
+import { ingestReadings } from './ingest.ts';
+import { saveRemote } from './saveRemote.ts';
+import { readingRow, remoteDetailShape, remoteShape } from './shapes.ts';
+
+export const remotes: Feature = {
+  resident(routes, context) {
+    routes.get(
+      '/remotes',
+      {
+        schema: {
+          operationId: 'listRemotes',
+          summary: "The unit's remotes that are in use",
+          querystring: pagingQuery,
+          response: { 200: listOf(remoteShape) },
+        },
+      },
+      ({ query, resident }) => {
+        const inUse = context.db
+          .selectFrom('remotes')
+          .selectAll()
+          .where('unit_id', '=', resident.unit_id)
+          .where('retired', '=', false);
+        return newestFirst(inUse, ['created_at', 'id'], query);
+      },
+    );
+
+    routes.get(
+      '/remotes/:id',
+      {
+        schema: {
+          operationId: 'getRemote',
+          summary: 'A remote with 90 days of readings, alerts and battery replacements',
+          params: idParams,
+          response: { 200: remoteDetailShape },
+        },
+      },
+      ({ params, resident }) => describeRemote(context, resident, params.id),
+    );
+  },
+
+  provider(routes, context) {
+    const { db, clock } = context;
+
+    routes.put(
+      '/remotes/:id',
+      {
+        schema: {
+          operationId: 'putRemote',
+          summary: 'Create, update or retire a remote',
+          params: idParams,
+          body: remoteSchema,
+          response: { 200: remoteShape },
+        },
+      },
+      ({ params, body }) => db.transaction().execute((tx) => saveRemote(tx, params.id, body, clock.now())),
+    );
+
+    routes.get(
+      '/remotes',
+      {
+        schema: {
+          operationId: 'listAllRemotes',
+          summary: 'List remotes, retired ones included',
+          querystring: providerListQuery,
+          response: { 200: listOf(remoteShape) },
+        },
+      },
+      ({ query }) =>
+        newestFirst(
+          db.selectFrom('remotes').selectAll().where(inScope('unit_id', query)),
+          ['created_at', 'id'],
+          query,
+        ),
+    );
+
+    routes.post(
+      '/condominiums/:id/battery-readings',
+      {
+        bodyLimit: batchBodyLimit,
+        schema: {
+          operationId: 'reportBatteryReadings',
+          summary: 'Report battery readings; safe to send again',
+          params: idParams,
+          body: z.object({ readings: batchRows(readingRow) }),
+          response: { 200: batchReply },
+        },
+      },
+      ({ params, body }) => ingestReadings(context, params.id, body.readings),
+    );
+  },
+};

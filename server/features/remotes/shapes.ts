@@ -1,0 +1,61 @@
+import { instantField, problem, serialField } from '@concierge/rules';
+import { z } from 'zod';
+import { id, instant } from '../../http/shapes.ts';
+
+const level = {
+  battery_pct: z.int().nullable().describe('Null when the receiver reports only a flag, or was never heard'),
+  low: z.boolean(),
+};
+
+export const remoteShape = z
+  .object({
+    id,
+    unit_id: id,
+    serial: z.string(),
+    label: z.string().nullable(),
+    ...level,
+    last_seen: instant.nullable(),
+    last_alert_at: instant.nullable(),
+    retired: z.boolean(),
+  })
+  .meta({ id: 'Remote' });
+
+export const remoteDetailShape = remoteShape
+  .extend({
+    next_reminder_at: instant.nullable().describe('No alert comes before this; null when one could come now'),
+    replaced_at: instant.nullable(),
+    history: z.object({
+      from: instant,
+      to: instant,
+      readings: z
+        .array(z.object({ at: instant, ...level }).meta({ id: 'BatteryReading' }))
+        .describe(
+          'Oldest first: the lowest and the last of each half day, and those around each replacement',
+        ),
+      alerts: z.array(instant),
+      replacements: z.array(instant),
+    }),
+  })
+  .meta({ id: 'RemoteDetail' });
+
+export const readingRow = z
+  .object({
+    serial: serialField,
+    at: instantField,
+    battery_pct: z
+      .number()
+      .refine(
+        (pct) => Number.isInteger(pct) && pct >= 0 && pct <= 100,
+        problem({ pt: 'Use um número inteiro de 0 a 100.', en: 'Use a whole number from 0 to 100.' }),
+      )
+      .meta({ type: 'integer', minimum: 0, maximum: 100 })
+      .nullish(),
+    low: z.boolean().nullish().describe('For receivers that report no percentage'),
+  })
+  .refine(
+    ({ battery_pct, low }) => (battery_pct ?? low) != null,
+    problem(
+      { pt: 'Informe o nível ou `low`.', en: 'Give a whole number from 0 to 100, or `low`.' },
+      'battery_pct',
+    ),
+  );

@@ -1,0 +1,25 @@
+import type { Generated } from 'kysely';
+import type { Instant, OptionalInstant } from '../../database/tables.ts';
+
+declare module '../../database/tables.ts' {
+  interface Tables {
+    remotes: {
+      id: string;
+      condominium_id: string;
+      unit_id: string;
+      serial: string;
+      serial_key: string;
+      label: string | null;
+      retired: boolean;
+      battery_pct: number | null;
+      low: Generated<boolean>;
+      /** The time of the newest reading, which `battery_pct` and `low` come from. */
+      last_seen: OptionalInstant;
+      last_alert_at: OptionalInstant;
+      /** When it was last given to another unit, whose residents see no readings from before. */
+      reassigned_at: OptionalInstant;
+      created_at: Instant;
+    };
+    battery_readings: { remote_id: string; at: Instant; battery_pct: number | null; low: boolean };
+  }
+}

@@ -1,0 +1,165 @@
+import type { Language, TicketFrame } from '@concierge/rules';
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
+import { type Session, sessionRecords } from '../../http/guards.ts';
+import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
+import { alertShape } from '../alerts/shapes.ts';
+import { wordAlert } from '../alerts/wording.ts';
+
+export const maxSocketsPerAccount = 20;
+
+export interface Client {
+  socket: WebSocket;
+  session: Session;
+  /** A ticket's socket gets ids only. A token's gets whole alerts and no frames but the two of the public API. */
+  byTicket: boolean;
+  language: Language;
+}
+
+interface Reachable {
+  email: string | null;
+  phone: string | null;
+}
+
+/**
+ * This server's resident sockets, by the identifier that each signed in with. Who holds an identifier is read from the
+ * database at each delivery, so nothing reaches someone who has just lost access.
+ */
+export class Hub {
+  readonly #clients = new Map<string, Set<Client>>();
+  readonly #db: Db;
+  readonly #log: FastifyBaseLogger;
+  #queue: Promise<void> = Promise.resolve();
+
+  constructor({ db, events }: Context, log: FastifyBaseLogger) {
+    this.#db = db;
+    this.#log = log;
+    events.on('alerts_raised', ({ ids }) => this.#inTurn(() => this.#deliverAlerts(ids)));
+    events.on('resident_frame', ({ residentId, frame }) =>
+      this.#inTurn(() => this.#deliverFrame(residentId, frame)),
+    );
+    events.on('accounts_changed', ({ identifiers }) =>
+      this.#inTurn(() => this.#accountsChanged(identifiers)),
+    );
+    events.on('condominium_changed', ({ id }) => this.#inTurn(() => this.#condominiumChanged(id)));
+    events.on('gap', () => this.#askAllToReconnect());
+  }
+
+  add(client: Client): void {
+    const { socket, session } = client;
+    const siblings = this.#clients.get(session.identifier) ?? new Set();
+    this.#clients.set(session.identifier, siblings.add(client));
+    socket.on('close', () => this.#forget(client));
+    keepAlive(socket);
+    const [oldest] = siblings;
+    if (oldest && siblings.size > maxSocketsPerAccount) this.#dismiss(oldest, closeCodes.replaced);
+    // Access may have ended between the handshake's check and this moment.
+    this.#dismissUnwelcome([client]).then(
+      () => this.#send(client, { type: 'ready' }),
+      () => this.#dismiss(client, closeCodes.restart),
+    );
+  }
+
+  /** Keeps frames in the order of their events. If one cannot be delivered, clients reconnect and fetch what is new. */
+  #inTurn(deliver: () => Promise<void>): void {
+    if (this.#clients.size === 0) return;
+    this.#queue = this.#queue.then(deliver).catch((err: unknown) => {
+      this.#log.error({ err }, 'an event could not be delivered');
+      this.#askAllToReconnect();
+    });
+  }
+
+  #clientsOf(identifiers: (string | null)[]): Client[] {
+    return [...new Set(identifiers)].flatMap((identifier) => [
+      ...(this.#clients.get(identifier ?? '') ?? []),
+    ]);
+  }
+
+  #devicesOf({ email, phone }: Reachable): Client[] {
+    return this.#clientsOf([email, phone]);
+  }
+
+  #send({ socket, byTicket }: Client, frame: TicketFrame): void {
+    if (byTicket || frame.type === 'panic_status') sendFrame(socket, frame);
+  }
+
+  #forget(client: Client): void {
+    const siblings = this.#clients.get(client.session.identifier);
+    if (siblings?.delete(client) && siblings.size === 0) this.#clients.delete(client.session.identifier);
+  }
+
+  #dismiss(client: Client, code: number): void {
+    this.#forget(client);
+    client.socket.close(code);
+  }
+
+  #askAllToReconnect(): void {
+    for (const client of this.#clientsOf([...this.#clients.keys()]))
+      this.#dismiss(client, closeCodes.restart);
+  }
+
+  #residents() {
+    return this.#db
+      .selectFrom('residents')
+      .innerJoin('units', 'units.id', 'residents.unit_id')
+      .select(['residents.email', 'residents.phone'])
+      .where('residents.moved_out', '=', false);
+  }
+
+  #enabledResidents() {
+    return this.#residents()
+      .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+      .where('condominiums.status', '=', 'active');
+  }
+
+  async #deliverAlerts(ids: string[]) {
+    const alerts = await this.#enabledResidents()
+      .innerJoin('alerts', 'alerts.resident_id', 'residents.id')
+      .selectAll('alerts')
+      .where(sql<boolean>`alerts.id = any(${ids}::uuid[])`)
+      .execute();
+    for (const alert of alerts)
+      for (const client of this.#devicesOf(alert))
+        if (client.byTicket)
+          this.#send(client, { type: 'alert', alert: { id: alert.id, resident_id: alert.resident_id } });
+        else
+          sendFrame(client.socket, {
+            type: 'alert',
+            alert: alertShape.parse(wordAlert(alert, client.language)),
+          });
+  }
+
+  async #deliverFrame(residentId: string, frame: TicketFrame) {
+    const resident = await this.#enabledResidents().where('residents.id', '=', residentId).executeTakeFirst();
+    for (const client of resident ? this.#devicesOf(resident) : []) this.#send(client, frame);
+  }
+
+  async #condominiumChanged(id: string) {
+    const residents = await this.#residents().where('units.condominium_id', '=', id).execute();
+    await this.#accountsChanged(residents.flatMap(({ email, phone }) => [email, phone]));
+  }
+
+  async #accountsChanged(identifiers: (string | null)[]) {
+    const clients = this.#clientsOf(identifiers);
+    for (const client of clients) this.#send(client, { type: 'account_changed' });
+    if (clients.length > 0) await this.#dismissUnwelcome(clients);
+  }
+
+  async #dismissUnwelcome(clients: Client[]) {
+    const records = await sessionRecords(this.#db)
+      .where(sql<boolean>`sessions.id = any(${clients.map(({ session }) => session.id)}::uuid[])`)
+      .execute();
+    const bySession = Map.groupBy(records, ({ session_id }) => session_id);
+    for (const client of clients) {
+      const reached = bySession.get(client.session.id);
+      if (!reached) this.#dismiss(client, closeCodes.signedOut);
+      else if (!reached.some(({ status }) => status === 'active'))
+        this.#dismiss(client, closeCodes.notEnabled);
+      else if (reached[0]?.identifier !== client.session.identifier)
+        this.#dismiss(client, closeCodes.restart);
+    }
+  }
+}
