@@ -1,0 +1,10 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { RefusalFields } from './refusalFields.ts';
+
+export interface Refusal {
+  code: string;
+  message: string;
+  fields?: RefusalFields;
+}

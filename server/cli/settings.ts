@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { StartupError } from '../startupError.ts';
+
+const address = (schemes: string[]) =>
+  z.url({
+    protocol: new RegExp(`^(${schemes.join('|')})$`),
+    error: `use an address that starts with ${schemes.join(':// or ')}://`,
+  });
+
+const portError = 'use a whole number from 0 to 65535';
+const keyError = 'set it to a secret of at least 32 characters, with no spaces';
+
+export const allSettings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(8080),
+  CONCIERGE_DATA_DIR: z.string().default('concierge-data'),
+  DATABASE_URL: address(['postgres', 'postgresql']).optional(),
+  CONCIERGE_PROVIDER_KEY: z.string(keyError).regex(/^[!-~]{32,}$/, keyError),
+  CONCIERGE_SMTP_URL: address(['smtp', 'smtps']).optional(),
+  CONCIERGE_MAIL_FROM: z.string().default('Portaria <portaria@localhost>'),
+  CONCIERGE_SMS_URL: address(['http', 'https']).optional(),
+});
+
+/** Reads the environment, where an empty value counts as unset. */
+export function readSettings<Settings>(shape: z.ZodType<Settings>): Settings {
+  const { data, error } = shape.safeParse(
+    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
+  );
+  if (error) throw new StartupError(`${error.issues[0]?.path.join()}: ${error.issues[0]?.message}.`);
+  return data;
+}
