@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { audiences, type Context } from '../context.ts';
 import * as features from '../features/index.ts';
-import { describeRoute, useContract } from './contract.ts';
+import { describeRoute, applyContract } from './contract.ts';
 import { notFound, sendError } from './errors.ts';
 import { guards } from './guards.ts';
 import { serveWebApp } from './webApp.ts';
@@ -49,7 +49,7 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
     });
     done();
   });
-  await useContract(app);
+  await applyContract(app);
   await app.register(websocket, { options: { maxPayload: 1024 } });
 
   const health = {

@@ -37,7 +37,7 @@ export function describeRoute(
 }
 
 /** Makes the routes' zod schemas check requests, shape replies and write the OpenAPI document. */
-export async function useContract(app: FastifyInstance): Promise<void> {
+export async function applyContract(app: FastifyInstance): Promise<void> {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart, method }) => (input) => {
     const { data, error } = schema.safeParse(input ?? {}, { reportInput: true });
     if (!error) return { value: data };
