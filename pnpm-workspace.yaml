@@ -126,3 +126,6 @@ minimumReleaseAgeExclude:
   - nodemailer@11.4.4
   - smtp-server@3.23.8
   - zod@4.7.3
+
+patchedDependencies:
+  '@shopify/flash-list@2.3.3': patches/@shopify__flash-list@2.3.3.patch

@@ -19,6 +19,8 @@ export interface Feature {
   /** For its tile and its alerts. */
   icon: IconDefinition;
   home?: {
+    /** Beside the title. */
+    action?: ComponentType;
     /** Above everything else. */
     lead?: ComponentType;
     /** Between the lead and the tiles. A card with nothing to say renders null. */

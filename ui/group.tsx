@@ -1,7 +1,7 @@
 import { type ColorName, space, useColors } from '@concierge/theme';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, type PropsWithChildren, type ReactNode, use } from 'react';
 import { Platform, StyleSheet, Switch, type ViewStyle } from 'react-native';
 import { Subheading } from './agenda';
 import { Icon, IconBadge, type IconDefinition } from './icon';
@@ -9,13 +9,17 @@ import { Card, Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** True where the ground is already a card, so that a group's rows line up with what is around them. */
+export const OnCardContext = createContext(false);
+
 /** Rows on one card, with hairlines between them. */
 export function Group({ title, note, children }: PropsWithChildren<{ title?: string; note?: string }>) {
   const rows = Children.toArray(children).filter(isValidElement);
+  const onCard = use(OnCardContext);
   return (
     <Column gap="gap">
       {!!title && <Subheading>{title}</Subheading>}
-      <Card padding={0} overflow="hidden">
+      <Card padding={0} overflow="hidden" marginHorizontal={onCard ? -space.margin : 0}>
         {rows.map((row, index) => (
           <Column key={row.key}>
             {index > 0 && (

@@ -3,6 +3,18 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+// `box-none` reaches a browser only through a style sheet.
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: Platform.select({ web: columnWidth }),
+    alignSelf: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});
+
 export interface OverlayProps extends PropsWithChildren {
   title: string;
   open: boolean;
@@ -25,16 +37,7 @@ export function Overlay({ title, open, onClose, children }: OverlayProps) {
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <GestureHandlerRootView
-          style={{
-            flex: 1,
-            width: '100%',
-            maxWidth: Platform.select({ web: columnWidth }),
-            alignSelf: 'center',
-            justifyContent: 'center',
-            pointerEvents: 'box-none',
-          }}
-        >
+        <GestureHandlerRootView style={styles.column}>
           {/* In a browser the modal lies outside the elements that carry the accent. */}
           <Accent name={accent}>{children}</Accent>
         </GestureHandlerRootView>

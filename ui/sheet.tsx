@@ -4,6 +4,7 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { OnCardContext } from './group';
 import { Column, Row } from './layout';
 import { Overlay, type OverlayProps } from './overlay';
 import { Text } from './text';
@@ -43,7 +44,7 @@ export function Sheet({ title, open, onClose, children }: OverlayProps) {
             <IconButton bare icon={faXmark} color="muted" label={t('close')} onPress={onClose} />
           </Row>
           <Column gap="margin" padding="margin" paddingTop="gap" paddingBottom={insets.bottom + space.margin}>
-            {children}
+            <OnCardContext value>{children}</OnCardContext>
           </Column>
         </BottomSheetScrollView>
       </BottomSheet>

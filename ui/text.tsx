@@ -6,6 +6,8 @@ export const Text = styled(BaseText, {
   fontFamily: 'regular',
   fontSize: 16,
   lineHeight: '22px',
+  // A browser would centre it inside a button.
+  textAlign: 'left',
   flexShrink: 1,
   minWidth: 0,
   variants: {

@@ -1,0 +1,51 @@
+import { startSession, verifyCode } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { codeCheckSchema, codeField, formatPhone } from '@concierge/rules';
+import { fontFamilies } from '@concierge/theme';
+import { Button, Column, Screen, SubmitButton, TextField, useForm } from '@concierge/ui';
+import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { strings } from '../strings';
+import { Intro } from './intro';
+import { ResendButton } from './resendButton';
+
+export function CodeStep({ identifier, onBack }: { identifier: string; onBack: () => void }) {
+  const t = useStrings(strings);
+  const form = useForm({
+    schema: codeCheckSchema,
+    defaultValues: { identifier, code: '' },
+    guard: false,
+    onSubmit: async (values) => startSession((await verifyCode(values)).token),
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    }).remove;
+  }, [onBack]);
+
+  const shown = identifier.includes('@') ? identifier : formatPhone(identifier);
+  return (
+    <Screen footer={<SubmitButton form={form} label={t('code.action')} />}>
+      <Intro icon={faKey} title={t('code.title')} body={t('code.body', { identifier: shown })} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('code.field')}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={(typed) => codeField.safeParse(typed).success && form.submit()}
+        onSubmitEditing={form.submit}
+        style={{ fontFamily: fontFamilies.semibold, fontSize: 26, letterSpacing: 8, textAlign: 'center' }}
+      />
+      <Column>
+        <ResendButton identifier={identifier} onSent={() => form.reset({ identifier, code: '' })} />
+        <Button variant="plain" label={t('code.change')} onPress={onBack} />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { useStrings } from '@concierge/i18n';
+import { Accent } from '@concierge/theme';
+import { type Feature, Tile } from '@concierge/ui';
+import { router } from 'expo-router';
+
+export function FeatureTile({ feature: { strings, accent, icon, home } }: { feature: Feature }) {
+  const t = useStrings(strings);
+  const link = home?.tile;
+  if (!link) return null;
+  return (
+    <Accent name={accent}>
+      <Tile icon={icon} label={t('title')} onPress={() => router.navigate(link)} />
+    </Accent>
+  );
+}

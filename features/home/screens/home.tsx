@@ -1,0 +1,33 @@
+import { useResident } from '@concierge/client';
+import { Column, Page, Screen, TileGrid, useFeatures, usePullToRefresh } from '@concierge/ui';
+import { useQueryClient } from '@tanstack/react-query';
+import { FeatureParts } from '../components/featureParts';
+import { FeatureTile } from '../components/featureTile';
+
+export function HomeScreen() {
+  const { unit, condominium } = useResident();
+  const features = useFeatures().filter(({ home }) => home?.shownWhen?.(condominium) ?? true);
+  const queryClient = useQueryClient();
+  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  return (
+    <Screen
+      large
+      scroll={false}
+      title={unit.label}
+      subtitle={condominium.name}
+      action={<FeatureParts features={features} pick={(home) => [home.action]} />}
+    >
+      <Page refreshControl={refreshControl}>
+        <Column gap="inner">
+          <FeatureParts features={features} pick={(home) => [home.lead]} />
+          <FeatureParts features={features} pick={(home) => home.cards} />
+          <TileGrid>
+            {features.map((feature) => (
+              <FeatureTile key={feature.name} feature={feature} />
+            ))}
+          </TileGrid>
+        </Column>
+      </Page>
+    </Screen>
+  );
+}

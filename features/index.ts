@@ -1,0 +1,8 @@
+import type { Feature } from '@concierge/ui';
+import { account } from './account';
+
+export const features: Feature[] = [
+  // Home shows cards and tiles in this order: account, panic, inbox, remotes, visitors, entries, reports,
+  // occurrences, reservations, vehicles, profile.
+  account,
+];

@@ -1,0 +1,26 @@
+import type { ExpoConfig } from 'expo/config';
+
+const id = 'app.condominiumconcierge';
+
+export default {
+  name: 'Concierge',
+  slug: 'condominium-concierge',
+  scheme: 'concierge',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: id, infoPlist: { CFBundleLocalizations: ['pt-BR', 'en'] } },
+  android: {
+    package: id,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#7A3DB8' },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    // One bundle, so that a screen not yet visited, such as Panic, still opens offline.
+    ['expo-router', { asyncRoutes: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#7A3DB8' }],
+  ],
+  extra: { apiUrl: process.env.CONCIERGE_URL },
+} satisfies ExpoConfig;

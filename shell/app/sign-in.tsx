@@ -1,0 +1,1 @@
+export { EntranceScreen as default } from '@concierge/features/account/screens/entrance';

@@ -1,0 +1,41 @@
+import { columnWidth, fontFamilies, fontFiles, useColors, useScheme } from '@concierge/theme';
+import { useFonts } from 'expo-font';
+import { ThemeProvider } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+const regular = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } as const;
+const semibold = { ...regular, fontFamily: fontFamilies.semibold };
+
+/** The app's ground: its font, the navigators' colours, and a phone-width column in a wide browser window. */
+export function Frame({ children }: PropsWithChildren) {
+  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
+  const colors = useColors();
+  const navigationTheme = {
+    dark: useScheme() === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.page,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.accent,
+    },
+    fonts: { regular, medium: semibold, bold: semibold, heavy: semibold },
+  };
+  return (
+    <GestureHandlerRootView style={{ flex: 1, alignItems: 'center', backgroundColor: colors.fill }}>
+      <View
+        style={{
+          flex: 1,
+          width: '100%',
+          maxWidth: Platform.select({ web: columnWidth }),
+          backgroundColor: colors.page,
+        }}
+      >
+        {(fontsLoaded || fontsFailed) && <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>}
+      </View>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,30 @@
+import { ClientProvider } from '@concierge/client';
+import { deviceLanguageTags } from '@concierge/device';
+import { features } from '@concierge/features';
+import { setLanguage } from '@concierge/i18n';
+import { pickLanguage } from '@concierge/rules';
+import { ThemeRoot } from '@concierge/theme';
+import { ConfirmHost, FeaturesContext, ToastHost } from '@concierge/ui';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
+import { Frame } from './frame';
+
+const language = pickLanguage(deviceLanguageTags());
+setLanguage(language);
+if (Platform.OS === 'web') document.documentElement.lang = language;
+
+export function Providers({ children }: PropsWithChildren) {
+  return (
+    <ThemeRoot>
+      <ClientProvider>
+        <FeaturesContext value={features}>
+          <Frame>{children}</Frame>
+        </FeaturesContext>
+      </ClientProvider>
+      <ConfirmHost />
+      <ToastHost />
+      <StatusBar style="auto" />
+    </ThemeRoot>
+  );
+}

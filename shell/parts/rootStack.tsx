@@ -1,0 +1,27 @@
+import { useAccount } from '@concierge/client';
+import { LoadingState } from '@concierge/ui';
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The guard: the tabs exist only while the account has a chosen, enabled unit. */
+export function RootStack() {
+  const { status } = useAccount();
+  const insets = useSafeAreaInsets();
+
+  // Routing waits for the first answer, so that a link opened on a cold start is not turned away.
+  const [started, setStarted] = useState(false);
+  if (!started && status !== 'loading') setStarted(true);
+  if (!started) return <LoadingState />;
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={status === 'ready'} redirectTo="sign-in">
+        <Stack.Screen name="(tabs)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== 'ready'} redirectTo="/">
+        <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}
