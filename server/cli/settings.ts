@@ -1,11 +1,19 @@
 import { z } from 'zod';
 import { StartupError } from '../startupError.ts';
+import { isLoopback } from './loopback.ts';
 
 const address = (schemes: string[]) =>
   z.url({
     protocol: new RegExp(`^(${schemes.join('|')})$`),
     error: `use an address that starts with ${schemes.join(':// or ')}://`,
+    abort: true,
   });
+
+/** An address that secrets are sent to. */
+const confidentialAddress = address(['http', 'https']).refine((text) => {
+  const { protocol, hostname } = new URL(text);
+  return protocol === 'https:' || isLoopback(hostname);
+}, 'use https://, since plain HTTP is only for this machine');
 
 const portError = 'use a whole number from 0 to 65535';
 const keyError = 'set it to a secret of at least 32 characters, with no spaces';
@@ -19,6 +27,14 @@ export const allSettings = z.object({
   CONCIERGE_SMTP_URL: address(['smtp', 'smtps']).optional(),
   CONCIERGE_MAIL_FROM: z.string().default('Portaria <portaria@localhost>'),
   CONCIERGE_SMS_URL: address(['http', 'https']).optional(),
+});
+
+/** What the commands that call a running server read. */
+export const commandSettings = allSettings.pick({ CONCIERGE_PROVIDER_KEY: true }).extend({
+  CONCIERGE_URL: confidentialAddress
+    .refine((text) => !/[@?#]/.test(text), 'give the address alone, with no user or query')
+    .transform((text) => text.replace(/\/+$/, ''))
+    .default('http://127.0.0.1:8080'),
 });
 
 /** Reads the environment, where an empty value counts as unset. */
