@@ -5,5 +5,6 @@ export * from './calendar.ts';
 export * from './contact.ts';
 export * from './fields.ts';
 export * from './formats.ts';
+export * from './links.ts';
 export * from './signIn.ts';
 export * from './wording.ts';

@@ -1,4 +1,5 @@
 import { common, useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,7 +20,7 @@ export interface HeaderProps {
 /** Leaves the screen, for Home when nothing lies under it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(links.home);
 }
 
 /** Drawn here, since the native header has large titles on iOS only. */

@@ -1,4 +1,5 @@
 import { common, useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
 import { ThemeRoot } from '@concierge/theme';
 import { EmptyState, Screen } from '@concierge/ui';
 import { faSignsPost } from '@fortawesome/free-solid-svg-icons/faSignsPost';
@@ -14,7 +15,7 @@ export function NotFoundScreen() {
         icon={faSignsPost}
         title={t('notFound.title')}
         body={t('notFound.body')}
-        action={{ label: t('notFound.action'), onPress: () => router.replace('/') }}
+        action={{ label: t('notFound.action'), onPress: () => router.replace(links.home) }}
       />
     </Screen>
   );

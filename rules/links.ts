@@ -1,0 +1,33 @@
+/** Every screen's address. Features reach each other through these and never by import. */
+export const links = {
+  home: '/',
+  inbox: '/inbox',
+  profile: '/profile',
+  panic: '/panic',
+
+  remotes: '/remotes',
+  remote: (id: string) => `/remotes/${id}`,
+
+  visitors: '/visitors',
+  newVisitor: '/visitors/new',
+  visitor: (id: string) => `/visitors/${id}`,
+
+  reports: '/reports',
+  visitorReport: (visitorId: string) => `/reports/visitor/${visitorId}`,
+  entries: '/entries',
+
+  occurrences: '/occurrences',
+  newOccurrence: '/occurrences/new',
+  occurrence: (id: string) => `/occurrences/${id}`,
+
+  reservations: '/reservations',
+  newReservation: '/reservations/new',
+
+  vehicles: '/vehicles',
+  newVehicle: '/vehicles/new',
+  vehicle: (id: string) => `/vehicles/${id}`,
+
+  package: (id: string) => `/packages/${id}`,
+  message: (id: string) => `/messages/${id}`,
+  thread: (senderRole: string) => `/messages/from/${senderRole}`,
+} as const;
