@@ -26,6 +26,7 @@ catalog:
   '@fastify/multipart': 10.1.10
   '@fastify/static': 11.0.0
   '@fastify/swagger': 9.10.0
+  '@fastify/swagger-ui': 6.1.5
   '@fastify/websocket': 11.3.8
   '@fortawesome/fontawesome-svg-core': 7.3.1
   '@fortawesome/free-solid-svg-icons': 7.3.1
@@ -56,6 +57,7 @@ catalog:
   commander: 15.1.0
   csv-parse: 7.0.3
   csv-stringify: 6.9.0
+  ensure-string: 2.0.0
   eslint: 9.39.5
   eslint-config-expo: 58.0.4
   expo: 58.1.5

@@ -2,8 +2,8 @@ import { residentSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
-import { inScope, providerListQuery } from './lookups.ts';
-import { saveResident } from './saveResident.ts';
+import { inScope, providerListQuery, unitInBody } from './lookups.ts';
+import { lockRoster, saveResidents } from './saveResidents.ts';
 import { residentShape } from './shapes.ts';
 
 export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
@@ -18,7 +18,13 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: residentShape },
       },
     },
-    ({ params, body }) => db.transaction().execute((tx) => saveResident(tx, params.id, body, clock.now())),
+    ({ params: { id }, body }) =>
+      db.transaction().execute(async (tx) => {
+        const unit = await unitInBody(tx, body.unit_id);
+        await lockRoster(tx, unit.condominium_id);
+        await saveResidents(tx, [{ ...body, id }], unit.time_zone, clock.now());
+        return tx.selectFrom('residents').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+      }),
   );
 
   routes.get(

@@ -1,7 +1,5 @@
 import { unitSchema } from '@concierge/rules';
-import type { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { cannotMove, condominiumInBody, providerListQuery } from './lookups.ts';
@@ -19,7 +17,22 @@ export const unitRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: unitShape },
       },
     },
-    async ({ params: { id }, body }) => saveUnit(db, id, body, clock.now()),
+    async ({ params: { id }, body }) => {
+      await condominiumInBody(db, body.condominium_id);
+      const unit = await db
+        .insertInto('units')
+        .values({ ...body, id, created_at: clock.now() })
+        .onConflict((conflict) =>
+          conflict
+            .column('id')
+            .doUpdateSet({ label: body.label })
+            .where('units.condominium_id', '=', body.condominium_id),
+        )
+        .returningAll()
+        .executeTakeFirst();
+      if (!unit) throw cannotMove('condominium_id');
+      return unit;
+    },
   );
 
   routes.get(
@@ -39,20 +52,3 @@ export const unitRoutes: AddRoutes = (routes, { db, clock }) => {
     },
   );
 };
-
-export async function saveUnit(db: Db, id: string, given: z.output<typeof unitSchema>, now: Date) {
-  await condominiumInBody(db, given.condominium_id);
-  const unit = await db
-    .insertInto('units')
-    .values({ ...given, id, created_at: now })
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet({ label: given.label })
-        .where('units.condominium_id', '=', given.condominium_id),
-    )
-    .returningAll()
-    .executeTakeFirst();
-  if (!unit) throw cannotMove('condominium_id');
-  return unit;
-}

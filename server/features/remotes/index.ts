@@ -4,10 +4,11 @@ import type { Feature } from '../../context.ts';
 import { batchBodyLimit, batchReply, batchRows } from '../../http/batch.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
-import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { cannotMove, inScope, providerListQuery, unitInBody } from '../buildings/lookups.ts';
+import { lockRoster } from '../buildings/saveResidents.ts';
 import { describeRemote } from './detail.ts';
 import { ingestReadings } from './ingest.ts';
-import { saveRemote } from './saveRemote.ts';
+import { saveRemotes } from './saveRemotes.ts';
 import { readingRow, remoteDetailShape, remoteShape } from './shapes.ts';
 
 export const remotes: Feature = {
@@ -60,7 +61,18 @@ export const remotes: Feature = {
           response: { 200: remoteShape },
         },
       },
-      ({ params, body }) => db.transaction().execute((tx) => saveRemote(tx, params.id, body, clock.now())),
+      ({ params: { id }, body }) =>
+        db.transaction().execute(async (tx) => {
+          const { condominium_id } = await unitInBody(tx, body.unit_id);
+          await lockRoster(tx, condominium_id);
+          await saveRemotes(tx, [{ ...body, id }], condominium_id, clock.now());
+          return tx
+            .selectFrom('remotes')
+            .selectAll()
+            .where('id', '=', id)
+            .where('condominium_id', '=', condominium_id)
+            .executeTakeFirstOrThrow(() => cannotMove('unit_id'));
+        }),
     );
 
     routes.get(

@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+import { dayOf, type residentSchema } from '@concierge/rules';
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { Departure } from '../../context.ts';
+import { jsonb, lockName } from '../../database/sqlParts.ts';
+import type { Db } from '../../database/tables.ts';
+import { publish } from '../../realtime/events.ts';
+import * as features from '../index.ts';
+import type { EditableDetails } from './tables.ts';
+
+export type GivenResident = z.output<typeof residentSchema> & { id: string };
+
+/** Changes to one condominium's units, residents and remotes take turns, so each sees all of the one before. */
+export const lockRoster = (tx: Db, condominiumId: string) => lockName(tx, `roster ${condominiumId}`);
+
+async function recordDeparture(tx: Db, departure: Omit<Departure, 'unitEmpty'>) {
+  // Two residents who leave at once, for other condominiums, must not each count on the other staying.
+  await lockName(tx, `unit ${departure.unitId}`);
+  const remaining = await tx
+    .selectFrom('residents')
+    .select('id')
+    .where('unit_id', '=', departure.unitId)
+    .where('moved_out', '=', false)
+    .executeTakeFirst();
+  for (const feature of Object.values(features))
+    await feature.onDeparture?.(tx, { ...departure, unitEmpty: !remaining });
+}
+
+/** As many of the longest e-mail addresses as fit in one event. */
+const identifiersPerEvent = 28;
+
+/** Stores the provider's view of residents of one condominium, under `lockRoster`. Returns how many were new or changed. */
+export async function saveResidents(
+  tx: Db,
+  residents: GivenResident[],
+  timeZone: string,
+  now: Date,
+): Promise<number> {
+  const stored = await tx
+    .selectFrom('residents')
+    .selectAll()
+    .where(sql<boolean>`id = any(${residents.map(({ id }) => id)}::uuid[])`)
+    .forNoKeyUpdate()
+    .execute();
+  const storedById = new Map(stored.map((resident) => [resident.id, resident]));
+  const today = dayOf(now, timeZone);
+
+  const changes = residents.flatMap((given) => {
+    const before = storedById.get(given.id);
+    // A value that the provider only repeats leaves the resident's own edit alone.
+    const provided: EditableDetails = { name: given.name, email: given.email, phone: given.phone };
+    const detail = <Name extends keyof EditableDetails>(name: Name): EditableDetails[Name] =>
+      before?.provided[name] === provided[name] ? before[name] : provided[name];
+    const moved_out = given.moved_out ?? before?.moved_out ?? false;
+    const arrives = !before || before.unit_id !== given.unit_id || (before.moved_out && !moved_out);
+    const after = {
+      ...(before ?? { alert_prefs: {}, created_at: now }),
+      ...given,
+      name: detail('name'),
+      email: detail('email'),
+      phone: detail('phone'),
+      provided,
+      moved_in_on: given.moved_in_on ?? (arrives ? today : before.moved_in_on),
+      moved_out,
+    };
+    return isDeepStrictEqual(before, after) ? [] : { before, after, leaves: moved_out || arrives };
+  });
+  if (changes.length === 0) return 0;
+
+  await sql`
+    insert into residents
+    select * from jsonb_populate_recordset(null::residents, ${jsonb(changes.map(({ after }) => after))})
+    on conflict (id) do update
+    set (unit_id, name, document, email, phone, provided, moved_in_on, moved_out) = (
+      excluded.unit_id, excluded.name, excluded.document, excluded.email, excluded.phone,
+      excluded.provided, excluded.moved_in_on, excluded.moved_out
+    )`.execute(tx);
+
+  for (const { before, leaves } of changes)
+    if (before && !before.moved_out && leaves)
+      await recordDeparture(tx, { residentId: before.id, unitId: before.unit_id, now });
+
+  const identifiers = changes
+    .flatMap(({ before, after }) => [before?.email, before?.phone, after.email, after.phone])
+    .filter((text) => text != null);
+  for (let start = 0; start < identifiers.length; start += identifiersPerEvent)
+    await publish(tx, 'accounts_changed', {
+      identifiers: identifiers.slice(start, start + identifiersPerEvent),
+    });
+  return changes.length;
+}
