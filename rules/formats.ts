@@ -35,6 +35,12 @@ export function formatDay(day: Day, language: Language, style: DayStyle = {}): s
   return weekday ? `${name(weekdayNames[language][weekdayOf(day)])}, ${date}` : date;
 }
 
+/** `março de 2026`, `March 2026`. */
+export function formatMonth(day: Day, language: Language): string {
+  const name = monthNames[language][Number(day.slice(5, 7)) - 1];
+  return `${name}${language === 'pt' ? ' de' : ''} ${day.slice(0, 4)}`;
+}
+
 /** `10 mar 2026, 22:30`, in the given zone. */
 export function formatInstant(instant: string, timeZone: string, language: Language): string {
   const { day, time } = wallClock(instant, timeZone);
