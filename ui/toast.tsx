@@ -1,4 +1,4 @@
-import { fontFamilies, useScheme } from '@concierge/theme';
+import { fontFamilies, radius, useColors } from '@concierge/theme';
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { explainFailure } from './failure';
@@ -14,13 +14,24 @@ const aboveTabBar = { bottom: 72 };
 
 /** Draws toasts in a browser; phones have their own. */
 export function ToastHost() {
+  const colors = useColors();
   return (
     <Toaster
-      theme={useScheme()}
       position="bottom-center"
       offset={aboveTabBar}
       mobileOffset={aboveTabBar}
-      toastOptions={{ style: { fontFamily: fontFamilies.regular, fontSize: 14, pointerEvents: 'none' } }}
+      toastOptions={{
+        style: {
+          fontFamily: fontFamilies.regular,
+          fontSize: 14,
+          gap: 12,
+          border: 'none',
+          borderRadius: radius.control,
+          background: colors.text,
+          color: colors.card,
+          pointerEvents: 'none',
+        },
+      }}
     />
   );
 }

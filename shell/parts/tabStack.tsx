@@ -1,6 +1,15 @@
 import { Accent } from '@concierge/theme';
 import { useFeatures } from '@concierge/ui';
 import { Stack } from 'expo-router';
+import { UnitBound } from './unitBound';
+
+export const anchors = {
+  home: { anchor: 'index' },
+  inbox: { anchor: 'inbox' },
+  profile: { anchor: 'profile' },
+};
+
+const isFirstScreen = (name: string) => Object.values(anchors).some(({ anchor }) => anchor === name);
 
 /** One tab's stack. A screen takes the accent of the feature that its route starts with. */
 export function TabStack() {
@@ -10,7 +19,11 @@ export function TabStack() {
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => {
         const owner = features.find(({ name }) => name === route.name.split('/')[0]);
-        return <Accent name={owner?.accent ?? 'purple'}>{children}</Accent>;
+        return (
+          <Accent name={owner?.accent ?? 'purple'}>
+            {isFirstScreen(route.name) ? children : <UnitBound>{children}</UnitBound>}
+          </Accent>
+        );
       }}
     />
   );

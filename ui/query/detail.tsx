@@ -10,8 +10,8 @@ interface DetailProps<Data> {
 
 /** The scaffold of a page that shows one query. Goes inside `<Screen scroll={false}>`. */
 export function Detail<Data>({ query, children }: DetailProps<Data>) {
-  const { data, offline } = useQueryView(query);
-  const refreshControl = usePullToRefresh(query.refetch, offline);
+  const { data } = useQueryView(query);
+  const refreshControl = usePullToRefresh(query.refetch);
   return (
     <>
       <SavedDataBanner query={query} />

@@ -12,6 +12,7 @@ import { type QueryState, useQueryView } from './queryState';
 
 export interface ListQuery<Item> extends QueryState<ListData<Item>> {
   hasNextPage?: boolean;
+  isFetching?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?: () => Promise<unknown>;
 }
@@ -43,12 +44,10 @@ export function List<Item>({
   onRefresh,
 }: ListProps<Item>) {
   const { data, offline } = useQueryView(query);
-  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]), offline);
+  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const rows = listRows(itemsOf(data), keyOf, dayOf);
-  const loadMore = async () => {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    await query.fetchNextPage?.();
-  };
+  // A page asked for during a refetch would cancel it, and one asked for after a failure would loop.
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.error && !offline;
   return (
     <>
       <SavedDataBanner query={query} />
@@ -68,7 +67,7 @@ export function List<Item>({
         }
         ListEmptyComponent={data === undefined ? <QueryFallback query={query} /> : <EmptyState {...empty} />}
         ListFooterComponent={query.isFetchingNextPage ? <LoadingState small /> : <>{footer}</>}
-        onEndReached={loadMore}
+        onEndReached={canLoadMore ? () => query.fetchNextPage?.() : undefined}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         // The default would keep the old first row in place and hide a new one above it.

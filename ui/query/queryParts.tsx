@@ -1,3 +1,4 @@
+import { useOnline } from '@concierge/device';
 import { common, useStrings } from '@concierge/i18n';
 import { useColors } from '@concierge/theme';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
@@ -36,12 +37,13 @@ export function QueryFallback({ query }: { query: QueryState<unknown> }) {
 }
 
 /** A scroll view's `refreshControl`. It spins for a pull only, never for a refetch in the background. */
-export function usePullToRefresh(refresh: () => Promise<unknown>, offline = false) {
+export function usePullToRefresh(refresh: () => Promise<unknown>) {
+  const online = useOnline();
   const colors = useColors();
   const [pulled, setPulled] = useState(false);
   return (
     <RefreshControl
-      refreshing={pulled && !offline}
+      refreshing={pulled && online}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.card}
