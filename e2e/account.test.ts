@@ -1,0 +1,143 @@
+import { links } from '@concierge/rules';
+import { button, expect, expectAccessible, expectSaved, ok, shown, tab, test } from './harness/index.ts';
+
+const notEnabled = 'Your condominium is not enabled for this service';
+
+async function signIn(page, server, email) {
+  await page.goto('/');
+  await page.getByLabel('E-mail or phone').fill(email.toUpperCase());
+  await button(page, 'Send code').click();
+  const field = page.getByRole('textbox', { name: 'Code' });
+  await field.waitFor();
+  await field.fill(server.lastCode(email));
+}
+
+test('acceptance 1: a suspended condominium gets the not-enabled screen, and no way to Home', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await home.condominium.update({ status: 'suspended' });
+  await openApp(home.resident);
+  await expect(shown(page, notEnabled)).toBeVisible();
+  await expectAccessible(page);
+
+  for (const link of [links.home, links.remotes]) {
+    await page.goto(`/app${link}`);
+    await expect(shown(page, notEnabled)).toBeVisible();
+    await expect(page.getByText(home.unit.label)).toHaveCount(0);
+    await expect(page.getByRole('tab')).toHaveCount(0);
+  }
+
+  await button(page, 'Sign out').click();
+  await expect(page.getByLabel('E-mail or phone')).toBeVisible();
+});
+
+test('a suspension in mid-use blocks the app, and lifting it lets the resident back', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  // With a dead socket, only the next request can tell.
+  await page.routeWebSocket(/\/ws/, () => {});
+  await openApp(home.resident);
+  await expect(shown(page, 'Gate remotes')).toBeVisible();
+
+  await page.route(
+    `${server.url}/alerts`,
+    async (route) => {
+      await home.condominium.update({ status: 'suspended' });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await tab(page, 'Inbox').click();
+  await expect(shown(page, notEnabled)).toBeVisible();
+
+  await home.condominium.update({ status: 'active' });
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
+});
+
+test('signs in with a code, and signing out revokes the token and wipes the device', async ({
+  page,
+  server,
+  home,
+}) => {
+  await server.addRemote(home.unit, { serial: 'RC-WIPED' });
+  await signIn(page, server, home.resident.email);
+  await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
+  await expectSaved(page, 'RC-WIPED');
+  const { token } = await page.evaluate(() => JSON.parse(localStorage['concierge.session']));
+
+  await tab(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByLabel('E-mail or phone')).toBeVisible();
+  await expect.poll(async () => (await server.callerFor(token).get('/me')).status).toBe(401);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('a token revoked elsewhere leads back to sign-in, with nothing left on the device', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await openApp(home.resident);
+  await expectSaved(page, home.unit.label);
+  await ok(home.api.post('/auth/sign-out'));
+  await expect(page.getByLabel('E-mail or phone')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('two units: the picker comes first, and each unit keeps its own saved lists', async ({
+  page,
+  server,
+  home,
+  network,
+}) => {
+  const beach = await server.addUnit(home.condominium, { label: 'Casa 7' });
+  await server.addResident(beach, { email: home.resident.email });
+  await server.addRemote(home.unit, { label: 'City car' });
+  await server.addRemote(beach, { label: 'Beach buggy' });
+  const switchTo = async (label) => {
+    await button(page, 'Back').click();
+    await button(page, 'Switch unit').click();
+    await page.getByRole('radio', { name: label }).click();
+    await button(page, 'Gate remotes').click();
+  };
+
+  await signIn(page, server, home.resident.email);
+  await expect(shown(page, 'Choose a unit')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Casa 7').click();
+  await button(page, 'Gate remotes').click();
+  await expect(shown(page, 'Beach buggy')).toBeVisible();
+  await expectSaved(page, 'Beach buggy');
+
+  await network.cut();
+  await switchTo(home.unit.label);
+  await expect(shown(page, 'This needs a connection')).toBeVisible();
+  await expect(page.getByText('Beach buggy')).toHaveCount(0);
+
+  await switchTo('Casa 7');
+  await expect(shown(page, 'Beach buggy')).toBeVisible();
+  await expect(page.getByText('City car')).toHaveCount(0);
+});
+
+test('a first start with no connection says so, and goes on by itself when it returns', async ({
+  page,
+  home,
+  openApp,
+  network,
+}) => {
+  await page.route('**/me', (route) => route.abort());
+  await openApp(home.resident);
+  await network.cut();
+  await page.reload();
+  await expect(shown(page, 'Could not reach the concierge')).toBeVisible();
+  await page.unroute('**/me');
+  await network.restore();
+  await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
+});

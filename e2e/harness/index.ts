@@ -1,0 +1,5 @@
+export { ok } from '@concierge/server/testing';
+export { expect } from '@playwright/test';
+export * from './accessibility.ts';
+export * from './fixtures.ts';
+export * from './screen.ts';
