@@ -12,3 +12,4 @@ export * from './serverUrl';
 export * from './shareFile';
 export * from './storage';
 export type * from './types';
+export * from './useNotificationPermission';

@@ -1,8 +1,14 @@
 import type { Feature } from '@concierge/ui';
 import { account } from './account';
+import { inbox } from './inbox';
+import { profile } from './profile';
+import { remotes } from './remotes';
 
 export const features: Feature[] = [
   // Home shows cards and tiles in this order: account, panic, inbox, remotes, visitors, entries, reports,
   // occurrences, reservations, vehicles, profile.
   account,
+  inbox,
+  remotes,
+  profile,
 ];

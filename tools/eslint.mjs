@@ -60,8 +60,11 @@ export default [
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
+  { files: ['e2e/harness/**'], rules: { 'no-empty-pattern': 'off' } },
   ...Object.entries(layers).map(([name, allowed]) => ({
     files: [`${name}/**`],
+    // The phone tests' set-up starts the real server and reaches into the app's memory.
+    ignores: ['shell/testing/**'],
     plugins: { layout: { rules: { 'stay-inside': stayInside } } },
     rules: {
       'layout/stay-inside': 'error',

@@ -5,6 +5,8 @@ import { explainFailure } from './failure';
 
 export const toast = {
   done: (title: string) => void show({ title, preset: 'done', haptic: 'success', duration: 3 }),
+  /** News, as opposed to the outcome of something that the resident did. */
+  notice: (title: string) => void show({ title, preset: 'none', duration: 5 }),
   /** Takes what a request threw. */
   failed: (error: unknown) =>
     void show({ title: explainFailure(error), preset: 'error', haptic: 'error', duration: 5 }),

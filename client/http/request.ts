@@ -18,8 +18,7 @@ export interface RequestOptions {
 const timeoutMs = 15_000;
 const fileTimeoutMs = 120_000;
 
-// Pinning libraries and the phone's own pin sets all cover XHR.
-const http = axios.create({ adapter: 'xhr' });
+const http = axios.create();
 
 /** Sends a request as the signed-in resident. Fails with an `ApiError`, unless it was cancelled. */
 export async function send<T>(config: AxiosRequestConfig, options: RequestOptions = {}) {

@@ -1,4 +1,4 @@
-import { notifications } from '@concierge/device';
+import { type Notice, notifications } from '@concierge/device';
 import { alertTypes } from '@concierge/rules';
 import type { ResidentRecord } from '../account/standing';
 import type { PushedAlert } from './pushChannel';
@@ -14,10 +14,19 @@ export function isAlertPointer(data: Record<string, unknown>): data is AlertPoin
   );
 }
 
-/** Shows the phone's notification, unless the resident turned its type off. */
-export async function announce(alert: PushedAlert, resident: ResidentRecord) {
-  const { id, resident_id, type, ref_id, title, body } = alert;
-  if (!resident.alert_prefs[type]) return 'silenced';
-  const shown = await notifications.show({ id, title, body, data: { id, resident_id, type, ref_id } });
-  return shown ? 'shown' : 'not_allowed';
+/**
+ * Shows the phone's notification, unless the resident turned its type off. Where the system will not show it,
+ * `inApp` gets it instead.
+ */
+export async function announce(
+  alert: PushedAlert,
+  residents: ResidentRecord[],
+  inApp?: (notice: Notice) => void,
+) {
+  const { id, resident_id, type, ref_id, body } = alert;
+  const resident = residents.find((record) => record.id === resident_id);
+  if (!resident?.alert_prefs[type]) return;
+  const title = residents.length > 1 ? `${alert.title} · ${resident.unit.label}` : alert.title;
+  const notice = { id, title, body, data: { id, resident_id, type, ref_id } };
+  if (!(await notifications.show(notice))) inApp?.(notice);
 }

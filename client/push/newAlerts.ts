@@ -4,16 +4,16 @@ import { isEnabled, type ResidentRecord } from '../account/standing';
 import { getMe, listAlerts } from '../generated';
 import type { PushedAlert } from './pushChannel';
 
-type Offer = (alert: PushedAlert, resident: ResidentRecord) => unknown;
+type Offer = (alert: PushedAlert, residents: ResidentRecord[]) => unknown;
 
 /**
  * The device remembers the ids on the newest page of each inbox. That page only ever moves forward, so an id that is
  * not remembered is new, whatever any clock says.
  */
-async function checkInbox(resident: ResidentRecord, offer: Offer, heardId?: string) {
+async function checkInbox(residentId: string, offer: (alert: PushedAlert) => unknown, heardId?: string) {
   const { token } = useSession.getState();
-  const key = `announced.${resident.id}`;
-  const { items } = await listAlerts({ limit: 50 }, { residentId: resident.id });
+  const key = `announced.${residentId}`;
+  const { items } = await listAlerts({ limit: 50 }, { residentId });
   const saved = await cacheStore.getItem(key);
   // What was there before this device first looked is for the inbox alone.
   const known = new Set<string>(saved ? JSON.parse(saved) : items.map(({ id }) => id));
@@ -22,7 +22,7 @@ async function checkInbox(resident: ResidentRecord, offer: Offer, heardId?: stri
   const signedIn = () => useSession.getState().token === token;
   try {
     for (const alert of [...items].reverse()) {
-      if (!alert.read_at && !known.has(alert.id) && signedIn()) await offer(alert, resident);
+      if (!alert.read_at && !known.has(alert.id) && signedIn()) await offer(alert);
       known.add(alert.id);
     }
   } finally {
@@ -43,7 +43,10 @@ export function checkForAlerts(offer: Offer, heardId?: string): Promise<void> {
   const check = lastCheck.then(async () => {
     if (!useSession.getState().token) return;
     const { residents } = await getMe();
-    const inboxes = residents.filter(isEnabled).map((resident) => checkInbox(resident, offer, heardId));
+    const inboxes = residents
+      .filter(isEnabled)
+      .map(({ id }) => checkInbox(id, (alert) => offer(alert, residents), heardId));
+    // The turn lasts until every inbox is done, even when one fails early.
     await Promise.allSettled(inboxes);
     await Promise.all(inboxes);
   });

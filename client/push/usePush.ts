@@ -1,4 +1,4 @@
-import { notifications } from '@concierge/device';
+import { type Notice, notifications, useNotificationPermission } from '@concierge/device';
 import { useEffect, useEffectEvent } from 'react';
 import { isEnabled } from '../account/standing';
 import { useAccount } from '../account/useAccount';
@@ -10,28 +10,26 @@ interface PushHandlers {
   /** A notification was tapped. */
   onOpen(alert: AlertPointer): void;
   /** An alert that the resident wants to hear of arrived, and the system would not show it. */
-  onUnannounced(alert: PushedAlert): void;
+  onUnannounced(notice: Notice): void;
 }
 
 /** Registers a channel for every unit of the account, and turns its alerts into notifications. */
 export function usePush(channel: PushChannel, { onOpen, onUnannounced }: PushHandlers): void {
   const residents = useAccount().residents.filter(isEnabled);
+  const permission = useNotificationPermission();
   const residentIds = residents.map(({ id }) => id).join();
 
   useEffect(() => {
+    if (!permission) return;
     const register = async () => {
       const push_token = await channel.register();
-      if (!push_token) return;
       for (const residentId of residentIds.split(',')) await setPushToken({ push_token }, { residentId });
     };
     // Delivery does not wait on the token, and the next start sends it again.
     register().catch(() => undefined);
-  }, [channel, residentIds]);
+  }, [channel, residentIds, permission]);
 
-  const hear = useEffectEvent(async (alert: PushedAlert) => {
-    const resident = residents.find(({ id }) => id === alert.resident_id);
-    if (resident && (await announce(alert, resident)) === 'not_allowed') onUnannounced(alert);
-  });
+  const hear = useEffectEvent((alert: PushedAlert) => announce(alert, residents, onUnannounced));
   useEffect(() => channel.onMessage((alert) => hear(alert)), [channel]);
 
   const tapped = useEffectEvent((data: Record<string, unknown>) => {

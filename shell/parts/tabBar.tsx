@@ -1,6 +1,8 @@
 import { useResident } from '@concierge/client';
+import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
+import { useUnread } from '@concierge/features/inbox/useUnread';
 import { useStrings } from '@concierge/i18n';
-import { useColors } from '@concierge/theme';
+import { fontFamilies, useColors } from '@concierge/theme';
 import { Icon, type IconDefinition, TimeZoneContext } from '@concierge/ui';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
@@ -22,6 +24,8 @@ export function TabBar() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { condominium } = useResident();
+  const { total: count } = useUnread();
+  useAlertDelivery();
   return (
     <TimeZoneContext value={condominium.time_zone}>
       <Tabs
@@ -34,7 +38,17 @@ export function TabBar() {
         }}
       >
         <Tabs.Screen name="(home)" options={tab(t('tabs.home'), faHouse)} />
-        <Tabs.Screen name="(inbox)" options={tab(t('tabs.inbox'), faInbox)} />
+        <Tabs.Screen
+          name="(inbox)"
+          options={{
+            ...tab(t('tabs.inbox'), faInbox),
+            ...(count > 0 && {
+              tabBarBadge: count > 99 ? '99+' : count,
+              tabBarBadgeStyle: { color: colors.onAccent, fontFamily: fontFamilies.semibold, fontSize: 11 },
+              tabBarAccessibilityLabel: t('tabs.inboxUnread', { count }),
+            }),
+          }}
+        />
         <Tabs.Screen name="(profile)" options={tab(t('tabs.profile'), faUser)} />
       </Tabs>
     </TimeZoneContext>

@@ -1,7 +1,1 @@
-import { useStrings } from '@concierge/i18n';
-import { Screen } from '@concierge/ui';
-import { strings } from '../../../parts/strings';
-
-export default function ProfileRoute() {
-  return <Screen large title={useStrings(strings)('tabs.profile')} />;
-}
+export { ProfileScreen as default } from '@concierge/features/profile/screens/profile';

@@ -1,0 +1,26 @@
+import { refreshLists, useMarkAllAlertsRead } from '@concierge/client';
+import { useOnline } from '@concierge/device';
+import { useStrings } from '@concierge/i18n';
+import { toast } from '@concierge/ui';
+import { strings } from '../strings';
+import { useUnread } from '../useUnread';
+import { CountAndAction } from './countAndAction';
+
+/** `upTo` is the newest alert on screen: one that arrives as the finger comes down stays unread. */
+export function MarkAllRead({ upTo }: { upTo: string }) {
+  const t = useStrings(strings);
+  const online = useOnline();
+  const count = useUnread().here?.count;
+  const markAll = useMarkAllAlertsRead({
+    mutation: { onSuccess: () => refreshLists('/alerts'), onError: toast.failed },
+  });
+  if (!count) return null;
+  return (
+    <CountAndAction
+      count={count}
+      action={t('markAll')}
+      disabled={!online || markAll.isPending}
+      onPress={() => markAll.mutate({ data: { up_to: upTo } })}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
+import { radius, space, useColors } from '@concierge/theme';
+import { Column, Row, Text, Touchable } from '@concierge/ui';
+import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
+import { strings } from '../strings';
+import { useOpenAlert } from '../useOpenAlert';
+import { useUnread } from '../useUnread';
+import { AlertBadge } from './alertBadge';
+import { CountAndAction } from './countAndAction';
+
+/** Narrow enough that the next card shows its edge on the smallest phone. */
+const cardWidth = 272;
+
+/** Home's row of unread alerts, from every unit of the account, newest first. */
+export function UnreadRow() {
+  const t = useStrings(strings);
+  const colors = useColors();
+  const open = useOpenAlert();
+  const { units, here, total } = useUnread();
+  const cards = units
+    .flatMap((unit) =>
+      unit.alerts.map((alert) => ({ alert, otherUnit: unit !== here && unit.resident.unit.label })),
+    )
+    .sort((a, b) => Date.parse(b.alert.created_at) - Date.parse(a.alert.created_at));
+  if (cards.length === 0) return null;
+
+  return (
+    <Column gap="tight">
+      <CountAndAction count={total} action={t('seeAll')} onPress={() => router.navigate(links.inbox)} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -space.margin }}
+        contentContainerStyle={{ flexGrow: 1, gap: space.gap, paddingHorizontal: space.margin }}
+      >
+        {cards.map(({ alert, otherUnit }) => (
+          <Touchable
+            key={alert.id}
+            feedback="shrink"
+            onPress={() => open(alert)}
+            style={{
+              width: cardWidth,
+              flexGrow: 1,
+              padding: space.inner,
+              borderRadius: radius.surface,
+              backgroundColor: colors.card,
+            }}
+          >
+            <Row gap="inner">
+              <AlertBadge type={alert.type} />
+              <Column flex={1} gap={2}>
+                <Text kind="label">{alert.title}</Text>
+                <Text kind="detail" numberOfLines={otherUnit ? 1 : 2}>
+                  {alert.body}
+                </Text>
+                {otherUnit && (
+                  <Text kind="label" color="accent" numberOfLines={1}>
+                    {otherUnit}
+                  </Text>
+                )}
+              </Column>
+            </Row>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </Column>
+  );
+}

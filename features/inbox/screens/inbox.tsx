@@ -1,0 +1,65 @@
+import { itemsOf, useListAlertsInfinite } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
+import { AgendaCard, Chip, List, Screen, useDates } from '@concierge/ui';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { AlertBadge } from '../components/alertBadge';
+import { type AlertFilter, AlertFilters } from '../components/alertFilters';
+import { MarkAllRead } from '../components/markAllRead';
+import { OtherUnits } from '../components/otherUnits';
+import { strings } from '../strings';
+import { useOpenAlert } from '../useOpenAlert';
+
+export function InboxScreen() {
+  const t = useStrings(strings);
+  const dates = useDates();
+  const open = useOpenAlert();
+  const [filter, setFilter] = useState<AlertFilter>({});
+  const query = useListAlertsInfinite(filter);
+  const [newest] = itemsOf(query.data);
+
+  const empty =
+    filter.type || filter.unread
+      ? {
+          title: t('noMatch.title'),
+          body: t('noMatch.body'),
+          action: { label: t('noMatch.action'), onPress: () => setFilter({}) },
+        }
+      : { title: t('empty.title'), body: t('empty.body') };
+
+  return (
+    <Screen
+      large
+      title={t('title')}
+      scroll={false}
+      action={<Chip icon={faEnvelope} label={t('messages')} onPress={() => router.push(links.messages)} />}
+    >
+      <List
+        query={query}
+        keyOf={(alert) => alert.id}
+        dayOf={(alert) => dates.dayOf(alert.created_at)}
+        empty={{ icon: faInbox, ...empty }}
+        header={
+          <>
+            <OtherUnits />
+            <AlertFilters filter={filter} onChange={setFilter} />
+            {newest && !filter.type && <MarkAllRead upTo={newest.created_at} />}
+          </>
+        }
+        renderItem={(alert) => (
+          <AgendaCard
+            title={alert.title}
+            detail={alert.body}
+            time={dates.time(alert.created_at)}
+            unread={!alert.read_at}
+            leading={<AlertBadge type={alert.type} />}
+            onPress={() => open(alert)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { type AlertPointer, markAlertRead, refreshLists, useAccount } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
+import { useSession } from '@concierge/state';
+import { toast, useFeatures } from '@concierge/ui';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { strings } from './strings';
+
+/** Goes to the unit of another of the account's records, and says so. */
+export function useSwitchUnit() {
+  const t = useStrings(strings);
+  const { residents } = useAccount();
+  return (id: string) => {
+    const { residentId, chooseResident } = useSession.getState();
+    const resident = residents.find((record) => record.id === id);
+    if (!resident || id === residentId) return;
+    chooseResident(id);
+    toast.notice(t('switched', { unit: resident.unit.label }));
+  };
+}
+
+/** Marks an alert read and opens what it is about, in the unit that it belongs to. */
+export function useOpenAlert() {
+  const features = useFeatures();
+  const switchUnit = useSwitchUnit();
+  const markRead = useMutation({
+    mutationFn: ({ id, resident_id }: AlertPointer) =>
+      markAlertRead(id, { read: true }, { residentId: resident_id }),
+    // Marking twice does no harm, so an alert opened offline is marked when the connection returns.
+    networkMode: 'online',
+    retry: 2,
+    onSuccess: () => refreshLists('/alerts'),
+  });
+
+  return (alert: AlertPointer & { read_at?: string | null }) => {
+    switchUnit(alert.resident_id);
+    if (!alert.read_at) markRead.mutate(alert);
+    const linkTo = features.find(({ alertLinks }) => alertLinks?.[alert.type])?.alertLinks?.[alert.type];
+    router.navigate(linkTo && alert.ref_id ? linkTo(alert.ref_id) : links.inbox);
+  };
+}

@@ -1,0 +1,29 @@
+import { isEnabled, listAlerts, useAccount, useResident } from '@concierge/client';
+import { useQueries } from '@tanstack/react-query';
+
+/** Enough for Home's row. */
+const limit = 6;
+
+/** The newest unread alerts and their count, in the chosen unit and in each of the account's others. */
+export function useUnread() {
+  const chosenId = useResident().id;
+  const residents = useAccount().residents.filter(isEnabled);
+  const results = useQueries({
+    queries: residents.map(({ id }) => ({
+      queryKey: ['/alerts', 'unread', id],
+      queryFn: ({ signal }: { signal: AbortSignal }) =>
+        listAlerts({ unread: 'true', limit }, { residentId: id }, signal),
+      meta: { saved: id === chosenId },
+    })),
+  });
+  const units = residents.map((resident, index) => {
+    const { items = [], unread_count = 0 } = results[index]?.data ?? {};
+    return { resident, alerts: items, count: unread_count };
+  });
+  return {
+    units,
+    here: units.find(({ resident }) => resident.id === chosenId),
+    elsewhere: units.filter(({ resident, count }) => resident.id !== chosenId && count > 0),
+    total: units.reduce((sum, { count }) => sum + count, 0),
+  };
+}

@@ -1,0 +1,40 @@
+import { useGetRemote } from '@concierge/client';
+import { batteryChartDays } from '@concierge/rules';
+import { BlockRow, Detail, Group, Screen } from '@concierge/ui';
+import { useLocalSearchParams } from 'expo-router';
+import { BatteryChart } from '../components/batteryChart';
+import { CallConcierge } from '../components/callConcierge';
+import { RemoteFacts } from '../components/remoteFacts';
+import { RemoteStatus } from '../components/remoteStatus';
+import { needsBattery } from '../condition';
+import { useRemoteWords } from '../useRemoteWords';
+
+export function RemoteScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t, nameOf } = useRemoteWords();
+  const query = useGetRemote(id);
+  return (
+    <Screen
+      title={query.data ? nameOf(query.data) : t('one')}
+      subtitle={query.data?.label ? t('one') : undefined}
+      scroll={false}
+      footer={<CallConcierge urgent={!query.data || needsBattery(query.data)} />}
+    >
+      <Detail query={query}>
+        {(remote) => (
+          <>
+            <RemoteStatus remote={remote} />
+            {remote.last_seen && (
+              <Group title={t('chart.title', { days: batteryChartDays })}>
+                <BlockRow>
+                  <BatteryChart history={remote.history} />
+                </BlockRow>
+              </Group>
+            )}
+            <RemoteFacts remote={remote} />
+          </>
+        )}
+      </Detail>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RemoteScreen as default } from '@concierge/features/remotes/screens/remote';

@@ -1,0 +1,1 @@
+export { RemotesScreen as default } from '@concierge/features/remotes/screens/remotes';

@@ -1,0 +1,2 @@
+import '@concierge/client/background';
+import 'expo-router/entry';
