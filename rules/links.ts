@@ -28,6 +28,7 @@ export const links = {
   vehicle: (id: string) => `/vehicles/${id}`,
 
   package: (id: string) => `/packages/${id}`,
+  messages: '/messages',
   message: (id: string) => `/messages/${id}`,
   thread: (senderRole: string) => `/messages/from/${senderRole}`,
 } as const;
