@@ -8,6 +8,7 @@ export * from './http/apiError';
 export * from './http/download';
 export type { RequestOptions } from './http/request';
 export * from './http/useIdempotencyKey';
+export * from './http/usePhotos';
 export { useFrames } from './live/frames';
 export type { AlertPointer } from './push/announce';
 export * from './push/devicePushChannel';

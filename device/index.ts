@@ -6,6 +6,7 @@ export * from './foreground';
 export * from './haptics';
 export * from './language';
 export * from './notifications';
+export * from './photos';
 export * from './randomId';
 export * from './secureStore';
 export * from './serverUrl';

@@ -32,6 +32,11 @@ export const common = defineStrings('common', {
       offline: 'No connection. Check it and try again.',
       unknown: 'Something went wrong. Try again in a moment.',
     },
+    photo: {
+      camera: 'Camera',
+      gallery: 'Gallery',
+      unreadable: 'That file is not a photo that this device can read. Choose a JPEG or PNG.',
+    },
     discard: {
       title: 'Discard your changes?',
       body: 'What you typed has not been saved.',
@@ -69,6 +74,11 @@ export const common = defineStrings('common', {
       title: 'Não foi possível carregar',
       offline: 'Sem conexão. Verifique e tente de novo.',
       unknown: 'Algo deu errado. Tente de novo em instantes.',
+    },
+    photo: {
+      camera: 'Câmera',
+      gallery: 'Galeria',
+      unreadable: 'Este aparelho não consegue ler esse arquivo. Escolha uma foto em JPEG ou PNG.',
     },
     discard: {
       title: 'Descartar as alterações?',

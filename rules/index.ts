@@ -6,5 +6,6 @@ export * from './contact.ts';
 export * from './fields.ts';
 export * from './formats.ts';
 export * from './links.ts';
+export * from './photos.ts';
 export * from './signIn.ts';
 export * from './wording.ts';

@@ -18,6 +18,7 @@ export * from './group';
 export { goBack } from './header';
 export * from './icon';
 export * from './layout';
+export * from './photo';
 export * from './query/detail';
 export * from './query/list';
 export * from './query/queryParts';

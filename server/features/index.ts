@@ -4,3 +4,4 @@ export { buildings } from './buildings/index.ts';
 export { alerts } from './alerts/index.ts';
 export { remotes } from './remotes/index.ts';
 export { sockets } from './sockets/index.ts';
+export { photos } from './photos/index.ts';

@@ -6,6 +6,7 @@ import { openTestDatabase } from './database.ts';
 export * from './builders.ts';
 export * from './caller.ts';
 export * from './database.ts';
+export * from './photos.ts';
 
 /**
  * The real server on loopback and an empty database, with a clock that tests set and codes that they can read. It takes

@@ -1,3 +1,4 @@
 // Migrations run in the order of these names. One that has been released never changes.
 export { m0001Accounts } from './0001Accounts.ts';
 export { m0002Remotes } from './0002Remotes.ts';
+export { m0005Photos } from './0005Photos.ts';

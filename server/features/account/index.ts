@@ -5,6 +5,7 @@ import type { Feature } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
 import { noContent } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
+import { photoRoutes } from './photo.ts';
 import { accountShape, alertPrefsShape, loadAccount } from './records.ts';
 
 export const account: Feature = {
@@ -22,7 +23,10 @@ export const account: Feature = {
     );
   },
 
-  resident(routes, { db }) {
+  async resident(routes, context) {
+    const { db } = context;
+    await photoRoutes(routes, context);
+
     routes.patch(
       '/me',
       {

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import type { AddRoutes } from '../../context.ts';
+import { publish } from '../../realtime/events.ts';
+import { cleanPhotos, dropPhoto, storePhotos } from '../photos/store.ts';
+import { acceptPhotos, photoField } from '../photos/upload.ts';
+import { lockOwnRecords } from './ownRecords.ts';
+import { accountShape, loadAccount } from './records.ts';
+
+export const photoRoutes: AddRoutes = async (routes, { db, clock }) => {
+  await acceptPhotos(routes, 'photo', 1);
+  routes.put(
+    '/me/photo',
+    {
+      schema: {
+        operationId: 'setMyPhoto',
+        summary: "Set the profile photo, in each of this person's units",
+        consumes: ['multipart/form-data'],
+        body: z.object({ photo: photoField }),
+        response: { 200: accountShape },
+      },
+    },
+    async ({ body, resident, session }) => {
+      const photos = await cleanPhotos([body.photo], 'photo');
+      await db.transaction().execute(async (tx) => {
+        for (const { id, photo_url: replaced } of await lockOwnRecords(tx, session.identifier, resident.id)) {
+          const [photo_url] = await storePhotos(tx, id, photos, clock.now());
+          await tx.updateTable('residents').set({ photo_url }).where('id', '=', id).execute();
+          if (replaced) await dropPhoto(tx, replaced);
+        }
+        await publish(tx, 'resident_frame', { residentId: resident.id, frame: { type: 'account_changed' } });
+      });
+      return loadAccount(db, session.identifier);
+    },
+  );
+};

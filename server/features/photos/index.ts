@@ -1,0 +1,47 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Feature } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
+import { notFound } from '../../http/errors.ts';
+import { idParams } from '../../http/shapes.ts';
+
+const response = {
+  200: {
+    description: 'The photo',
+    content: { 'image/jpeg': { schema: z.custom<Uint8Array>().meta({ type: 'string', format: 'binary' }) } },
+  },
+};
+
+const photoById = (db: Db, id: string) => db.selectFrom('photos').select('jpeg').where('id', '=', id);
+
+async function sendPhoto(reply: FastifyReply, photo: ReturnType<typeof photoById>) {
+  const { jpeg } = await photo.executeTakeFirstOrThrow(notFound);
+  reply.type('image/jpeg');
+  return jpeg;
+}
+
+export const photos: Feature = {
+  resident(routes, { db }) {
+    routes.get(
+      '/photos/:id',
+      {
+        schema: {
+          operationId: 'getPhoto',
+          summary: 'A photo that this resident sent',
+          params: idParams,
+          response,
+        },
+      },
+      ({ params, resident }, reply) =>
+        sendPhoto(reply, photoById(db, params.id).where('resident_id', '=', resident.id)),
+    );
+  },
+
+  provider(routes, { db }) {
+    routes.get(
+      '/photos/:id',
+      { schema: { operationId: 'getAnyPhoto', summary: "Any resident's photo", params: idParams, response } },
+      ({ params }, reply) => sendPhoto(reply, photoById(db, params.id)),
+    );
+  },
+};
