@@ -1,0 +1,80 @@
+import { expect, test } from 'vitest';
+import {
+  addDays,
+  documentField,
+  explainFields,
+  formatDay,
+  formatMinutes,
+  instantField,
+  line,
+  monthEnd,
+  monthStart,
+  normalizePhone,
+  pickLanguage,
+  wallClock,
+} from './index.ts';
+
+test.each([
+  ['(11) 98765-4321', '+5511987654321'],
+  ['0 21 11 98765-4321', '+5511987654321'],
+  ['+55 011 98765-4321', '+5511987654321'],
+  ['\u202a+55 11 98765\u20114321\u202c', '+5511987654321'],
+  ['11 8765-4321', '+5511987654321'],
+  ['5532221234', '+555532221234'],
+  ['+351 912 345 678', '+351912345678'],
+  ['98765-4321', undefined],
+  ['11 98765-4321 / 11 3222-1234', undefined],
+])('the phone %j is %s', (typed, stored) => expect(normalizePhone(typed)).toBe(stored));
+
+test.each([
+  ['123.456.789-00', '12345678900'],
+  [' 12.345.678-x', '12345678X'],
+  ['1.234', undefined],
+  ['1'.repeat(21), undefined],
+  ['12345é', undefined],
+])('the document %j is %s', (typed, stored) => expect(documentField.safeParse(typed).data).toBe(stored));
+
+test.each([
+  ['2026-03-10T22:30', true],
+  ['2026-03-10 22:30:00.123456-0300', true],
+  ['2026-02-29T10:00Z', false],
+  ['2026-03-10T24:00Z', false],
+  ['2026-03-10', false],
+  ['0001-01-01T00:00Z', false],
+])('the instant %s is readable: %s', (text, readable) =>
+  expect(instantField.safeParse(text).success).toBe(readable),
+);
+
+test('a line folds white space, composes accents and explains what it refuses', () => {
+  expect(line(20).parse(' Joa\u0303o\n Silva ')).toBe('João Silva');
+  const why = (text) => explainFields(line(5).safeParse(text, { reportInput: true }).error.issues).body.en;
+  expect([undefined, ' ', 'abcdef', 'a\0', '\ud800'].map(why)).toEqual([
+    'Fill in this field.',
+    'Fill in this field.',
+    'Use at most 5 characters.',
+    'Remove the control characters.',
+    'Remove the control characters.',
+  ]);
+});
+
+test("days and times are the condominium's", () => {
+  expect(wallClock('2026-03-11T01:30Z', 'America/Sao_Paulo')).toEqual({ day: '2026-03-10', time: '22:30' });
+  expect(wallClock('2026-03-11T04:00Z', 'America/Manaus')).toEqual({ day: '2026-03-11', time: '00:00' });
+  expect([addDays('2028-03-01', -1), monthStart('2026-03-31', -1), monthEnd('2026-12-05')]).toEqual([
+    '2028-02-29',
+    '2026-02-01',
+    '2026-12-31',
+  ]);
+});
+
+test('dates and lengths are worded in both languages', () => {
+  expect(formatDay('2026-03-10', 'pt', { weekday: true })).toBe('terça-feira, 10 de março de 2026');
+  expect(formatDay('2026-03-10', 'en', { short: true, year: false })).toBe('10 Mar');
+  expect([45, 240, 1565].map(formatMinutes)).toEqual(['45 min', '4 h', '26 h 5 min']);
+  expect(['en-US,pt;q=0.5', 'es, pt-BR', 'fr', undefined].map(pickLanguage)).toEqual([
+    'en',
+    'pt',
+    'pt',
+    'pt',
+  ]);
+});
