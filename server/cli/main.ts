@@ -14,6 +14,15 @@ program
   .description('run the server, set up by the environment')
   .action(async () => (await import('./serve.ts')).serve());
 
+program
+  .command('import')
+  .description('load units, residents and remotes into a running server, all or nothing')
+  .argument('<file>', 'a CSV file')
+  .requiredOption('--condominium <id>', 'the condominium to load them into')
+  .option('--moved-in <date>', 'the move-in date for rows without one, such as 31/12/2024')
+  .option('--dry-run', 'check the file and show what would change')
+  .action(async (file, options) => (await import('./importRoster.ts')).importRoster(file, options));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -5,3 +5,5 @@ export { alerts } from './alerts/index.ts';
 export { remotes } from './remotes/index.ts';
 export { sockets } from './sockets/index.ts';
 export { photos } from './photos/index.ts';
+export { roster } from './roster/index.ts';
+export { reference } from './reference/index.ts';

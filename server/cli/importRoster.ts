@@ -1,0 +1,54 @@
+import { readFile, stat } from 'node:fs/promises';
+import { ensureString } from 'ensure-string';
+import type { RosterReply } from '../features/roster/index.ts';
+import { StartupError } from '../startupError.ts';
+import { callProvider, ProviderRefusal } from './providerApi.ts';
+
+/** Half of what the server takes, which leaves room for accents and quotes to grow in JSON. */
+const maxFileBytes = 2 * 1024 * 1024;
+
+export interface ImportOptions {
+  condominium: string;
+  movedIn?: string;
+  dryRun?: boolean;
+}
+
+async function readText(file: string): Promise<string> {
+  try {
+    if ((await stat(file)).size <= maxFileBytes) return ensureString(await readFile(file));
+  } catch (error) {
+    throw new StartupError(`Cannot read ${file} (${(error as NodeJS.ErrnoException).code}).`);
+  }
+  throw new StartupError(`${file} is over 2 MB. Split it into smaller files.`);
+}
+
+function explain(error: unknown, file: string, condominium: string): unknown {
+  if (!(error instanceof ProviderRefusal)) return error;
+  if (error.status === 404)
+    return new StartupError(`--condominium: the server has no condominium ${condominium}.`);
+  if (!error.body.fields) return error;
+  const places: Record<string, string> = { file, moved_in_on: '--moved-in' };
+  const problems = Object.entries(error.body.fields).map(
+    ([where, what]) => `${places[where] ?? `${file}, ${where}`}: ${what}`,
+  );
+  return new StartupError([...problems, 'Nothing was imported.'].join('\n'));
+}
+
+export async function importRoster(
+  file: string,
+  { condominium, movedIn, dryRun }: ImportOptions,
+): Promise<void> {
+  const body = { csv: await readText(file), moved_in_on: movedIn, dry_run: dryRun };
+  const response = await callProvider(
+    'POST',
+    `/condominiums/${encodeURIComponent(condominium)}/roster`,
+    body,
+  ).catch((error: unknown) => {
+    throw explain(error, file, condominium);
+  });
+  const { notes, ...kinds } = (await response.json()) as RosterReply;
+  for (const [kind, { added, changed, unchanged }] of Object.entries(kinds))
+    console.log(`${`${kind}:`.padEnd(11)}${added} added, ${changed} changed, ${unchanged} unchanged`);
+  for (const note of notes) console.log(`Note: ${note}`);
+  if (dryRun) console.log('Dry run: nothing was saved.');
+}

@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { type Day, serialKey } from '@concierge/rules';
+import { sql } from 'kysely';
+import { jsonb } from '../../database/sqlParts.ts';
+import type { Db } from '../../database/tables.ts';
+import { lockRoster, saveResidents } from '../buildings/saveResidents.ts';
+import { saveRemotes } from '../remotes/saveRemotes.ts';
+import { unitKey } from './cells.ts';
+import type { Roster } from './readRoster.ts';
+
+interface Target {
+  condominiumId: string;
+  timeZone: string;
+  /** For rows without a move-in date. */
+  movedInOn: Day | undefined;
+  now: Date;
+}
+
+const tally = (listed: number, added: number, written: number) => ({
+  added,
+  changed: written - added,
+  unchanged: listed - written,
+});
+
+async function loadUnits(tx: Db, { units }: Roster, { condominiumId, now }: Target) {
+  const stored = await tx
+    .selectFrom('units')
+    .select(['id', 'label'])
+    .where('condominium_id', '=', condominiumId)
+    .orderBy('created_at', 'desc')
+    .orderBy('id')
+    .execute();
+  const ids = new Map(stored.map(({ id, label }) => [unitKey(label), id]));
+  const added = [...units].flatMap(([key, label]) => (ids.has(key) ? [] : { id: randomUUID(), label }));
+  await sql`
+    insert into units (id, condominium_id, label, created_at)
+    select id, ${condominiumId}, label, ${now} from jsonb_to_recordset(${jsonb(added)}) as (id uuid, label text)`.execute(
+    tx,
+  );
+  for (const { id, label } of added) ids.set(unitKey(label), id);
+  return { idOf: (key: string) => ids.get(key) ?? '', counts: tally(units.size, added.length, added.length) };
+}
+
+async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
+  const stored = await tx
+    .selectFrom('residents')
+    .innerJoin('units', 'units.id', 'residents.unit_id')
+    .select(['residents.id', 'unit_id', 'document', 'provided', 'moved_out'])
+    .where('condominium_id', '=', target.condominiumId)
+    .orderBy('moved_out', 'desc')
+    .execute();
+  const known = new Map(stored.map((resident) => [resident.unit_id + resident.document, resident]));
+  const rows = roster.residents.map((row) => ({
+    ...row,
+    before: known.get(unitIdOf(row.unit) + row.document),
+  }));
+
+  // A blank cell, or a column that this file lacks, takes nothing away.
+  const given = rows.map(({ before, unit, name, document, email, phone, moved_in_on }) => ({
+    id: before?.id ?? randomUUID(),
+    unit_id: unitIdOf(unit),
+    name,
+    document,
+    email: email ?? before?.provided.email ?? null,
+    phone: phone ?? before?.provided.phone ?? null,
+    moved_in_on: moved_in_on ?? target.movedInOn,
+  }));
+  const written = await saveResidents(tx, given, target.timeZone, target.now);
+
+  const added = rows.filter(({ before }) => !before);
+  const listed = new Set(given.map(({ id }) => id));
+  return {
+    counts: tally(rows.length, added.length, written),
+    undated: target.movedInOn ? [] : added.filter(({ moved_in_on }) => !moved_in_on),
+    unreachable: rows.filter((_, index) => !given[index]?.email && !given[index]?.phone),
+    movedOut: rows.filter(({ before }) => before?.moved_out),
+    unlisted: rows.length && stored.filter(({ id, moved_out }) => !moved_out && !listed.has(id)).length,
+  };
+}
+
+async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
+  const stored = await tx
+    .selectFrom('remotes')
+    .select(['id', 'serial_key', 'label', 'unit_id'])
+    .where('condominium_id', '=', target.condominiumId)
+    .execute();
+  const known = new Map(stored.map((remote) => [remote.serial_key, remote]));
+  const rows = roster.remotes.map((row) => ({ ...row, before: known.get(serialKey(row.serial)) }));
+  const given = rows.map(({ before, unit, serial, label }) => ({
+    id: before?.id ?? randomUUID(),
+    unit_id: unitIdOf(unit),
+    serial,
+    label: label ?? before?.label ?? null,
+  }));
+  const written = await saveRemotes(tx, given, target.condominiumId, target.now);
+  return {
+    counts: tally(rows.length, rows.filter(({ before }) => !before).length, written),
+    reassigned: rows.filter(({ before, unit }) => before && before.unit_id !== unitIdOf(unit)),
+  };
+}
+
+/** E-mails and phones of this condominium that reach more than one unit, here or elsewhere. */
+async function sharedIdentifiers(tx: Db, condominiumId: string) {
+  const { rows } = await sql<{ identifier: string; units: string }>`
+    with held as (
+      select identifier, units.id, units.condominium_id, condominiums.name, units.label
+      from residents
+      join units on units.id = residents.unit_id
+      join condominiums on condominiums.id = units.condominium_id
+      cross join unnest(array[email, phone]) as identifier
+      where identifier is not null and not moved_out
+    )
+    select identifier,
+      string_agg(distinct label || case when condominium_id = ${condominiumId} then '' else ' (' || name || ')' end, ', ') as units
+    from held
+    group by identifier
+    having count(distinct id) > 1 and bool_or(condominium_id = ${condominiumId})
+    order by identifier`.execute(tx);
+  return rows;
+}
+
+function onLines(rows: { line: number }[], note: string): string[] {
+  const lines = [...new Set(rows.map(({ line }) => line))];
+  return lines.length ? [`${lines.length > 1 ? 'Lines' : 'Line'} ${lines.join(', ')}: ${note}`] : [];
+}
+
+/** Adds and updates what a roster lists, and removes nothing. Call it in a transaction. */
+export async function loadRoster(tx: Db, roster: Roster, target: Target) {
+  await lockRoster(tx, target.condominiumId);
+  const units = await loadUnits(tx, roster, target);
+  const residents = await loadResidents(tx, roster, target, units.idOf);
+  const remotes = await loadRemotes(tx, roster, target, units.idOf);
+  const shared = await sharedIdentifiers(tx, target.condominiumId);
+  return {
+    units: units.counts,
+    residents: residents.counts,
+    remotes: remotes.counts,
+    notes: [
+      ...roster.ignoredHeadings.map(
+        (heading) => `The column ${JSON.stringify(heading)} is not one that is read.`,
+      ),
+      ...shared.map(({ identifier, units }) => `${identifier} signs in to several units: ${units}.`),
+      ...onLines(
+        residents.undated,
+        'no move-in date, so their history starts today. Give one in the file or with --moved-in.',
+      ),
+      ...onLines(residents.unreachable, 'no e-mail or phone, so they cannot sign in.'),
+      ...onLines(residents.movedOut, 'recorded as moved out, which an import does not undo.'),
+      ...onLines(remotes.reassigned, 'the remote moves here from another unit.'),
+      ...(residents.unlisted
+        ? [`Current residents who are not in this file keep their access: ${residents.unlisted}.`]
+        : []),
+    ],
+  };
+}
