@@ -52,7 +52,7 @@ export const unitKey = (label: string) => fold(label).replace(/\s+/g, ' ');
 const intact = z
   .string()
   .refine(
-    (text) => !/^\d([.,]\d+)?E\+\d+$|^\d{4,}[.,]00?$/i.test(text),
+    (text) => !/^\d([.,]\d+)?E\+\d+$|^\d+[.,]00?$/i.test(text),
     because('The spreadsheet turned this into a number. Format the column as text and type it again.'),
   );
 
@@ -65,3 +65,10 @@ export const cellFields = {
   serial: intact.pipe(serialField),
   label: remoteSchema.shape.label,
 };
+
+/** `#REF!`, `#N/D` and their like. */
+export const isSpreadsheetError = (text: string) => /^(#[A-ZÚ/0]+[!?]|#N\/[AD]|#{3,}|NaN)$/.test(text);
+
+/** A total or a remark under the table, which would otherwise become a vacant unit. */
+export const isFootnote = (text: string) =>
+  /^(total|subtotal|fonte|source|obs|gerado|emitido|#)|:/i.test(text);

@@ -1,6 +1,14 @@
 import { type Day, explainIssue, serialKey } from '@concierge/rules';
 import type { z } from 'zod';
-import { cellFields, dayFirstField, nameBlock, restoreCpfZeros, unitKey } from './cells.ts';
+import {
+  cellFields,
+  dayFirstField,
+  isFootnote,
+  isSpreadsheetError,
+  nameBlock,
+  restoreCpfZeros,
+  unitKey,
+} from './cells.ts';
 import { type ColumnName, findColumns, headingKey } from './columns.ts';
 import { readSheet, refuseRoster, type SheetRow } from './sheet.ts';
 
@@ -61,6 +69,10 @@ class RowReader {
   }
 
   read<Value>(column: ColumnName, field: z.ZodType<Value>, text = this.cell(column).text): Value | undefined {
+    if (isSpreadsheetError(text)) {
+      this.problems.push(`${this.cell(column).heading}: The spreadsheet left the error ${text} here.`);
+      return undefined;
+    }
     const { data, error } = field.safeParse(text, { reportInput: true });
     const [issue] = error?.issues ?? [];
     if (issue) {
@@ -140,13 +152,13 @@ export function readRoster(csv: string, today: Day): Roster {
       number && row.read('unit', cellFields.unit, `${nameBlock(block.heading, block.text)} ${number}`);
     const resident = readResident(row, dateField);
     const listed = readRemotes(row);
-    if (
-      !resident &&
-      listed.length === 0 &&
-      label &&
-      /^(total|subtotal|fonte|source|obs|gerado|emitido|#)|:/i.test(label)
-    )
-      row.problems.push(`${JSON.stringify(label)} looks like a note, not a unit. Delete this row.`);
+    const opening = sheetRow.cells.find(Boolean) ?? '';
+    if (!resident && isFootnote(opening))
+      row.problems.splice(
+        0,
+        Infinity,
+        `${JSON.stringify(opening.slice(0, 60))} looks like a note, not a unit. Delete this row.`,
+      );
     else if (block.text === '' && columns.block.length > 0 && label)
       row.problems.push(`${block.heading}: Missing.`);
 

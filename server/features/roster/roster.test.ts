@@ -86,6 +86,7 @@ Lima";11122233301;;;A1
 101;Eva;11122233301;;;
 105;;;;;a1
 106;Gil;11122233306;;;;extra
+107.0;#REF!;11122233307;;;
 Total: 7`;
   expect((await load(condominium, csv)).body.fields).toEqual({
     'line 6': expect.stringMatching(/^CPF "1,11222E\+10": The spreadsheet turned/),
@@ -94,7 +95,8 @@ Total: 7`;
     'line 9': 'Line 4 has the same unit and document with another name.',
     'line 10': 'Line 4 has the same remote with another unit.',
     'line 11': expect.stringContaining('more cells'),
-    'line 12': expect.stringContaining('looks like a note'),
+    'line 12': expect.stringMatching(/^Unidade "107.0": The spreadsheet .* Nome: .* error #REF!/),
+    'line 13': expect.stringContaining('looks like a note'),
   });
   expect(await contents(condominium)).toEqual([]);
 });
@@ -106,6 +108,11 @@ test.each([
   ['Unidade;Nome\n101;"Ana\n', /Quote Not Closed/],
 ])('the file %j gets a message that names the cause', async (csv, cause) => {
   expect((await load(await server.addCondominium(), csv)).body.fields.file).toMatch(cause);
+});
+
+test('a total under the block column does not become a unit', async () => {
+  const { body } = await load(await server.addCondominium(), `${example}Total;508`);
+  expect(body.fields).toEqual({ 'line 7': expect.stringContaining('looks like a note') });
 });
 
 test('shared identifiers, missing dates and unread columns are pointed out', async () => {
