@@ -7,5 +7,7 @@ export * from './fields.ts';
 export * from './formats.ts';
 export * from './links.ts';
 export * from './photos.ts';
+export * from './periodBuckets.ts';
+export * from './periods.ts';
 export * from './signIn.ts';
 export * from './wording.ts';

@@ -1,5 +1,6 @@
 export * from './agenda';
 export * from './banner';
+export * from './barChart';
 export * from './button';
 export * from './calendar/calendar';
 export * from './chips';
@@ -19,6 +20,8 @@ export { goBack } from './header';
 export * from './icon';
 export * from './layout';
 export * from './photo';
+export * from './period/dateFilter';
+export * from './period/usePeriod';
 export * from './query/detail';
 export * from './query/list';
 export * from './query/queryParts';

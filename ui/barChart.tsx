@@ -1,0 +1,105 @@
+import { haptics } from '@concierge/device';
+import { fontFamilies, useColors } from '@concierge/theme';
+import { Pressable } from 'react-native';
+import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
+import { Column } from './layout';
+
+export interface Bar {
+  value: number;
+  /** What a screen reader says of it. */
+  label: string;
+  /** Under it, on the axis. */
+  tick?: string;
+  onPress: () => void;
+}
+
+const top = 16;
+const floor = 76;
+const height = floor + 18;
+const mostBarsWithValues = 14;
+
+const percent = (share: number) => `${share * 100}%` as const;
+
+/** Each bar that has a value is a named button, so the buttons in turn are the chart's text equivalent. */
+export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
+  const colors = useColors();
+  const slot = 1 / bars.length;
+  const width = Math.min(slot * 0.66, 0.09);
+  const most = Math.max(1, ...bars.map(({ value }) => value));
+  const valued = bars.length <= mostBarsWithValues;
+  const type = { fill: colors.muted, fontFamily: fontFamilies.regular, fontSize: 12 };
+  const placed = bars.map((bar, index) => {
+    const middle = (index + 0.5) * slot;
+    const rise = bar.value ? Math.max(4, ((floor - top) * bar.value) / most) : 2;
+    // A bar takes half of an empty neighbour's room, since a month's bars are thin.
+    const [before, after] = [index - 1, index + 1].map((beside) =>
+      bars[beside]?.value === 0 ? slot : slot / 2,
+    );
+    return { ...bar, middle, rise, left: middle - (before ?? 0), right: 1 - middle - (after ?? 0) };
+  });
+  return (
+    <Column role="group" aria-label={label} height={height}>
+      <Column aria-hidden>
+        <Svg width="100%" height={height}>
+          {!valued && (
+            <>
+              <Line x1="0" x2="100%" y1={top} y2={top} stroke={colors.hairline} strokeDasharray="2 4" />
+              <SvgText {...type} x="0" y={top - 4}>
+                {most}
+              </SvgText>
+            </>
+          )}
+          {placed.map(({ value, middle, rise }, index) => (
+            <Rect
+              key={index}
+              x={percent(middle - width / 2)}
+              y={floor - rise}
+              width={percent(width)}
+              height={rise}
+              rx={Math.min(3, rise / 2)}
+              fill={value ? colors.accent : colors.hairline}
+            />
+          ))}
+          {placed.map(({ value, middle, rise }, index) =>
+            valued && value ? (
+              <SvgText key={index} {...type} x={percent(middle)} y={floor - rise - 4} textAnchor="middle">
+                {value}
+              </SvgText>
+            ) : null,
+          )}
+          {placed.map(({ tick, middle }, index) => {
+            if (!tick) return null;
+            const edge = middle < 0.06 ? 'start' : middle > 0.94 ? 'end' : 'middle';
+            const x = middle + { start: -width / 2, middle: 0, end: width / 2 }[edge];
+            return (
+              <SvgText key={index} {...type} x={percent(x)} y={height - 3} textAnchor={edge}>
+                {tick}
+              </SvgText>
+            );
+          })}
+        </Svg>
+      </Column>
+      {placed.map(({ value, label: name, left, right, onPress }, index) =>
+        value ? (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={name}
+            onPress={() => {
+              haptics.select();
+              onPress();
+            }}
+            style={({ pressed }) => ({
+              position: 'absolute',
+              height,
+              left: percent(left),
+              right: percent(right),
+              borderRadius: 6,
+              backgroundColor: pressed ? colors.accentTint : undefined,
+            })}
+          />
+        ) : null,
+      )}
+    </Column>
+  );
+}

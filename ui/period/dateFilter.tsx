@@ -1,0 +1,94 @@
+import { useLanguage, useStrings } from '@concierge/i18n';
+import {
+  capitalize,
+  type Day,
+  defaultPreset,
+  formatPeriod,
+  type Period,
+  periodPresets,
+  stepPeriod,
+} from '@concierge/rules';
+import { space } from '@concierge/theme';
+import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
+import { useState } from 'react';
+import { Banner } from '../banner';
+import { Chip, ChipRow } from '../chips';
+import { useDates } from '../dates';
+import { Icon } from '../icon';
+import { Column } from '../layout';
+import { Sheet } from '../sheet';
+import { Stepper } from '../stepper';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { RangePicker } from './rangePicker';
+import { strings } from './strings';
+import type { PeriodControl } from './usePeriod';
+
+interface DateFilterProps {
+  control: PeriodControl;
+  /** The period of the result on screen, which lags the chosen one while that loads. */
+  shown: Period;
+  /** Says so when the period reaches back before this day. */
+  historyFrom?: Day;
+}
+
+/** Presets, then the period in words between arrows. The words open the calendar. */
+export function DateFilter({ control: { period, preset, choose }, shown, historyFrom }: DateFilterProps) {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const dates = useDates();
+  const [picking, setPicking] = useState(false);
+  const words = capitalize(formatPeriod(shown, language));
+  const loading = shown.from !== period.from || shown.to !== period.to;
+  const step = (direction: -1 | 1) => {
+    const next = stepPeriod(period, direction, dates.today);
+    return next && (() => choose(next));
+  };
+  return (
+    <Column>
+      <ChipRow onClear={preset ? undefined : () => choose({ period: defaultPreset })}>
+        {!preset && <Chip selected opens label={t('custom')} onPress={() => setPicking(true)} />}
+        {periodPresets.map((each) => (
+          <Chip
+            key={each}
+            label={t(`preset.${each}`)}
+            selected={each === preset}
+            onPress={() => choose({ period: each })}
+          />
+        ))}
+      </ChipRow>
+      <Stepper
+        back={{ label: t('previous'), onPress: step(-1) }}
+        forward={{ label: t('next'), onPress: step(1) }}
+      >
+        <Touchable
+          aria-label={`${t('choose')}: ${words}`}
+          onPress={() => setPicking(true)}
+          style={{ flexDirection: 'row', alignItems: 'center', gap: space.gap, flexShrink: 1 }}
+        >
+          <Icon icon={faCalendarDays} size={15} />
+          <Column flexShrink={1} aria-live="polite">
+            <Text kind="title">{words}</Text>
+            {loading && (
+              <Text kind="caption" numberOfLines={1}>
+                {t('loading', { period: formatPeriod(period, language) })}
+              </Text>
+            )}
+          </Column>
+        </Touchable>
+      </Stepper>
+      {!!historyFrom && (shown.from ?? '') < historyFrom && (
+        <Banner tone="muted" message={t('movedIn', { day: dates.day(historyFrom) })} />
+      )}
+      <Sheet title={t('choose')} open={picking} onClose={() => setPicking(false)}>
+        <RangePicker
+          period={period}
+          onDone={(range) => {
+            setPicking(false);
+            choose(range);
+          }}
+        />
+      </Sheet>
+    </Column>
+  );
+}

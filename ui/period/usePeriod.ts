@@ -1,0 +1,43 @@
+import { useStrings } from '@concierge/i18n';
+import { type Period, type PeriodChoice, readPeriod, widerPreset } from '@concierge/rules';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useState } from 'react';
+import type { ButtonProps } from '../button';
+import { useDates } from '../dates';
+import { strings } from './strings';
+
+/** The screen's period, which lives in its route so that it survives going back and a reload. */
+export function usePeriod() {
+  const t = useStrings(strings);
+  const { today } = useDates();
+  const navigation = useNavigation<{ setParams(choice: PeriodChoice): void }>();
+  const { period: named, from, to } = useLocalSearchParams<PeriodChoice>();
+  const choice: PeriodChoice = { period: named, from, to };
+  const { preset, ...period } = readPeriod(choice, today);
+  const choose = (next: PeriodChoice) =>
+    navigation.setParams({ period: next.period, from: next.from, to: next.to });
+  return {
+    period,
+    preset,
+    choose,
+    /** A link to another screen, for the same period. */
+    linkTo: (pathname: string) => ({ pathname, params: preset ? { period: preset } : { ...period } }),
+    /** The button of an empty state. */
+    widen(empty: Period): ButtonProps | undefined {
+      const wider = widerPreset(empty, today);
+      return wider && { label: t(`wider.${wider}`), onPress: () => choose({ period: wider }) };
+    },
+  };
+}
+
+export type PeriodControl = ReturnType<typeof usePeriod>;
+
+/**
+ * The last filter whose result was in. A screen draws its heading and all of its results from this one value, so the
+ * old result stays while a new one loads and no row ever shows under another filter's heading.
+ */
+export function useLoadedFilter<Filter extends object>(wanted: Filter, loading: boolean): Filter {
+  const [loaded, setLoaded] = useState(wanted);
+  if (!loading && JSON.stringify(loaded) !== JSON.stringify(wanted)) setLoaded(wanted);
+  return loaded;
+}
