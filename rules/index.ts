@@ -9,5 +9,7 @@ export * from './links.ts';
 export * from './photos.ts';
 export * from './periodBuckets.ts';
 export * from './periods.ts';
+export * from './reservations.ts';
 export * from './signIn.ts';
+export * from './vehicles.ts';
 export * from './wording.ts';

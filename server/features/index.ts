@@ -7,3 +7,5 @@ export { sockets } from './sockets/index.ts';
 export { photos } from './photos/index.ts';
 export { roster } from './roster/index.ts';
 export { reference } from './reference/index.ts';
+export { reservations } from './reservations/index.ts';
+export { vehicles } from './vehicles/index.ts';

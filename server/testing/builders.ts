@@ -67,6 +67,27 @@ export function createBuilders(url, lastCode) {
   const addRemote = (unit, fields = {}) =>
     put('remotes', { unit_id: unit.id, serial: `RC-${randomUUID().slice(0, 8)}`, ...fields });
 
+  /** Open from 8:00 to midnight, in slots of 4 hours. */
+  const addCommonArea = (condominium, fields = {}) =>
+    put('common-areas', {
+      condominium_id: condominium.id,
+      name: 'Salão de festas',
+      slot_hours: 4,
+      max_days_ahead: 60,
+      cancel_cutoff_hours: 24,
+      ...fields,
+    });
+
+  const addVehicle = (resident, fields = {}) =>
+    resident.api.post('/vehicles', {
+      plate: 'ABC1D23',
+      make: 'Fiat',
+      model: 'Argo',
+      color: 'Prata',
+      type: 'car',
+      ...fields,
+    });
+
   const reportBattery = (condominium, readings) =>
     provider.post(`/condominiums/${condominium.id}/battery-readings`, { readings });
 
@@ -83,6 +104,8 @@ export function createBuilders(url, lastCode) {
     addResident,
     addHome,
     addRemote,
+    addCommonArea,
+    addVehicle,
     reportBattery,
   };
 }

@@ -2,3 +2,5 @@
 export { m0001Accounts } from './0001Accounts.ts';
 export { m0002Remotes } from './0002Remotes.ts';
 export { m0005Photos } from './0005Photos.ts';
+export { m0007Reservations } from './0007Reservations.ts';
+export { m0008Vehicles } from './0008Vehicles.ts';

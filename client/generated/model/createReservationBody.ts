@@ -1,0 +1,10 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+
+export type CreateReservationBody = {
+  /** @pattern ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$ */
+  area_id: string;
+  /** ISO 8601. Without an offset it is the condominium's local time. */
+  starts_at: string;
+};

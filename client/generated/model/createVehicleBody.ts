@@ -1,0 +1,24 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { CreateVehicleBodyType } from './createVehicleBodyType.ts';
+
+export type CreateVehicleBody = {
+  plate: string;
+  /**
+     * @minLength 1
+     * @maxLength 40
+     */
+  make: string;
+  /**
+     * @minLength 1
+     * @maxLength 60
+     */
+  model: string;
+  /**
+     * @minLength 1
+     * @maxLength 30
+     */
+  color: string;
+  type: CreateVehicleBodyType;
+};

@@ -1,0 +1,75 @@
+import { maxFutureReservations, type reservationSchema } from '@concierge/rules';
+import type { z } from 'zod';
+import type { CurrentResident } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
+import { ApiError, invalid, notEnabled } from '../../http/errors.ts';
+import { resolveInstant } from '../../time/zones.ts';
+import { areasOf, oneReservation, reservationsOf, tellStaff } from './records.ts';
+import { slotAt } from './slots.ts';
+
+const slotUnavailable = () =>
+  new ApiError(409, 'slot_unavailable', {
+    pt: 'Horário indisponível. Escolha outro.',
+    en: 'Slot unavailable. Choose another time.',
+  });
+
+function limitReached() {
+  const wording = {
+    pt: `Você já tem ${maxFutureReservations} reservas futuras. Cancele uma ou espere que ela comece.`,
+    en: `You already hold ${maxFutureReservations} future reservations. Cancel one, or wait until it begins.`,
+  };
+  return new ApiError(422, 'reservation_limit', wording, { fields: { starts_at: wording } });
+}
+
+/** Makes this resident's other bookings wait, and their move-out too. */
+async function holdResident(tx: Db, { id, unit_id }: CurrentResident) {
+  await tx
+    .selectFrom('residents')
+    .select('id')
+    .where((row) => row.and({ id, unit_id, moved_out: false }))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notEnabled);
+}
+
+/** Call it in a transaction. A repeat under the same id gives the first reservation. */
+export async function book(
+  tx: Db,
+  resident: CurrentResident,
+  { id, area_id, starts_at }: z.output<typeof reservationSchema> & { id: string },
+  now: Date,
+) {
+  await holdResident(tx, resident);
+  const own = reservationsOf(tx, resident);
+  const earlier = await own.where('reservations.id', '=', id).executeTakeFirst();
+  if (earlier) return earlier;
+
+  const area = await areasOf(tx, resident)
+    .where('id', '=', area_id)
+    .executeTakeFirstOrThrow(() => invalid({ area_id: { pt: 'Área desconhecida.', en: 'Unknown area.' } }));
+  const zone = resident.time_zone;
+  const { cancel_until, ...period } = slotAt(area, resolveInstant(starts_at, zone), zone, now);
+
+  const held = await own
+    .where('status', '=', 'confirmed')
+    .where('starts_at', '>', now.toISOString())
+    .execute();
+  if (held.length >= maxFutureReservations) throw limitReached();
+
+  // Two plain inserts that overlap can deadlock. With `do nothing`, one of them gives way.
+  await tx
+    .insertInto('reservations')
+    .values({
+      ...period,
+      id,
+      area_id,
+      resident_id: resident.id,
+      unit_id: resident.unit_id,
+      status: 'confirmed',
+      created_at: now,
+    })
+    .onConflict((conflict) => conflict.constraint('reservations_no_overlap').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(slotUnavailable);
+  await tellStaff(tx, id);
+  return oneReservation(own, id);
+}

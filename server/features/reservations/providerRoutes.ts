@@ -1,0 +1,102 @@
+import { commonAreaSchema, idField, reservationStatuses } from '@concierge/rules';
+import { z } from 'zod';
+import type { AddRoutes } from '../../context.ts';
+import { listOf, newestFirst } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { cannotMove, condominiumInBody, inScope, providerListQuery } from '../buildings/lookups.ts';
+import { allReservations, cancelReservation, oneReservation } from './records.ts';
+import { commonAreaShape, reservationShape } from './shapes.ts';
+
+export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
+  routes.put(
+    '/common-areas/:id',
+    {
+      schema: {
+        operationId: 'putCommonArea',
+        summary: 'Create or update a common area; reservations already made keep their times',
+        params: idParams,
+        body: commonAreaSchema,
+        response: { 200: commonAreaShape },
+      },
+    },
+    async ({ params, body }) => {
+      await condominiumInBody(db, body.condominium_id);
+      return db
+        .insertInto('common_areas')
+        .values({ ...body, id: params.id, created_at: clock.now() })
+        .onConflict((conflict) =>
+          conflict
+            .column('id')
+            .doUpdateSet(body)
+            .where('common_areas.condominium_id', '=', body.condominium_id),
+        )
+        .returningAll()
+        .executeTakeFirstOrThrow(() => cannotMove('condominium_id'));
+    },
+  );
+
+  routes.get(
+    '/common-areas',
+    {
+      schema: {
+        operationId: 'listAllCommonAreas',
+        summary: 'List common areas',
+        querystring: providerListQuery.omit({ unit_id: true }),
+        response: { 200: listOf(commonAreaShape) },
+      },
+    },
+    ({ query }) => {
+      let areas = db.selectFrom('common_areas').selectAll();
+      if (query.condominium_id) areas = areas.where('condominium_id', '=', query.condominium_id);
+      return newestFirst(areas, ['created_at', 'id'], query);
+    },
+  );
+
+  routes.get(
+    '/reservations',
+    {
+      schema: {
+        operationId: 'listAllReservations',
+        summary: 'List reservations, latest start first',
+        querystring: providerListQuery.extend({
+          area_id: idField.optional(),
+          status: z.enum(reservationStatuses).optional(),
+        }),
+        response: { 200: listOf(reservationShape) },
+      },
+    },
+    ({ query }) => {
+      let reservations = allReservations(db).where(inScope('unit_id', query));
+      if (query.area_id) reservations = reservations.where('area_id', '=', query.area_id);
+      if (query.status) reservations = reservations.where('status', '=', query.status);
+      return newestFirst(reservations, ['reservations.starts_at', 'reservations.id'], query);
+    },
+  );
+
+  routes.get(
+    '/reservations/:id',
+    {
+      schema: {
+        operationId: 'getAnyReservation',
+        summary: 'One reservation',
+        params: idParams,
+        response: { 200: reservationShape },
+      },
+    },
+    ({ params }) => oneReservation(allReservations(db), params.id),
+  );
+
+  routes.patch(
+    '/reservations/:id',
+    {
+      schema: {
+        operationId: 'cancelAnyReservation',
+        summary: 'Cancel a reservation, whatever its cutoff',
+        params: idParams,
+        body: z.object({ status: z.literal('cancelled') }),
+        response: { 200: reservationShape },
+      },
+    },
+    ({ params }) => db.transaction().execute((tx) => cancelReservation(tx, params.id)),
+  );
+};

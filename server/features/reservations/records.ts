@@ -1,0 +1,49 @@
+import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
+import type { CurrentResident } from '../../context.ts';
+import type { Db, Tables } from '../../database/tables.ts';
+import { featureOff, notFound } from '../../http/errors.ts';
+import { publish } from '../../realtime/events.ts';
+
+export function requireReservations(resident: CurrentResident): void {
+  if (!resident.reservations_enabled) throw featureOff();
+}
+
+export const areasOf = (db: Db, resident: CurrentResident) =>
+  db.selectFrom('common_areas').selectAll().where('condominium_id', '=', resident.condominium_id);
+
+export const allReservations = (db: Db) =>
+  db
+    .selectFrom('reservations')
+    .innerJoin('common_areas', 'common_areas.id', 'reservations.area_id')
+    .selectAll('reservations')
+    .select([
+      'common_areas.name as area_name',
+      sql<string>`starts_at - make_interval(hours => cancel_cutoff_hours)`.as('cancel_until'),
+    ]);
+
+export const reservationsOf = (db: Db, resident: CurrentResident) =>
+  allReservations(db).where('resident_id', '=', resident.id).where('unit_id', '=', resident.unit_id);
+
+export const oneReservation = (among: ReturnType<typeof allReservations>, id: string) =>
+  among.where('reservations.id', '=', id).executeTakeFirstOrThrow(notFound);
+
+export const tellStaff = (tx: Db, id: string) =>
+  publish(tx, 'staff_list_changed', { list: 'reservations', id });
+
+/** Cancels the confirmed reservations that match, which frees their slots. */
+export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, 'reservations', SqlBool>) {
+  const cancelled = await tx
+    .updateTable('reservations')
+    .set({ status: 'cancelled' })
+    .where('status', '=', 'confirmed')
+    .where(matches)
+    .returning('id')
+    .execute();
+  for (const { id } of cancelled) await tellStaff(tx, id);
+}
+
+/** Call it in a transaction. */
+export async function cancelReservation(tx: Db, id: string) {
+  await cancelWhere(tx, (row) => row('id', '=', id));
+  return oneReservation(allReservations(tx), id);
+}

@@ -1,0 +1,102 @@
+import { plateKey, type vehicleSchema, type VehicleStatus } from '@concierge/rules';
+import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
+import type { z } from 'zod';
+import type { CurrentResident } from '../../context.ts';
+import { lockName, violates } from '../../database/sqlParts.ts';
+import type { Db, Tables } from '../../database/tables.ts';
+import { ApiError, notFound } from '../../http/errors.ts';
+import { publish } from '../../realtime/events.ts';
+import { startOfDay } from '../../time/zones.ts';
+
+type Details = z.output<typeof vehicleSchema>;
+
+export const allVehicles = (db: Db) => db.selectFrom('vehicles').selectAll();
+
+/** The unit's vehicles, without those that earlier residents left behind. */
+export function vehiclesOf(db: Db, { unit_id, moved_in_on, time_zone }: CurrentResident) {
+  const since = startOfDay(moved_in_on, time_zone).toISOString();
+  return allVehicles(db)
+    .where('unit_id', '=', unit_id)
+    .where((row) => row('status', '=', 'active').or('removal_requested_at', '>=', since));
+}
+
+export const oneVehicle = (among: ReturnType<typeof allVehicles>, id: string) =>
+  among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+const tellStaff = (tx: Db, id: string) => publish(tx, 'staff_list_changed', { list: 'vehicles', id });
+
+function refuseDuplicate(error: unknown): never {
+  if (!violates(error, 'vehicles_plate_unique')) throw error;
+  const wording = {
+    pt: 'Esta placa já está cadastrada no condomínio.',
+    en: 'This plate is already registered in the condominium.',
+  };
+  throw new ApiError(409, 'duplicate_plate', wording, { fields: { plate: wording } });
+}
+
+const notActive = () =>
+  new ApiError(409, 'not_active', {
+    pt: 'A remoção deste veículo já foi pedida, e ele não pode mais ser alterado.',
+    en: "This vehicle's removal was requested, so it can no longer be changed.",
+  });
+
+/** Adds a vehicle, or replaces the details of the active one with this id. Call it in a transaction. */
+export async function saveVehicle(tx: Db, resident: CurrentResident, id: string, given: Details, now: Date) {
+  const { condominium_id, unit_id } = resident;
+  const details = { ...given, plate_key: plateKey(given.plate) };
+  // A retry that races its first try would otherwise collide with it on the plate.
+  await lockName(tx, `vehicle ${id}`);
+  const vehicle = await tx
+    .insertInto('vehicles')
+    .values({ ...details, id, condominium_id, unit_id, status: 'active', created_at: now })
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(details)
+        .where('vehicles.unit_id', '=', unit_id)
+        .where('vehicles.status', '=', 'active'),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow(notActive)
+    .catch(refuseDuplicate);
+  await tellStaff(tx, id);
+  return vehicle;
+}
+
+/** Call it in a transaction. */
+export async function editVehicle(
+  tx: Db,
+  resident: CurrentResident,
+  id: string,
+  changes: Partial<Details>,
+  now: Date,
+) {
+  await lockName(tx, `vehicle ${id}`);
+  const { plate, make, model, color, type } = await oneVehicle(vehiclesOf(tx, resident), id);
+  return saveVehicle(tx, resident, id, { plate, make, model, color, type, ...changes }, now);
+}
+
+/** Moves the vehicles that match to a status. Call it in a transaction. */
+export async function moveVehicles(
+  tx: Db,
+  matches: ExpressionOrFactory<Tables, 'vehicles', SqlBool>,
+  status: VehicleStatus,
+  now: Date,
+) {
+  const moved = await tx
+    .updateTable('vehicles')
+    .set({
+      status,
+      removal_requested_at: status === 'active' ? null : sql`coalesce(removal_requested_at, ${now})`,
+    })
+    .where('status', '<>', status)
+    .where(matches)
+    .returning('id')
+    .execute()
+    .catch(refuseDuplicate);
+  for (const { id } of moved) await tellStaff(tx, id);
+}
+
+/** Asks the operator to remove a unit's active vehicles, or just the one named. */
+export const requestRemoval = (tx: Db, which: { unit_id: string; id?: string }, now: Date) =>
+  moveVehicles(tx, (row) => row.and({ ...which, status: 'active' }), 'removal_requested', now);

@@ -1,0 +1,88 @@
+import { vehicleSchema } from '@concierge/rules';
+import type { AddRoutes } from '../../context.ts';
+import { newRecordId } from '../../http/idempotency.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { allVehicles, editVehicle, oneVehicle, requestRemoval, saveVehicle, vehiclesOf } from './records.ts';
+import { vehicleShape } from './shapes.ts';
+
+export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
+  routes.get(
+    '/vehicles',
+    {
+      schema: {
+        operationId: 'listVehicles',
+        summary: "The unit's vehicles, those pending removal included",
+        querystring: pagingQuery,
+        response: { 200: listOf(vehicleShape) },
+      },
+    },
+    ({ query, resident }) =>
+      newestFirst(vehiclesOf(db, resident).where('status', '<>', 'removed'), ['created_at', 'id'], query),
+  );
+
+  routes.get(
+    '/vehicles/:id',
+    {
+      schema: {
+        operationId: 'getVehicle',
+        summary: "One of the unit's vehicles, even a removed one",
+        params: idParams,
+        response: { 200: vehicleShape },
+      },
+    },
+    ({ params, resident }) => oneVehicle(vehiclesOf(db, resident), params.id),
+  );
+
+  routes.post(
+    '/vehicles',
+    {
+      schema: {
+        operationId: 'createVehicle',
+        summary: 'Register a vehicle; 409 `duplicate_plate` when the condominium has its plate',
+        body: vehicleSchema,
+        response: { 201: vehicleShape },
+      },
+    },
+    (request, reply) => {
+      const { resident, body } = request;
+      reply.code(201);
+      return db
+        .transaction()
+        .execute((tx) => saveVehicle(tx, resident, newRecordId(request), body, clock.now()));
+    },
+  );
+
+  routes.patch(
+    '/vehicles/:id',
+    {
+      schema: {
+        operationId: 'updateVehicle',
+        summary: "Change an active vehicle's details",
+        params: idParams,
+        body: vehicleSchema.partial(),
+        response: { 200: vehicleShape },
+      },
+    },
+    ({ params, body, resident }) =>
+      db.transaction().execute((tx) => editVehicle(tx, resident, params.id, body, clock.now())),
+  );
+
+  routes.delete(
+    '/vehicles/:id',
+    {
+      schema: {
+        operationId: 'requestVehicleRemoval',
+        summary: 'Ask the operator to remove a vehicle',
+        params: idParams,
+        response: { 200: vehicleShape },
+      },
+    },
+    ({ params: { id }, resident }) =>
+      db.transaction().execute(async (tx) => {
+        const vehicle = await oneVehicle(vehiclesOf(tx, resident), id);
+        await requestRemoval(tx, { id, unit_id: vehicle.unit_id }, clock.now());
+        return oneVehicle(allVehicles(tx), id);
+      }),
+  );
+};
