@@ -2,18 +2,25 @@ import { useResident } from '@concierge/client';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
 import { useUnread } from '@concierge/features/inbox/useUnread';
 import { useStrings } from '@concierge/i18n';
-import { fontFamilies, useColors } from '@concierge/theme';
 import { Icon, type IconDefinition, TimeZoneContext } from '@concierge/ui';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { strings } from './strings';
+import { TabLabel } from './tabLabel';
 
-const tab = (title: string, icon: IconDefinition) => ({
+// Off by default in a browser, which would leave the tabs behind within reach of the keyboard and screen readers.
+enableScreens();
+
+const tab = (title: string, icon: IconDefinition, count = 0) => ({
   title,
   tabBarAccessibilityLabel: title,
+  tabBarLabel: ({ focused }: { focused: boolean }) => (
+    <TabLabel title={title} focused={focused} count={count} />
+  ),
   tabBarIcon: ({ focused }: { focused: boolean }) => (
     <Icon icon={icon} size={21} color={focused ? 'accent' : 'muted'} />
   ),
@@ -21,7 +28,6 @@ const tab = (title: string, icon: IconDefinition) => ({
 
 export function TabBar() {
   const t = useStrings(strings);
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { condominium } = useResident();
   const { total: count } = useUnread();
@@ -31,9 +37,7 @@ export function TabBar() {
       <Tabs
         screenOptions={{
           headerShown: false,
-          tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
           tabBarStyle: { height: 56 + insets.bottom },
         }}
       >
@@ -41,12 +45,8 @@ export function TabBar() {
         <Tabs.Screen
           name="(inbox)"
           options={{
-            ...tab(t('tabs.inbox'), faInbox),
-            ...(count > 0 && {
-              tabBarBadge: count > 99 ? '99+' : count,
-              tabBarBadgeStyle: { color: colors.onAccent, fontFamily: fontFamilies.semibold, fontSize: 11 },
-              tabBarAccessibilityLabel: t('tabs.inboxUnread', { count }),
-            }),
+            ...tab(t('tabs.inbox'), faInbox, count),
+            ...(count > 0 && { tabBarAccessibilityLabel: t('tabs.inboxUnread', { count }) }),
           }}
         />
         <Tabs.Screen name="(profile)" options={tab(t('tabs.profile'), faUser)} />

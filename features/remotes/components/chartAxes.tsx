@@ -1,13 +1,16 @@
+import { useStrings } from '@concierge/i18n';
 import { lowBatteryPct } from '@concierge/rules';
 import { fontFamilies, useColors } from '@concierge/theme';
+import { useDates } from '@concierge/ui';
 import { G, Line, Text } from 'react-native-svg';
 import type { ChartLayout } from '../chartLayout';
-import { useRemoteWords } from '../useRemoteWords';
+import { strings } from '../strings';
 import { LimitLine } from './chartMarks';
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
   const { plot, lanes, floor, x, y, hasLevels, flags, ticks } = layout;
-  const { t, day } = useRemoteWords();
+  const t = useStrings(strings);
+  const dates = useDates();
   const colors = useColors();
   const caption = { fontFamily: fontFamilies.regular, fontSize: 12, fill: colors.muted };
 
@@ -41,7 +44,7 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
           y={floor + 20}
           textAnchor={index === 0 ? 'start' : index === ticks.length - 1 ? 'end' : 'middle'}
         >
-          {day(tick)}
+          {dates.relativeDay(dates.dayOf(tick), { short: true, year: false })}
         </Text>
       ))}
     </G>
