@@ -1,6 +1,6 @@
 import { space, useColors } from '@concierge/theme';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 import { Column } from './layout';
@@ -10,6 +10,8 @@ export function Page(props: Pick<ScrollViewProps, 'children' | 'refreshControl'>
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // Lets a keyboard scroll a page that has no control on it.
+      tabIndex={Platform.select({ web: 0 })}
       contentContainerStyle={{
         flexGrow: 1,
         gap: space.section,
