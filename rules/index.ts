@@ -12,4 +12,8 @@ export * from './periods.ts';
 export * from './reservations.ts';
 export * from './signIn.ts';
 export * from './vehicles.ts';
+export * from './search.ts';
+export * from './signIn.ts';
+export * from './visitors.ts';
+export * from './visits.ts';
 export * from './wording.ts';

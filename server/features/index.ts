@@ -9,3 +9,7 @@ export { roster } from './roster/index.ts';
 export { reference } from './reference/index.ts';
 export { reservations } from './reservations/index.ts';
 export { vehicles } from './vehicles/index.ts';
+export { visitors } from './visitors/index.ts';
+export { gate } from './gate/index.ts';
+export { reports } from './reports/index.ts';
+export { incidents } from './incidents/index.ts';

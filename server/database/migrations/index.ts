@@ -4,3 +4,4 @@ export { m0002Remotes } from './0002Remotes.ts';
 export { m0005Photos } from './0005Photos.ts';
 export { m0007Reservations } from './0007Reservations.ts';
 export { m0008Vehicles } from './0008Vehicles.ts';
+export { m0003Visits } from './0003Visits.ts';

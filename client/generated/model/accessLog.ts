@@ -1,0 +1,16 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { AccessLogDirection } from './accessLogDirection.ts';
+import type { AccessLogMethod } from './accessLogMethod.ts';
+
+export interface AccessLog {
+  id: string;
+  unit_id: string;
+  visitor_id: string | null;
+  person_name: string;
+  direction: AccessLogDirection;
+  gate: string;
+  method: AccessLogMethod;
+  at: string;
+}

@@ -1,0 +1,21 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+
+export type GetVisitSummaryParams = {
+  /** The first local day. Left out, since history starts */
+  from?: string;
+  /** The last local day, included. Left out, today */
+  to?: string;
+  /**
+   * Covers all of that person's registrations
+   * @pattern ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+   */
+  visitor_id?: string;
+  /**
+   * Words of a name, in any case, with or without accents
+   * @minLength 0
+   * @maxLength 120
+   */
+  q?: string;
+};

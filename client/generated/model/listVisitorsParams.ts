@@ -1,0 +1,14 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { ListVisitorsStatus } from './listVisitorsStatus.ts';
+
+export type ListVisitorsParams = {
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  status?: ListVisitorsStatus;
+};

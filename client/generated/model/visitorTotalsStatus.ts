@@ -1,0 +1,8 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+
+/**
+ * Active while any registration is; otherwise that of the latest
+ */
+export type VisitorTotalsStatus = 'active' | 'expired' | 'cancelled';

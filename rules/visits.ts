@@ -1,0 +1,50 @@
+import { dayMs, hourMs, minuteMs } from './calendar.ts';
+import type { Wording } from './wording.ts';
+
+/** A second entry this soon after a visit began is the entrance's inner gate. */
+export const secondGateMs = 10 * minuteMs;
+/** An exit later than this closes nothing. */
+export const longestStayMs = 30 * dayMs;
+/** An open visit this old lost its exit, and a closed one longer than this may be two missed events. */
+export const believableStayMs = 24 * hourMs;
+
+export const maxExportRows = 50_000;
+
+export const directions = ['in', 'out'] as const;
+export type Direction = (typeof directions)[number];
+
+export const accessMethods = ['tag', 'remote', 'face', 'qr', 'operator'] as const;
+export type AccessMethod = (typeof accessMethods)[number];
+
+export const visitStates = ['left', 'inside', 'no_exit'] as const;
+export type VisitState = (typeof visitStates)[number];
+
+export const attendances = ['came', 'expected', 'did_not_come'] as const;
+export type Attendance = (typeof attendances)[number];
+
+export const directionNames: Record<Direction, Wording> = {
+  in: { pt: 'Entrada', en: 'Entry' },
+  out: { pt: 'Saída', en: 'Exit' },
+};
+
+export const methodNames: Record<AccessMethod, Wording> = {
+  tag: { pt: 'Tag', en: 'Tag' },
+  remote: { pt: 'Controle remoto', en: 'Remote' },
+  face: { pt: 'Reconhecimento facial', en: 'Facial recognition' },
+  qr: { pt: 'QR code', en: 'QR code' },
+  operator: { pt: 'Operador', en: 'Operator' },
+};
+
+export const visitStateNames: Record<VisitState, Wording> = {
+  left: { pt: 'Saiu', en: 'Left' },
+  inside: { pt: 'No condomínio', en: 'Inside now' },
+  no_exit: { pt: 'Sem saída registrada', en: 'No exit recorded' },
+};
+
+export const attendanceNames: Record<Attendance, Wording> = {
+  came: { pt: 'Veio', en: 'Came' },
+  expected: { pt: 'Visita esperada', en: 'Expected' },
+  did_not_come: { pt: 'Não veio', en: 'Did not come' },
+};
+
+export const longStayName: Wording = { pt: 'Mais de 24 h', en: 'Over 24 h' };

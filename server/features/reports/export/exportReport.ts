@@ -1,0 +1,47 @@
+import { Readable } from 'node:stream';
+import { type Language, maxExportRows } from '@concierge/rules';
+import type { z } from 'zod';
+import { readInPages } from '../../../database/readInPages.ts';
+import type { Db } from '../../../database/tables.ts';
+import { tooLarge } from '../../../http/errors.ts';
+import { condominiumInPath } from '../../buildings/lookups.ts';
+import type { Filter } from '../filter.ts';
+import { selectPeople } from '../people.ts';
+import type { exportQuery } from '../shapes.ts';
+import { selectVisits } from '../visits.ts';
+import { writeCsv } from './csv.ts';
+import { describeReport } from './heading.ts';
+import { writePdf } from './pdf.ts';
+import type { Table } from './table.ts';
+import { peopleTable, visitsTable } from './views.ts';
+import { speaker } from './wording.ts';
+
+const tooManyRows = () =>
+  tooLarge({
+    pt: `O relatório passa de ${maxExportRows.toLocaleString('pt-BR')} linhas. Escolha um período menor.`,
+    en: `The report has more than ${maxExportRows.toLocaleString('en')} rows. Choose a shorter period.`,
+  });
+
+export async function exportReport(
+  db: Db,
+  filter: Filter,
+  { view, format }: z.output<typeof exportQuery>,
+  language: Language,
+) {
+  const say = speaker(language);
+
+  async function toFile<Row>(table: Table<Row>) {
+    const name = `${say(view).toLowerCase()}_${filter.from}_${filter.to}.${format}`;
+    if (format === 'csv')
+      return { name, type: 'text/csv; charset=utf-8', content: Readable.from(writeCsv(table, language)) };
+    const condominium = await condominiumInPath(db, filter.resident.condominium_id);
+    const heading = describeReport(say(`${view}Title`), condominium.name, filter, table.totals, language);
+    return { name, type: 'application/pdf', content: Readable.from(writePdf(table, heading, language)) };
+  }
+
+  const limits = { maxRows: maxExportRows, refusal: tooManyRows };
+  if (view === 'visitors')
+    return toFile(peopleTable(await readInPages(db, selectPeople(db, filter), limits), filter, language));
+  const visits = selectVisits(db, filter).orderBy('arrived_at', 'desc').orderBy('visits.id', 'desc');
+  return toFile(visitsTable(await readInPages(db, visits, limits), filter, language));
+}

@@ -1,0 +1,110 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Language } from '@concierge/rules';
+import { inSlices } from '../../../database/sqlParts.ts';
+import type { Heading } from './heading.ts';
+import { colors, drawFooter, drawHeading, frame, openPdf, type Pdf, pen } from './pdfPage.ts';
+import type { PdfColumn, Table } from './table.ts';
+import { speaker } from './wording.ts';
+
+const [textSize, detailSize, padding, gutter, headHeight] = [9, 7.5, 5, 8, 20];
+
+/** Lays the columns across the page, and measures and draws their rows. */
+function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {
+  let edge = frame.left;
+  const boxes = columns.map((column) => {
+    const x = column.align ? edge + gutter : edge;
+    edge += column.share * frame.width;
+    return { ...column, x, width: column.share * frame.width - gutter };
+  });
+  type Box = (typeof boxes)[number];
+
+  const fontOf = (box: Box) => (box === boxes[0] ? 'strong' : 'regular');
+
+  /** Wrapping is most of pdfkit's work, and few cells need it. */
+  const fits = (text: string, { width }: Box) => pdf.widthOfString(text) <= width;
+  const heightOf = (text: string, box: Box) =>
+    fits(text, box) ? pdf.currentLineHeight(true) : pdf.heightOfString(text, { width: box.width });
+  const write = (text: string, box: Box, y: number) => {
+    const { x, width, align } = box;
+    if (!fits(text, box)) return pdf.text(text, x, y, { width, align }).y;
+    pdf.text(text, align ? x + width - pdf.widthOfString(text) : x, y, { lineBreak: false });
+    return y + pdf.currentLineHeight(true);
+  };
+  const rule = (y: number, color: string, thickness: number) =>
+    pdf
+      .moveTo(frame.left, y)
+      .lineTo(frame.left + frame.width, y)
+      .lineWidth(thickness)
+      .stroke(color);
+
+  return {
+    measure(row: Row): number {
+      const heights = boxes.map((box) => {
+        const { text, detail } = box.cell(row);
+        pdf.font(fontOf(box), textSize);
+        const height = heightOf(text, box);
+        pdf.font('regular', detailSize);
+        return detail ? height + heightOf(detail, box) : height;
+      });
+      return Math.max(...heights) + 2 * padding;
+    },
+
+    drawHead(y: number): void {
+      pen(pdf, 'strong', 8, 'accent');
+      for (const box of boxes) write(box.title, box, y + padding);
+      rule(y + headHeight, colors.accent, 1);
+    },
+
+    drawRow(row: Row, y: number, height: number): void {
+      for (const box of boxes) {
+        const { text, detail, tone = 'text' } = box.cell(row);
+        pen(pdf, fontOf(box), textSize, tone);
+        const below = write(text, box, y + padding);
+        if (!detail) continue;
+        pen(pdf, 'regular', detailSize, 'muted');
+        write(detail, box, below);
+      }
+      rule(y + height, colors.hairline, 0.5);
+    },
+  };
+}
+
+/** Rows are dealt to pages first, so that each page knows the total and is sent as soon as it is drawn. */
+export async function* writePdf<Row>(
+  table: Table<Row>,
+  heading: Heading,
+  language: Language,
+): AsyncGenerator<Buffer> {
+  const say = speaker(language);
+  const pdf = openPdf(heading, language);
+  await setImmediate();
+  const { measure, drawHead, drawRow } = tableOn(pdf, table.pdf);
+
+  let page = { top: drawHeading(pdf, heading), lines: [] as { row: Row; y: number; height: number }[] };
+  const pages = [page];
+  let y = page.top + headHeight;
+  for await (const slice of inSlices(table.rows))
+    for (const row of slice) {
+      const height = measure(row);
+      if (y + height > frame.bottom) {
+        pages.push((page = { top: frame.top, lines: [] }));
+        y = page.top + headHeight;
+      }
+      page.lines.push({ row, y, height });
+      y += height;
+    }
+
+  for (const [index, { top, lines }] of pages.entries()) {
+    await setImmediate();
+    if (index > 0) pdf.addPage();
+    drawHead(top);
+    for (const line of lines) drawRow(line.row, line.y, line.height);
+    if (table.rows.length === 0) pen(pdf, 'regular', 10, 'muted').text(say('empty'), frame.left, y + 12);
+    drawFooter(pdf, heading, say('page', index + 1, pages.length));
+    const drawn = pdf.read() as Buffer | null;
+    if (drawn) yield drawn;
+  }
+  await setImmediate();
+  pdf.end();
+  for (let rest: Buffer | null; (rest = pdf.read() as Buffer | null);) yield rest;
+}

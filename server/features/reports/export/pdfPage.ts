@@ -1,0 +1,59 @@
+import PDFDocument from 'pdfkit';
+import { fontFile } from './fonts.ts';
+import type { Heading } from './heading.ts';
+
+export type Pdf = PDFKit.PDFDocument;
+
+export const colors = {
+  text: '#17171A',
+  muted: '#5B5B64',
+  accent: '#066D66',
+  good: '#17703A',
+  warning: '#8F4E00',
+  fill: '#F2F2F5',
+  hairline: '#D9D9DE',
+};
+
+/** The printed part of an A4 page, in points. */
+export const frame = { left: 42, top: 42, width: 511, bottom: 786 };
+
+export function openPdf({ title, place }: Heading, language: string): Pdf {
+  const regular = fontFile('400Regular');
+  const info = { Title: `${title} · ${place}`, Creator: 'Condominium Concierge' };
+  return new PDFDocument({ size: 'A4', margin: 0, font: regular, lang: language, displayTitle: true, info })
+    .registerFont('regular', regular)
+    .registerFont('strong', fontFile('600SemiBold'));
+}
+
+export const pen = (pdf: Pdf, font: 'regular' | 'strong', size: number, color: keyof typeof colors) =>
+  pdf.font(font).fontSize(size).fillColor(colors[color]);
+
+/** Draws the top of the first page, and returns where the table may start. */
+export function drawHeading(pdf: Pdf, { title, place, period, figures, notes }: Heading): number {
+  const { left, top, width } = frame;
+  pen(pdf, 'strong', 10, 'accent').text(place, left, top, { width });
+  pen(pdf, 'strong', 22, 'text').text(title, left, pdf.y + 4, { width });
+  pen(pdf, 'regular', 11, 'muted').text(period, left, pdf.y + 2, { width });
+
+  const [y, gap, height, padding] = [pdf.y + 16, 8, 52, 10];
+  const step = (width + gap) / figures.length;
+  figures.forEach(({ label, value }, index) => {
+    const x = left + index * step;
+    pdf.roundedRect(x, y, step - gap, height, 8).fill(colors.fill);
+    pen(pdf, 'regular', 8.5, 'muted').text(label, x + padding, y + padding, { lineBreak: false });
+    const fit = (step - gap - 2 * padding) / pen(pdf, 'strong', 15, 'text').widthOfString(value);
+    pdf.fontSize(15 * Math.min(1, fit)).text(value, x + padding, y + 24, { lineBreak: false });
+  });
+
+  pdf.y = y + height + 8;
+  for (const note of notes) pen(pdf, 'regular', 8.5, 'muted').text(note, left, pdf.y + 2, { width });
+  return pdf.y + 10;
+}
+
+export function drawFooter(pdf: Pdf, { place, issued }: Heading, pageNumber: string): void {
+  const { left, width, bottom } = frame;
+  pen(pdf, 'regular', 7.5, 'muted')
+    .text(place, left, bottom + 10, { width: width - 100, height: 10, ellipsis: true })
+    .text(issued, left, bottom + 20, { lineBreak: false })
+    .text(pageNumber, left, bottom + 20, { width, align: 'right' });
+}

@@ -1,0 +1,46 @@
+import type { Language, Wording } from '@concierge/rules';
+
+const wordings = {
+  visitsTitle: { pt: 'Relatório de visitas', en: 'Visit report' },
+  visitorsTitle: { pt: 'Relatório de visitantes', en: 'Visitor report' },
+  visits: { pt: 'Visitas', en: 'Visits' },
+  visitors: { pt: 'Visitantes', en: 'Visitors' },
+  visitor: { pt: 'Visitante', en: 'Visitor' },
+  arrival: { pt: 'Chegada', en: 'Arrival' },
+  departure: { pt: 'Saída', en: 'Departure' },
+  stay: { pt: 'Duração', en: 'Stay' },
+  minutes: { pt: 'Minutos', en: 'Minutes' },
+  state: { pt: 'Situação', en: 'State' },
+  arrivalGate: { pt: 'Portão de entrada', en: 'Entry gate' },
+  arrivalMethod: { pt: 'Forma de entrada', en: 'Entry method' },
+  departureGate: { pt: 'Portão de saída', en: 'Exit gate' },
+  departureMethod: { pt: 'Forma de saída', en: 'Exit method' },
+  note: { pt: 'Observação', en: 'Note' },
+  days: { pt: 'Dias', en: 'Days' },
+  totalTime: { pt: 'Tempo total', en: 'Total time' },
+  lastVisit: { pt: 'Última visita', en: 'Last visit' },
+  status: { pt: 'Cadastro', en: 'Status' },
+  attendance: { pt: 'Presença', en: 'Attendance' },
+  withoutExit: { pt: 'Visitas sem saída', en: 'Visits without an exit' },
+  leftOut: { pt: '+ {} sem saída', en: '+ {} with no exit' },
+  beganEarlier: { pt: 'Antes do período', en: 'Before the period' },
+  empty: { pt: 'Nenhuma visita neste período.', en: 'No visits in this period.' },
+  only: { pt: 'Somente: {}', en: 'Only: {}' },
+  cut: { pt: 'O histórico começa em {}, data da mudança.', en: 'History starts on {}, the move-in date.' },
+  totalLeavesOut: {
+    pt: 'Visitas sem saída, fora do tempo total: {}.',
+    en: 'Visits with no exit, left out of the total time: {}.',
+  },
+  longStays: {
+    pt: 'Uma visita de mais de 24 h pode ser uma saída e uma entrada que o portão não registrou.',
+    en: 'A stay over 24 h may be an exit and an entry that the gate missed.',
+  },
+  issued: { pt: 'Emitido em {}', en: 'Issued on {}' },
+  page: { pt: 'Página {} de {}', en: 'Page {} of {}' },
+} satisfies Record<string, Wording>;
+
+/** Words a phrase of the exports, putting the values in place of its `{}` marks. */
+export const speaker =
+  (language: Language) =>
+  (phrase: keyof typeof wordings, ...values: (string | number)[]) =>
+    wordings[phrase][language].replaceAll('{}', () => String(values.shift()));

@@ -1,0 +1,87 @@
+import { believableStayMs, dayOf, daysBetween, longestStayMs, type VisitState } from '@concierge/rules';
+import { type InferResult, sql } from 'kysely';
+import type { Db } from '../../database/tables.ts';
+import { withinRange } from '../../http/dateRange.ts';
+import { startOfDay } from '../../time/zones.ts';
+import type { Filter } from './filter.ts';
+import type { Summary, VisitRow } from './shapes.ts';
+
+const minutes = sql<number | null>`floor(date_part('epoch', left_at - arrived_at) / 60)::int`;
+
+const isInside = ({ now }: Filter) =>
+  sql`left_at is null and not followed and arrived_at > ${new Date(now.getTime() - believableStayMs)}`;
+
+const stateOf = (filter: Filter) =>
+  sql<VisitState>`case when left_at is not null then 'left' when ${isInside(filter)} then 'inside' else 'no_exit' end`;
+
+/** The visits that touch the range: one scan of the unit's index, from the longest possible stay before it. */
+export function matchingVisits(db: Db, filter: Filter, cursor?: string) {
+  const { resident, start, end, now } = filter;
+  const movedIn = startOfDay(resident.moved_in_on, resident.time_zone);
+  const earliest = new Date(Math.max(movedIn.getTime(), start.getTime() - longestStayMs));
+  return db
+    .selectFrom('visits')
+    .innerJoin('visitors', 'visitors.id', 'visits.visitor_id')
+    .where('visits.unit_id', '=', resident.unit_id)
+    .where(withinRange('arrived_at', { start: earliest, end }, cursor))
+    .where(
+      sql<boolean>`(arrived_at >= ${start} or left_at > ${start} or (${now >= start} and ${isInside(filter)}))`,
+    )
+    .where(filter.people);
+}
+
+export const selectVisits = (db: Db, filter: Filter, cursor?: string) =>
+  matchingVisits(db, filter, cursor)
+    .select(['visits.id', 'visitor_id', 'person_id', 'person_name as visitor_name', 'arrived_at', 'left_at'])
+    .select(['arrival_gate', 'arrival_method', 'departure_gate', 'departure_method'])
+    .select([stateOf(filter).as('state'), minutes.as('minutes')]);
+
+export type StoredVisit = InferResult<ReturnType<typeof selectVisits>>[number];
+
+export const isLongStay = ({ arrived_at, left_at }: StoredVisit) =>
+  left_at !== null && Date.parse(left_at) - Date.parse(arrived_at) > believableStayMs;
+
+/** Adds where the visit falls in the calendar. */
+export function describeVisit(visit: StoredVisit, { resident, from, now }: Filter): VisitRow {
+  const arrivalDay = dayOf(visit.arrived_at, resident.time_zone);
+  // An exit at exactly midnight does not reach into the new day.
+  const lastMoment = visit.left_at ? Date.parse(visit.left_at) - 1 : now;
+  const lastDay = visit.state === 'no_exit' ? arrivalDay : dayOf(lastMoment, resident.time_zone);
+  return {
+    ...visit,
+    day: arrivalDay < from ? from : arrivalDay,
+    began_before_range: arrivalDay < from,
+    nights: Math.max(0, daysBetween(arrivalDay, lastDay)),
+    over_24_hours: isLongStay(visit),
+  };
+}
+
+/** The matching visits, with what totals need of each. */
+export const countedVisits = (db: Db, filter: Filter) =>
+  matchingVisits(db, filter).select([
+    'person_id',
+    'arrived_at',
+    stateOf(filter).as('state'),
+    minutes.as('minutes'),
+    sql`greatest((arrived_at at time zone ${filter.resident.time_zone})::date, ${filter.from}::date)`.as(
+      'day',
+    ),
+  ]);
+
+export const stateCounts = sql`count(*) filter (where state = 'inside') as inside_now,
+  count(*) filter (where state = 'no_exit') as no_exit`;
+
+export async function summarize(db: Db, filter: Filter): Promise<Summary> {
+  const { from, to, resident, cutByHistory } = filter;
+  const totals = sql<Omit<Summary, 'from' | 'to' | 'history_from' | 'cut_by_history'>>`(
+    with counted as ${countedVisits(db, filter)}
+    select count(*) as visits, count(distinct person_id) as visitors, ${stateCounts},
+      floor(percentile_cont(0.5) within group (order by minutes))::int as median_minutes,
+      coalesce(sum(minutes), 0) as total_minutes,
+      (select coalesce(json_agg(days order by date), '[]')
+       from (select day as date, count(*) as visits from counted group by day) as days) as days
+    from counted
+  )`;
+  const row = await db.selectFrom(totals.as('totals')).selectAll().executeTakeFirstOrThrow();
+  return { ...row, from, to, history_from: resident.moved_in_on, cut_by_history: cutByHistory };
+}

@@ -1,0 +1,40 @@
+import type { Feature } from '../../context.ts';
+import { publish } from '../../realtime/events.ts';
+import { providerRoutes } from './providerRoutes.ts';
+import { residentRoutes } from './residentRoutes.ts';
+
+export const visitors: Feature = {
+  resident: residentRoutes,
+  provider: providerRoutes,
+
+  jobs: [
+    {
+      name: 'expire-visitors',
+      cron: '0 * * * *',
+      async run({ db, clock }) {
+        // A visitor who is being edited waits for the next hour, and reads as expired meanwhile.
+        const due = db
+          .selectFrom('visitors')
+          .select('id')
+          .where('status', '=', 'active')
+          .where('valid_until', '<=', clock.now().toISOString())
+          .forNoKeyUpdate()
+          .skipLocked();
+        await db.updateTable('visitors').set({ status: 'expired' }).where('id', 'in', due).execute();
+      },
+    },
+  ],
+
+  async onDeparture(tx, { residentId, unitId, unitEmpty, now }) {
+    const cancelled = await tx
+      .updateTable('visitors')
+      .set({ status: 'cancelled', cancelled_at: now, host_left: true })
+      .where('unit_id', '=', unitId)
+      .where('status', '=', 'active')
+      .where('valid_until', '>', now.toISOString())
+      .$if(!unitEmpty, (update) => update.where('created_by', '=', residentId))
+      .returning('id')
+      .execute();
+    for (const { id } of cancelled) await publish(tx, 'staff_list_changed', { list: 'visitors', id });
+  },
+};

@@ -1,0 +1,78 @@
+import type { AddRoutes } from '../../context.ts';
+import { notFound } from '../../http/errors.ts';
+import { listOf, newestFirst } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { selectVisitors, statusAt } from './lookups.ts';
+import { cancelVisitor, changeVisitor, registerVisitor } from './saveVisitor.ts';
+import { gateVisitor, staffChanges, statusQuery, visitorShape } from './shapes.ts';
+
+export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
+  routes.get(
+    '/visitors',
+    {
+      schema: {
+        operationId: 'listAllVisitors',
+        summary: 'List visitors',
+        querystring: providerListQuery.extend(statusQuery.shape),
+        response: { 200: listOf(visitorShape) },
+      },
+    },
+    ({ query }) => {
+      const now = clock.now();
+      let listed = selectVisitors(db, now).where(inScope('unit_id', query));
+      if (query.status) listed = listed.where(statusAt(now), '=', query.status);
+      return newestFirst(listed, ['created_at', 'id'], query);
+    },
+  );
+
+  routes.get(
+    '/visitors/:id',
+    {
+      schema: {
+        operationId: 'getAnyVisitor',
+        summary: 'One visitor',
+        params: idParams,
+        response: { 200: visitorShape },
+      },
+    },
+    ({ params }) =>
+      selectVisitors(db, clock.now()).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
+  );
+
+  routes.put(
+    '/visitors/:id',
+    {
+      schema: {
+        operationId: 'putVisitor',
+        summary: 'Register a visitor at the gate, or update one; a cancelled visitor stays as it is',
+        params: idParams,
+        body: gateVisitor,
+        response: { 200: visitorShape },
+      },
+    },
+    ({ params, body }) =>
+      db
+        .transaction()
+        .execute((tx) => registerVisitor(tx, params.id, { ...body, created_by: null }, clock.now())),
+  );
+
+  routes.patch(
+    '/visitors/:id',
+    {
+      schema: {
+        operationId: 'patchVisitor',
+        summary: 'Edit or cancel a visitor',
+        params: idParams,
+        body: staffChanges,
+        response: { 200: visitorShape },
+      },
+    },
+    ({ params: { id }, body: { status, ...changes } }) =>
+      db.transaction().execute(async (tx) => {
+        if (!status) return changeVisitor(tx, id, changes, clock.now());
+        if (Object.keys(changes).length > 0) await changeVisitor(tx, id, changes, clock.now());
+        return cancelVisitor(tx, id, clock.now());
+      }),
+  );
+};

@@ -1,0 +1,92 @@
+import { visitorSchema } from '@concierge/rules';
+import type { AddRoutes } from '../../context.ts';
+import { newRecordId } from '../../http/idempotency.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { seenBy, selectVisitors, statusAt, visitorInPath } from './lookups.ts';
+import { cancelVisitor, changeVisitor, registerVisitor } from './saveVisitor.ts';
+import { statusQuery, visitorChanges, visitorShape } from './shapes.ts';
+
+export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
+  routes.get(
+    '/visitors',
+    {
+      schema: {
+        operationId: 'listVisitors',
+        summary: "The unit's visitors",
+        querystring: pagingQuery.extend(statusQuery.shape),
+        response: { 200: listOf(visitorShape) },
+      },
+    },
+    ({ query, resident }) => {
+      const now = clock.now();
+      let listed = selectVisitors(db, now).where(seenBy(resident, now));
+      if (query.status) listed = listed.where(statusAt(now), '=', query.status);
+      return newestFirst(listed, ['created_at', 'id'], query);
+    },
+  );
+
+  routes.get(
+    '/visitors/:id',
+    {
+      schema: {
+        operationId: 'getVisitor',
+        summary: 'One visitor',
+        params: idParams,
+        response: { 200: visitorShape },
+      },
+    },
+    ({ params, resident }) => visitorInPath(db, resident, params.id, clock.now()),
+  );
+
+  routes.post(
+    '/visitors',
+    {
+      schema: {
+        operationId: 'createVisitor',
+        summary: 'Register a visitor',
+        body: visitorSchema,
+        response: { 201: visitorShape },
+      },
+    },
+    (request, reply) => {
+      const { body, resident } = request;
+      const given = { ...body, unit_id: resident.unit_id, created_by: resident.id };
+      reply.code(201);
+      return db.transaction().execute((tx) => registerVisitor(tx, newRecordId(request), given, clock.now()));
+    },
+  );
+
+  routes.patch(
+    '/visitors/:id',
+    {
+      schema: {
+        operationId: 'updateVisitor',
+        summary: 'Edit a visitor; fields left out stay as they are',
+        params: idParams,
+        body: visitorChanges,
+        response: { 200: visitorShape },
+      },
+    },
+    async ({ params: { id }, body, resident }) => {
+      await visitorInPath(db, resident, id, clock.now());
+      return db.transaction().execute((tx) => changeVisitor(tx, id, body, clock.now()));
+    },
+  );
+
+  routes.delete(
+    '/visitors/:id',
+    {
+      schema: {
+        operationId: 'cancelVisitor',
+        summary: 'Cancel a visitor and void their passes',
+        params: idParams,
+        response: { 200: visitorShape },
+      },
+    },
+    async ({ params: { id }, resident }) => {
+      await visitorInPath(db, resident, id, clock.now());
+      return db.transaction().execute((tx) => cancelVisitor(tx, id, clock.now()));
+    },
+  );
+};

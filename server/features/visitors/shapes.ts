@@ -1,0 +1,25 @@
+import { idField, visitorSchema, visitorStatuses } from '@concierge/rules';
+import { z } from 'zod';
+import { id, instant } from '../../http/shapes.ts';
+
+export const visitorShape = z
+  .object({
+    id,
+    unit_id: id,
+    created_by: id.nullable().describe('The resident, or null for a visitor registered at the gate'),
+    name: z.string(),
+    document: z.string(),
+    phone: z.string().nullable(),
+    valid_from: instant,
+    valid_until: instant,
+    recurring: z.boolean(),
+    status: z.enum(visitorStatuses),
+    created_at: instant,
+  })
+  .meta({ id: 'Visitor' });
+
+export const visitorChanges = visitorSchema.partial();
+export const gateVisitor = visitorSchema.extend({ unit_id: idField });
+export const staffChanges = visitorChanges.extend({ status: z.literal('cancelled').optional() });
+
+export const statusQuery = z.object({ status: z.enum(visitorStatuses).optional() });

@@ -1,0 +1,14 @@
+import { line, searchKey } from '@concierge/rules';
+import { type Expression, sql } from 'kysely';
+
+export const nameSearchField = line(120, 0)
+  .optional()
+  .describe('Words of a name, in any case, with or without accents');
+
+/** Whether a name, stored as its `searchKey`, holds every word that was typed. */
+export function hasWords(key: Expression<unknown>, typed: string) {
+  const patterns = searchKey(typed)
+    .split(' ')
+    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql<boolean>`${key} like all (${patterns}::text[])`;
+}
