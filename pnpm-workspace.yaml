@@ -114,6 +114,7 @@ catalog:
   react-native-worklets: 0.13.3
   sharp: 0.35.6
   smtp-server: 3.23.8
+  tar: 8.2.7
   test-renderer: 1.3.0
   tsdown: 0.23.13
   typescript: 6.0.3

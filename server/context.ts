@@ -7,6 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Database } from './database/database.ts';
 import type { Db } from './database/tables.ts';
 import type { CodeSenders } from './features/signIn/senders.ts';
 import type { EventBus } from './realtime/events.ts';
@@ -19,6 +20,7 @@ export interface Context {
   events: EventBus;
   senders: CodeSenders;
   providerKey: string;
+  backUp: Database['backUp'];
 }
 
 export type Routes = FastifyInstance<

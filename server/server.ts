@@ -26,8 +26,12 @@ export async function createServer({
   clock = systemClock,
   ...http
 }: ServerOptions) {
-  const context: Context = { db: database.db, clock, events: new EventEmitter(), senders, providerKey };
-  await migrate(database.db);
+  const { db, backUp, upkeep } = database;
+  const context: Context = { db, clock, events: new EventEmitter(), senders, providerKey, backUp };
+  const jobs = upkeep
+    ? [...featureJobs, { name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep }]
+    : featureJobs;
+  await migrate(db);
   await relayEvents(database, context.events);
   const app = await buildApp(context, http);
   let stopJobs: (() => Promise<void>) | undefined;
@@ -35,7 +39,7 @@ export async function createServer({
     app,
     context,
     async startJobs() {
-      stopJobs = await startJobs(featureJobs, database, context, app.log);
+      stopJobs = await startJobs(jobs, database, context, app.log);
     },
     async close() {
       await Promise.all([app.close(), stopJobs?.()]);

@@ -1,16 +1,32 @@
 import { fileURLToPath } from 'node:url';
+import { graceMs } from '../http/shutdown.ts';
 import type { Server } from '../server.ts';
-import { StartupError } from '../startupError.ts';
+import { blame } from '../startupError.ts';
 
 /** The web build. This file and the bundle that replaces it, in `dist/server`, both sit two folders below the root. */
 export const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
+/** A database that does not answer must not keep the process alive. What was acknowledged is already on disk. */
+const stopWithinMs = graceMs + 10_000;
+
+function stopOnSignal(server: Server): void {
+  let stopping: Promise<never> | undefined;
+  // A signal can come twice: from a service manager, and again from the launcher that it also reached.
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => {
+      setTimeout(() => process.exit(1), stopWithinMs);
+      stopping ??= server.close().then(() => process.exit(0));
+    });
+}
+
 /** Starts the jobs, listens until a signal asks to stop, and returns the address. */
 export async function listen(server: Server, host: string, port: number): Promise<string> {
   await server.startJobs();
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void server.close().then(() => process.exit(0)));
-  return server.app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    throw new StartupError(`HOST, PORT: cannot listen on ${host}:${port} (${error.code}).`);
+  const url = await server.app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+    await server.close();
+    const setting = error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST';
+    throw blame(`${setting}: cannot listen on ${host}:${port}`, error);
   });
+  stopOnSignal(server);
+  return url;
 }

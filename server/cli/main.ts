@@ -23,6 +23,18 @@ program
   .option('--dry-run', 'check the file and show what would change')
   .action(async (file, options) => (await import('./importRoster.ts')).importRoster(file, options));
 
+program
+  .command('backup')
+  .description("save a running server's embedded database")
+  .argument('<file>', 'a new file')
+  .action(async (file: string) => (await import('./backup.ts')).backup(file));
+
+program
+  .command('restore')
+  .description('restore a backup into an empty data folder')
+  .argument('<file>', 'a file that backup wrote')
+  .action(async (file: string) => (await import('./restore.ts')).restore(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

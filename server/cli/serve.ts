@@ -1,26 +1,50 @@
-import { openFolder } from '../database/embedded.ts';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Database } from '../database/database.ts';
+import { openFolder } from '../database/folder.ts';
 import { openPostgres } from '../database/postgres.ts';
-import { smsHookSender, smtpSender } from '../features/signIn/senders.ts';
+import { type CodeSenders, smsHookSender, smtpSender } from '../features/signIn/senders.ts';
 import { createServer } from '../server.ts';
-import { StartupError } from '../startupError.ts';
+import { blame, StartupError } from '../startupError.ts';
 import { listen, webRoot } from './listen.ts';
-import { allSettings, readSettings } from './settings.ts';
+import { allSettings, readSettings, type Settings } from './settings.ts';
+import { readTransport } from './tls.ts';
 
-export async function serve(): Promise<void> {
-  const settings = readSettings(allSettings);
-  const { CONCIERGE_SMTP_URL: smtpUrl, CONCIERGE_SMS_URL: smsUrl, DATABASE_URL: databaseUrl } = settings;
+function readSenders(settings: Settings): CodeSenders {
+  const { CONCIERGE_SMTP_URL: smtpUrl, CONCIERGE_SMS_URL: smsUrl } = settings;
   if (!smtpUrl && !smsUrl)
     throw new StartupError(
       'CONCIERGE_SMTP_URL, CONCIERGE_SMS_URL: set at least one, so that codes can be sent.',
     );
-  const server = await createServer({
-    database: databaseUrl ? openPostgres(databaseUrl) : await openFolder(settings.CONCIERGE_DATA_DIR),
-    providerKey: settings.CONCIERGE_PROVIDER_KEY,
-    senders: {
-      email: smtpUrl ? smtpSender(smtpUrl, settings.CONCIERGE_MAIL_FROM) : undefined,
-      sms: smsUrl ? smsHookSender(smsUrl) : undefined,
-    },
-    webRoot,
-  });
-  console.log(`Listening on ${await listen(server, settings.HOST, settings.PORT)}`);
+  return {
+    email: smtpUrl ? smtpSender(smtpUrl, settings.CONCIERGE_MAIL_FROM) : undefined,
+    sms: smsUrl ? smsHookSender(smsUrl) : undefined,
+  };
+}
+
+async function connect(url: string): Promise<Database> {
+  try {
+    const database = openPostgres(url);
+    const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(database.db);
+    if (rows[0]?.server_encoding !== 'UTF8') throw new Error('its encoding is not UTF8');
+    return database;
+  } catch (error) {
+    throw blame('DATABASE_URL: cannot use the database', error);
+  }
+}
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(allSettings);
+  const options = { senders: readSenders(settings), ...readTransport(settings) };
+  const { DATABASE_URL: databaseUrl } = settings;
+  const database = await (databaseUrl ? connect(databaseUrl) : openFolder(settings.CONCIERGE_DATA_DIR));
+  try {
+    const providerKey = settings.CONCIERGE_PROVIDER_KEY;
+    const server = await createServer({ ...options, database, providerKey, webRoot });
+    console.log(`Listening on ${await listen(server, settings.HOST, settings.PORT)}`);
+  } catch (error) {
+    throw error instanceof pg.DatabaseError
+      ? blame('DATABASE_URL: cannot set up the database', error)
+      : error;
+  }
 }

@@ -1,19 +1,26 @@
 import { z } from 'zod';
 import { StartupError } from '../startupError.ts';
-import { isLoopback } from './loopback.ts';
+import { isLoopback } from '../http/loopback.ts';
 
 const address = (schemes: string[]) =>
-  z.url({
-    protocol: new RegExp(`^(${schemes.join('|')})$`),
-    error: `use an address that starts with ${schemes.join(':// or ')}://`,
-    abort: true,
-  });
+  z
+    .url({
+      protocol: new RegExp(`^(${schemes.join('|')})$`),
+      error: `use an address that starts with ${schemes.join(':// or ')}://, with special characters percent-encoded`,
+      abort: true,
+    })
+    .refine((text) => /^\w+:\/\/([^%]|%[\da-f]{2})+$/i.test(text), {
+      error: 'write // after the scheme, and % as %25',
+      abort: true,
+    });
 
 /** An address that secrets are sent to. */
 const confidentialAddress = address(['http', 'https']).refine((text) => {
   const { protocol, hostname } = new URL(text);
   return protocol === 'https:' || isLoopback(hostname);
 }, 'use https://, since plain HTTP is only for this machine');
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const portError = 'use a whole number from 0 to 65535';
 const keyError = 'set it to a secret of at least 32 characters, with no spaces';
@@ -25,9 +32,24 @@ export const allSettings = z.object({
   DATABASE_URL: address(['postgres', 'postgresql']).optional(),
   CONCIERGE_PROVIDER_KEY: z.string(keyError).regex(/^[!-~]{32,}$/, keyError),
   CONCIERGE_SMTP_URL: address(['smtp', 'smtps']).optional(),
-  CONCIERGE_MAIL_FROM: z.string().default('Portaria <portaria@localhost>'),
-  CONCIERGE_SMS_URL: address(['http', 'https']).optional(),
+  CONCIERGE_MAIL_FROM: z
+    .string()
+    .regex(/^[^@\n]+@[^@\s]+$/, 'use one address, such as Portaria <portaria@example.com>')
+    .default('Portaria <portaria@localhost>'),
+  CONCIERGE_SMS_URL: confidentialAddress.optional(),
+  CONCIERGE_TLS_CERT: z.string().optional(),
+  CONCIERGE_TLS_KEY: z.string().optional(),
+  CONCIERGE_TLS_PROXY: z
+    .string()
+    .transform((text) => text.trim().split(/[\s,]+/))
+    .refine(
+      (proxies) => proxies.every((proxy) => proxyAddress.safeParse(proxy).success && !proxy.endsWith('/0')),
+      "list the proxy's IP addresses or ranges, such as 127.0.0.1,10.0.0.0/24",
+    )
+    .optional(),
 });
+
+export type Settings = z.output<typeof allSettings>;
 
 /** What the commands that call a running server read. */
 export const commandSettings = allSettings.pick({ CONCIERGE_PROVIDER_KEY: true }).extend({
@@ -38,7 +60,7 @@ export const commandSettings = allSettings.pick({ CONCIERGE_PROVIDER_KEY: true }
 });
 
 /** Reads the environment, where an empty value counts as unset. */
-export function readSettings<Settings>(shape: z.ZodType<Settings>): Settings {
+export function readSettings<Values>(shape: z.ZodType<Values>): Values {
   const { data, error } = shape.safeParse(
     Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
   );

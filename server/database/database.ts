@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { ConstructorOptions } from 'pg-boss';
 import type { Db } from './tables.ts';
 
@@ -13,6 +14,10 @@ export interface Database {
   /** Where the job scheduler keeps its own tables. */
   jobStore: ConstructorOptions;
   listen(channel: string, listener: Listener): Promise<void>;
+  /** The housekeeping that PostgreSQL does by itself, and the embedded database only when asked. */
+  upkeep?(): Promise<void>;
+  /** The database as a `.tar.gz`, if it is in a folder. Undefined while another backup is being read. */
+  backUp?(): Readable | undefined;
   close(): Promise<void>;
 }
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { postgresUrl } from '../testing/index.ts';
 import { runCli, prepareServe } from '../testing/process.ts';
-import { openFolder } from './embedded.ts';
+import { openFolder } from './folder.ts';
 
 test.skipIf(postgresUrl)(
   'a folder syncs each commit, and keeps a second process out until it is closed',

@@ -8,6 +8,10 @@ const maxPreparedStatements = 500;
 const retryMs = 500;
 const probeMs = 10_000;
 
+/** The last one frees the locks of a server that vanished in the middle of a transaction. */
+const sessionOptions =
+  '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c idle_in_transaction_session_timeout=60s';
+
 /** A connection reports its loss as an event too; the query that was using it fails by itself. */
 const ignore = () => {};
 
@@ -36,11 +40,16 @@ async function keepListening(
   channel: string,
   listener: Listener,
   closing: AbortSignal,
+  onSilence: () => void,
 ) {
   const connect = async () => {
     const client = new pg.Client({ ...config, query_timeout: probeMs });
     const end = () => void client.end();
-    const probe = setInterval(() => client.query('select 1').catch(end), probeMs).unref();
+    const giveUp = () => {
+      onSilence();
+      end();
+    };
+    const probe = setInterval(() => client.query('select 1').catch(giveUp), probeMs).unref();
     const ended = new Promise<void>((resolve) => client.once('end', resolve)).finally(() => {
       clearInterval(probe);
       closing.removeEventListener('abort', end);
@@ -73,13 +82,17 @@ export function openPostgres(url: string): Database {
   const config = { connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true };
   const types = new pg.TypeOverrides();
   for (const [type, parser] of Object.entries(columnParsers)) types.setTypeParser(Number(type), parser);
-  const pool = new pg.Pool({ ...config, types, options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off' });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = new pg.Pool({ ...config, types, options: sessionOptions });
+  const connections = new Set<pg.Client>();
+  pool.on('error', ignore).on('remove', (client) => connections.delete(client));
+  pool.on('connect', (client) => connections.add(client.on('error', ignore)));
+  // When the database's machine vanishes, queries would hold the whole pool until TCP gives up, many minutes later.
+  const dropConnections = () => connections.forEach((client) => client.connection.stream.destroy());
   const closing = new AbortController();
   return {
     db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) }),
-    jobStore: { connectionString: url, max: 2 },
-    listen: (channel, listener) => keepListening(config, channel, listener, closing.signal),
+    jobStore: { ...config, max: 2 },
+    listen: (channel, listener) => keepListening(config, channel, listener, closing.signal, dropConnections),
     async close() {
       closing.abort();
       await pool.end();

@@ -13,3 +13,4 @@ export { visitors } from './visitors/index.ts';
 export { gate } from './gate/index.ts';
 export { reports } from './reports/index.ts';
 export { incidents } from './incidents/index.ts';
+export { backup } from './backup/index.ts';

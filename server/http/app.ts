@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -8,33 +8,29 @@ import * as features from '../features/index.ts';
 import { describeRoute, applyContract } from './contract.ts';
 import { notFound, sendError } from './errors.ts';
 import { guards } from './guards.ts';
+import { logSerializers } from './logging.ts';
+import { closeSockets, drainOnClose } from './shutdown.ts';
+import { refusePlainHttp, type Transport } from './transport.ts';
 import { serveWebApp } from './webApp.ts';
 
-export interface HttpOptions {
+export interface HttpOptions extends Transport {
   /** The folder of the app's web build. */
   webRoot?: string;
   /** Where log lines go; standard error by default. */
   logStream?: { write(line: string): void };
 }
 
-/** Queries and database errors carry tokens, documents and places, so the log takes only these parts of them. */
-const serializers = {
-  req: (request: FastifyRequest) => ({ method: request.method, url: request.routeOptions.url }),
-  err: (error: Error & { code?: string }) => ({
-    type: error.name,
-    code: error.code,
-    message: error.message,
-    stack: error.stack ?? '',
-  }),
-};
-
 export async function buildApp(context: Context, options: HttpOptions = {}): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: 'warn', serializers, stream: options.logStream ?? process.stderr },
+    logger: { level: 'warn', serializers: logSerializers, stream: options.logStream ?? process.stderr },
     bodyLimit: 64 * 1024,
     requestTimeout: 120_000,
     frameworkErrors: sendError,
+    return503OnClosing: false,
+    https: options.tls ?? null,
+    trustProxy: options.proxies,
   });
+  drainOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound();
@@ -50,7 +46,8 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
     done();
   });
   await applyContract(app);
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, { options: { maxPayload: 1024 }, preClose: closeSockets });
+  refusePlainHttp(app, options);
 
   const health = {
     operationId: 'checkHealth',

@@ -73,7 +73,7 @@ export const unavailable = () =>
 
 /** PostgreSQL's classes for a lost or refused connection, Node's socket errors, and `pg`'s own words for them. */
 const lostDatabase = (error: FastifyError) =>
-  /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT)$/.test(error.code ?? '') ||
+  /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/.test(error.code ?? '') ||
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/.test(
     error.message,
   );

@@ -9,8 +9,10 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { createBuilders, testProviderKey } from './builders.ts';
 import { createPostgresDatabase, postgresUrl } from './database.ts';
+import { listenForTest } from './network.ts';
 
 const main = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+const compileCache = fileURLToPath(new URL('../node_modules/.cache/compiled', import.meta.url));
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'concierge-'));
@@ -20,7 +22,9 @@ export function scratchFolder() {
 
 /** Runs the command line with only the given settings, until the test ends. */
 export function runCli(args, settings = {}) {
-  const child = spawn(process.execPath, [main, ...args], { env: { PATH: process.env.PATH, ...settings } });
+  const child = spawn(process.execPath, [main, ...args], {
+    env: { PATH: process.env.PATH, NODE_COMPILE_CACHE: compileCache, ...settings },
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => (output += data));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
@@ -43,20 +47,23 @@ export async function prepareServe() {
     texts.push(await json(request));
     response.end();
   });
-  await once(hook.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void hook.close());
   const postgres = postgresUrl && (await createPostgresDatabase());
   if (postgres) onTestFinished(postgres.drop);
   const settings = {
     PORT: '0',
     CONCIERGE_PROVIDER_KEY: testProviderKey,
-    CONCIERGE_SMS_URL: `http://127.0.0.1:${hook.address().port}`,
+    CONCIERGE_SMS_URL: `http://127.0.0.1:${await listenForTest(hook)}`,
     ...(postgres ? { DATABASE_URL: postgres.url } : { CONCIERGE_DATA_DIR: scratchFolder() }),
   };
   return { settings, texts };
 }
 
-/** `concierge serve` as its own process. Its residents sign in by phone. */
+let phones = 0;
+
+/** Fields for a resident who signs in by a phone that nobody else has. */
+export const byPhone = () => ({ email: null, phone: `11${987_000_000 + phones++}` });
+
+/** `concierge serve` as its own process. Its residents sign in `byPhone`. */
 export async function startServe({ settings, texts }) {
   const cli = runCli(['serve'], settings);
   const [, url] = await cli.printed(/Listening on (\S+)/);

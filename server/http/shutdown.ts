@@ -1,0 +1,29 @@
+import type { Duplex } from 'node:stream';
+import type { FastifyInstance } from 'fastify';
+import { closeCodes } from '../realtime/connection.ts';
+
+/** Longer than a code's sender may take. */
+export const graceMs = 10_000;
+const socketGraceMs = 1_000;
+
+/** Lets requests in flight finish, ends each connection as it falls idle, and cuts whatever outlasts the grace. */
+export function drainOnClose(app: FastifyInstance): void {
+  const connections = new Set<Duplex>();
+  app.server.on('connection', (socket) => {
+    connections.add(socket.once('close', () => connections.delete(socket)));
+  });
+  app.addHook('preClose', async () => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    const cut = setTimeout(() => connections.forEach((socket) => socket.destroy()), graceMs).unref();
+    app.server.once('close', () => [sweep, cut].forEach(clearTimeout));
+  });
+}
+
+/** Asks clients to connect again, to this server or another, and does not wait long for their answer. */
+export async function closeSockets(this: FastifyInstance): Promise<void> {
+  for (const socket of this.websocketServer.clients) {
+    socket.close(closeCodes.restart);
+    setTimeout(() => socket.terminate(), socketGraceMs).unref();
+  }
+  this.websocketServer.close();
+}
