@@ -1,3 +1,5 @@
+import type { PanicStatus } from './panic.ts';
+
 export const alertTypes = [
   'visitor_registered',
   'remote_battery_low',
@@ -6,8 +8,6 @@ export const alertTypes = [
   'message',
 ] as const;
 export type AlertType = (typeof alertTypes)[number];
-
-export type PanicStatus = 'sent' | 'acknowledged' | 'closed';
 
 /** The frames that the app's socket, opened with a ticket, receives. They carry ids and nothing personal. */
 export type TicketFrame =

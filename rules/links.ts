@@ -27,6 +27,7 @@ export const links = {
   newVehicle: '/vehicles/new',
   vehicle: (id: string) => `/vehicles/${id}`,
 
+  packages: '/packages',
   package: (id: string) => `/packages/${id}`,
   messages: '/messages',
   message: (id: string) => `/messages/${id}`,

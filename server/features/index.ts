@@ -14,3 +14,7 @@ export { gate } from './gate/index.ts';
 export { reports } from './reports/index.ts';
 export { incidents } from './incidents/index.ts';
 export { backup } from './backup/index.ts';
+export { panic } from './panic/index.ts';
+export { staffSocket } from './staffSocket/index.ts';
+export { messages } from './messages/index.ts';
+export { packages } from './packages/index.ts';

@@ -5,7 +5,7 @@ import { tooLarge } from './errors.ts';
 
 export const maxBatchRows = 5_000;
 export const batchBodyLimit = 4 * 1024 * 1024;
-const maxAheadMs = 5 * minuteMs;
+export const maxAheadMs = 5 * minuteMs;
 
 export const batchReply = z
   .object({

@@ -6,9 +6,9 @@ const maxBacklogBytes = 256 * 1024;
 export const closeCodes = { restart: 1012, signedOut: 4401, notEnabled: 4403, replaced: 4429 };
 
 /** Sends a JSON frame. A client that has stopped reading is dropped; it catches up by fetching when it returns. */
-export function sendFrame(socket: WebSocket, frame: object): void {
+export function sendFrame(socket: WebSocket, frame: object, onSent?: (error?: Error) => void): void {
   if (socket.bufferedAmount > maxBacklogBytes) socket.terminate();
-  else socket.send(JSON.stringify(frame));
+  else socket.send(JSON.stringify(frame), onSent);
 }
 
 /** Drops a client that stops answering, and answers any message with `pong`, since apps cannot send protocol pings. */

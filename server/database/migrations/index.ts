@@ -5,3 +5,4 @@ export { m0005Photos } from './0005Photos.ts';
 export { m0007Reservations } from './0007Reservations.ts';
 export { m0008Vehicles } from './0008Vehicles.ts';
 export { m0003Visits } from './0003Visits.ts';
+export { m0006Notices } from './0006Notices.ts';

@@ -1,12 +1,11 @@
-import { line, nameField } from '@concierge/rules';
-import { sql } from 'kysely';
+import { line } from '@concierge/rules';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import { jsonb } from '../../database/sqlParts.ts';
 import { noContent } from '../../http/shapes.ts';
-import { publish } from '../../realtime/events.ts';
+import { contactRoutes } from './contact.ts';
+import { detailRoutes } from './details.ts';
 import { photoRoutes } from './photo.ts';
-import { accountShape, alertPrefsShape, loadAccount } from './records.ts';
+import { accountShape, loadAccount } from './records.ts';
 
 export const account: Feature = {
   account(routes, { db }) {
@@ -25,33 +24,7 @@ export const account: Feature = {
 
   async resident(routes, context) {
     const { db } = context;
-    await photoRoutes(routes, context);
-
-    routes.patch(
-      '/me',
-      {
-        schema: {
-          operationId: 'updateMe',
-          summary: 'Change the name or the notification toggles',
-          body: z.object({ name: nameField.optional(), alert_prefs: alertPrefsShape.partial().optional() }),
-          response: { 200: accountShape },
-        },
-      },
-      async ({ body, resident, session }) => {
-        await db.transaction().execute(async (tx) => {
-          await tx
-            .updateTable('residents')
-            .set({ name: body.name, alert_prefs: sql`alert_prefs || ${jsonb(body.alert_prefs ?? {})}` })
-            .where('id', '=', resident.id)
-            .execute();
-          await publish(tx, 'resident_frame', {
-            residentId: resident.id,
-            frame: { type: 'account_changed' },
-          });
-        });
-        return loadAccount(db, session.identifier);
-      },
-    );
+    for (const addRoutes of [detailRoutes, contactRoutes, photoRoutes]) await addRoutes(routes, context);
 
     routes.patch(
       '/me/push-token',

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { publish } from '../../realtime/events.ts';
 import { cleanPhotos, dropPhoto, storePhotos } from '../photos/store.ts';
 import { acceptPhotos, photoField } from '../photos/upload.ts';
-import { lockOwnRecords } from './ownRecords.ts';
+import { changeOwnRecords, lockOwnRecords } from './ownRecords.ts';
 import { accountShape, loadAccount } from './records.ts';
 
 export const photoRoutes: AddRoutes = async (routes, { db, clock }) => {
@@ -24,10 +23,9 @@ export const photoRoutes: AddRoutes = async (routes, { db, clock }) => {
       await db.transaction().execute(async (tx) => {
         for (const { id, photo_url: replaced } of await lockOwnRecords(tx, session.identifier, resident.id)) {
           const [photo_url] = await storePhotos(tx, id, photos, clock.now());
-          await tx.updateTable('residents').set({ photo_url }).where('id', '=', id).execute();
+          await changeOwnRecords(tx, [{ id }], { photo_url });
           if (replaced) await dropPhoto(tx, replaced);
         }
-        await publish(tx, 'resident_frame', { residentId: resident.id, frame: { type: 'account_changed' } });
       });
       return loadAccount(db, session.identifier);
     },

@@ -18,7 +18,6 @@ export const accountShape = z
         .omit({ moved_out: true })
         .extend({
           auth_user_id: z.string().describe('The e-mail or phone that this sign-in verified'),
-          photo_url: z.string().nullable(),
           push_token: z.string().nullable(),
           alert_prefs: alertPrefsShape,
           unit: z.object({ id, condominium_id: id, label: z.string() }),

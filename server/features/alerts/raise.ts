@@ -1,4 +1,4 @@
-import type { AlertType } from '@concierge/rules';
+import type { AlertType, Day } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
@@ -11,6 +11,8 @@ export interface NewAlert<Type extends AlertType> {
   params: AlertParams[Type];
   /** A resident gets at most one alert with this key, ever. */
   once_key?: string;
+  /** The day of a record in the unit's history. Those who moved in later cannot open it, so they are not told. */
+  dated?: Day;
 }
 
 /** As many ids as fit in one event. */
@@ -30,10 +32,11 @@ export async function raiseAlerts<Type extends AlertType>(
   const { rows } = await sql<{ id: string; ref_id: string }>`
     insert into alerts (resident_id, type, params, ref_id, once_key, created_at)
     select residents.id, ${type}, given.params, given.ref_id, given.once_key, ${now}
-    from jsonb_to_recordset(${jsonb(alerts)}) as given (unit_id uuid, ref_id uuid, params jsonb, once_key text)
+    from jsonb_to_recordset(${jsonb(alerts)}) as given (unit_id uuid, ref_id uuid, params jsonb, once_key text, dated date)
     join units on units.id = given.unit_id
     join condominiums on condominiums.id = units.condominium_id and condominiums.status = 'active'
     join residents on residents.unit_id = units.id and not residents.moved_out
+      and (given.dated is null or residents.moved_in_on <= given.dated)
     order by residents.id, given.once_key
     on conflict do nothing
     returning id, ref_id`.execute(tx);

@@ -1,4 +1,11 @@
-import { type AlertType, type Day, formatDay, type Language, type Wording } from '@concierge/rules';
+import {
+  type AlertType,
+  type Day,
+  formatDay,
+  type Language,
+  type SenderRole,
+  type Wording,
+} from '@concierge/rules';
 
 /** What each type of alert stores. Stored alerts are read for years, so fields are only ever added. */
 export interface AlertParams {
@@ -9,7 +16,7 @@ export interface AlertParams {
   package_arrived: { carrier: string | null };
   /** `date` is the restricted day. */
   plate_rotation: { plate: string; date: Day };
-  message: { sender_role: 'manager' | 'janitor' | 'doorman'; subject: string };
+  message: { sender_role: SenderRole; subject: string };
 }
 
 interface Words {
@@ -17,7 +24,7 @@ interface Words {
   body: Wording;
 }
 
-const senders: Record<AlertParams['message']['sender_role'], Wording> = {
+const senders: Record<SenderRole, Wording> = {
   manager: { pt: 'Mensagem do síndico', en: 'Message from the manager' },
   janitor: { pt: 'Mensagem do zelador', en: 'Message from the janitor' },
   doorman: { pt: 'Mensagem do porteiro', en: 'Message from the doorman' },

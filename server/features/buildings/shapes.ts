@@ -24,6 +24,7 @@ export const residentShape = z
     document: z.string(),
     email: z.string().nullable(),
     phone: z.string().nullable(),
+    photo_url: z.string().nullable().describe('A path; the provider puts `/provider` before it'),
     moved_in_on: day,
     moved_out: z.boolean(),
     created_at: instant,

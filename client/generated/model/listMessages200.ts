@@ -1,0 +1,10 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+import type { Message } from './message.ts';
+
+export type ListMessages200 = {
+  items: Message[];
+  /** @nullable */
+  next_cursor: string | null;
+};

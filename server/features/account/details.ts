@@ -1,0 +1,53 @@
+import { nameField, problem } from '@concierge/rules';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { AddRoutes } from '../../context.ts';
+import { jsonb } from '../../database/sqlParts.ts';
+import { changeOwnRecords, lockOwnRecords, tellDevices } from './ownRecords.ts';
+import { accountShape, alertPrefsShape, loadAccount } from './records.ts';
+
+/** Refused aloud, so that no caller takes a 200 for the change. */
+const needsCode = z
+  .unknown()
+  .refine(
+    () => false,
+    problem({
+      pt: 'Um novo e-mail ou telefone precisa de um código: use /me/contact/code.',
+      en: 'A new e-mail or phone needs a code: use /me/contact/code.',
+    }),
+  )
+  .optional()
+  .describe('Refused here. See `/me/contact/code`');
+
+export const detailRoutes: AddRoutes = (routes, { db }) => {
+  routes.patch(
+    '/me',
+    {
+      schema: {
+        operationId: 'updateMe',
+        summary: "Change the name, in each of this person's units, or this unit's notification toggles",
+        body: z.object({
+          name: nameField.optional(),
+          alert_prefs: alertPrefsShape.partial().optional(),
+          email: needsCode,
+          phone: needsCode,
+        }),
+        response: { 200: accountShape },
+      },
+    },
+    async ({ body: { name, alert_prefs }, resident, session }) => {
+      await db.transaction().execute(async (tx) => {
+        if (name)
+          await changeOwnRecords(tx, await lockOwnRecords(tx, session.identifier, resident.id), { name });
+        if (!alert_prefs) return;
+        await tx
+          .updateTable('residents')
+          .set({ alert_prefs: sql`alert_prefs || ${jsonb(alert_prefs)}` })
+          .where('id', '=', resident.id)
+          .execute();
+        await tellDevices(tx, resident.id);
+      });
+      return loadAccount(db, session.identifier);
+    },
+  );
+};

@@ -1,0 +1,106 @@
+import { messageSchema, senderRoles } from '@concierge/rules';
+import { z } from 'zod';
+import type { CurrentResident, Feature } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
+import { notFound } from '../../http/errors.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { id, idParams, instant } from '../../http/shapes.ts';
+import { startOfDay } from '../../time/zones.ts';
+import { saveMessage } from './saveMessage.ts';
+
+const messageShape = z
+  .object({
+    id,
+    condominium_id: id,
+    unit_id: id.nullable().describe('Null for every unit'),
+    sender_role: z.enum(senderRoles),
+    subject: z.string(),
+    body: z.string(),
+    sent_at: instant,
+  })
+  .meta({ id: 'Message' });
+
+/** Everything sent to the whole condominium, and what was sent to the unit since the resident moved in. */
+function messagesFor(db: Db, { condominium_id, unit_id, moved_in_on, time_zone }: CurrentResident) {
+  const since = startOfDay(moved_in_on, time_zone).toISOString();
+  return db
+    .selectFrom('messages')
+    .selectAll()
+    .where((eb) =>
+      eb.or([
+        eb('unit_id', 'is', null).and('condominium_id', '=', condominium_id),
+        eb('unit_id', '=', unit_id).and('sent_at', '>=', since),
+      ]),
+    );
+}
+
+export const messages: Feature = {
+  resident(routes, { db }) {
+    routes.get(
+      '/messages',
+      {
+        schema: {
+          operationId: 'listMessages',
+          summary: 'Messages to this unit and to the whole condominium; with `sender_role`, one thread',
+          querystring: pagingQuery.extend({ sender_role: z.enum(senderRoles).optional() }),
+          response: { 200: listOf(messageShape) },
+        },
+      },
+      ({ query, resident }) => {
+        let chosen = messagesFor(db, resident);
+        if (query.sender_role) chosen = chosen.where('sender_role', '=', query.sender_role);
+        return newestFirst(chosen, ['sent_at', 'id'], query);
+      },
+    );
+
+    routes.get(
+      '/messages/threads',
+      {
+        schema: {
+          operationId: 'listThreads',
+          summary: 'The latest message of each role that has written',
+          response: { 200: listOf(messageShape) },
+        },
+      },
+      async ({ resident }) => {
+        const latest = await messagesFor(db, resident)
+          .distinctOn('sender_role')
+          .orderBy('sender_role')
+          .orderBy('sent_at', 'desc')
+          .orderBy('id', 'desc')
+          .execute();
+        return { items: latest.sort((a, b) => b.sent_at.localeCompare(a.sent_at)), next_cursor: null };
+      },
+    );
+
+    routes.get(
+      '/messages/:id',
+      {
+        schema: {
+          operationId: 'getMessage',
+          summary: 'One message',
+          params: idParams,
+          response: { 200: messageShape },
+        },
+      },
+      ({ params, resident }) =>
+        messagesFor(db, resident).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
+    );
+  },
+
+  provider(routes, { db, clock }) {
+    routes.put(
+      '/messages/:id',
+      {
+        schema: {
+          operationId: 'putMessage',
+          summary: 'Send or correct a message',
+          params: idParams,
+          body: messageSchema,
+          response: { 200: messageShape },
+        },
+      },
+      ({ params, body }) => db.transaction().execute((tx) => saveMessage(tx, params.id, body, clock.now())),
+    );
+  },
+};

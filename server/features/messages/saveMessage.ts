@@ -1,0 +1,54 @@
+import { dayOf, messageNewsMs, type messageSchema } from '@concierge/rules';
+import type { z } from 'zod';
+import { lockName } from '../../database/sqlParts.ts';
+import type { Db } from '../../database/tables.ts';
+import { invalid } from '../../http/errors.ts';
+import { pastInstant } from '../../http/pastInstant.ts';
+import { raiseAlerts } from '../alerts/raise.ts';
+import { cannotMove, condominiumInBody } from '../buildings/lookups.ts';
+
+/** Stores a message, and alerts its readers the first time. Call it in a transaction. */
+export async function saveMessage(tx: Db, id: string, given: z.output<typeof messageSchema>, now: Date) {
+  const { condominium_id, unit_id = null, sender_role, subject } = given;
+  const { time_zone } = await condominiumInBody(tx, condominium_id);
+  let addressed = tx.selectFrom('units').select('id').where('condominium_id', '=', condominium_id);
+  if (unit_id) addressed = addressed.where('id', '=', unit_id);
+  const units = await addressed.execute();
+  if (unit_id && units.length === 0)
+    throw invalid({
+      unit_id: { pt: 'Este condomínio não tem essa unidade.', en: 'This condominium has no such unit.' },
+    });
+
+  await lockName(tx, `message ${id}`);
+  const before = await tx.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
+  if (before && before.condominium_id !== condominium_id) throw cannotMove('condominium_id');
+  if (before && before.unit_id !== unit_id) throw cannotMove('unit_id');
+
+  const sent_at = pastInstant(
+    given.sent_at ?? before?.sent_at ?? now.toISOString(),
+    'sent_at',
+    time_zone,
+    now,
+  );
+  const message = { ...given, id, unit_id, sent_at };
+  await tx
+    .insertInto('messages')
+    .values(message)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(message))
+    .execute();
+
+  if (!before && now.getTime() - Date.parse(sent_at) <= messageNewsMs) {
+    const alert = {
+      ref_id: id,
+      params: { sender_role, subject },
+      dated: unit_id ? dayOf(sent_at, time_zone) : undefined,
+    };
+    await raiseAlerts(
+      tx,
+      'message',
+      units.map((unit) => ({ ...alert, unit_id: unit.id })),
+      now,
+    );
+  }
+  return message;
+}

@@ -1,0 +1,75 @@
+import { panicIntervalMs, panicStatuses } from '@concierge/rules';
+import type { Insertable } from 'kysely';
+import { lockName } from '../../database/sqlParts.ts';
+import type { Db, Tables } from '../../database/tables.ts';
+import { invalid, notFound, tooSoon } from '../../http/errors.ts';
+import { publish } from '../../realtime/events.ts';
+import type { Clock } from '../../time/clock.ts';
+
+export const panicList = 'panic-events';
+
+type NewPanic = Omit<Insertable<Tables['panic_events']>, 'status' | 'created_at'>;
+
+export const panicsForStaff = (db: Db) =>
+  db
+    .selectFrom('panic_events')
+    .innerJoin('residents', 'residents.id', 'panic_events.resident_id')
+    .innerJoin('units', 'units.id', 'panic_events.unit_id')
+    .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+    .selectAll('panic_events')
+    .select(['residents.name as resident_name', 'residents.phone as resident_phone'])
+    .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.name as condominium_name']);
+
+export const panicForStaff = (db: Db, id: string) =>
+  panicsForStaff(db).where('panic_events.id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** Stores an alarm, or finds the one that this id already made. Only stored alarms count towards the limit. */
+export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
+  await lockName(tx, `panic ${alarm.resident_id}`);
+  const now = clock.now();
+  const earlier = tx.selectFrom('panic_events').selectAll().where('resident_id', '=', alarm.resident_id);
+  const same = await earlier.where('id', '=', alarm.id).executeTakeFirst();
+  if (same) return same;
+
+  const recent = await earlier
+    .where('created_at', '>', new Date(now.getTime() - panicIntervalMs).toISOString())
+    // An alarm stamped by a clock that ran far ahead must not silence the resident until then.
+    .where('created_at', '<', new Date(now.getTime() + panicIntervalMs).toISOString())
+    .executeTakeFirst();
+  if (recent) throw tooSoon(Date.parse(recent.created_at) + panicIntervalMs - now.getTime());
+
+  await publish(tx, 'staff_list_changed', { list: panicList, id: alarm.id });
+  return tx
+    .insertInto('panic_events')
+    .values({ ...alarm, status: 'sent', created_at: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Moves an alarm forward, and tells its resident and every console. Repeating the move changes nothing. */
+export async function advancePanic(tx: Db, id: string, status: 'acknowledged' | 'closed', now: Date) {
+  const before = await tx
+    .selectFrom('panic_events')
+    .select(['resident_id', 'status'])
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  const steps = panicStatuses.indexOf(status) - panicStatuses.indexOf(before.status);
+  if (steps < 0)
+    throw invalid({ status: { pt: 'Este alarme já foi encerrado.', en: 'This alarm is already closed.' } });
+
+  if (steps > 0) {
+    await tx
+      .updateTable('panic_events')
+      .set('status', status)
+      .set(`${status}_at`, now)
+      .where('id', '=', id)
+      .execute();
+    await publish(tx, 'staff_list_changed', { list: panicList, id });
+    await publish(tx, 'resident_frame', {
+      residentId: before.resident_id,
+      frame: { type: 'panic_status', id, status },
+    });
+  }
+  return panicForStaff(tx, id);
+}

@@ -1,0 +1,115 @@
+import { panicSchema, panicStatuses } from '@concierge/rules';
+import { z } from 'zod';
+import type { CurrentResident, Feature } from '../../context.ts';
+import { notFound } from '../../http/errors.ts';
+import { newRecordId } from '../../http/idempotency.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { advancePanic, panicForStaff, panicsForStaff, raisePanic } from './events.ts';
+import { panicShape, staffPanicShape } from './shapes.ts';
+
+export const panic: Feature = {
+  resident(routes, { db, clock }) {
+    const alarmsOf = ({ id, unit_id }: CurrentResident) =>
+      db.selectFrom('panic_events').selectAll().where('resident_id', '=', id).where('unit_id', '=', unit_id);
+
+    routes.post(
+      '/panic',
+      {
+        schema: {
+          operationId: 'sendPanic',
+          summary:
+            'Raise an alarm, at most one a minute. A retry with the same `Idempotency-Key` gets the first',
+          body: panicSchema,
+          response: { 201: panicShape },
+        },
+      },
+      async (request, reply) => {
+        const alarm = {
+          ...request.body,
+          id: newRecordId(request),
+          resident_id: request.resident.id,
+          unit_id: request.resident.unit_id,
+          idempotency_key: request.headers['idempotency-key']?.toString(),
+        };
+        const stored = await db.transaction().execute((tx) => raisePanic(tx, alarm, clock));
+        return reply.code(201).send(stored);
+      },
+    );
+
+    routes.get(
+      '/panic',
+      {
+        schema: {
+          operationId: 'listPanics',
+          summary: "This resident's own alarms",
+          querystring: pagingQuery,
+          response: { 200: listOf(panicShape) },
+        },
+      },
+      ({ query, resident }) => newestFirst(alarmsOf(resident), ['created_at', 'id'], query),
+    );
+
+    routes.get(
+      '/panic/:id',
+      {
+        schema: {
+          operationId: 'getPanic',
+          summary: 'One alarm',
+          params: idParams,
+          response: { 200: panicShape },
+        },
+      },
+      ({ params, resident }) =>
+        alarmsOf(resident).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
+    );
+  },
+
+  provider(routes, { db, clock }) {
+    routes.get(
+      '/panic-events',
+      {
+        schema: {
+          operationId: 'listAllPanics',
+          summary: 'List alarms, with who raised each and where',
+          querystring: providerListQuery.extend({ status: z.enum(panicStatuses).optional() }),
+          response: { 200: listOf(staffPanicShape) },
+        },
+      },
+      ({ query }) => {
+        let chosen = panicsForStaff(db).where(inScope('panic_events.unit_id', query));
+        if (query.status) chosen = chosen.where('panic_events.status', '=', query.status);
+        return newestFirst(chosen, ['panic_events.created_at', 'panic_events.id'], query);
+      },
+    );
+
+    routes.get(
+      '/panic-events/:id',
+      {
+        schema: {
+          operationId: 'getAnyPanic',
+          summary: 'One alarm',
+          params: idParams,
+          response: { 200: staffPanicShape },
+        },
+      },
+      ({ params }) => panicForStaff(db, params.id),
+    );
+
+    routes.patch(
+      '/panic-events/:id',
+      {
+        schema: {
+          operationId: 'advancePanic',
+          summary: 'Acknowledge or close an alarm',
+          params: idParams,
+          body: z.object({ status: z.enum(panicStatuses).exclude(['sent']) }),
+          response: { 200: staffPanicShape },
+        },
+      },
+      ({ params, body }) =>
+        db.transaction().execute((tx) => advancePanic(tx, params.id, body.status, clock.now())),
+    );
+  },
+};

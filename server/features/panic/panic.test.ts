@@ -1,0 +1,122 @@
+import { hourMs } from '@concierge/rules';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { allItems, ok, openSocket } from '../../testing/index.ts';
+import { serverForFile } from '../../testing/suite.ts';
+
+const server = await serverForFile();
+const press = (api, key?, body = {}) => api.post('/panic', body, key && { 'idempotency-key': key });
+const advance = ({ id }, status) => server.provider.patch(`/panic-events/${id}`, { status });
+const place = { lat: -23.561414, lng: -46.655882 };
+
+test('an alarm tells the provider who, which unit, what phone and where', async () => {
+  const { api, unit, condominium } = await server.addHome({ resident: { phone: '11 98765-0001' } });
+  await ok(press((await server.addHome()).api));
+  const { status, body } = await press(api, undefined, place);
+  expect([status, body]).toMatchObject([201, { ...place, status: 'sent' }]);
+  expect(
+    await allItems(server.provider, `/panic-events?condominium_id=${condominium.id}&status=sent`),
+  ).toMatchObject([
+    {
+      ...place,
+      id: body.id,
+      resident_name: 'Ana Ribeiro',
+      resident_phone: '+5511987650001',
+      unit_label: unit.label,
+      condominium_name: condominium.name,
+    },
+  ]);
+});
+
+test.each([
+  [undefined],
+  [null],
+  [[]],
+  [{ lat: 91, lng: 10 }],
+  [{ lat: 'here', lng: null }],
+  [{ lat: -23.5 }],
+  [{ lat: 0, lng: 0 }],
+])('with the body %j the alarm goes, without a place', async (body) => {
+  const { api } = await server.addHome();
+  expect(await api.post('/panic', body)).toMatchObject({ status: 201, body: { lat: null, lng: null } });
+});
+
+test('one alarm in 60 seconds for each resident, and refusals do not lengthen the wait', async () => {
+  const { api, unit } = await server.addHome();
+  const housemate = await server.addResident(unit);
+  server.clock.advance(0);
+  await ok(press(api));
+  await ok(press(housemate.api));
+  for (const [ms, wait] of [
+    [18_000, '42'],
+    [41_999, '1'],
+  ]) {
+    server.clock.advance(ms);
+    const { status, headers } = await press(api);
+    expect([status, headers.get('retry-after')]).toEqual([429, wait]);
+  }
+  server.clock.advance(1);
+  expect((await press(api)).status).toBe(201);
+});
+
+test('a retry gets the first alarm as it now stands, however late', async () => {
+  const { api } = await server.addHome();
+  const first = await ok(press(api, 'one'));
+  expect(await ok(press(api, 'one'))).toEqual(first);
+  await ok(advance(first, 'acknowledged'));
+  server.clock.advance(hourMs);
+  expect(await ok(press(api, 'one'))).toMatchObject({ id: first.id, status: 'acknowledged' });
+  expect(await allItems(api, '/panic')).toMatchObject([{ idempotency_key: 'one' }]);
+});
+
+test.each([
+  ['one key', () => 'same', Array(8).fill(201)],
+  ['different keys', (index) => `key ${index}`, [201, ...Array(7).fill(429)]],
+])('eight alarms at once with %s store one', async (_name, keyOf, statuses) => {
+  const { api } = await server.addHome();
+  const replies = await Promise.all(statuses.map((_, index) => press(api, keyOf(index))));
+  expect(replies.map(({ status }) => status).sort()).toEqual(statuses);
+  expect(await allItems(api, '/panic')).toHaveLength(1);
+});
+
+test('an alarm that could not be stored is not claimed, and uses up nothing', async () => {
+  const { api } = await server.addHome();
+  await sql`alter table panic_events add constraint broken check (false) not valid`.execute(server.db);
+  const failed = await press(api, 'one', place);
+  await sql`alter table panic_events drop constraint broken`.execute(server.db);
+  expect([failed.status, (await press(api, 'one')).status]).toEqual([500, 201]);
+  expect(server.logs.join()).not.toContain('23.56');
+});
+
+test('an alarm stamped by a fast clock does not block the next', async () => {
+  const { api } = await server.addHome();
+  server.clock.advance(hourMs);
+  await ok(press(api));
+  server.clock.release();
+  expect([(await press(api)).status, (await press(api)).status]).toEqual([201, 429]);
+});
+
+test('the status only moves forward, and the resident hears each move once', async () => {
+  const { api, resident } = await server.addHome();
+  const { frames } = await openSocket(`${server.url}/ws?token=${resident.token}`);
+  const alarm = await ok(press(api));
+  const statuses = [];
+  for (const status of ['acknowledged', 'acknowledged', 'sent', 'closed', 'acknowledged'])
+    statuses.push((await advance(alarm, status)).status);
+  expect(statuses).toEqual([200, 200, 422, 200, 422]);
+  await expect
+    .poll(() => frames)
+    .toEqual(['acknowledged', 'closed'].map((status) => ({ type: 'panic_status', id: alarm.id, status })));
+  expect(await ok(api.get(`/panic/${alarm.id}`))).toMatchObject({
+    status: 'closed',
+    closed_at: expect.any(String),
+  });
+});
+
+test("an alarm is its sender's alone, even within the unit", async () => {
+  const { api, unit } = await server.addHome();
+  const housemate = await server.addResident(unit);
+  const { id } = await ok(press(api, 'one', place));
+  expect((await housemate.api.get(`/panic/${id}`)).status).toBe(404);
+  expect((await ok(press(housemate.api, 'one'))).id).not.toBe(id);
+});

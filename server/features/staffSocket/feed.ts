@@ -1,0 +1,47 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Context } from '../../context.ts';
+import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
+import type { Events } from '../../realtime/events.ts';
+import { panicForStaff, panicList, panicsForStaff } from '../panic/events.ts';
+import { staffPanicShape } from '../panic/shapes.ts';
+
+const panicFrame = (row: unknown) => ({ type: 'panic', panic: staffPanicShape.parse(row) });
+
+/**
+ * Sends a console every open alarm, `ready`, and then each change. It listens before it reads, and reads in turn, so
+ * that no alarm falls in between and none is told with an older status than before.
+ */
+export function feedConsole(socket: WebSocket, { db, events }: Context, log: FastifyBaseLogger): void {
+  const askToReconnect = () => socket.close(closeCodes.restart);
+
+  let queue = Promise.resolve();
+  const inTurn = (load: () => Promise<object[]>) => {
+    queue = queue
+      .then(async () => {
+        // Waiting on each frame keeps a long list of open alarms from being taken for a stalled console.
+        for (const frame of await load()) await new Promise((sent) => sendFrame(socket, frame, sent));
+      })
+      .catch((err: unknown) => {
+        log.error({ err }, 'a console could not be told');
+        askToReconnect();
+      });
+  };
+
+  const tell = ({ list, id }: Events['staff_list_changed']) =>
+    inTurn(async () => [
+      list === panicList ? panicFrame(await panicForStaff(db, id)) : { type: 'list_changed', list, id },
+    ]);
+
+  events.on('staff_list_changed', tell).on('gap', askToReconnect);
+  socket.on('close', () => events.off('staff_list_changed', tell).off('gap', askToReconnect));
+  keepAlive(socket);
+
+  inTurn(async () => {
+    const open = await panicsForStaff(db)
+      .where('panic_events.status', '<>', 'closed')
+      .orderBy('panic_events.created_at')
+      .execute();
+    return [...open.map(panicFrame), { type: 'ready' }];
+  });
+}

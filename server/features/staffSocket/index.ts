@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import type { Feature } from '../../context.ts';
+import { notFound } from '../../http/errors.ts';
+import { bearerToken, checkProviderKey } from '../../http/guards.ts';
+import { feedConsole } from './feed.ts';
+
+export const staffSocket: Feature = {
+  // The provider's guard reads only the header, which a console in a browser cannot set on a socket.
+  anyone(routes, context) {
+    // Each console is a listener, and there may be any number of them.
+    context.events.setMaxListeners(0);
+    routes.route({
+      method: 'GET',
+      url: '/provider/ws',
+      schema: { hide: true, querystring: z.object({ token: z.string().default('') }) },
+      async preHandler(request) {
+        checkProviderKey(bearerToken(request) || request.query.token, context);
+      },
+      handler() {
+        throw notFound();
+      },
+      wsHandler: (socket) => feedConsole(socket, context, routes.log),
+    });
+  },
+};
