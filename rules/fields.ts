@@ -15,8 +15,13 @@ const checkedText = (base: z.ZodString, min: number, max: number) =>
       problem({ pt: 'Remova os caracteres de controle.', en: 'Remove the control characters.' }),
     );
 
-/** Trimmed text that may run over several lines. */
-export const paragraph = (max: number, min = 1) => checkedText(z.string(), min, max);
+/** Trimmed text that may run over several lines. A line break counts as one character, though forms send two. */
+export const paragraph = (max: number, min = 1) =>
+  checkedText(
+    z.string().overwrite((typed) => typed.replace(/\r\n?/g, '\n')),
+    min,
+    max,
+  );
 
 /** One line of text, with runs of white space folded. */
 export const line = (max: number, min = 1) =>

@@ -8,6 +8,7 @@ export * from './formats.ts';
 export * from './links.ts';
 export * from './notices.ts';
 export * from './panic.ts';
+export * from './occurrences.ts';
 export * from './photos.ts';
 export * from './profile.ts';
 export * from './periodBuckets.ts';

@@ -22,10 +22,13 @@ export const links = {
 
   reservations: '/reservations',
   newReservation: '/reservations/new',
+  bookArea: (areaId: string) => `/reservations/new/${areaId}`,
+  reservation: (id: string) => `/reservations/${id}`,
 
   vehicles: '/vehicles',
   newVehicle: '/vehicles/new',
   vehicle: (id: string) => `/vehicles/${id}`,
+  editVehicle: (id: string) => `/vehicles/${id}/edit`,
 
   packages: '/packages',
   package: (id: string) => `/packages/${id}`,

@@ -1,3 +1,4 @@
+export * from './addButton';
 export * from './agenda';
 export * from './banner';
 export * from './barChart';
@@ -5,6 +6,7 @@ export * from './button';
 export * from './calendar/calendar';
 export * from './chips';
 export * from './confirm';
+export * from './confirmButton';
 export * from './dates';
 export * from './failure';
 export * from './feature';

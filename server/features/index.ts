@@ -18,3 +18,4 @@ export { panic } from './panic/index.ts';
 export { staffSocket } from './staffSocket/index.ts';
 export { messages } from './messages/index.ts';
 export { packages } from './packages/index.ts';
+export { occurrences } from './occurrences/index.ts';

@@ -6,3 +6,4 @@ export { m0007Reservations } from './0007Reservations.ts';
 export { m0008Vehicles } from './0008Vehicles.ts';
 export { m0003Visits } from './0003Visits.ts';
 export { m0006Notices } from './0006Notices.ts';
+export { m0009Occurrences } from './0009Occurrences.ts';

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { line, paragraph } from './fields.ts';
+
+export const occurrenceTypes = ['suggestion', 'complaint', 'request', 'other'] as const;
+export type OccurrenceType = (typeof occurrenceTypes)[number];
+
+/** In the order that staff move an occurrence through them. */
+export const occurrenceStatuses = ['open', 'in_progress', 'answered', 'closed'] as const;
+export type OccurrenceStatus = (typeof occurrenceStatuses)[number];
+
+export const maxOccurrencePhotos = 3;
+
+export const occurrenceSchema = z.object({
+  type: z.enum(occurrenceTypes),
+  subject: line(80, 3),
+  body: paragraph(2000, 10),
+});
+
+export const occurrenceHandlingSchema = z.object({
+  status: z
+    .enum(occurrenceStatuses)
+    .optional()
+    .describe('The next status; `answered` needs a reply, now or earlier'),
+  reply: paragraph(2000).optional().describe('Added to the replies, unless it repeats the latest'),
+});

@@ -1,0 +1,114 @@
+import {
+  maxOccurrencePhotos,
+  occurrenceHandlingSchema,
+  occurrenceSchema,
+  occurrenceStatuses,
+} from '@concierge/rules';
+import { z } from 'zod';
+import type { Feature } from '../../context.ts';
+import { newRecordId } from '../../http/idempotency.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { idParams } from '../../http/shapes.ts';
+import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { cleanPhotos } from '../photos/store.ts';
+import { acceptPhotos, photosField } from '../photos/upload.ts';
+import { allOccurrences, handleOccurrence, occurrencesOf, oneOccurrence, openOccurrence } from './records.ts';
+import { occurrenceShape } from './shapes.ts';
+
+export const occurrences: Feature = {
+  async resident(routes, { db, clock }) {
+    await acceptPhotos(routes, 'photos', maxOccurrencePhotos);
+
+    routes.get(
+      '/occurrences',
+      {
+        schema: {
+          operationId: 'listOccurrences',
+          summary: "The resident's occurrences",
+          querystring: pagingQuery,
+          response: { 200: listOf(occurrenceShape) },
+        },
+      },
+      ({ query, resident }) => newestFirst(occurrencesOf(db, resident), ['created_at', 'id'], query),
+    );
+
+    routes.get(
+      '/occurrences/:id',
+      {
+        schema: {
+          operationId: 'getOccurrence',
+          summary: "One of the resident's occurrences, with management's replies",
+          params: idParams,
+          response: { 200: occurrenceShape },
+        },
+      },
+      ({ params, resident }) => oneOccurrence(occurrencesOf(db, resident), params.id),
+    );
+
+    routes.post(
+      '/occurrences',
+      {
+        schema: {
+          operationId: 'createOccurrence',
+          summary: `Open an occurrence, as a form with up to ${maxOccurrencePhotos} photos or as JSON with none`,
+          consumes: ['multipart/form-data'],
+          body: occurrenceSchema.extend({ photos: photosField }),
+          response: { 201: occurrenceShape },
+        },
+      },
+      async (request, reply) => {
+        const { body, resident } = request;
+        const draft = { ...body, id: newRecordId(request), photos: await cleanPhotos(body.photos, 'photos') };
+        reply.code(201);
+        return db.transaction().execute((tx) => openOccurrence(tx, resident, draft, clock.now()));
+      },
+    );
+  },
+
+  provider(routes, { db, clock }) {
+    routes.get(
+      '/occurrences',
+      {
+        schema: {
+          operationId: 'listAllOccurrences',
+          summary: 'List occurrences',
+          querystring: providerListQuery.extend({ status: z.enum(occurrenceStatuses).optional() }),
+          response: { 200: listOf(occurrenceShape) },
+        },
+      },
+      ({ query }) => {
+        let found = allOccurrences(db).where(inScope('unit_id', query));
+        if (query.status) found = found.where('status', '=', query.status);
+        return newestFirst(found, ['created_at', 'id'], query);
+      },
+    );
+
+    routes.get(
+      '/occurrences/:id',
+      {
+        schema: {
+          operationId: 'getAnyOccurrence',
+          summary: 'One occurrence',
+          params: idParams,
+          response: { 200: occurrenceShape },
+        },
+      },
+      ({ params }) => oneOccurrence(allOccurrences(db), params.id),
+    );
+
+    routes.patch(
+      '/occurrences/:id',
+      {
+        schema: {
+          operationId: 'handleOccurrence',
+          summary: 'Move an occurrence to its next status, reply to it, or both',
+          params: idParams,
+          body: occurrenceHandlingSchema,
+          response: { 200: occurrenceShape },
+        },
+      },
+      ({ params, body }) =>
+        db.transaction().execute((tx) => handleOccurrence(tx, params.id, body, clock.now())),
+    );
+  },
+};

@@ -1,0 +1,81 @@
+import { type occurrenceHandlingSchema, type occurrenceSchema, occurrenceStatuses } from '@concierge/rules';
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { CurrentResident } from '../../context.ts';
+import { jsonb, lockName } from '../../database/sqlParts.ts';
+import type { Db } from '../../database/tables.ts';
+import { invalid, notFound } from '../../http/errors.ts';
+import { publish } from '../../realtime/events.ts';
+import { type CleanPhoto, storePhotos } from '../photos/store.ts';
+
+export const allOccurrences = (db: Db) =>
+  db
+    .selectFrom('occurrences')
+    .selectAll()
+    .select(sql<string | null>`replies -> -1 ->> 'body'`.as('reply'));
+
+export const occurrencesOf = (db: Db, resident: CurrentResident) =>
+  allOccurrences(db).where('resident_id', '=', resident.id).where('unit_id', '=', resident.unit_id);
+
+export const oneOccurrence = (among: ReturnType<typeof allOccurrences>, id: string) =>
+  among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+async function announce(tx: Db, id: string) {
+  await publish(tx, 'staff_list_changed', { list: 'occurrences', id });
+  return oneOccurrence(allOccurrences(tx), id);
+}
+
+type Draft = z.output<typeof occurrenceSchema> & { id: string; photos: CleanPhoto[] };
+
+/** Call it in a transaction. A repeat under the same id gives the first occurrence. */
+export async function openOccurrence(tx: Db, resident: CurrentResident, draft: Draft, now: Date) {
+  await lockName(tx, `occurrence ${draft.id}`);
+  const earlier = await allOccurrences(tx).where('id', '=', draft.id).executeTakeFirst();
+  if (earlier) return earlier;
+  const photos = jsonb(await storePhotos(tx, resident.id, draft.photos, now));
+  await tx
+    .insertInto('occurrences')
+    .values({
+      ...draft,
+      photos,
+      resident_id: resident.id,
+      unit_id: resident.unit_id,
+      status: 'open',
+      created_at: now,
+    })
+    .execute();
+  return announce(tx, draft.id);
+}
+
+/** Moves an occurrence one status on, adds a reply, or both. Call it in a transaction. A repeat changes nothing. */
+export async function handleOccurrence(
+  tx: Db,
+  id: string,
+  given: z.output<typeof occurrenceHandlingSchema>,
+  now: Date,
+) {
+  const before = await oneOccurrence(allOccurrences(tx).forNoKeyUpdate(), id);
+  const { status = before.status, reply } = given;
+  const added = reply && reply !== before.reply ? [{ body: reply, created_at: now.toISOString() }] : [];
+  if (status === before.status && added.length === 0) return before;
+
+  const next = occurrenceStatuses[occurrenceStatuses.indexOf(before.status) + 1];
+  if (!next)
+    throw invalid({ status: { pt: 'Esta ocorrência já foi encerrada.', en: 'This occurrence is closed.' } });
+  if (status !== before.status && status !== next)
+    throw invalid({
+      status: { pt: `Depois de ${before.status} vem ${next}.`, en: `After ${before.status} comes ${next}.` },
+    });
+  const replies = [...before.replies, ...added];
+  if (status === 'answered' && replies.length === 0)
+    throw invalid({
+      reply: { pt: 'Escreva a resposta ao morador.', en: 'Write the reply to the resident.' },
+    });
+
+  await tx
+    .updateTable('occurrences')
+    .set({ status, replies: jsonb(replies) })
+    .where('id', '=', id)
+    .execute();
+  return announce(tx, id);
+}
