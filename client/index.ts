@@ -2,6 +2,7 @@ export * from './account/session';
 export { isEnabled, type ResidentRecord } from './account/standing';
 export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
 export { itemsOf, type Page, refreshLists } from './cache/queryClient';
+export * from './cache/savedInstead';
 export * from './clientProvider';
 export * from './generated';
 export * from './http/apiError';

@@ -1,8 +1,10 @@
 import type { Feature } from '@concierge/ui';
 import { account } from './account';
+import { entries } from './entries';
 import { inbox } from './inbox';
 import { profile } from './profile';
 import { remotes } from './remotes';
+import { reports } from './reports';
 
 export const features: Feature[] = [
   // Home shows cards and tiles in this order: account, panic, inbox, remotes, visitors, entries, reports,
@@ -10,5 +12,7 @@ export const features: Feature[] = [
   account,
   inbox,
   remotes,
+  entries,
+  reports,
   profile,
 ];

@@ -3,7 +3,7 @@ import { common, useStrings } from '@concierge/i18n';
 import { space } from '@concierge/theme';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import type { PropsWithChildren } from 'react';
+import { type ComponentRef, type PropsWithChildren, useCallback, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from './button';
 import { Icon, type IconDefinition } from './icon';
@@ -52,11 +52,26 @@ export function Chip({ label, onPress, selected = false, opens, icon, disabled }
   );
 }
 
-/** Runs to the screen's edges from inside the page's margins. Pass `onClear` while a filter is set. */
-export function ChipRow({ onClear, children }: PropsWithChildren<{ onClear?: () => void }>) {
+interface ChipRowProps extends PropsWithChildren {
+  /** Pass it while a filter is set. */
+  onClear?: () => void;
+  /** Scrolls to this end of the row, to bring a chosen chip into view. */
+  reveal?: 'start' | 'end';
+}
+
+/** Runs to the screen's edges from inside the page's margins. */
+export function ChipRow({ onClear, reveal, children }: ChipRowProps) {
   const t = useStrings(common);
+  const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scroll = useCallback(() => {
+    if (reveal === 'start') row.current?.scrollTo({ x: 0 });
+    if (reveal === 'end') row.current?.scrollToEnd();
+  }, [reveal]);
+  useEffect(scroll, [scroll]);
   return (
     <ScrollView
+      ref={row}
+      onContentSizeChange={scroll}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

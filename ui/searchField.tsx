@@ -13,9 +13,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
   const t = useStrings(common);
   const colors = useColors();
   return (
@@ -28,6 +29,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         maxLength={100}
         autoCorrect={false}
         enterKeyHint="search"

@@ -30,15 +30,24 @@ interface DateFilterProps {
   shown: Period;
   /** Says so when the period reaches back before this day. */
   historyFrom?: Day;
+  /** A period with a saved copy, to offer while the chosen one cannot be loaded. */
+  saved?: Period;
 }
 
 /** Presets, then the period in words between arrows. The words open the calendar. */
-export function DateFilter({ control: { period, preset, choose }, shown, historyFrom }: DateFilterProps) {
+export function DateFilter({
+  control: { period, preset, choose },
+  shown,
+  historyFrom,
+  saved,
+}: DateFilterProps) {
   const t = useStrings(strings);
   const language = useLanguage();
   const dates = useDates();
   const [picking, setPicking] = useState(false);
-  const words = capitalize(formatPeriod(shown, language));
+  const wordsOf = ({ from = historyFrom, to }: Period) =>
+    formatPeriod({ from: from && from <= to ? from : undefined, to }, language);
+  const words = capitalize(wordsOf(shown));
   const loading = shown.from !== period.from || shown.to !== period.to;
   const step = (direction: -1 | 1) => {
     const next = stepPeriod(period, direction, dates.today);
@@ -46,7 +55,10 @@ export function DateFilter({ control: { period, preset, choose }, shown, history
   };
   return (
     <Column>
-      <ChipRow onClear={preset ? undefined : () => choose({ period: defaultPreset })}>
+      <ChipRow
+        reveal={preset && periodPresets.indexOf(preset) >= periodPresets.length / 2 ? 'end' : 'start'}
+        onClear={preset ? undefined : () => choose({ period: defaultPreset })}
+      >
         {!preset && <Chip selected opens label={t('custom')} onPress={() => setPicking(true)} />}
         {periodPresets.map((each) => (
           <Chip
@@ -71,14 +83,21 @@ export function DateFilter({ control: { period, preset, choose }, shown, history
             <Text kind="title">{words}</Text>
             {loading && (
               <Text kind="caption" numberOfLines={1}>
-                {t('loading', { period: formatPeriod(period, language) })}
+                {t('loading', { period: wordsOf(period) })}
               </Text>
             )}
           </Column>
         </Touchable>
       </Stepper>
-      {!!historyFrom && (shown.from ?? '') < historyFrom && (
+      {!!historyFrom && (shown.from ?? shown.to) < historyFrom && !saved && (
         <Banner tone="muted" message={t('movedIn', { day: dates.day(historyFrom) })} />
+      )}
+      {saved && (
+        <Banner
+          tone="muted"
+          message={t('saved', { period: wordsOf(saved) })}
+          action={{ label: t('open'), onPress: () => choose(saved) }}
+        />
       )}
       <Sheet title={t('choose')} open={picking} onClose={() => setPicking(false)}>
         <RangePicker

@@ -19,6 +19,8 @@ export const strings = defineStrings('period', {
     secondTap: 'Tap another day to make it a range.',
     show: 'Show {{period}}',
     wider: { '30-days': 'Show the last 30 days', all: 'Show all dates' },
+    saved: 'Saved on this phone: {{period}}',
+    open: 'Show',
     movedIn: 'Your history starts on {{day}}, when you moved in.',
   },
   pt: {
@@ -39,6 +41,8 @@ export const strings = defineStrings('period', {
     secondTap: 'Toque em outro dia para formar um período.',
     show: 'Ver {{period}}',
     wider: { '30-days': 'Ver os últimos 30 dias', all: 'Ver todas as datas' },
+    saved: 'Salvo neste celular: {{period}}',
+    open: 'Ver',
     movedIn: 'Seu histórico começa em {{day}}, quando você se mudou.',
   },
 });

@@ -22,7 +22,7 @@ interface ListProps<Item> {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** Puts the items under day headings. */
-  dayOf?: (item: Item) => Day;
+  dayOf?: (item: Item) => Day | undefined;
   /** Scrolls with the list and shows in every state: filters, totals. */
   header?: ReactNode;
   /** Under the last item. */

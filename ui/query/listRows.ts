@@ -16,7 +16,7 @@ export function itemsOf<Item>(data: ListData<Item> | undefined): Item[] {
 export function listRows<Item>(
   items: Item[],
   keyOf: (item: Item) => string,
-  dayOf?: (item: Item) => Day,
+  dayOf?: (item: Item) => Day | undefined,
 ): ListRow<Item>[] {
   const rows: ListRow<Item>[] = [];
   const seen = new Set<string>();

@@ -1,0 +1,12 @@
+import { links } from '@concierge/rules';
+import type { Feature } from '@concierge/ui';
+import { faDoorOpen } from '@fortawesome/free-solid-svg-icons/faDoorOpen';
+import { strings } from './strings';
+
+export const entries: Feature = {
+  name: 'entries',
+  strings,
+  accent: 'indigo',
+  icon: faDoorOpen,
+  home: { tile: links.entries },
+};

@@ -1,0 +1,98 @@
+import { savedInstead, useResident, type VisitorTotals, type VisitRecord } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
+import {
+  Card,
+  DateFilter,
+  Group,
+  LinkRow,
+  List,
+  type PeriodControl,
+  Row,
+  Chip,
+  useDates,
+} from '@concierge/ui';
+import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
+import { router } from 'expo-router';
+import { strings } from '../strings';
+import { type ReportView, useVisitReport, type VisitFilter } from '../useVisitReport';
+import { PersonCard } from './personCard';
+import { ReportTotals } from './totals';
+import { VisitCard } from './visitCard';
+import { VisitsChart } from './visitsChart';
+
+const views: ReportView[] = ['visits', 'visitors'];
+
+const isVisit = (row: VisitRecord | VisitorTotals) => 'arrived_at' in row;
+
+interface VisitsTabProps {
+  control: PeriodControl;
+  wanted: VisitFilter;
+  view: ReportView;
+  searching: boolean;
+}
+
+/** Both views are rows of one list, so switching between them leaves the filter and the chart where they are. */
+export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) {
+  const t = useStrings(strings);
+  const dates = useDates();
+  const { moved_in_on } = useResident();
+  const { filter, summary, visits, people } = useVisitReport(wanted);
+  const header = (
+    <>
+      <DateFilter
+        control={control}
+        shown={filter}
+        historyFrom={moved_in_on}
+        saved={savedInstead(visits, '/visit-records')}
+      />
+      {!!summary?.visits && (
+        <Card gap="inner" paddingVertical="inner">
+          <ReportTotals summary={summary} />
+          {!searching && <VisitsChart period={filter} days={summary.days} onNarrow={control.choose} />}
+        </Card>
+      )}
+      <Row gap="gap" flexWrap="wrap" marginBottom={-8}>
+        {views.map((each) => (
+          <Chip
+            key={each}
+            label={t(`view.${each}`)}
+            selected={each === view}
+            onPress={() => router.setParams({ view: each })}
+          />
+        ))}
+      </Row>
+    </>
+  );
+  return (
+    <List<VisitRecord | VisitorTotals>
+      query={view === 'visits' ? visits : people}
+      header={header}
+      keyOf={(row) => (isVisit(row) ? row.id : row.visitor_id)}
+      dayOf={(row) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined)}
+      renderItem={(row) => {
+        const open = () => router.push(control.linkTo(links.visitorReport(row.visitor_id)));
+        return isVisit(row) ? (
+          <VisitCard visit={row} title={row.visitor_name} onPress={open} />
+        ) : (
+          <PersonCard person={row} onPress={open} />
+        );
+      }}
+      empty={{
+        icon: faUserClock,
+        title: filter.q ? t('empty.named', { text: filter.q }) : t(`empty.${view}`),
+        body: filter.from || filter.q ? undefined : t('empty.visitsBody'),
+        action: control.widen(filter),
+      }}
+      footer={
+        <Group>
+          <LinkRow
+            label={t('entries.label')}
+            detail={t('entries.detail')}
+            onPress={() => router.push(control.linkTo(links.entries))}
+          />
+        </Group>
+      }
+    />
+  );
+}

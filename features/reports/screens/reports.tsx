@@ -1,0 +1,51 @@
+import { useStrings } from '@concierge/i18n';
+import { Column, IconButton, Row, Screen, Segments, usePeriod, useSettledText } from '@concierge/ui';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { IncidentsTab } from '../components/incidentsTab';
+import { NameSearch } from '../components/nameSearch';
+import { ShareReport } from '../components/shareReport';
+import { VisitsTab } from '../components/visitsTab';
+import { strings } from '../strings';
+
+const tabs = ['visits', 'incidents'] as const;
+
+export function ReportsScreen() {
+  const t = useStrings(strings);
+  const params = useLocalSearchParams<{ tab?: string; view?: string }>();
+  const tab = params.tab === 'incidents' ? 'incidents' : 'visits';
+  const view = params.view === 'visitors' ? 'visitors' : 'visits';
+  const control = usePeriod();
+  // Not in the route, which a browser would keep in its history. Undefined while the search is closed.
+  const [typed, setTyped] = useState<string>();
+  const searching = typed !== undefined;
+  const filter = { ...control.period, q: useSettledText(typed ?? '') || undefined };
+
+  const actions = (
+    <Row>
+      {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={() => setTyped('')} />}
+      <ShareReport filter={filter} view={view} subject={t(`view.${view}`)} />
+    </Row>
+  );
+  return (
+    <Screen title={t('title')} scroll={false} action={tab === 'visits' && actions}>
+      <Column paddingHorizontal="margin" paddingBottom="tight">
+        {searching ? (
+          <NameSearch text={typed} onChange={setTyped} />
+        ) : (
+          <Segments
+            options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
+            value={tab}
+            onChange={(next) => router.setParams({ tab: next })}
+          />
+        )}
+      </Column>
+      {tab === 'visits' ? (
+        <VisitsTab control={control} wanted={filter} view={view} searching={searching} />
+      ) : (
+        <IncidentsTab control={control} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { EntriesScreen as default } from '@concierge/features/entries/screens/entries';

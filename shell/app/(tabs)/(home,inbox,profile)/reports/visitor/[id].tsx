@@ -1,0 +1,1 @@
+export { VisitorReportScreen as default } from '@concierge/features/reports/screens/visitorReport';
