@@ -2,9 +2,12 @@ import type { Feature } from '@concierge/ui';
 import { account } from './account';
 import { entries } from './entries';
 import { inbox } from './inbox';
+import { occurrences } from './occurrences';
 import { profile } from './profile';
 import { remotes } from './remotes';
 import { reports } from './reports';
+import { reservations } from './reservations';
+import { vehicles } from './vehicles';
 
 export const features: Feature[] = [
   // Home shows cards and tiles in this order: account, panic, inbox, remotes, visitors, entries, reports,
@@ -14,5 +17,8 @@ export const features: Feature[] = [
   remotes,
   entries,
   reports,
+  occurrences,
+  reservations,
+  vehicles,
   profile,
 ];

@@ -21,6 +21,11 @@ function everyMinute(tick: () => void) {
   return () => clearInterval(timer);
 }
 
+/** The time in milliseconds, to the minute. */
+export function useNow(): number {
+  return useSyncExternalStore(everyMinute, () => Math.floor(Date.now() / minuteMs) * minuteMs);
+}
+
 const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Dates and times in the reader's language and the condominium's zone. */

@@ -1,0 +1,101 @@
+import { links } from '@concierge/rules';
+import { button, expect, expectAccessible, ok, shown, test } from './harness/index.ts';
+
+// Past midnight in the condominium, while the browser's zone is still on the day before.
+const now = '2026-03-10T01:00-03:00';
+
+test.beforeEach(async ({ page, server }) => {
+  server.clock.set(now);
+  await page.clock.setSystemTime(now);
+});
+
+const book = (resident, area, starts_at) =>
+  ok(resident.api.post('/reservations', { area_id: area.id, starts_at }));
+
+test('acceptance 7: a slot that overlaps a confirmed reservation is refused as unavailable', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const area = await server.addCommonArea(home.condominium);
+  const neighbour = await server.addResident(await server.addUnit(home.condominium));
+  await openApp(home.resident, links.bookArea(area.id));
+  await button(page, 'Saturday, 14 March 2026').click();
+  await button(page, '20:00–00:00').click();
+
+  await book(neighbour, area, '2026-03-14T18:00');
+  await button(page, 'Confirm reservation').click();
+  await expect(shown(page, 'Slot unavailable')).toBeVisible();
+  await expect(button(page, '20:00–00:00')).toHaveCount(0);
+  await expect(button(page, '14:00–18:00')).toBeVisible();
+  expect((await ok(home.api.get('/reservations'))).items).toEqual([]);
+  await expectAccessible(page);
+});
+
+test('acceptance 12: with reservations off, Home has no Reservations tile', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await home.condominium.update({ reservations_enabled: false });
+  await openApp(home.resident);
+  await expect(button(page, 'Vehicles')).toBeVisible();
+  await expect(button(page, 'Reservations')).toHaveCount(0);
+  await home.condominium.update({ reservations_enabled: true });
+  await expect(button(page, 'Reservations')).toBeVisible();
+});
+
+test('an area, a date and a slot make one reservation, which can be cancelled', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  await server.addCommonArea(home.condominium, { max_days_ahead: 7 });
+  await openApp(home.resident);
+  await button(page, 'Reservations').click();
+  await button(page, 'New reservation').first().click();
+  await button(page, /Salão de festas/).waitFor();
+  await expectAccessible(page);
+  await button(page, /Salão de festas/).click();
+  for (const barred of ['Monday, 9 March 2026', 'Wednesday, 18 March 2026'])
+    await expect(button(page, barred)).toBeDisabled();
+  await button(page, 'Tuesday, 17 March 2026').click();
+  await button(page, '18:00–22:00').click();
+  await button(page, 'Confirm reservation').dblclick();
+
+  const card = button(page, /Salão de festas.*18:00–22:00.*Confirmed/);
+  await card.waitFor();
+  await expectAccessible(page);
+  await card.click();
+  await expect(shown(page, 'You can cancel until 16 Mar 2026, 18:00')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Cancel reservation').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel reservation' }).click();
+  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+  expect((await ok(home.api.get('/reservations'))).items).toMatchObject([
+    { starts_at: '2026-03-17T21:00:00.000Z', status: 'cancelled' },
+  ]);
+
+  await button(page, 'Back').click();
+  await button(page, /Cancelled/).waitFor();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Vehicles')).toBeVisible();
+});
+
+test('the cutoff and the limit of two are explained', async ({ page, server, home, openApp }) => {
+  const area = await server.addCommonArea(home.condominium);
+  const tonight = await book(home.resident, area, '2026-03-10T18:00');
+  await book(home.resident, area, '2026-03-12T18:00');
+  await openApp(home.resident, links.reservation(tonight.id));
+  await expect(shown(page, 'The time to cancel ended on 9 Mar 2026, 18:00')).toBeVisible();
+  await expect(button(page, 'Cancel reservation')).toHaveCount(0);
+
+  await page.goto(`/app${links.bookArea(area.id)}`);
+  await button(page, 'Tuesday, 10 March 2026').click();
+  await button(page, '08:00–12:00').click();
+  await expect(shown(page, 'too close to the start to be cancelled')).toBeVisible();
+  await button(page, 'Confirm reservation').click();
+  await expect(shown(page, 'You already hold 2 future reservations')).toBeVisible();
+});

@@ -1,0 +1,45 @@
+import { useStrings } from '@concierge/i18n';
+import { maxOccurrencePhotos as most } from '@concierge/rules';
+import { Column, FieldFrame, IconButton, Photo, PhotoButtons, Row } from '@concierge/ui';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import type { Draft } from '../draft';
+import { strings } from '../strings';
+
+export function PhotosField({ form }: { form: Pick<UseFormReturn<Draft>, 'control' | 'getValues'> }) {
+  const t = useStrings(strings);
+  const { field, fieldState } = useController({ control: form.control, name: 'photos' });
+  const photos = field.value;
+  return (
+    <FieldFrame
+      label={t('photos.label')}
+      hint={t('photos.count', { taken: photos.length, most })}
+      error={fieldState.error?.message}
+    >
+      {photos.length > 0 && (
+        <Row gap="gap" flexWrap="wrap">
+          {photos.map(({ uri }, index) => (
+            <Column key={index}>
+              <Photo uri={uri} size={104} label={t('photos.one', { number: index + 1 })} />
+              <Column position="absolute" top={2} right={2} borderRadius="pill" backgroundColor="card">
+                <IconButton
+                  bare
+                  icon={faXmark}
+                  label={t('photos.remove', { number: index + 1 })}
+                  onPress={() => field.onChange(photos.filter((_, other) => other !== index))}
+                />
+              </Column>
+            </Column>
+          ))}
+        </Row>
+      )}
+      {photos.length < most && (
+        <PhotoButtons
+          most={most - photos.length}
+          // Shrinking photos takes a while, and the draft may change meanwhile.
+          onPick={(picked) => field.onChange([...form.getValues('photos'), ...picked].slice(0, most))}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,12 @@
+import { links } from '@concierge/rules';
+import type { Feature } from '@concierge/ui';
+import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
+import { strings } from './strings';
+
+export const occurrences: Feature = {
+  name: 'occurrences',
+  strings,
+  accent: 'pink',
+  icon: faCommentDots,
+  home: { tile: links.occurrences },
+};

@@ -1,0 +1,43 @@
+import type { CommonArea } from '@concierge/client';
+import { addDays, type Day } from '@concierge/rules';
+import { Calendar, Card, Screen, SubmitButton, Text } from '@concierge/ui';
+import { useState } from 'react';
+import { useBooking } from '../useBooking';
+import { useReservationWords } from '../useReservationWords';
+import { FreeSlots } from './freeSlots';
+import { SlotSummary } from './slotSummary';
+
+export function BookingForm({ area }: { area: CommonArea }) {
+  const { t, dates } = useReservationWords();
+  const [day, setDay] = useState<Day>();
+  const { slot, choose, form } = useBooking(area.id);
+  const pickDay = (picked: Day) => {
+    setDay(picked);
+    choose(undefined);
+  };
+  const footer = (
+    <>
+      {slot && <SlotSummary slot={slot} />}
+      <SubmitButton form={form} label={t('slots.confirm')} disabled={!slot} />
+    </>
+  );
+  return (
+    <Screen title={area.name} subtitle={t('add')} footer={footer}>
+      <Card paddingVertical="tight">
+        <Calendar
+          selected={day}
+          min={dates.today}
+          max={addDays(dates.today, area.max_days_ahead)}
+          onPick={pickDay}
+        />
+      </Card>
+      {day ? (
+        <FreeSlots areaId={area.id} day={day} chosen={slot} onChoose={choose} />
+      ) : (
+        <Text color="muted" textAlign="center">
+          {t('slots.pickDay')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useGetReservation } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { Detail, Screen } from '@concierge/ui';
+import { useLocalSearchParams } from 'expo-router';
+import { ReservationFacts } from '../components/reservationFacts';
+import { strings } from '../strings';
+
+export function ReservationScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const t = useStrings(strings);
+  const query = useGetReservation(id);
+  return (
+    <Screen title={query.data?.area_name ?? t('one')} subtitle={query.data && t('one')} scroll={false}>
+      <Detail query={query}>{(reservation) => <ReservationFacts reservation={reservation} />}</Detail>
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { links } from '@concierge/rules';
+import type { Feature } from '@concierge/ui';
+import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
+import { strings } from './strings';
+
+export const vehicles: Feature = {
+  name: 'vehicles',
+  strings,
+  accent: 'slate',
+  icon: faCar,
+  home: { tile: links.vehicles },
+  alertLinks: { plate_rotation: links.vehicle },
+};

@@ -1,0 +1,1 @@
+export { OccurrenceScreen as default } from '@concierge/features/occurrences/screens/occurrence';

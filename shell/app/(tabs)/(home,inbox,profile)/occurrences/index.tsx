@@ -1,0 +1,1 @@
+export { OccurrencesScreen as default } from '@concierge/features/occurrences/screens/occurrences';

@@ -1,0 +1,1 @@
+export { NewOccurrenceScreen as default } from '@concierge/features/occurrences/screens/newOccurrence';

@@ -1,0 +1,1 @@
+export { ReservationScreen as default } from '@concierge/features/reservations/screens/reservation';

@@ -1,0 +1,1 @@
+export { BookAreaScreen as default } from '@concierge/features/reservations/screens/bookArea';

@@ -1,0 +1,1 @@
+export { PickAreaScreen as default } from '@concierge/features/reservations/screens/pickArea';

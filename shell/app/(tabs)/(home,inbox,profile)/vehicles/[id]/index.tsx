@@ -1,0 +1,1 @@
+export { VehicleScreen as default } from '@concierge/features/vehicles/screens/vehicle';

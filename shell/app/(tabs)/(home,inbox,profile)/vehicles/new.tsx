@@ -1,0 +1,1 @@
+export { NewVehicleScreen as default } from '@concierge/features/vehicles/screens/newVehicle';
