@@ -19,7 +19,12 @@ export function ThemeRoot({ children }: PropsWithChildren) {
 
 /** Gives everything inside it this accent. */
 export function Accent({ name, children }: PropsWithChildren<{ name: AccentName }>) {
-  return <Theme name={name}>{children}</Theme>;
+  // Tamagui would leave out the class of an accent that is already in force, which a modal does not inherit.
+  return (
+    <Theme forceClassName name={name}>
+      {children}
+    </Theme>
+  );
 }
 
 export function useAccentName(): AccentName {

@@ -36,7 +36,7 @@ export function Chip({ label, onPress, selected = false, opens, icon, disabled }
       <Row
         gap={6}
         minHeight={34}
-        paddingHorizontal={14}
+        paddingHorizontal="inner"
         justifyContent="center"
         borderRadius="pill"
         backgroundColor={selected ? 'accent' : 'fill'}

@@ -53,6 +53,8 @@ export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
   const turn = (by: number, possible: boolean) =>
     possible ? () => turnTo(monthStart(month, by)) : undefined;
 
+  const oneMonth = !!min && !!max && monthStart(min) === monthStart(max);
+
   const title = (
     <Touchable
       aria-label={t('jump', { month: monthName })}
@@ -79,12 +81,18 @@ export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
         />
       ) : (
         <>
-          <Stepper
-            back={{ label: t('previousMonth'), onPress: turn(-1, !min || min < month) }}
-            forward={{ label: t('nextMonth'), onPress: turn(1, !max || max > monthEnd(month)) }}
-          >
-            {title}
-          </Stepper>
+          {oneMonth ? (
+            <Text kind="label" color="muted" textAlign="center" paddingTop="gap" paddingBottom="tight">
+              {monthName}
+            </Text>
+          ) : (
+            <Stepper
+              back={{ label: t('previousMonth'), onPress: turn(-1, !min || min < month) }}
+              forward={{ label: t('nextMonth'), onPress: turn(1, !max || max > monthEnd(month)) }}
+            >
+              {title}
+            </Stepper>
+          )}
           <DayContext value={{ ...options, today, language }}>
             {/* Keyed, because a grid that turns its own page announces the month in English. */}
             <MonthGrid

@@ -1,5 +1,5 @@
 import { useLanguage, useStrings } from '@concierge/i18n';
-import { capitalize, type Day, formatMonth, monthEnd, monthNames } from '@concierge/rules';
+import { capitalize, type Day, monthEnd, monthNames } from '@concierge/rules';
 import { type ReactNode, useState } from 'react';
 import { Column, Row } from '../layout';
 import { Stepper } from '../stepper';
@@ -9,28 +9,27 @@ import { strings } from './strings';
 
 interface CellProps {
   text: string;
-  label?: string;
+  width: `${number}%`;
   selected: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
-function Cell({ text, label, selected, disabled, onPress }: CellProps) {
+function Cell({ text, width, selected, disabled, onPress }: CellProps) {
   return (
     <Touchable
-      aria-label={label}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}
       onPress={onPress}
-      style={{ width: '25%', padding: 4, opacity: disabled ? 0.35 : 1 }}
+      style={{ width, padding: 3, opacity: disabled ? 0.35 : 1 }}
     >
       <Column paddingVertical="gap" borderRadius="pill" backgroundColor={selected ? 'accent' : undefined}>
         <Text
           kind={selected ? 'title' : 'body'}
           color={selected ? 'onAccent' : 'text'}
           textAlign="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.15}
         >
           {text}
         </Text>
@@ -72,7 +71,13 @@ export function MonthJump({ title, month, min = '1900-01-01', max = '2999-12-31'
       </Stepper>
       <Row flexWrap="wrap">
         {years.map((each) => (
-          <Cell key={each} text={String(each)} selected={each === year} onPress={() => setYear(each)} />
+          <Cell
+            key={each}
+            text={String(each)}
+            width="25%"
+            selected={each === year}
+            onPress={() => setYear(each)}
+          />
         ))}
       </Row>
       <Column height={1} margin="gap" backgroundColor="hairline" />
@@ -82,8 +87,8 @@ export function MonthJump({ title, month, min = '1900-01-01', max = '2999-12-31'
           return (
             <Cell
               key={name}
-              text={capitalize(name.slice(0, 3))}
-              label={formatMonth(start, language)}
+              text={capitalize(name)}
+              width="33.3%"
               selected={start === month}
               disabled={start > max || monthEnd(start) < min}
               onPress={() => onPick(start)}

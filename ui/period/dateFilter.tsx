@@ -69,26 +69,28 @@ export function DateFilter({
           />
         ))}
       </ChipRow>
-      <Stepper
-        back={{ label: t('previous'), onPress: step(-1) }}
-        forward={{ label: t('next'), onPress: step(1) }}
-      >
-        <Touchable
-          aria-label={`${t('choose')}: ${words}`}
-          onPress={() => setPicking(true)}
-          style={{ flexDirection: 'row', alignItems: 'center', gap: space.gap, flexShrink: 1 }}
+      <Column marginHorizontal={-12}>
+        <Stepper
+          back={{ label: t('previous'), onPress: step(-1) }}
+          forward={{ label: t('next'), onPress: step(1) }}
         >
-          <Icon icon={faCalendarDays} size={15} />
-          <Column flexShrink={1} aria-live="polite">
-            <Text kind="title">{words}</Text>
-            {loading && (
-              <Text kind="caption" numberOfLines={1}>
-                {t('loading', { period: wordsOf(period) })}
-              </Text>
-            )}
-          </Column>
-        </Touchable>
-      </Stepper>
+          <Touchable
+            aria-label={`${t('choose')}: ${words}`}
+            onPress={() => setPicking(true)}
+            style={{ flexDirection: 'row', alignItems: 'center', gap: space.gap, flexShrink: 1 }}
+          >
+            <Icon icon={faCalendarDays} size={15} />
+            <Column flexShrink={1} aria-live="polite">
+              <Text kind="title">{words}</Text>
+              {loading && (
+                <Text kind="caption" numberOfLines={1}>
+                  {t('loading', { period: wordsOf(period) })}
+                </Text>
+              )}
+            </Column>
+          </Touchable>
+        </Stepper>
+      </Column>
       {!!historyFrom && (shown.from ?? shown.to) < historyFrom && !saved && (
         <Banner tone="muted" message={t('movedIn', { day: dates.day(historyFrom) })} />
       )}

@@ -12,7 +12,7 @@ export function PersonSummary({ person, summary }: { person: VisitorTotals; summ
   const marks = Object.fromEntries(days.map(({ date, visits }) => [date, t('visits', { count: visits })]));
   return (
     <Card gap="tight" paddingTop="inner" paddingBottom="gap">
-      <PersonTotals person={person} summary={summary} />
+      <PersonTotals person={person} />
       <LeftOutNote person={person} />
       <Column height={1} marginTop="gap" backgroundColor="hairline" />
       <Calendar key={`${from} ${to}`} min={from} max={to} opensOn={days.at(-1)?.date} marks={marks} />

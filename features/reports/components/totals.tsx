@@ -47,14 +47,13 @@ export function ReportTotals({ summary }: { summary: VisitSummary }) {
   );
 }
 
-export function PersonTotals({ person, summary }: { person: VisitorTotals; summary: VisitSummary }) {
+export function PersonTotals({ person }: { person: VisitorTotals }) {
   const t = useStrings(strings);
   return (
     <Row {...figures}>
       <Figure label={t('totals.days')} value={person.days} />
       <Figure label={t('totals.visits')} value={person.visits} />
       <Figure label={t('totals.time')} value={lengthOf(minutesOfPerson(person))} />
-      <Figure label={t('totals.typical')} value={lengthOf(summary.median_minutes)} />
     </Row>
   );
 }

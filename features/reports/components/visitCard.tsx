@@ -16,21 +16,21 @@ export function VisitCard({ visit, title, onPress }: VisitCardProps) {
   const language = useLanguage();
   const dates = useDates();
 
-  const statusOf = (): Status | undefined => {
-    if (!left_at)
+  const stay = (): Status => {
+    if (!left_at || minutes === null)
       return { label: visitStateNames[state][language], tone: state === 'inside' ? 'good' : 'warning' };
-    if (!nights) return undefined;
-    const stay = over_24_hours ? longStayName[language] : t('overnight');
+    const length = formatMinutes(minutes);
+    if (!nights) return { label: length, tone: 'muted' };
+    const kind = over_24_hours ? longStayName[language] : t('overnight');
     const day = dates.day(dates.dayOf(left_at), { short: true, weekday: true, year: false });
-    return { label: t('leftOn', { stay, day }), tone: over_24_hours ? 'warning' : 'accent' };
+    return { label: t('leftOn', { length, kind, day }), tone: over_24_hours ? 'warning' : 'accent' };
   };
-  const entrance = `${visit.arrival_gate} · ${methodNames[visit.arrival_method][language]}`;
   return (
     <AgendaCard
       title={title}
       time={left_at ? `${dates.time(arrived_at)} – ${dates.time(left_at)}` : dates.time(arrived_at)}
-      detail={minutes === null ? entrance : `${formatMinutes(minutes)} · ${entrance}`}
-      status={statusOf()}
+      detail={`${visit.arrival_gate} · ${methodNames[visit.arrival_method][language]}`}
+      status={stay()}
       onPress={onPress}
     />
   );

@@ -52,7 +52,7 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
           {!searching && <VisitsChart period={filter} days={summary.days} onNarrow={control.choose} />}
         </Card>
       )}
-      <Row gap="gap" flexWrap="wrap" marginBottom={-8}>
+      <Row gap="gap" flexWrap="wrap" marginBottom={-4}>
         {views.map((each) => (
           <Chip
             key={each}
