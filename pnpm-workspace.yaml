@@ -119,6 +119,7 @@ catalog:
   tsdown: 0.23.13
   typescript: 6.0.3
   typescript-eslint: 8.80.0
+  unpdf: 3.1.0
   vitest: 5.1.2
   ws: 8.23.4
   zod: 4.7.3

@@ -12,5 +12,10 @@ export default {
       !Object.keys(manifest.dependencies).some((kept) => `${name}/`.startsWith(`${kept}/`)),
     onlyBundle: false,
   },
+  // The PDF's fonts, where the root manifest's `#inter` points.
+  copy: ['400Regular', '600SemiBold'].map((weight) => ({
+    from: `node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+    to: `../dist/server/fonts/${weight}`,
+  })),
   logLevel: 'warn',
 };

@@ -10,6 +10,7 @@ export { reference } from './reference/index.ts';
 export { reservations } from './reservations/index.ts';
 export { vehicles } from './vehicles/index.ts';
 export { visitors } from './visitors/index.ts';
+export { passes } from './passes/index.ts';
 export { gate } from './gate/index.ts';
 export { reports } from './reports/index.ts';
 export { incidents } from './incidents/index.ts';

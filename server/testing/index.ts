@@ -6,6 +6,7 @@ import { openTestDatabase } from './database.ts';
 export * from './builders.ts';
 export * from './caller.ts';
 export * from './database.ts';
+export * from './visits.ts';
 export * from './photos.ts';
 
 /**

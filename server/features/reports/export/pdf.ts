@@ -6,7 +6,7 @@ import { colors, drawFooter, drawHeading, frame, openPdf, type Pdf, pen } from '
 import type { PdfColumn, Table } from './table.ts';
 import { speaker } from './wording.ts';
 
-const [textSize, detailSize, padding, gutter, headHeight] = [9, 7.5, 5, 8, 20];
+const [textSize, detailSize, padding, gutter, headHeight] = [9, 7, 5, 8, 20];
 
 /** Lays the columns across the page, and measures and draws their rows. */
 function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {

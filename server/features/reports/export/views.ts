@@ -51,15 +51,15 @@ export function visitsTable(
       hasLongStay: rows.some(isLongStay),
     },
     pdf: [
-      { title: say('visitor'), share: 0.26, cell: (visit) => ({ text: visit.visitor_name }) },
+      { title: say('visitor'), share: 0.255, cell: (visit) => ({ text: visit.visitor_name }) },
       {
         title: say('arrival'),
-        share: 0.29,
+        share: 0.305,
         cell: (visit) => passage(visit.arrived_at, visit.arrival_gate, visit.arrival_method),
       },
       {
         title: say('departure'),
-        share: 0.29,
+        share: 0.305,
         cell: ({ left_at, departure_gate, departure_method, state }) =>
           left_at
             ? passage(left_at, departure_gate, departure_method)
@@ -67,7 +67,7 @@ export function visitsTable(
       },
       {
         title: say('stay'),
-        share: 0.16,
+        share: 0.135,
         align: 'right',
         cell: (visit) => ({
           text: visit.minutes === null ? '–' : formatMinutes(visit.minutes),

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { allItems, homeWithGate } from '../../testing/index.ts';
+import { serverForFile } from '../../testing/suite.ts';
+
+const server = await serverForFile();
+
+test('incidents reach the whole condominium, filtered by local day', async () => {
+  const { api, condominium } = await homeWithGate(server);
+  const file = (title, occurred_at) =>
+    server.put('incident-reports', {
+      condominium_id: condominium.id,
+      title,
+      body: 'Linha 1\nLinha 2',
+      occurred_at,
+    });
+  const late = await file('Portão', '2026-03-11T02:59:59.999Z');
+  await file('Elevador', '2026-03-11T00:00');
+  await late.update({ title: 'Portão aberto' });
+
+  const neighbour = await server.addResident(await server.addUnit(condominium));
+  expect(await allItems(neighbour.api, '/incident-reports?limit=1')).toMatchObject([
+    { title: 'Elevador' },
+    { title: 'Portão aberto' },
+  ]);
+  expect(await allItems(api, '/incident-reports?from=2026-03-10&to=2026-03-10')).toMatchObject([
+    { id: late.id, body: 'Linha 1\nLinha 2' },
+  ]);
+
+  const elsewhere = await server.addHome();
+  expect(await allItems(elsewhere.api, '/incident-reports')).toEqual([]);
+  await expect(late.update({ condominium_id: elsewhere.condominium.id })).rejects.toThrow('422');
+});

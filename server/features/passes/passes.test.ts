@@ -1,0 +1,107 @@
+import { expect, test } from 'vitest';
+import { homeWithGate, ok } from '../../testing/index.ts';
+import { serverForFile } from '../../testing/suite.ts';
+
+const server = await serverForFile();
+
+async function setUp(fields = {}) {
+  const home = await homeWithGate(server);
+  const visitor = await home.addVisitor({
+    valid_from: '2026-03-20T10:00',
+    valid_until: '2026-03-25T18:00',
+    recurring: false,
+    ...fields,
+  });
+  const issue = (body?, headers?) => home.api.post(`/visitors/${visitor.id}/passes`, body, headers);
+  const verdict = async (code, area?) => (await home.scan(code, area)).reason ?? 'valid';
+  return { ...home, visitor, issue, verdict };
+}
+
+test('a pass has a 32-character code, expires with its visitor and works once', async () => {
+  const { visitor, unit, issue, scan } = await setUp();
+  const { status, body } = await issue();
+  expect(status).toBe(201);
+  expect(body).toMatchObject({ area: 'main_entrance', expires_at: visitor.valid_until, used_at: null });
+  expect(body.code).toHaveLength(32);
+  expect(await scan(`${body.code.toUpperCase()}\r\n`)).toEqual({
+    valid: true,
+    visitor_id: visitor.id,
+    unit_id: unit.id,
+  });
+  server.clock.set('2026-03-21T12:00-03:00');
+  expect(await scan(body.code)).toEqual({ valid: false, reason: 'used' });
+});
+
+test("a recurring visitor's pass works once each local day", async () => {
+  const { issue, verdict } = await setUp({ recurring: true });
+  const { code } = await ok(issue());
+  for (const [time, expected] of [
+    ['20T12:00', 'valid'],
+    ['20T23:59', 'used'],
+    ['21T00:00', 'valid'],
+    ['21T00:00', 'used'],
+  ]) {
+    server.clock.set(`2026-03-${time}-03:00`);
+    expect(await verdict(code), time).toBe(expected);
+  }
+});
+
+test.each([false, true])('of many scans at once exactly one wins (recurring: %s)', async (recurring) => {
+  const { issue, verdict } = await setUp({ recurring });
+  const { code } = await ok(issue());
+  const verdicts = await Promise.all(Array.from({ length: 12 }, () => verdict(code)));
+  expect(verdicts.sort()).toEqual([...Array(11).fill('used'), 'valid']);
+});
+
+test("a pass follows its visitor's dates, and a refusal does not use it", async () => {
+  const { api, visitor, issue, verdict } = await setUp({ valid_from: '2026-03-21T00:00' });
+  const { code } = await ok(issue());
+  expect(await verdict(code)).toBe('not_yet_valid');
+  server.clock.set(visitor.valid_until);
+  expect(await verdict(code)).toBe('expired');
+  expect((await issue()).body.code).toBe('visitor_expired');
+  await ok(api.patch(`/visitors/${visitor.id}`, { valid_until: '2026-03-26T18:00' }));
+  expect(await verdict(code)).toBe('valid');
+});
+
+test('cancelling the visitor voids the pass', async () => {
+  const { api, visitor, issue, verdict } = await setUp();
+  const { code } = await ok(issue());
+  await ok(api.delete(`/visitors/${visitor.id}`));
+  expect(await verdict(code)).toBe('cancelled');
+  expect((await issue()).body.code).toBe('visitor_cancelled');
+});
+
+test('a gate that names another area is refused, also with reservations off', async () => {
+  const { condominium, issue, verdict } = await setUp();
+  const rules = { slot_hours: 4, max_days_ahead: 30, cancel_cutoff_hours: 24 };
+  const hall = await server.put('common-areas', { condominium_id: condominium.id, name: 'Salão', ...rules });
+  await condominium.update({ reservations_enabled: false });
+  const pass = await ok(issue({ area: hall.id }));
+  expect(pass.area).toBe('Salão');
+  expect(await verdict(pass.code, 'main_entrance')).toBe('wrong_area');
+  expect(await verdict(pass.code, 'SALAO')).toBe('valid');
+  expect(await verdict((await ok(issue())).code, hall.id)).toBe('wrong_area');
+  expect((await issue({ area: 'Heliponto' })).body.fields).toHaveProperty('area');
+});
+
+test("noise and another condominium's codes are unknown", async () => {
+  const { verdict } = await setUp();
+  const { code } = await ok((await setUp()).issue());
+  for (const scanned of [code, '', 'https://example.com/\u0000', '0'.repeat(32)])
+    expect(await verdict(scanned)).toBe('unknown');
+});
+
+test('with QR access off, passes are neither made nor accepted', async () => {
+  const { condominium, issue, verdict } = await setUp();
+  const { code } = await ok(issue());
+  await condominium.update({ qr_access_enabled: false });
+  expect(await issue()).toMatchObject({ status: 403, body: { code: 'feature_off' } });
+  expect(await verdict(code)).toBe('not_enabled');
+});
+
+test('a double tap makes one pass', async () => {
+  const { issue } = await setUp();
+  const [first, second] = await Promise.all([1, 2].map(() => ok(issue({}, { 'idempotency-key': 'tap' }))));
+  expect(second).toEqual(first);
+});

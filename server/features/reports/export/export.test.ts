@@ -1,0 +1,96 @@
+import { parse } from 'csv-parse/sync';
+import { sql } from 'kysely';
+import { extractText } from 'unpdf';
+import { expect, test } from 'vitest';
+import { allItems, homeWithGate } from '../../../testing/index.ts';
+import { serverForFile } from '../../../testing/suite.ts';
+
+const server = await serverForFile();
+const portuguese = { 'accept-language': 'pt-BR' };
+const pagesOf = async (file) => (await extractText(new Uint8Array(file))).text;
+
+/** Ten-minute visits, half an hour apart, written directly since ingest has tests of its own. */
+const addVisits = (visitor, count) =>
+  sql`insert into visits
+    select gen_random_uuid(), ${visitor.unit_id}::uuid, ${visitor.id}::uuid, at, at + interval '10 minutes', true, 'A', 'qr', 'A', 'qr'
+    from generate_series(1, ${count}::int) as step, lateral (select '2026-03-20Z'::timestamptz - step * interval '30 minutes' as at) as time`.execute(
+    server.db,
+  );
+
+test('the CSV suits Excel in each language, and names stay text', async () => {
+  const { api, get, addVisitor, stay } = await homeWithGate(server);
+  await stay(await addVisitor({ name: '=1+1' }), '2026-03-11T01:30Z', '2026-03-12T01:31Z');
+  await stay(await addVisitor({ name: 'Zé; "Gás",=2' }), '2026-03-09T10:00');
+  const { headers, body } = await api.get('/visit-records/export?format=csv&from=2026-03-01', portuguese);
+  expect(headers.get('content-disposition')).toBe('attachment; filename="visitas_2026-03-01_2026-03-20.csv"');
+  expect(body.toString().split('\r\n')).toEqual([
+    expect.stringMatching(/^\ufeffVisitante;Chegada;Saída;Minutos;/),
+    "'=1+1;2026-03-10 22:30;2026-03-11 22:31;1441;Saiu;Portaria social;QR code;Portaria social;QR code;Mais de 24 h",
+    '"Zé; ""Gás"",=2";2026-03-09 10:00;;;Sem saída registrada;Portaria social;QR code;;;',
+    '',
+  ]);
+  expect(parse(await get('/visit-records/export?view=visitors'), { bom: true, columns: true })).toMatchObject(
+    [
+      { Visitor: "'=1+1", Visits: '1', Minutes: '1441' },
+      { Visitor: 'Zé; "Gás",=2', 'Visits without an exit': '1' },
+    ],
+  );
+});
+
+test('the PDF has the unit, range, totals, every row and page numbers, with names intact', async () => {
+  const { get, addVisitor, stay } = await homeWithGate(server, { resident: { moved_in_on: '2026-03-05' } });
+  const names = ['Conceição', 'Łukasz Nguyễn', 'Ольга', 'Σοφία'];
+  for (const name of names) await stay(await addVisitor({ name }), '2026-03-20T10:00');
+  await addVisits(await addVisitor({ name: 'Diarista' }), 60);
+
+  const pages = await pagesOf(await get('/visit-records/export?format=pdf&from=2026-03-01', portuguese));
+  for (const text of [
+    'Residencial Aurora · Bloco B 304',
+    '5 de março de 2026 – 20 de março de 2026',
+    'Visitas\n64',
+    '10 h',
+    'O histórico começa',
+    ...names,
+  ])
+    expect(pages[0]).toContain(text);
+  expect(pages.join().match(/Diarista/g)).toHaveLength(60);
+  expect(pages.map((page) => /Página \d de \d/.exec(page)[0])).toEqual(
+    [1, 2, 3].map((n) => `Página ${n} de 3`),
+  );
+
+  expect((await pagesOf(await get('/visit-records/export?format=pdf&view=visitors')))[0]).toMatch(
+    /Diarista Expired 19 Mar 2026, 20:30 2 60 10 h/,
+  );
+  expect((await pagesOf(await get('/visit-records/export?format=pdf&q=nobody')))[0]).toContain(
+    'No visits in this period.',
+  );
+});
+
+test('20,000 visits page and export without a repeat or a gap, and past 50,000 the export is refused', async () => {
+  const { api, get, addVisitor, stay, event, report } = await homeWithGate(server);
+  const visitor = await addVisitor();
+  await addVisits(visitor, 20_000);
+  const arrivals = (await allItems(api, '/visit-records?limit=200')).map(({ arrived_at }) =>
+    Date.parse(arrived_at),
+  );
+  expect(arrivals).toEqual(
+    Array.from({ length: 20_000 }, (_, step) => Date.UTC(2026, 2, 20, 0, -30 * (step + 1))),
+  );
+
+  // Each request adds a visit to the first page and one to the last, so a file from one moment has an even count.
+  const late = await addVisitor();
+  const exporting = get('/visit-records/export');
+  for (const hour of [10, 11, 12, 13, 14, 15])
+    await report([event(late, 'in', `2026-03-19T${hour}:00`), event(late, 'in', `2020-01-01T${hour}:00`)]);
+  const rows = parse(await exporting, { from_line: 2 });
+  expect(rows.length).toBeGreaterThanOrEqual(20_000);
+  expect(rows.length % 2).toBe(0);
+
+  await addVisits(await addVisitor(), 50_000 - 20_012);
+  expect((await get('/visit-records/export')).toString().split('\r\n')).toHaveLength(50_002);
+  await stay(late, '2026-03-20T10:00');
+  expect(await api.get('/visit-records/export?format=pdf')).toMatchObject({
+    status: 413,
+    body: { message: 'The report has more than 50,000 rows. Choose a shorter period.' },
+  });
+});
