@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { blockedPermissions, locales, permissionPlugins } from './plugins/permissions.ts';
 
 const id = 'app.condominiumconcierge';
 
@@ -13,14 +14,21 @@ export default {
   ios: { bundleIdentifier: id, infoPlist: { CFBundleLocalizations: ['pt-BR', 'en'] } },
   android: {
     package: id,
+    // Saved lists hold visitors' documents, which should not travel to a cloud backup.
+    allowBackup: false,
+    blockedPermissions,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#7A3DB8' },
   },
+  locales,
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     // One bundle, so that a screen not yet visited, such as Panic, still opens offline.
     ['expo-router', { asyncRoutes: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#7A3DB8' }],
+    'expo-background-task',
+    ...permissionPlugins,
+    './plugins/withPinning.ts',
   ],
   extra: { apiUrl: process.env.CONCIERGE_URL },
 } satisfies ExpoConfig;

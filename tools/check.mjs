@@ -13,6 +13,7 @@ const light = [
   { name: 'lint', folder: '.', command: 'eslint --max-warnings 0 .' },
   { name: 'types', folder: '.', command: 'tsc -p . && tsc -p server' },
   { name: 'install', folder: 'tools', command: 'node --test install.test.mjs' },
+  { name: 'prebuild', folder: 'tools', command: 'node --no-warnings --test prebuild.test.mjs' },
   { name: 'format', folder: '.', command: 'prettier --check --log-level warn .' },
   { name: 'rules', folder: 'rules', command: 'vitest run' },
 ];

@@ -1,0 +1,26 @@
+export interface Pinning {
+  host: string;
+  /** SHA-256 hashes of the server's public keys, in base64. */
+  pins: string[];
+}
+
+const domainName = /^([a-z\d-]+\.)+[a-z][a-z\d-]*$/;
+const sha256Base64 = /^[A-Za-z\d+/]{43}=$/;
+
+/** Throws a line that names the setting at fault. iOS pins names only, so an IP address is refused. */
+export function readPinning({
+  CONCIERGE_URL = '',
+  CONCIERGE_PINS = '',
+}: Record<string, string | undefined>): Pinning {
+  const url = URL.parse(CONCIERGE_URL);
+  if (url?.protocol !== 'https:' || !domainName.test(url.hostname))
+    throw new Error('CONCIERGE_URL: a release needs an https:// address with a domain name.');
+  const pins = [
+    ...new Set(CONCIERGE_PINS.split(/[\s,]+/).map((pin) => pin.replace(/^sha256\/(?=.{44}$)/, ''))),
+  ].filter(Boolean);
+  const malformed = pins.find((pin) => !sha256Base64.test(pin));
+  if (malformed) throw new Error(`CONCIERGE_PINS: ${malformed} is not a SHA-256 hash in base64.`);
+  if (pins.length < 2)
+    throw new Error('CONCIERGE_PINS: a release needs two different pins, of the key in use and of a spare.');
+  return { host: url.hostname, pins };
+}
