@@ -26,8 +26,11 @@ export const notifications: Notifications = {
   async ask(name) {
     // Android puts its question only once a channel exists.
     await System.setNotificationChannelAsync(channelId, { name, importance: System.AndroidImportance.HIGH });
-    const current = await permission();
-    return current === 'unasked' ? permissionOf(await System.requestPermissionsAsync()) : current;
+    // Android reports "denied" before it has ever asked, so the status alone cannot decide.
+    const current = await System.getPermissionsAsync();
+    return permissionOf(
+      !current.granted && current.canAskAgain ? await System.requestPermissionsAsync() : current,
+    );
   },
 
   openSettings: () => Linking.openSettings(),

@@ -18,7 +18,7 @@ export interface Notice {
 
 export interface Notifications {
   permission(): Promise<NotificationPermission>;
-  /** Shows the system's question if it was never answered. `channelName` is what Android's settings list. */
+  /** Shows the system's question while the system allows it. `channelName` is what Android's settings list. */
   ask(channelName: string): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
   /** False when the system will not show it. */

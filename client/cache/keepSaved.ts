@@ -9,6 +9,8 @@ import { accountPath, pathOf, queryClient } from './queryClient';
 import { writeSavedCopy } from './savedCopy';
 
 const isAccount = (query: Query) => pathOf(query) === accountPath;
+const isWorthSaving = ({ state: { data }, meta }: Query) =>
+  data !== undefined && !(data instanceof Blob) && meta?.saved !== false;
 const isResidents = (query: Query) => !isAccount(query);
 
 /** Restores the queries saved under a key, and saves them as they change. */
@@ -20,8 +22,7 @@ function keep(key: string, belongs: (query: Query) => boolean) {
     maxAge: 30 * dayMs,
     buster: contractVersion,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        belongs(query) && query.state.data !== undefined && query.meta?.saved !== false,
+      shouldDehydrateQuery: (query) => belongs(query) && isWorthSaving(query),
     },
     persister: createAsyncStoragePersister({
       key,

@@ -30,6 +30,8 @@ export async function send<T>(config: AxiosRequestConfig, options: RequestOption
       baseURL: serverUrl(),
       timeout: options.timeout ?? (carriesFile ? fileTimeoutMs : timeoutMs),
       headers: {
+        // Without this, axios may label a POST that has no body as a form.
+        ...(config.data === undefined && { 'Content-Type': false }),
         ...config.headers,
         Authorization: token ? `Bearer ${token}` : undefined,
         'X-Resident-Id': options.residentId ?? residentId ?? undefined,

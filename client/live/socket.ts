@@ -6,8 +6,8 @@ import { createSocketTicket } from '../generated';
 import { emitFrame } from './frames';
 import './messageEvent';
 
-export const heartbeatMs = 25_000;
-export const pongWaitMs = 8_000;
+const heartbeatMs = 25_000;
+const pongWaitMs = 8_000;
 
 /** Frames carry only ids, so each one is answered by fetching what it made stale. */
 function refreshFor({ type }: TicketFrame): void {

@@ -1,7 +1,7 @@
 import type { AlertListener, PushChannel, PushedAlert } from './pushChannel';
 
 export interface QueuePushChannel extends PushChannel {
-  /** Delivers an alert, or holds it until someone listens. */
+  /** Delivers an alert after those before it, or holds it until someone listens. */
   enqueue(alert: PushedAlert): void;
 }
 
@@ -9,10 +9,16 @@ export interface QueuePushChannel extends PushChannel {
 export function queuePushChannel(token: string | null = 'test-queue'): QueuePushChannel {
   const queue: PushedAlert[] = [];
   const listeners = new Set<AlertListener>();
-  const drain = () => {
-    if (listeners.size === 0) return;
-    for (const alert of queue.splice(0)) for (const listener of listeners) void listener(alert);
-  };
+  let draining = Promise.resolve();
+
+  async function deliver() {
+    for (let alert = queue[0]; alert && listeners.size > 0; alert = queue[0]) {
+      for (const listener of listeners) await listener(alert);
+      queue.shift();
+    }
+  }
+  const drain = () => void (draining = draining.then(deliver).catch(() => undefined));
+
   return {
     register: async () => token,
     onMessage(listener) {

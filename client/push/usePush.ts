@@ -2,7 +2,7 @@ import { type Notice, notifications, useNotificationPermission } from '@concierg
 import { useEffect, useEffectEvent } from 'react';
 import { isEnabled } from '../account/standing';
 import { useAccount } from '../account/useAccount';
-import { setPushToken } from '../generated';
+import { getMe, setPushToken } from '../generated';
 import { type AlertPointer, announce, isAlertPointer } from './announce';
 import type { PushChannel, PushedAlert } from './pushChannel';
 
@@ -29,7 +29,10 @@ export function usePush(channel: PushChannel, { onOpen, onUnannounced }: PushHan
     register().catch(() => undefined);
   }, [channel, residentIds, permission]);
 
-  const hear = useEffectEvent((alert: PushedAlert) => announce(alert, residents, onUnannounced));
+  // The toggles are read anew, since another device may have changed them a moment ago.
+  const hear = useEffectEvent(async (alert: PushedAlert) =>
+    announce(alert, (await getMe()).residents, onUnannounced),
+  );
   useEffect(() => channel.onMessage((alert) => hear(alert)), [channel]);
 
   const tapped = useEffectEvent((data: Record<string, unknown>) => {

@@ -19,7 +19,7 @@ export function RootStack() {
       <Stack.Protected guard={status === 'ready'} redirectTo="sign-in">
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>
-      <Stack.Protected guard={status !== 'ready'} redirectTo="/">
+      <Stack.Protected guard={status !== 'ready'} redirectTo="(tabs)">
         <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
       </Stack.Protected>
     </Stack>

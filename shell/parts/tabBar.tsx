@@ -7,13 +7,14 @@ import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { Tabs } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { strings } from './strings';
 import { TabLabel } from './tabLabel';
 
 // Off by default in a browser, which would leave the tabs behind within reach of the keyboard and screen readers.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const tab = (title: string, icon: IconDefinition, count = 0) => ({
   title,

@@ -1,0 +1,32 @@
+import { createRequire } from 'node:module';
+
+const { resolve } = createRequire(import.meta.url);
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['shell', 'features', 'ui', 'client', 'state', 'device', 'i18n'].map(
+    (name) => `<rootDir>/../${name}`,
+  ),
+  testEnvironment: '<rootDir>/testing/environment.mjs',
+  resolver: resolve('react-native-reanimated/jest/resolver.js'),
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  // Tests lie beside their code in every package, and borrow the shell's test tools.
+  modulePaths: ['<rootDir>/node_modules'],
+  moduleNameMapper: {
+    '^@testing/(.*)$': '<rootDir>/testing/$1',
+    // There is no XHR here, so requests take axios's Node adapter.
+    '^axios$': createRequire(resolve('@concierge/client')).resolve('axios'),
+  },
+  // Many of the libraries ship ES modules only, so all are compiled but these, which are large and need no help.
+  transformIgnorePatterns: [
+    '/node_modules/(@babel|@react-native/babel-preset|axios|react|react-reconciler|libphonenumber-js|zod)/(?!.*node_modules)',
+  ],
+  transform: {
+    '\\.mjs$': [
+      createRequire(resolve('jest-expo/package.json')).resolve('babel-jest'),
+      { presets: [resolve('babel-preset-expo')] },
+    ],
+  },
+});
+
+export default { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 120_000 };
