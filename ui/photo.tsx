@@ -38,7 +38,7 @@ export function Photo({ uri, label, size, round, icon = faImage }: PhotoProps) {
     >
       {uri ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={uri}
           contentFit={size ? 'cover' : 'contain'}
           cachePolicy="memory"
