@@ -30,10 +30,10 @@ const surfaces = {
 const accents = {
   purple: { light: '#7A3DB8', dark: '#C79BF2' },
   amber: { light: '#8F4E00', dark: '#FFB84D' },
-  blue: { light: '#0F62B8', dark: '#6FB7FF' },
+  blue: { light: '#0D5DB0', dark: '#6FB7FF' },
   teal: { light: '#066D66', dark: '#45D0BF' },
   indigo: { light: '#4550C4', dark: '#A3ADFF' },
-  pink: { light: '#B02575', dark: '#FF94CF' },
+  pink: { light: '#A8216F', dark: '#FF94CF' },
   green: { light: '#17703A', dark: '#5FD38A' },
   slate: { light: '#475A70', dark: '#A9BDD4' },
 };
