@@ -5,6 +5,7 @@ import { inbox } from './inbox';
 import { occurrences } from './occurrences';
 import { profile } from './profile';
 import { remotes } from './remotes';
+import { visitors } from './visitors';
 import { reports } from './reports';
 import { reservations } from './reservations';
 import { vehicles } from './vehicles';
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   account,
   inbox,
   remotes,
+  visitors,
   entries,
   reports,
   occurrences,

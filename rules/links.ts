@@ -11,6 +11,7 @@ export const links = {
   visitors: '/visitors',
   newVisitor: '/visitors/new',
   visitor: (id: string) => `/visitors/${id}`,
+  editVisitor: (id: string) => `/visitors/${id}/edit`,
 
   reports: '/reports',
   visitorReport: (visitorId: string) => `/reports/visitor/${visitorId}`,

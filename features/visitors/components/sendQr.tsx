@@ -1,0 +1,61 @@
+import { createPass, useIdempotencyKey, useListCommonAreas, type Visitor } from '@concierge/client';
+import { useOnline } from '@concierge/device';
+import { useStrings } from '@concierge/i18n';
+import { mainEntrance } from '@concierge/rules';
+import { Banner, Button, explainFailure, FieldFrame, Select, Sheet } from '@concierge/ui';
+import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { strings } from '../strings';
+import { PassCode } from './passCode';
+
+/** Makes a pass for the main entrance, and another for each area that is then picked. */
+export function SendQr({ visitor }: { visitor: Visitor }) {
+  const t = useStrings(strings);
+  const online = useOnline();
+  const [open, setOpen] = useState(false);
+  const areas = useListCommonAreas({ limit: 200 }).data?.items ?? [];
+  const { idempotencyKey, renewKey } = useIdempotencyKey();
+  const pass = useMutation({
+    mutationFn: (area: string) =>
+      createPass(visitor.id, { area }, { idempotencyKey: `${idempotencyKey}:${area}` }),
+  });
+
+  const show = () => {
+    setOpen(true);
+    pass.mutate(mainEntrance);
+  };
+  const close = () => {
+    setOpen(false);
+    renewKey();
+  };
+  const options = [
+    { value: mainEntrance, label: t('qr.mainEntrance') },
+    ...areas
+      .map(({ id, name }) => ({ value: id, label: name }))
+      .sort((a, b) => a.label.localeCompare(b.label)),
+  ];
+
+  return (
+    <>
+      <Button icon={faQrcode} label={t('qr.send')} disabled={!online} onPress={show} />
+      <Sheet title={t('qr.title')} open={open} onClose={close}>
+        {areas.length > 0 && (
+          <FieldFrame label={t('qr.area')}>
+            <Select
+              label={t('qr.area')}
+              options={options}
+              value={pass.variables ?? mainEntrance}
+              onChange={(area) => pass.mutate(area)}
+            />
+          </FieldFrame>
+        )}
+        {pass.error ? (
+          <Banner tone="danger" message={explainFailure(pass.error)} />
+        ) : (
+          <PassCode visitor={visitor} code={pass.data?.code} />
+        )}
+      </Sheet>
+    </>
+  );
+}

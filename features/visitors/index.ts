@@ -1,0 +1,13 @@
+import { links } from '@concierge/rules';
+import type { Feature } from '@concierge/ui';
+import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import { strings } from './strings';
+
+export const visitors: Feature = {
+  name: 'visitors',
+  strings,
+  accent: 'blue',
+  icon: faUserGroup,
+  home: { tile: links.visitors },
+  alertLinks: { visitor_registered: links.visitor },
+};

@@ -1,0 +1,1 @@
+export { EditVisitorScreen as default } from '@concierge/features/visitors/screens/editVisitor';

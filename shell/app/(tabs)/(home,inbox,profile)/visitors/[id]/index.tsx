@@ -1,0 +1,1 @@
+export { VisitorScreen as default } from '@concierge/features/visitors/screens/visitor';

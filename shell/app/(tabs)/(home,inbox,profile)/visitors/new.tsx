@@ -1,0 +1,1 @@
+export { NewVisitorScreen as default } from '@concierge/features/visitors/screens/newVisitor';
