@@ -101,8 +101,8 @@ export const strings = defineStrings('remotes', {
       ok: 'Boa',
     },
     home: {
-      low_one: 'Um controle precisa de bateria nova',
-      low_other: '{{count}} controles precisam de bateria nova',
+      low_one: '1 controle com bateria fraca',
+      low_other: '{{count}} controles com bateria fraca',
       count_one: '{{count}} controle',
       count_other: '{{count}} controles',
       allOk: '{{remotes}} · bateria boa',
