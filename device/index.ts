@@ -5,6 +5,7 @@ export * from './dial';
 export * from './foreground';
 export * from './haptics';
 export * from './language';
+export * from './location';
 export * from './notifications';
 export * from './photos';
 export * from './randomId';

@@ -3,6 +3,9 @@ import { account } from './account';
 import { entries } from './entries';
 import { inbox } from './inbox';
 import { occurrences } from './occurrences';
+import { messages } from './messages';
+import { packages } from './packages';
+import { panic } from './panic';
 import { profile } from './profile';
 import { remotes } from './remotes';
 import { visitors } from './visitors';
@@ -14,7 +17,10 @@ export const features: Feature[] = [
   // Home shows cards and tiles in this order: account, panic, inbox, remotes, visitors, entries, reports,
   // occurrences, reservations, vehicles, profile.
   account,
+  panic,
   inbox,
+  messages,
+  packages,
   remotes,
   visitors,
   entries,

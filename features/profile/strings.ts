@@ -3,6 +3,22 @@ import { defineStrings } from '@concierge/i18n';
 export const strings = defineStrings('profile', {
   en: {
     title: 'Profile',
+    name: 'Name',
+    phone: 'Phone',
+    email: 'E-mail',
+    contactHint: 'You sign in with these, so a new phone or e-mail is confirmed with a code.',
+    document: { label: 'Document', note: 'Changed by management' },
+    saved: 'Profile saved',
+    photo: { yours: 'Your photo', none: 'No photo yet', saved: 'Photo saved' },
+    code: {
+      phone: 'Confirm your new phone',
+      email: 'Confirm your new e-mail',
+      body: 'Enter the 6-digit code that we sent to {{identifier}}.',
+      field: 'Code',
+      hint: 'Nothing came? Close this and save again for a new code.',
+      action: 'Confirm',
+      unconfirmed: 'Not changed yet. Save again to get a new code.',
+    },
     notifications: {
       title: 'Notify me about',
       note: 'A type that is off makes no notification. Its alerts still reach your inbox.',
@@ -19,6 +35,22 @@ export const strings = defineStrings('profile', {
   },
   pt: {
     title: 'Perfil',
+    name: 'Nome',
+    phone: 'Telefone',
+    email: 'E-mail',
+    contactHint: 'Você entra com eles, por isso um novo telefone ou e-mail é confirmado com um código.',
+    document: { label: 'Documento', note: 'Só a administração altera' },
+    saved: 'Perfil salvo',
+    photo: { yours: 'Sua foto', none: 'Ainda sem foto', saved: 'Foto salva' },
+    code: {
+      phone: 'Confirme o novo telefone',
+      email: 'Confirme o novo e-mail',
+      body: 'Digite o código de 6 números que enviamos para {{identifier}}.',
+      field: 'Código',
+      hint: 'Não chegou? Feche e salve de novo para receber outro.',
+      action: 'Confirmar',
+      unconfirmed: 'Ainda não foi alterado. Salve de novo para receber outro código.',
+    },
     notifications: {
       title: 'Quero ser notificado sobre',
       note: 'Um tipo desligado não gera notificação, mas continua aparecendo em Avisos.',

@@ -53,7 +53,6 @@ export const strings = defineStrings('remotes', {
       count_other: '{{count}} remotes',
       allOk: '{{remotes}} · battery OK',
     },
-    phone: 'Concierge: {{phone}}',
   },
   pt: {
     title: 'Controles do portão',
@@ -107,6 +106,5 @@ export const strings = defineStrings('remotes', {
       count_other: '{{count}} controles',
       allOk: '{{remotes}} · bateria boa',
     },
-    phone: 'Portaria: {{phone}}',
   },
 });

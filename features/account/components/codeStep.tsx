@@ -1,8 +1,7 @@
 import { startSession, verifyCode } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { codeCheckSchema, codeField, formatPhone } from '@concierge/rules';
-import { fontFamilies } from '@concierge/theme';
-import { Button, Column, Screen, SubmitButton, TextField, useForm } from '@concierge/ui';
+import { codeCheckSchema, formatPhone } from '@concierge/rules';
+import { Button, CodeField, Column, Screen, SubmitButton, useForm } from '@concierge/ui';
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -31,17 +30,7 @@ export function CodeStep({ identifier, onBack }: { identifier: string; onBack: (
   return (
     <Screen footer={<SubmitButton form={form} label={t('code.action')} />}>
       <Intro icon={faKey} title={t('code.title')} body={t('code.body', { identifier: shown })} />
-      <TextField
-        control={form.control}
-        name="code"
-        label={t('code.field')}
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onChangeText={(typed) => codeField.safeParse(typed).success && form.submit()}
-        onSubmitEditing={form.submit}
-        style={{ fontFamily: fontFamilies.semibold, fontSize: 26, letterSpacing: 8, textAlign: 'center' }}
-      />
+      <CodeField control={form.control} name="code" label={t('code.field')} onComplete={form.submit} />
       <Column>
         <ResendButton identifier={identifier} onSent={() => form.reset({ identifier, code: '' })} />
         <Button variant="plain" label={t('code.change')} onPress={onBack} />

@@ -1,9 +1,8 @@
-import { useGetRemote } from '@concierge/client';
+import { useGetRemote, useResident } from '@concierge/client';
 import { batteryChartDays } from '@concierge/rules';
-import { BlockRow, Detail, Group, Screen } from '@concierge/ui';
+import { BlockRow, CallConcierge, Detail, Group, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { BatteryChart } from '../components/batteryChart';
-import { CallConcierge } from '../components/callConcierge';
 import { RemoteFacts } from '../components/remoteFacts';
 import { RemoteStatus } from '../components/remoteStatus';
 import { needsBattery } from '../condition';
@@ -13,12 +12,14 @@ export function RemoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, nameOf } = useRemoteWords();
   const query = useGetRemote(id);
+  const phone = useResident().condominium.concierge_phone;
+  const urgent = !query.data || needsBattery(query.data);
   return (
     <Screen
       title={query.data ? nameOf(query.data) : t('one')}
       subtitle={query.data?.label ? t('one') : undefined}
       scroll={false}
-      footer={<CallConcierge urgent={!query.data || needsBattery(query.data)} />}
+      footer={<CallConcierge phone={phone} variant={urgent ? 'primary' : 'secondary'} />}
     >
       <Detail query={query}>
         {(remote) => (

@@ -1,0 +1,225 @@
+import { links } from '@concierge/rules';
+import { allItems } from '@concierge/server/testing';
+import { button, expect, expectAccessible, expectSaved, ok, shown, test } from './harness/index.ts';
+
+const sent = 'Alert sent, operator notified';
+const noConnection = 'No connection; call the concierge';
+const dialButton = (page) => button(page, 'Call the concierge');
+const alarmsOf = ({ api }) => allItems(api, '/panic');
+const isAlarmCall = ({ pathname }) => pathname === '/panic';
+const advance = (server, { id }, status) => ok(server.provider.patch(`/panic-events/${id}`, { status }));
+
+/** Holds the button for this long by the page's clock. */
+async function hold(page, ms = 3_000) {
+  await button(page, 'Hold for 3 seconds').hover();
+  await page.mouse.down();
+  await expect(shown(page, 'Keep holding')).toBeVisible();
+  await page.clock.fastForward(ms);
+  await page.mouse.up();
+}
+
+/** Lets every alarm reach the server, and loses the reply while `losing()` holds. */
+const loseReplies = (page, losing) =>
+  page.route(isAlarmCall, async (route) => {
+    if (!losing(route.request())) return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+
+test.beforeEach(({ page }) => page.clock.install());
+
+test('acceptance 8: offline, holding Panic shows "call the concierge" and the dial button', async ({
+  page,
+  home,
+  openApp,
+  network,
+}) => {
+  await openApp(home.resident);
+  await expect(shown(page, 'Gate remotes')).toBeVisible();
+  await network.cut();
+  await button(page, /^Panic/).click();
+  await hold(page);
+  await expect(shown(page, noConnection)).toBeVisible();
+  await expect(dialButton(page)).toBeVisible();
+  await expect(shown(page, sent)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await test.step('the retries go on after the screen is left', async () => {
+    await button(page, 'Back').click();
+    await expect(button(page, /^Panic/)).toContainText(noConnection);
+    await network.restore();
+    await expect(button(page, /^Panic/)).toContainText(sent);
+    expect(await alarmsOf(home)).toHaveLength(1);
+  });
+});
+
+test('an alarm carries the place, follows the operator live, and is found again after a restart', async ({
+  page,
+  context,
+  server,
+  home,
+  openApp,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: -23.5614, longitude: -46.6559 });
+  await openApp(home.resident, links.panic);
+  await expect(shown(page, `${home.unit.label} · ${home.condominium.name}`)).toBeVisible();
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  await expect(dialButton(page)).toBeVisible();
+  await expectAccessible(page);
+  const [alarm] = await alarmsOf(home);
+  expect(alarm).toMatchObject({ lat: -23.5614, lng: -46.6559 });
+
+  await page.reload();
+  await expect(shown(page, sent)).toBeVisible();
+  await advance(server, alarm, 'acknowledged');
+  await expect(shown(page, 'The operator has seen your alert')).toBeVisible();
+  await expect(dialButton(page)).toHaveCount(0);
+
+  await test.step('a move made while the socket was down shows once it is back', async () => {
+    for (const socket of server.app.websocketServer.clients) socket.terminate();
+    await advance(server, alarm, 'closed');
+    await expect(shown(page, 'Alert closed')).toBeVisible();
+  });
+});
+
+test('letting go early sends nothing; without location permission the alarm goes with no place', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await openApp(home.resident, links.panic);
+  await expect(shown(page, 'Allow location')).toBeVisible();
+  await expectAccessible(page);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let count = 0; count < 2; count++) {
+    await button(page, 'Hold for 3 seconds').hover();
+    await page.mouse.down();
+    await page.clock.runFor(100);
+    await expect(shown(page, 'Keep holding')).toBeVisible();
+    await page.clock.fastForward(2_700);
+    await page.mouse.up();
+    await page.clock.runFor(500);
+    await expect(button(page, 'Hold for 3 seconds')).toBeVisible();
+  }
+  await page.clock.resume();
+  expect(await alarmsOf(home)).toEqual([]);
+
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  expect(await alarmsOf(home)).toMatchObject([{ lat: null, lng: null }]);
+});
+
+test('a receiver that never answers does not hold the alarm back, and holding is not required', async ({
+  page,
+  context,
+  home,
+  openApp,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await openApp(home.resident, links.panic);
+  await button(page, 'Send without holding').press('Enter');
+  await button(page, 'Send alert').click();
+  await expect(shown(page, sent)).toBeVisible();
+  expect(await alarmsOf(home)).toMatchObject([{ lat: null }]);
+});
+
+test('a lost reply gives neither a second alarm nor a wait', async ({ page, home, openApp }) => {
+  let tries = 0;
+  await loseReplies(page, (request) => request.method() === 'POST' && ++tries === 1);
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  expect(await alarmsOf(home)).toHaveLength(1);
+});
+
+test('a second alarm within a minute shows the wait, beside the dial button', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  server.clock.advance(0);
+  await ok(home.api.post('/panic'));
+  server.clock.advance(18_000);
+  await openApp(home.resident, links.panic);
+  await expect(shown(page, sent)).toBeVisible();
+  await hold(page);
+  await expect(shown(page, /You can send another in (4[0-2]|[23]\d) s/)).toBeVisible();
+  await expect(dialButton(page)).toBeVisible();
+
+  server.clock.advance(42_000);
+  await page.clock.fastForward(42_000);
+  await expect(shown(page, 'You can send another now')).toBeVisible();
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  expect(await alarmsOf(home)).toHaveLength(2);
+});
+
+test('after 60 seconds of failure it says that the alarm was not sent, also after a restart', async ({
+  page,
+  home,
+  openApp,
+  network,
+}) => {
+  await openApp(home.resident, links.panic);
+  await expectSaved(page, home.unit.label);
+  await network.cut();
+  await hold(page);
+  await expect(shown(page, noConnection)).toBeVisible();
+  await page.clock.fastForward(35_000);
+  await page.waitForEvent(
+    'requestfailed',
+    (request) => request.method() === 'POST' && request.url().endsWith('/panic'),
+  );
+  await expect(shown(page, noConnection)).toBeVisible();
+  await page.clock.fastForward(25_000);
+  await expect(shown(page, 'Alert not sent')).toBeVisible();
+  await expect(dialButton(page)).toBeVisible();
+
+  await network.restore();
+  await page.reload();
+  await expect(shown(page, 'Alert not sent')).toBeVisible();
+  expect(await alarmsOf(home)).toEqual([]);
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+});
+
+test('holding again after a minute of lost replies does not double the alarm', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  let losing = true;
+  await loseReplies(page, () => losing);
+  await page.route(/\/panic\?/, (route) => route.abort());
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect(shown(page, noConnection)).toBeVisible();
+  server.clock.advance(61_000);
+  await page.clock.fastForward(61_000);
+  await expect(shown(page, 'Alert not sent')).toBeVisible();
+  losing = false;
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  expect(await alarmsOf(home)).toHaveLength(1);
+});
+
+test('an alarm that closing the app interrupted is sent when it opens again', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await page.route(isAlarmCall, (route) => route.abort());
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect(shown(page, noConnection)).toBeVisible();
+  await page.goto('/health');
+  await page.unroute(isAlarmCall);
+  await page.goto('/app/');
+  await expect(button(page, /^Panic/)).toContainText(sent);
+  expect(await alarmsOf(home)).toHaveLength(1);
+});

@@ -1,0 +1,87 @@
+import { links } from '@concierge/rules';
+import { picture } from '@concierge/server/testing';
+import sharp from 'sharp';
+import { button, expect, expectAccessible, ok, shown, test } from './harness/index.ts';
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const stored = async ({ api }) => (await ok(api.get('/me'))).residents[0];
+
+test('Save changes the name, and a new phone and e-mail each after its code', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const email = `new.${home.resident.email}`;
+  await openApp(home.resident, links.profile);
+  await expect(shown(page, home.resident.document)).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(3);
+  await expectAccessible(page);
+
+  await field(page, 'Name').fill('Ana Souza');
+  await field(page, 'Phone').fill('11 98765 0101');
+  await field(page, 'E-mail').fill(email.toUpperCase());
+  await button(page, 'Save').click();
+  await expect(shown(page, 'sent to (11) 98765-0101')).toBeVisible();
+  await expectAccessible(page);
+  expect(await stored(home)).toMatchObject({ phone: null, email: home.resident.email });
+
+  const code = server.lastCode('+5511987650101');
+  await field(page, 'Code').fill(code === '000000' ? '000001' : '000000');
+  await expect(shown(page, 'Wrong code')).toBeVisible();
+  await field(page, 'Code').fill(code);
+  await expect(shown(page, `sent to ${email}`)).toBeVisible();
+  await field(page, 'Code').fill(server.lastCode(email));
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  await expect(field(page, 'Phone')).toHaveValue('(11) 98765-0101');
+  expect(await stored(home)).toMatchObject({ name: 'Ana Souza', phone: '+5511987650101', email });
+
+  await page.reload();
+  await expect(field(page, 'E-mail')).toHaveValue(email);
+});
+
+test('a bad or unconfirmed contact is explained beside its field, and what was typed stays', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await openApp(home.resident, links.profile);
+  await field(page, 'E-mail').fill('');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Use an e-mail such as')).toBeVisible();
+
+  await field(page, 'E-mail').fill('mistyped@example.com');
+  await button(page, 'Save').click();
+  await button(page, 'Close').click();
+  await expect(shown(page, 'Not changed yet')).toBeVisible();
+  expect(await stored(home)).toMatchObject({ email: home.resident.email });
+
+  await home.resident.update({ name: 'Ana R. Lima' });
+  await expect(field(page, 'Name')).toHaveValue('Ana R. Lima');
+  await expect(field(page, 'E-mail')).toHaveValue('mistyped@example.com');
+});
+
+test('a picture over the limit is scaled down and saved, and a file that is no picture is explained', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  const choose = async (source, file) => {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, source).click();
+    await (await chooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: file });
+  };
+  await openApp(home.resident, links.profile);
+  await choose('Camera', Buffer.from('not a picture'));
+  await expect(shown(page, 'That file is not a photo')).toBeVisible();
+
+  const large = await picture(3200, 2400).png({ compressionLevel: 0 }).toBuffer();
+  await choose('Gallery', large);
+  await expect(shown(page, 'Photo saved')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Your photo' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1600,
+  );
+  const saved = await ok(home.api.get((await stored(home)).photo_url));
+  expect(await sharp(saved).metadata()).toMatchObject({ format: 'jpeg', height: 1200 });
+});

@@ -1,0 +1,12 @@
+import { links } from '@concierge/rules';
+import type { Feature } from '@concierge/ui';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { strings } from './strings';
+
+export const messages: Feature = {
+  name: 'messages',
+  strings,
+  accent: 'indigo',
+  icon: faEnvelope,
+  alertLinks: { message: links.message },
+};

@@ -1,0 +1,12 @@
+import { links } from '@concierge/rules';
+import type { Feature } from '@concierge/ui';
+import { faBox } from '@fortawesome/free-solid-svg-icons/faBox';
+import { strings } from './strings';
+
+export const packages: Feature = {
+  name: 'packages',
+  strings,
+  accent: 'amber',
+  icon: faBox,
+  alertLinks: { package_arrived: links.package },
+};

@@ -1,0 +1,68 @@
+import { useStrings } from '@concierge/i18n';
+import { panicStatuses } from '@concierge/rules';
+import type { Tone } from '@concierge/theme';
+import {
+  Column,
+  Group,
+  IconBadge,
+  type IconDefinition,
+  LoadingState,
+  Row,
+  Text,
+  useDates,
+  ValueRow,
+} from '@concierge/ui';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faHeadset } from '@fortawesome/free-solid-svg-icons/faHeadset';
+import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { isUnderWay } from '../attempts';
+import { strings } from '../strings';
+import type { Alarm, Stage } from '../useAlarm';
+import { Wait } from './wait';
+
+const looks: Record<Stage, { icon: IconDefinition; tone: Tone }> = {
+  sending: { icon: faPaperPlane, tone: 'muted' },
+  retrying: { icon: faWifi, tone: 'danger' },
+  failed: { icon: faTriangleExclamation, tone: 'danger' },
+  limited: { icon: faClock, tone: 'warning' },
+  sent: { icon: faCheck, tone: 'good' },
+  acknowledged: { icon: faHeadset, tone: 'good' },
+  closed: { icon: faCheck, tone: 'muted' },
+};
+
+const stamps = { sent: 'created_at', acknowledged: 'acknowledged_at', closed: 'closed_at' } as const;
+
+/** What is happening to the alarm, over the time of each step that it has reached. */
+export function AlarmStatus({ stage, event, until = 0 }: Alarm & { stage: Stage }) {
+  const t = useStrings(strings);
+  const dates = useDates();
+  const title = t(`${stage}.title`);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  const when = (at: string) => (dates.dayOf(at) === dates.today ? dates.time(at) : dates.instant(at));
+
+  return (
+    <Group>
+      <Row padding="margin" gap="inner">
+        <IconBadge {...looks[stage]} size={48} />
+        <Column flex={1} gap={2}>
+          <Text kind="heading" role="alert">
+            {title}
+          </Text>
+          <Text color="muted">
+            {stage === 'limited' ? <Wait key={until} until={until} /> : t(`${stage}.body`)}
+          </Text>
+        </Column>
+      </Row>
+      {isUnderWay(stage) && <LoadingState small />}
+      {panicStatuses.map((step) => {
+        const at = event?.[stamps[step]];
+        return at && <ValueRow key={step} label={t(`steps.${step}`)} value={when(at)} />;
+      })}
+    </Group>
+  );
+}

@@ -1,0 +1,86 @@
+import { findPlace, haptics } from '@concierge/device';
+import { useStrings } from '@concierge/i18n';
+import { panicHoldMs } from '@concierge/rules';
+import { useColors } from '@concierge/theme';
+import { Column, Icon, Text, Touchable } from '@concierge/ui';
+import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
+import Svg, { Circle } from 'react-native-svg';
+import { strings } from '../strings';
+import { useHold } from '../useHold';
+
+const ringWidth = 10;
+const ringGap = 8;
+
+interface HoldButtonProps {
+  size: number;
+  onHeld: () => void;
+  /** A screen reader's double tap, which cannot be held. */
+  onActivate: () => void;
+}
+
+/** The ring lies outside the button, where the thumb does not hide it. */
+export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
+  const t = useStrings(strings);
+  const colors = useColors();
+  const { heldMs, press, release } = useHold(onHeld);
+  const radius = (size - ringWidth) / 2;
+  const around = 2 * Math.PI * radius;
+  const ring = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: ringWidth, fill: 'none' };
+  const face = size - 2 * (ringWidth + ringGap);
+
+  return (
+    <Column width={size} height={size} alignItems="center" justifyContent="center">
+      <Column aria-hidden position="absolute" top={0} left={0} rotate="-90deg">
+        <Svg width={size} height={size}>
+          <Circle {...ring} stroke={colors.fill} />
+          {!!heldMs && (
+            <Circle
+              {...ring}
+              stroke={colors.panic}
+              strokeLinecap="round"
+              strokeDasharray={[(around * heldMs) / panicHoldMs, around]}
+            />
+          )}
+        </Svg>
+      </Column>
+      <Touchable
+        aria-label={t('hold.label')}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onActivate}
+        onPressIn={() => {
+          press();
+          // The hold gives the receiver a head start.
+          void findPlace(panicHoldMs);
+        }}
+        onPressOut={release}
+        // A shaking hand must not end the hold, nor a browser's long-press menu, which this handler keeps shut.
+        onLongPress={haptics.tap}
+        cancelable={false}
+        pressRetentionOffset={80}
+        feedback="shrink"
+        style={{
+          width: face,
+          height: face,
+          borderRadius: face / 2,
+          alignItems: 'center',
+          gap: 8,
+          padding: 20,
+          backgroundColor: colors.panic,
+        }}
+      >
+        <Column height={40} justifyContent="center" pointerEvents="none">
+          {heldMs === undefined ? (
+            <Icon icon={faHandPointer} size={34} color="onPanic" />
+          ) : (
+            <Text kind="largeTitle" color="onPanic" maxFontSizeMultiplier={1} userSelect="none">
+              {Math.max(1, Math.ceil((panicHoldMs - heldMs) / 1000))}
+            </Text>
+          )}
+        </Column>
+        <Text kind="heading" color="onPanic" textAlign="center" maxFontSizeMultiplier={1.2} userSelect="none">
+          {t(heldMs === undefined ? 'hold.label' : 'hold.holding')}
+        </Text>
+      </Touchable>
+    </Column>
+  );
+}

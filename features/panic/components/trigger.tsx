@@ -1,0 +1,26 @@
+import { useResident } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { Button, Column, confirm, Text } from '@concierge/ui';
+import { raiseAlarm } from '../delivery';
+import { strings } from '../strings';
+import { HoldButton } from './holdButton';
+
+/** The two ways to confirm an alarm: by holding, or by answering a question. */
+export function Trigger({ again }: { again: boolean }) {
+  const t = useStrings(strings);
+  const { id, unit } = useResident();
+  const send = () => void raiseAlarm(id);
+  const ask = async () => {
+    const body = t('ask.body', { unit: unit.label });
+    if (await confirm({ title: t('ask.title'), body, action: t('ask.action'), destructive: true })) send();
+  };
+  return (
+    <Column flexGrow={1} alignItems="center" justifyContent="center" gap={again ? 'gap' : 'section'}>
+      <HoldButton size={again ? 204 : 280} onHeld={send} onActivate={ask} />
+      <Text color="muted" textAlign="center" maxWidth={300}>
+        {t(again ? 'hold.again' : 'hold.first')}
+      </Text>
+      <Button variant="plain" label={t('ask.open')} onPress={ask} />
+    </Column>
+  );
+}

@@ -1,0 +1,38 @@
+import { refreshLists, usePhotos, useResident, useSetMyPhoto } from '@concierge/client';
+import { useOnline } from '@concierge/device';
+import { useStrings } from '@concierge/i18n';
+import { Card, Column, LoadingState, Photo, PhotoButtons, Row, Text, toast } from '@concierge/ui';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import { strings } from '../strings';
+
+/** Who and where. A photo is saved as soon as it is picked. */
+export function ProfilePhoto() {
+  const t = useStrings(strings);
+  const online = useOnline();
+  const { name, unit, condominium, photo_url } = useResident();
+  const [uri] = usePhotos(photo_url ? [photo_url] : []);
+  const upload = useSetMyPhoto({
+    mutation: {
+      onSuccess: () => refreshLists('/me').then(() => toast.done(t('photo.saved'))),
+      onError: toast.failed,
+    },
+  });
+  return (
+    <Card gap="margin">
+      <Row gap="margin">
+        <Photo round size={72} uri={uri} icon={faUser} label={t(photo_url ? 'photo.yours' : 'photo.none')} />
+        <Column flex={1}>
+          <Text kind="heading">{name}</Text>
+          <Text kind="detail">{`${unit.label}\n${condominium.name}`}</Text>
+        </Column>
+      </Row>
+      {upload.isPending ? (
+        <LoadingState small />
+      ) : (
+        online && (
+          <PhotoButtons onPick={([photo]) => photo && upload.mutate({ data: { photo: photo.file } })} />
+        )
+      )}
+    </Card>
+  );
+}

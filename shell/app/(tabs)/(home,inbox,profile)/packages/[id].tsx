@@ -1,0 +1,1 @@
+export { PackageScreen as default } from '@concierge/features/packages/screens/package';

@@ -1,0 +1,1 @@
+export { PackagesScreen as default } from '@concierge/features/packages/screens/packages';

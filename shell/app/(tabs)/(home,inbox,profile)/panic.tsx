@@ -1,0 +1,1 @@
+export { PanicScreen as default } from '@concierge/features/panic/screens/panic';
