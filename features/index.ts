@@ -8,10 +8,10 @@ import { packages } from './packages';
 import { panic } from './panic';
 import { profile } from './profile';
 import { remotes } from './remotes';
-import { visitors } from './visitors';
 import { reports } from './reports';
 import { reservations } from './reservations';
 import { vehicles } from './vehicles';
+import { visitors } from './visitors';
 
 export const features: Feature[] = [
   // Home shows cards and tiles in this order: account, panic, inbox, remotes, visitors, entries, reports,

@@ -18,9 +18,9 @@ export function VisitorForm({ title, defaultValues, onSubmit }: VisitorFormProps
   const form = useForm({ schema: visitorFormSchema, defaultValues, onSubmit });
   const { control, trigger, getValues, setValue } = form;
 
-  // The last day's error can be fixed from these two fields as well.
-  const [firstDay, recurring] = useWatch({ control, name: ['valid_from', 'recurring'] });
-  useEffect(() => void trigger('valid_until'), [firstDay, recurring, trigger]);
+  // One rule spans these three fields, and its error shows under the last day.
+  const [firstDay, lastDay, recurring] = useWatch({ control, name: ['valid_from', 'valid_until', 'recurring'] });
+  useEffect(() => void trigger('valid_until'), [firstDay, lastDay, recurring, trigger]);
 
   const pushLastDay = (first: Day) => {
     if (getValues('valid_until') < first) setValue('valid_until', first);
