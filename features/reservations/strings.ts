@@ -16,7 +16,8 @@ export const strings = defineStrings('reservations', {
       unknown: 'This area is not available',
     },
     slots: {
-      title: 'Free times',
+      title: 'Free start times',
+      length: 'New reservation of {{length}} h',
       pickDay: 'Pick a date to see its free times.',
       none: 'No free times on this date. Try another.',
       confirm: 'Confirm reservation',
@@ -48,7 +49,8 @@ export const strings = defineStrings('reservations', {
       unknown: 'Esta área não está disponível',
     },
     slots: {
-      title: 'Horários livres',
+      title: 'Horários de início livres',
+      length: 'Nova reserva de {{length}} h',
       pickDay: 'Escolha uma data para ver os horários livres.',
       none: 'Nenhum horário livre nesta data. Tente outra.',
       confirm: 'Confirmar reserva',

@@ -1,10 +1,12 @@
 import { useStrings } from '@concierge/i18n';
 import { maxOccurrencePhotos as most } from '@concierge/rules';
-import { Column, FieldFrame, IconButton, Photo, PhotoButtons, Row } from '@concierge/ui';
+import { Column, FieldFrame, Icon, Photo, PhotoButtons, Row, Touchable } from '@concierge/ui';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import type { Draft } from '../draft';
 import { strings } from '../strings';
+
+const corner = { position: 'absolute', top: 0, right: 0, alignItems: 'center' } as const;
 
 export function PhotosField({ form }: { form: Pick<UseFormReturn<Draft>, 'control' | 'getValues'> }) {
   const t = useStrings(strings);
@@ -21,14 +23,15 @@ export function PhotosField({ form }: { form: Pick<UseFormReturn<Draft>, 'contro
           {photos.map(({ uri }, index) => (
             <Column key={index}>
               <Photo uri={uri} size={104} label={t('photos.one', { number: index + 1 })} />
-              <Column position="absolute" top={2} right={2} borderRadius="pill" backgroundColor="card">
-                <IconButton
-                  bare
-                  icon={faXmark}
-                  label={t('photos.remove', { number: index + 1 })}
-                  onPress={() => field.onChange(photos.filter((_, other) => other !== index))}
-                />
-              </Column>
+              <Touchable
+                aria-label={t('photos.remove', { number: index + 1 })}
+                onPress={() => field.onChange(photos.filter((_, other) => other !== index))}
+                style={corner}
+              >
+                <Column padding={6} borderRadius="pill" backgroundColor="accent">
+                  <Icon icon={faXmark} size={14} color="onAccent" />
+                </Column>
+              </Touchable>
             </Column>
           ))}
         </Row>

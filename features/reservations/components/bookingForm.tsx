@@ -22,7 +22,7 @@ export function BookingForm({ area }: { area: CommonArea }) {
     </>
   );
   return (
-    <Screen title={area.name} subtitle={t('add')} footer={footer}>
+    <Screen title={area.name} subtitle={t('slots.length', { length: area.slot_hours })} footer={footer}>
       <Card paddingVertical="tight">
         <Calendar
           selected={day}

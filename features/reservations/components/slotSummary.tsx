@@ -9,7 +9,7 @@ export function SlotSummary({ slot }: { slot: Slot }) {
   const undoable = canCancel(slot, useNow());
   return (
     <Column paddingHorizontal="tight" aria-live="polite">
-      <Text kind="title">{`${dates.relativeDay(dates.dayOf(slot.starts_at))} · ${hoursOf(slot)}`}</Text>
+      <Text kind="title">{`${dates.relativeDay(dates.dayOf(slot.starts_at), { weekday: true, short: true })} · ${hoursOf(slot)}`}</Text>
       <Text kind="detail" color={undoable ? 'muted' : 'warning'}>
         {undoable ? t('cancel.until', { when: dates.instant(slot.cancel_until) }) : t('slots.final')}
       </Text>

@@ -85,6 +85,19 @@ test('a double tap makes one occurrence with one set of photos', async () => {
   expect(await storedFor(resident)).toEqual({ occurrences: 1, photos: 2 });
 });
 
+test('a draft that is edited and sent again replaces the first, until staff take it up', async () => {
+  const { resident, api } = await server.addHome();
+  const resend = (fields) => ok(send(api, fields, { 'idempotency-key': 'draft' }));
+  const { id } = await resend({ photos: wide });
+  expect(await resend({ subject: 'Vazamento grande', photos: [wide, tall] })).toMatchObject({
+    id,
+    subject: 'Vazamento grande',
+  });
+  await ok(server.provider.patch(`/occurrences/${id}`, { status: 'in_progress' }));
+  expect((await resend({ subject: 'Outro assunto' })).subject).toBe('Vazamento grande');
+  expect(await storedFor(resident)).toEqual({ occurrences: 1, photos: 2 });
+});
+
 test('staff move it through each status in order, and every reply is kept once', async () => {
   const { condominium, api } = await server.addHome();
   const { id } = await ok(send(api, {}));

@@ -6,7 +6,7 @@ import { jsonb, lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
 import { publish } from '../../realtime/events.ts';
-import { type CleanPhoto, storePhotos } from '../photos/store.ts';
+import { type CleanPhoto, dropPhoto, storePhotos } from '../photos/store.ts';
 
 export const allOccurrences = (db: Db) =>
   db
@@ -27,22 +27,26 @@ async function announce(tx: Db, id: string) {
 
 type Draft = z.output<typeof occurrenceSchema> & { id: string; photos: CleanPhoto[] };
 
-/** Call it in a transaction. A repeat under the same id gives the first occurrence. */
+/**
+ * Call it in a transaction. A repeat under the same id comes from a resident who never saw the first succeed, and may
+ * have edited the draft since, so it replaces the first until staff have taken that up.
+ */
 export async function openOccurrence(tx: Db, resident: CurrentResident, draft: Draft, now: Date) {
   await lockName(tx, `occurrence ${draft.id}`);
-  const earlier = await allOccurrences(tx).where('id', '=', draft.id).executeTakeFirst();
-  if (earlier) return earlier;
-  const photos = jsonb(await storePhotos(tx, resident.id, draft.photos, now));
+  const earlier = await allOccurrences(tx).where('id', '=', draft.id).forNoKeyUpdate().executeTakeFirst();
+  if (earlier && (earlier.status !== 'open' || earlier.reply)) return earlier;
+  for (const path of earlier?.photos ?? []) await dropPhoto(tx, path);
+  const content = { ...draft, photos: jsonb(await storePhotos(tx, resident.id, draft.photos, now)) };
   await tx
     .insertInto('occurrences')
     .values({
-      ...draft,
-      photos,
+      ...content,
       resident_id: resident.id,
       unit_id: resident.unit_id,
       status: 'open',
       created_at: now,
     })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(content))
     .execute();
   return announce(tx, draft.id);
 }
