@@ -42,8 +42,8 @@ export type Scheme = keyof typeof surfaces;
 export type AccentName = keyof typeof accents;
 export const accentNames = Object.keys(accents) as AccentName[];
 
-/** The colour at 14%. */
-const tint = (color: string) => `${color}24`;
+/** The colour at 12%. */
+const tint = (color: string) => `${color}1F`;
 
 export function paletteOf(scheme: Scheme, accentName: AccentName = 'purple') {
   const surface = surfaces[scheme];

@@ -32,7 +32,8 @@ function resolverOf<Input extends FieldValues, Output>(
 /** Asks before the screen is left, while `unsaved` holds. */
 export function useLeaveGuard(unsaved: boolean): void {
   const t = useStrings(common);
-  usePreventRemove(unsaved, async ({ repeat }) => {
+  const [discarded, setDiscarded] = useState(false);
+  usePreventRemove(unsaved && !discarded, async ({ repeat }) => {
     const agreed = await confirm({
       title: t('discard.title'),
       body: t('discard.body'),
@@ -40,7 +41,9 @@ export function useLeaveGuard(unsaved: boolean): void {
       dismiss: t('discard.keep'),
       destructive: true,
     });
-    if (agreed) repeat();
+    if (!agreed) return;
+    setDiscarded(true);
+    repeat();
   });
 }
 
