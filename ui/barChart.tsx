@@ -30,13 +30,14 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
   const type = { fill: colors.muted, fontFamily: fontFamilies.regular, fontSize: 12 };
   const placed = bars.map((bar, index) => {
     const middle = (index + 0.5) * slot;
-    const rise = bar.value ? Math.max(4, ((floor - top) * bar.value) / most) : 2;
+    const rise = Math.max(4, ((floor - top) * bar.value) / most);
     // A bar takes half of an empty neighbour's room, since a month's bars are thin.
     const [before, after] = [index - 1, index + 1].map((beside) =>
       bars[beside]?.value === 0 ? slot : slot / 2,
     );
     return { ...bar, middle, rise, left: middle - (before ?? 0), right: 1 - middle - (after ?? 0) };
   });
+  const filled = placed.filter(({ value }) => value > 0);
   return (
     <Column role="group" aria-label={label} height={height}>
       <Column aria-hidden>
@@ -49,24 +50,24 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
               </SvgText>
             </>
           )}
-          {placed.map(({ value, middle, rise }, index) => (
+          <Line x1="0" x2="100%" y1={floor} y2={floor} stroke={colors.hairline} />
+          {filled.map(({ middle, rise }, index) => (
             <Rect
               key={index}
               x={percent(middle - width / 2)}
               y={floor - rise}
               width={percent(width)}
               height={rise}
-              rx={Math.min(3, rise / 2)}
-              fill={value ? colors.accent : colors.hairline}
+              rx={3}
+              fill={colors.accent}
             />
           ))}
-          {placed.map(({ value, middle, rise }, index) =>
-            valued && value ? (
+          {valued &&
+            filled.map(({ value, middle, rise }, index) => (
               <SvgText key={index} {...type} x={percent(middle)} y={floor - rise - 4} textAnchor="middle">
                 {value}
               </SvgText>
-            ) : null,
-          )}
+            ))}
           {placed.map(({ tick, middle }, index) => {
             if (!tick) return null;
             const edge = middle < 0.06 ? 'start' : middle > 0.94 ? 'end' : 'middle';
@@ -79,27 +80,25 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
           })}
         </Svg>
       </Column>
-      {placed.map(({ value, label: name, left, right, onPress }, index) =>
-        value ? (
-          <Pressable
-            key={index}
-            role="button"
-            aria-label={name}
-            onPress={() => {
-              haptics.select();
-              onPress();
-            }}
-            style={({ pressed }) => ({
-              position: 'absolute',
-              height,
-              left: percent(left),
-              right: percent(right),
-              borderRadius: 6,
-              backgroundColor: pressed ? colors.accentTint : undefined,
-            })}
-          />
-        ) : null,
-      )}
+      {filled.map(({ label: name, left, right, onPress }, index) => (
+        <Pressable
+          key={index}
+          role="button"
+          aria-label={name}
+          onPress={() => {
+            haptics.select();
+            onPress();
+          }}
+          style={({ pressed }) => ({
+            position: 'absolute',
+            height,
+            left: percent(left),
+            right: percent(right),
+            borderRadius: 6,
+            backgroundColor: pressed ? colors.accentTint : undefined,
+          })}
+        />
+      ))}
     </Column>
   );
 }

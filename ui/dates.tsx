@@ -2,7 +2,6 @@ import { common, useLanguage, useStrings } from '@concierge/i18n';
 import {
   capitalize,
   type Day,
-  dayOf,
   daysBetween,
   type DayStyle,
   defaultTimeZone,
@@ -26,6 +25,19 @@ export function useNow(): number {
   return useSyncExternalStore(everyMinute, () => Math.floor(Date.now() / minuteMs) * minuteMs);
 }
 
+const readings = new Map<string, ReturnType<typeof wallClock>>();
+
+/** `Intl` is slow, and a list asks about each of its rows, and about the present minute, on every render. */
+function read(instant: string | number, timeZone: string) {
+  const key = `${instant} ${timeZone}`;
+  const reading = readings.get(key) ?? wallClock(instant, timeZone);
+  if (readings.size > 20_000) readings.clear();
+  readings.set(key, reading);
+  return reading;
+}
+
+const thisMinute = () => Math.floor(Date.now() / minuteMs) * minuteMs;
+
 const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Dates and times in the reader's language and the condominium's zone. */
@@ -33,13 +45,13 @@ export function useDates() {
   const timeZone = use(TimeZoneContext);
   const language = useLanguage();
   const t = useStrings(common);
-  const today = useSyncExternalStore(everyMinute, () => dayOf(Date.now(), timeZone));
+  const today = useSyncExternalStore(everyMinute, () => read(thisMinute(), timeZone).day);
   return {
     timeZone,
     today,
-    dayOf: (instant: string) => dayOf(instant, timeZone),
+    dayOf: (instant: string) => read(instant, timeZone).day,
     /** `22:30` */
-    time: (instant: string) => wallClock(instant, timeZone).time,
+    time: (instant: string) => read(instant, timeZone).time,
     /** `10 Mar 2026, 22:30` */
     instant: (instant: string) => formatInstant(instant, timeZone, language),
     /** `10 March 2026` */

@@ -10,7 +10,7 @@ import {
 } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Banner } from '../banner';
 import { Chip, ChipRow } from '../chips';
 import { useDates } from '../dates';
@@ -35,7 +35,7 @@ interface DateFilterProps {
 }
 
 /** Presets, then the period in words between arrows. The words open the calendar. */
-export function DateFilter({
+export const DateFilter = memo(function DateFilter({
   control: { period, preset, choose },
   shown,
   historyFrom,
@@ -112,4 +112,4 @@ export function DateFilter({
       </Sheet>
     </Column>
   );
-}
+});

@@ -1,12 +1,19 @@
 import type { VisitorTotals, VisitSummary } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { Calendar, Card, Column } from '@concierge/ui';
+import { memo } from 'react';
 import { strings } from '../strings';
 import { LeftOutNote } from './personCard';
 import { PersonTotals } from './totals';
 
 /** One visitor's totals, over a month calendar of the days they came that opens on the last of them. */
-export function PersonSummary({ person, summary }: { person: VisitorTotals; summary: VisitSummary }) {
+export const PersonSummary = memo(function PersonSummary({
+  person,
+  summary,
+}: {
+  person: VisitorTotals;
+  summary: VisitSummary;
+}) {
   const t = useStrings(strings);
   const { from, to, days } = summary;
   const marks = Object.fromEntries(days.map(({ date, visits }) => [date, t('visits', { count: visits })]));
@@ -18,4 +25,4 @@ export function PersonSummary({ person, summary }: { person: VisitorTotals; summ
       <Calendar key={`${from} ${to}`} min={from} max={to} opensOn={days.at(-1)?.date} marks={marks} />
     </Card>
   );
-}
+});

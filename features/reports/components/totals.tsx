@@ -3,6 +3,7 @@ import { useLanguage, useStrings } from '@concierge/i18n';
 import { formatMinutes } from '@concierge/rules';
 import type { ColorName } from '@concierge/theme';
 import { Column, Row, Text } from '@concierge/ui';
+import { memo } from 'react';
 import { strings } from '../strings';
 import { minutesOfPerson } from './personCard';
 
@@ -31,7 +32,7 @@ const figures = { flexWrap: 'wrap', justifyContent: 'space-between', gap: 'gap' 
 
 const lengthOf = (minutes: number | null) => (minutes === null ? '–' : formatMinutes(minutes));
 
-export function ReportTotals({ summary }: { summary: VisitSummary }) {
+export const ReportTotals = memo(function ReportTotals({ summary }: { summary: VisitSummary }) {
   const t = useStrings(strings);
   return (
     <Row {...figures}>
@@ -45,7 +46,7 @@ export function ReportTotals({ summary }: { summary: VisitSummary }) {
       />
     </Row>
   );
-}
+});
 
 export function PersonTotals({ person }: { person: VisitorTotals }) {
   const t = useStrings(strings);

@@ -11,6 +11,7 @@ import {
   weekdayOf,
 } from '@concierge/rules';
 import { BarChart } from '@concierge/ui';
+import { memo } from 'react';
 import { strings } from '../strings';
 
 interface VisitsChartProps {
@@ -21,7 +22,7 @@ interface VisitsChartProps {
 
 const mostTicks = 4;
 
-export function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
+export const VisitsChart = memo(function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
   const t = useStrings(strings);
   const language = useLanguage();
   const { size, buckets } = bucketDays(period, days);
@@ -47,4 +48,4 @@ export function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
       }))}
     />
   );
-}
+});

@@ -14,6 +14,7 @@ import {
 } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { strings } from '../strings';
 import { type ReportView, useVisitReport, type VisitFilter } from '../useVisitReport';
 import { PersonCard } from './personCard';
@@ -23,7 +24,19 @@ import { VisitsChart } from './visitsChart';
 
 const views: ReportView[] = ['visits', 'visitors'];
 
-const isVisit = (row: VisitRecord | VisitorTotals) => 'arrived_at' in row;
+type ReportItem = VisitRecord | VisitorTotals;
+
+const isVisit = (row: ReportItem) => 'arrived_at' in row;
+
+// Memoized like the header's parts, since a refresh in the background renders the tab twice more.
+const ReportRow = memo(function ReportRow({ row, control }: { row: ReportItem; control: PeriodControl }) {
+  const open = () => router.push(control.linkTo(links.visitorReport(row.visitor_id)));
+  return isVisit(row) ? (
+    <VisitCard visit={row} title={row.visitor_name} onPress={open} />
+  ) : (
+    <PersonCard person={row} onPress={open} />
+  );
+});
 
 interface VisitsTabProps {
   control: PeriodControl;
@@ -65,19 +78,12 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
     </>
   );
   return (
-    <List<VisitRecord | VisitorTotals>
+    <List<ReportItem>
       query={view === 'visits' ? visits : people}
       header={header}
       keyOf={(row) => (isVisit(row) ? row.id : row.visitor_id)}
       dayOf={(row) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined)}
-      renderItem={(row) => {
-        const open = () => router.push(control.linkTo(links.visitorReport(row.visitor_id)));
-        return isVisit(row) ? (
-          <VisitCard visit={row} title={row.visitor_name} onPress={open} />
-        ) : (
-          <PersonCard person={row} onPress={open} />
-        );
-      }}
+      renderItem={(row) => <ReportRow row={row} control={control} />}
       empty={{
         icon: faUserClock,
         title: filter.q ? t('empty.named', { text: filter.q }) : t(`empty.${view}`),
