@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { allItems, ok, postgresUrl } from '../testing/index.ts';
+import { formOf, picture } from '../testing/photos.ts';
+import { byPhone, prepareServe, runCli, startServe } from '../testing/process.ts';
+import { gateOf } from '../testing/visits.ts';
+
+/** PostgreSQL outlives the server, so a few rounds show as much there. */
+const rounds = postgresUrl ? 3 : 20;
+
+test(
+  `${rounds} rounds of kill -9 under mixed writes lose none that was acknowledged`,
+  { timeout: 400_000 },
+  async () => {
+    const setup = await prepareServe();
+    let server = await startServe(setup);
+    const home = await server.addHome({ resident: byPhone() });
+    const api = () => server.callerFor(home.resident.token);
+    const photo = await picture().jpeg().toBuffer();
+
+    /** Each makes one write, and gives what its list must show from then on. */
+    const writers = {
+      async '/visitors'() {
+        const valid_until = new Date(Date.now() + 86_400_000);
+        const visitor = {
+          name: 'João',
+          document: 'RG12345',
+          valid_from: new Date(),
+          valid_until,
+          recurring: false,
+        };
+        return { id: (await ok(api().post('/visitors', visitor))).id };
+      },
+      async '/access-logs'() {
+        const gate = gateOf(server, home);
+        const person_name = randomUUID();
+        await gate.report([gate.event(person_name, 'in', new Date())]);
+        return { person_name };
+      },
+      async '/alerts'() {
+        const { id, serial } = await server.addRemote(home.unit);
+        await ok(server.reportBattery(home.condominium, [{ serial, at: new Date(), battery_pct: 15 }]));
+        return { ref_id: id };
+      },
+      async '/occurrences'() {
+        const form = formOf({
+          type: 'complaint',
+          subject: 'Barulho',
+          body: 'Obra fora de hora.',
+          photos: photo,
+        });
+        const { id, photos } = await ok(api().post('/occurrences', form));
+        return { id, photos };
+      },
+    };
+
+    const acknowledged = Object.fromEntries(Object.keys(writers).map((list) => [list, []]));
+    for (let round = 0; round < rounds; round++) {
+      let untilKill = 10 + ((round * 7) % 13);
+      await Promise.all(
+        Object.entries(writers).map(async ([list, write]) => {
+          try {
+            for (;;) {
+              acknowledged[list].push(await write());
+              if (--untilKill === 0) server.stop('SIGKILL');
+            }
+          } catch (error) {
+            if (untilKill > 0) throw error;
+          }
+        }),
+      );
+      await server.ended;
+      server = await startServe(setup);
+    }
+
+    for (const [list, writes] of Object.entries(acknowledged)) {
+      expect(writes, list).not.toEqual([]);
+      expect(await allItems(api(), list)).toEqual(
+        expect.arrayContaining(writes.map((write) => expect.objectContaining(write))),
+      );
+    }
+    for (const { photos } of await allItems(api(), '/occurrences')) await ok(api().get(photos[0]));
+  },
+);
+
+test.skipIf(postgresUrl)(
+  'a first start that is killed while it writes its folder starts cleanly the next time',
+  async () => {
+    const setup = await prepareServe();
+    const folder = setup.settings.CONCIERGE_DATA_DIR;
+    const first = runCli(['serve'], setup.settings);
+    await expect
+      .poll(() => existsSync(join(folder, 'postgres.partial/PG_VERSION')), { timeout: 60_000, interval: 5 })
+      .toBe(true);
+    await first.stop('SIGKILL');
+
+    await (await startServe(setup)).addCondominium();
+    expect(readdirSync(folder).filter((name) => name.startsWith('postgres'))).toEqual(['postgres']);
+  },
+);

@@ -1,0 +1,45 @@
+// Records this version's migrations, and sample rows in their schema, for database/releases.test.ts.
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { sql } from 'kysely';
+import { addSampleData } from '../demo/addSampleData.ts';
+import { sample } from '../demo/cast.ts';
+import { ok, startTestServer } from './index.ts';
+import { picture } from './photos.ts';
+import { migrationHashes, releasesFolder, rowsOf } from './releases.ts';
+
+const rowsPerLeafTable = 8;
+
+const server = await startTestServer();
+await addSampleData(server, server.clock);
+const ana = server.callerFor(await server.signIn(sample.ana.email));
+await ok(ana.post('/panic', { lat: -23.55, lng: -46.63 }));
+await ok(ana.post('/ws-tickets'));
+const { items: visitors } = await ok(ana.get('/visitors'));
+await ok(ana.post(`/visitors/${visitors.find(({ status }) => status === 'active').id}/passes`, {}));
+await server.db
+  .updateTable('photos')
+  .set({ jpeg: await picture(8, 8).jpeg().toBuffer() })
+  .execute();
+
+// In the order they were made, which is one that their foreign keys allow.
+const { rows: tables } = await sql`
+  select relname as name, exists (select from pg_constraint where confrelid = pg_class.oid) as referenced
+  from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace and relname !~ '^kysely_'
+  order by oid`.execute(server.db);
+
+const lines = [{ migrations: migrationHashes }];
+for (const { name, referenced } of tables) {
+  const rows = await rowsOf(server.db, name);
+  if (rows.length === 0) throw new Error(`Nothing fills ${name}. Add a row to the sample data, or above.`);
+  const step = referenced ? 1 : Math.ceil(rows.length / rowsPerLeafTable);
+  lines.push(...rows.filter((_, index) => index % step === 0).map((row) => ({ table: name, row })));
+}
+await server.close();
+
+const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
+mkdirSync(releasesFolder, { recursive: true });
+writeFileSync(
+  new URL(`${version}.jsonl`, releasesFolder),
+  lines.map((line) => `${JSON.stringify(line)}\n`).join(''),
+);
+console.log(`Froze ${version} at ${Object.keys(migrationHashes).at(-1)}, with ${lines.length - 1} rows.`);
