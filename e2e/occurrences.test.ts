@@ -1,8 +1,7 @@
 import { links } from '@concierge/rules';
 import sharp from 'sharp';
-import { button, expect, expectAccessible, ok, shown, test } from './harness/index.ts';
+import { button, expect, expectAccessible, field, ok, shown, test } from './harness/index.ts';
 
-const field = (page, name) => page.getByRole('textbox', { name });
 const photos = (page) => page.getByRole('img', { name: /^Photo \d/ });
 const description = 'Water drips on space 42.\nThe floor is slippery.';
 

@@ -1,7 +1,15 @@
 import { links } from '@concierge/rules';
-import { button, expect, expectAccessible, expectSaved, ok, shown, tab, test } from './harness/index.ts';
-
-const field = (page, name) => page.getByRole('textbox', { name });
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectSaved,
+  field,
+  ok,
+  shown,
+  tab,
+  test,
+} from './harness/index.ts';
 
 test('acceptance 9: a plate ending in 3 is announced on Monday at 20:00, and the alert opens the vehicle', async ({
   page,

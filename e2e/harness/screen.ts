@@ -5,6 +5,8 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 
 export const button = (page, name) => page.getByRole('button', { name });
 
+export const field = (page, name) => page.getByRole('textbox', { name });
+
 /** `Home`, `Inbox` or `Profile` in the tab bar. */
 export const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 
