@@ -19,7 +19,10 @@ export function VisitorForm({ title, defaultValues, onSubmit }: VisitorFormProps
   const { control, trigger, getValues, setValue } = form;
 
   // One rule spans these three fields, and its error shows under the last day.
-  const [firstDay, lastDay, recurring] = useWatch({ control, name: ['valid_from', 'valid_until', 'recurring'] });
+  const [firstDay, lastDay, recurring] = useWatch({
+    control,
+    name: ['valid_from', 'valid_until', 'recurring'],
+  });
   useEffect(() => void trigger('valid_until'), [firstDay, lastDay, recurring, trigger]);
 
   const pushLastDay = (first: Day) => {

@@ -16,6 +16,9 @@ type Event = Moment &
     followed: boolean;
   };
 
+/** How far to look for the end of a stretch. Finding none is safe: it then runs to the visitor's last event. */
+const lookAheadEvents = 50;
+
 /** The visits in events that are sorted by visitor, then time, with entries first on a tie. */
 function pair(events: Event[]): Visit[] {
   const visits: Visit[] = [];
@@ -68,8 +71,10 @@ export async function pairAround(tx: Db, added: Moment[]): Promise<void> {
             run.first
           ),
           coalesce(
-            (select at from access_logs as entry
-             where visitor_id = run.visitor_id and at > run.last and direction = 'in' and not exists (
+            (select at from (
+               select at, direction from access_logs where visitor_id = run.visitor_id and at > run.last
+               order by at limit ${sql.lit(lookAheadEvents)}
+             ) as entry where direction = 'in' and not exists (
                select from access_logs where visitor_id = run.visitor_id and direction = 'in'
                  and at < entry.at and at >= entry.at - ${sql.lit(`${secondGateMs} milliseconds`)}::interval
                offset 0

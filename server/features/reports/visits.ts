@@ -1,4 +1,11 @@
-import { believableStayMs, dayOf, daysBetween, longestStayMs, type VisitState } from '@concierge/rules';
+import {
+  believableStayMs,
+  dayOf,
+  daysBetween,
+  longestStayMs,
+  minuteMs,
+  type VisitState,
+} from '@concierge/rules';
 import { type InferResult, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { withinRange } from '../../http/dateRange.ts';
@@ -38,8 +45,7 @@ export const selectVisits = (db: Db, filter: Filter, cursor?: string) =>
 
 export type StoredVisit = InferResult<ReturnType<typeof selectVisits>>[number];
 
-export const isLongStay = ({ arrived_at, left_at }: StoredVisit) =>
-  left_at !== null && Date.parse(left_at) - Date.parse(arrived_at) > believableStayMs;
+export const isLongStay = ({ minutes }: StoredVisit) => (minutes ?? 0) * minuteMs > believableStayMs;
 
 /** Adds where the visit falls in the calendar. */
 export function describeVisit(visit: StoredVisit, { resident, from, now }: Filter): VisitRow {
