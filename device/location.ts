@@ -11,10 +11,9 @@ export type LocationPermission = 'granted' | 'denied' | 'unasked';
 const recentMs = 120_000;
 
 const permissionOf = (answer: Promise<Location.PermissionResponse>): Promise<LocationPermission> =>
-  answer.then(
-    ({ granted, status }) => (granted ? 'granted' : status === 'undetermined' ? 'unasked' : 'denied'),
-    () => 'denied',
-  );
+  answer
+    .then(({ granted, status }) => (granted ? 'granted' : status === 'undetermined' ? 'unasked' : 'denied'))
+    .catch(() => 'denied' as const);
 
 export const locationPermission = () => permissionOf(Location.getForegroundPermissionsAsync());
 

@@ -82,6 +82,7 @@ test('a picture over the limit is scaled down and saved, and a file that is no p
     'naturalWidth',
     1600,
   );
+  await expectAccessible(page);
   const saved = await ok(home.api.get((await stored(home)).photo_url));
   expect(await sharp(saved).metadata()).toMatchObject({ format: 'jpeg', height: 1200 });
 });

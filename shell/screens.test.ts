@@ -1,6 +1,7 @@
 import { links } from '@concierge/rules';
 import { openApp, startApp } from '@testing/app';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 
 /** Records for the screens to show, made once through the real server. */
 const made = {};
@@ -8,6 +9,13 @@ const made = {};
 beforeAll(async () => {
   Object.assign(made, await server.addHome());
   const { condominium, unit } = made;
+  made.message = await server.put('messages', {
+    condominium_id: condominium.id,
+    sender_role: 'janitor',
+    subject: 'Water',
+    body: 'Off until noon.',
+  });
+  made.parcel = await server.put('packages', { unit_id: unit.id, carrier: 'Correios' });
   made.remote = await server.addRemote(unit, { label: 'Car' });
   await server.reportBattery(condominium, [
     { serial: made.remote.serial, at: new Date().toISOString(), battery_pct: 15 },
@@ -20,6 +28,12 @@ const screens = [
   ['Inbox', () => links.inbox, 'Mark all as read'],
   ['Remotes', () => links.remotes, 'Battery low · 15%'],
   ['Remote', () => links.remote(made.remote.id), 'Next reminder'],
+  ['Panic', () => links.panic, 'Hold for 3 seconds'],
+  ['Messages', () => links.messages, 'Janitor'],
+  ['Thread', () => links.thread('janitor'), 'Off until noon.'],
+  ['Message', () => links.message(made.message.id), 'Off until noon.'],
+  ['Packages', () => links.packages, 'Waiting at the concierge'],
+  ['Package', () => links.package(made.parcel.id), 'All packages'],
   ['Profile', () => links.profile, 'Low remote battery'],
 ];
 
@@ -37,4 +51,16 @@ test('Not enabled renders', async () => {
   const { resident } = await server.addHome({ condominium: { status: 'suspended' } });
   await openApp(resident);
   expect(await screen.findByText(/not enabled for this service/)).toBeOnTheScreen();
+});
+
+test("on Panic, a screen reader's double tap asks, and then sends the alarm", async () => {
+  const { resident, api } = await server.addHome();
+  const asked = jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _body, buttons) => buttons.at(-1).onPress());
+  await openApp(resident, links.panic);
+  await fireEvent(await screen.findByRole('button', { name: 'Hold for 3 seconds' }), 'accessibilityAction');
+  expect(await screen.findByText('Waiting for the operator to answer.')).toBeOnTheScreen();
+  expect(asked.mock.calls[0][1]).toContain('Bloco B 304');
+  expect((await api.get('/panic')).body.items).toHaveLength(1);
 });

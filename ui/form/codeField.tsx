@@ -8,11 +8,10 @@ import { TextField } from './textField';
 export function CodeField<Values extends FieldValues, Output>({
   onComplete,
   ...field
-}: FieldProps<Values, Output> & { onComplete: () => void }) {
+}: FieldProps<Values, Output> & { autoFocus?: boolean; onComplete: () => void }) {
   return (
     <TextField
       {...field}
-      autoFocus
       inputMode="numeric"
       autoComplete="one-time-code"
       onChangeText={(typed) => codeField.safeParse(typed).success && onComplete()}

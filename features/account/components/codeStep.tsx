@@ -30,7 +30,13 @@ export function CodeStep({ identifier, onBack }: { identifier: string; onBack: (
   return (
     <Screen footer={<SubmitButton form={form} label={t('code.action')} />}>
       <Intro icon={faKey} title={t('code.title')} body={t('code.body', { identifier: shown })} />
-      <CodeField control={form.control} name="code" label={t('code.field')} onComplete={form.submit} />
+      <CodeField
+        autoFocus
+        control={form.control}
+        name="code"
+        label={t('code.field')}
+        onComplete={form.submit}
+      />
       <Column>
         <ResendButton identifier={identifier} onSent={() => form.reset({ identifier, code: '' })} />
         <Button variant="plain" label={t('code.change')} onPress={onBack} />

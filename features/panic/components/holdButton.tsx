@@ -47,6 +47,7 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
         aria-label={t('hold.label')}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={onActivate}
+        onAccessibilityTap={onActivate}
         onPressIn={() => {
           press();
           // The hold gives the receiver a head start.
