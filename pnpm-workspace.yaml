@@ -1,4 +1,5 @@
 packages:
+  - bench
   - client
   - device
   - e2e

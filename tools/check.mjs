@@ -11,7 +11,7 @@ const generated = [{ name: 'generated', folder: '.', command: 'node tools/genera
 /** Each of these keeps about one core busy, so they run side by side. */
 const light = [
   { name: 'lint', folder: '.', command: 'eslint --max-warnings 0 .' },
-  { name: 'types', folder: '.', command: 'tsc -p . && tsc -p server' },
+  { name: 'types', folder: '.', command: 'tsc -p . && tsc -p server && tsc -p bench' },
   { name: 'install', folder: 'tools', command: 'node --test install.test.mjs' },
   { name: 'prebuild', folder: 'tools', command: 'node --no-warnings --test prebuild.test.mjs' },
   { name: 'format', folder: '.', command: 'prettier --check --log-level warn .' },
