@@ -80,9 +80,9 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
           })}
         </Svg>
       </Column>
-      {filled.map(({ label: name, left, right, onPress }, index) => (
+      {filled.map(({ label: name, left, right, onPress }) => (
         <Pressable
-          key={index}
+          key={name}
           role="button"
           aria-label={name}
           onPress={() => {

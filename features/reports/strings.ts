@@ -32,6 +32,7 @@ export const strings = defineStrings('reports', {
     leftOut_one: 'The total leaves out 1 visit with no exit.',
     leftOut_other: 'The total leaves out {{count}} visits with no exit.',
     entries: {
+      short: 'Entries',
       label: 'Entries for these dates',
       detail: 'Includes people whom the gate recorded by name alone',
     },
@@ -81,6 +82,7 @@ export const strings = defineStrings('reports', {
     leftOut_one: 'O total não inclui 1 visita sem saída.',
     leftOut_other: 'O total não inclui {{count}} visitas sem saída.',
     entries: {
+      short: 'Acessos',
       label: 'Acessos nestas datas',
       detail: 'Inclui quem a portaria registrou só pelo nome',
     },

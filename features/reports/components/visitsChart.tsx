@@ -10,7 +10,7 @@ import {
   weekdayNames,
   weekdayOf,
 } from '@concierge/rules';
-import { BarChart } from '@concierge/ui';
+import { BarChart, Column, Text } from '@concierge/ui';
 import { memo } from 'react';
 import { strings } from '../strings';
 
@@ -38,14 +38,21 @@ export const VisitsChart = memo(function VisitsChart({ period, days, onNarrow }:
     return t('chart.monthTick', { month: month.slice(0, 3), year: from.slice(2, 4) });
   };
   return (
-    <BarChart
-      label={t(`chart.${size}`)}
-      bars={buckets.map((bucket, index) => ({
-        value: bucket.count,
-        label: `${formatPeriod(bucket, language)}: ${t('visits', { count: bucket.count })}`,
-        tick: tickOf(bucket, index),
-        onPress: () => onNarrow(bucket),
-      }))}
-    />
+    <Column>
+      {size !== 'day' && (
+        <Text kind="caption" textAlign="right" aria-hidden>
+          {t(`chart.${size}`)}
+        </Text>
+      )}
+      <BarChart
+        label={t(`chart.${size}`)}
+        bars={buckets.map((bucket, index) => ({
+          value: bucket.count,
+          label: `${formatPeriod(bucket, language)}: ${t('visits', { count: bucket.count })}`,
+          tick: tickOf(bucket, index),
+          onPress: () => onNarrow(bucket),
+        }))}
+      />
+    </Column>
   );
 });

@@ -1,17 +1,7 @@
 import { savedInstead, useResident, type VisitorTotals, type VisitRecord } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
-import {
-  Card,
-  DateFilter,
-  Group,
-  LinkRow,
-  List,
-  type PeriodControl,
-  Row,
-  Chip,
-  useDates,
-} from '@concierge/ui';
+import { Card, DateFilter, Group, LinkRow, List, type PeriodControl, Column, useDates } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -19,10 +9,9 @@ import { strings } from '../strings';
 import { type ReportView, useVisitReport, type VisitFilter } from '../useVisitReport';
 import { PersonCard } from './personCard';
 import { ReportTotals } from './totals';
+import { ViewChoice } from './viewChoice';
 import { VisitCard } from './visitCard';
 import { VisitsChart } from './visitsChart';
-
-const views: ReportView[] = ['visits', 'visitors'];
 
 type ReportItem = VisitRecord | VisitorTotals;
 
@@ -51,6 +40,7 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
   const dates = useDates();
   const { moved_in_on } = useResident();
   const { filter, summary, visits, people } = useVisitReport(wanted);
+  const openEntries = () => router.push(control.linkTo(links.entries));
   const header = (
     <>
       <DateFilter
@@ -65,16 +55,7 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
           {!searching && <VisitsChart period={filter} days={summary.days} onNarrow={control.choose} />}
         </Card>
       )}
-      <Row gap="gap" flexWrap="wrap" marginBottom={-4}>
-        {views.map((each) => (
-          <Chip
-            key={each}
-            label={t(`view.${each}`)}
-            selected={each === view}
-            onPress={() => router.setParams({ view: each })}
-          />
-        ))}
-      </Row>
+      <ViewChoice view={view} onEntries={openEntries} />
     </>
   );
   return (
@@ -91,13 +72,13 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
         action: control.widen(filter),
       }}
       footer={
-        <Group>
-          <LinkRow
-            label={t('entries.label')}
-            detail={t('entries.detail')}
-            onPress={() => router.push(control.linkTo(links.entries))}
-          />
-        </Group>
+        summary && (
+          <Column paddingTop="inner">
+            <Group>
+              <LinkRow label={t('entries.label')} detail={t('entries.detail')} onPress={openEntries} />
+            </Group>
+          </Column>
+        )
       }
     />
   );
