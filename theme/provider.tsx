@@ -5,13 +5,15 @@ import { tamaguiConfig, themes } from './config';
 import type { AccentName, Palette, Scheme } from './palette';
 
 export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useThemeName().startsWith('dark') ? 'dark' : 'light';
 }
 
 /** Light or dark as the system is, with the purple accent. */
 export function ThemeRoot({ children }: PropsWithChildren) {
+  // Asked here only: Chromium drops the change event if a render reads the new scheme first.
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={useScheme()}>
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
       {children}
     </TamaguiProvider>
   );
