@@ -16,6 +16,14 @@ beforeAll(async () => {
     body: 'Off until noon.',
   });
   made.parcel = await server.put('packages', { unit_id: unit.id, carrier: 'Correios' });
+  made.visitor = await server.put('visitors', {
+    unit_id: unit.id,
+    name: 'João Pereira',
+    document: '123456789',
+    valid_from: '2020-01-01T00:00',
+    valid_until: '2100-01-01T00:00',
+    recurring: true,
+  });
   made.remote = await server.addRemote(unit, { label: 'Car' });
   await server.reportBattery(condominium, [
     { serial: made.remote.serial, at: new Date().toISOString(), battery_pct: 15 },
@@ -34,12 +42,22 @@ const screens = [
   ['Message', () => links.message(made.message.id), 'Off until noon.'],
   ['Packages', () => links.packages, 'Waiting at the concierge'],
   ['Package', () => links.package(made.parcel.id), 'All packages'],
+  ['Visitors', () => links.visitors, 'João Pereira'],
+  ['Visitor', () => links.visitor(made.visitor.id), '123456789'],
+  ['New visitor', () => links.newVisitor, 'Valid until'],
+  ['Edit visitor', () => links.editVisitor(made.visitor.id), '31 December 2099'],
   ['Profile', () => links.profile, 'Low remote battery'],
 ];
 
 test.each(screens)('%s renders', async (_name, link, text) => {
   await openApp(made.resident, link());
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+});
+
+test('The QR pass of a visitor renders', async () => {
+  await openApp(made.resident, links.visitor(made.visitor.id));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send QR' }));
+  expect(await screen.findByLabelText('QR code for João Pereira')).toBeOnTheScreen();
 });
 
 test('Sign-in renders', async () => {

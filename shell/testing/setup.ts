@@ -17,6 +17,11 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The real sheet needs the UI thread's animations.
+jest.mock('../../ui/node_modules/@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../ui/node_modules/@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('burnt', () => ({ toast: ({ title }) => mockPhone.toasts.push(title) }));
 jest.mock('burnt/web', () => ({ Toaster: () => null }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
