@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { allItems, ok, postgresUrl } from '../testing/index.ts';
 import { formOf, picture } from '../testing/photos.ts';
-import { byPhone, prepareServe, runCli, startServe } from '../testing/process.ts';
+import { byPhone, prepareServe, runCli, scratchFolder, startServe } from '../testing/process.ts';
 import { gateOf } from '../testing/visits.ts';
 
 /** PostgreSQL outlives the server, so a few rounds show as much there. */
@@ -98,5 +98,30 @@ test.skipIf(postgresUrl)(
 
     await (await startServe(setup)).addCondominium();
     expect(readdirSync(folder).filter((name) => name.startsWith('postgres'))).toEqual(['postgres']);
+  },
+);
+
+test.skipIf(postgresUrl)(
+  'a disk that fails ends the process with one line, and what was acknowledged survives',
+  async () => {
+    const setup = await prepareServe();
+    const kept = [];
+    for (const FAILING_CALL of ['writeSync', 'fsyncSync']) {
+      const FAIL_AFTER = join(scratchFolder(), 'full');
+      const NODE_OPTIONS = `--import=${new URL('../testing/failingDisk.ts', import.meta.url)}`;
+      const server = await startServe({
+        ...setup,
+        settings: { ...setup.settings, NODE_OPTIONS, FAILING_CALL, FAIL_AFTER },
+      });
+      kept.push((await server.addCondominium()).id);
+      writeFileSync(FAIL_AFTER, '');
+      await expect(server.addCondominium()).rejects.toThrow();
+      expect(await server.ended).toEqual({
+        code: 1,
+        output: expect.stringMatching(/\nCONCIERGE_DATA_DIR: .* disk .*\n$/),
+      });
+    }
+    const listed = await allItems((await startServe(setup)).provider, '/condominiums');
+    expect(listed.map(({ id }) => id)).toEqual(expect.arrayContaining(kept));
   },
 );
