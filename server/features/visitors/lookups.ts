@@ -1,8 +1,9 @@
 import type { VisitorStatus } from '@concierge/rules';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
+import { newestFirst, type Paging } from '../../http/paging.ts';
 import { startOfDay } from '../../time/zones.ts';
 
 export const statusAt = (now: Date) =>
@@ -31,3 +32,14 @@ export function seenBy(resident: CurrentResident, now: Date) {
 
 export const visitorInPath = (db: Db, resident: CurrentResident, id: string, now: Date) =>
   selectVisitors(db, now).where('id', '=', id).where(seenBy(resident, now)).executeTakeFirstOrThrow(notFound);
+
+export function pageOfVisitors(
+  db: Db,
+  scope: RawBuilder<boolean>,
+  query: Paging & { status?: VisitorStatus },
+  now: Date,
+) {
+  let listed = selectVisitors(db, now).where(scope);
+  if (query.status) listed = listed.where(statusAt(now), '=', query.status);
+  return newestFirst(listed, ['created_at', 'id'], query);
+}

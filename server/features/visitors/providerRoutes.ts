@@ -1,9 +1,9 @@
 import type { AddRoutes } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
-import { listOf, newestFirst } from '../../http/paging.ts';
+import { listOf } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
-import { selectVisitors, statusAt } from './lookups.ts';
+import { pageOfVisitors, selectVisitors } from './lookups.ts';
 import { cancelVisitor, changeVisitor, registerVisitor } from './saveVisitor.ts';
 import { gateVisitor, staffChanges, statusQuery, visitorShape } from './shapes.ts';
 
@@ -18,12 +18,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: listOf(visitorShape) },
       },
     },
-    ({ query }) => {
-      const now = clock.now();
-      let listed = selectVisitors(db, now).where(inScope('unit_id', query));
-      if (query.status) listed = listed.where(statusAt(now), '=', query.status);
-      return newestFirst(listed, ['created_at', 'id'], query);
-    },
+    ({ query }) => pageOfVisitors(db, inScope('unit_id', query), query, clock.now()),
   );
 
   routes.get(

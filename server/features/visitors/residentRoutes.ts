@@ -1,9 +1,9 @@
 import { visitorSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
 import { newRecordId } from '../../http/idempotency.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
-import { seenBy, selectVisitors, statusAt, visitorInPath } from './lookups.ts';
+import { pageOfVisitors, seenBy, visitorInPath } from './lookups.ts';
 import { cancelVisitor, changeVisitor, registerVisitor } from './saveVisitor.ts';
 import { statusQuery, visitorChanges, visitorShape } from './shapes.ts';
 
@@ -20,9 +20,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     ({ query, resident }) => {
       const now = clock.now();
-      let listed = selectVisitors(db, now).where(seenBy(resident, now));
-      if (query.status) listed = listed.where(statusAt(now), '=', query.status);
-      return newestFirst(listed, ['created_at', 'id'], query);
+      return pageOfVisitors(db, seenBy(resident, now), query, now);
     },
   );
 

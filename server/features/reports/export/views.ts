@@ -38,7 +38,7 @@ export function visitsTable(
   const notes = (visit: StoredVisit) =>
     [isLongStay(visit) && longStayName[language], new Date(visit.arrived_at) < start && say('beganEarlier')]
       .filter(Boolean)
-      .join(', ');
+      .join(' · ');
 
   return {
     rows,

@@ -23,7 +23,7 @@ const wordings = {
   attendance: { pt: 'Presença', en: 'Attendance' },
   withoutExit: { pt: 'Visitas sem saída', en: 'Visits without an exit' },
   leftOut: { pt: '+ {} sem saída', en: '+ {} with no exit' },
-  beganEarlier: { pt: 'Antes do período', en: 'Before the period' },
+  beganEarlier: { pt: 'Chegou antes do período', en: 'Began before the period' },
   empty: { pt: 'Nenhuma visita neste período.', en: 'No visits in this period.' },
   only: { pt: 'Somente: {}', en: 'Only: {}' },
   cut: { pt: 'O histórico começa em {}, data da mudança.', en: 'History starts on {}, the move-in date.' },
