@@ -4,6 +4,7 @@ import { formatMinutes } from '@concierge/rules';
 import type { ColorName } from '@concierge/theme';
 import { Column, Row, Text } from '@concierge/ui';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { strings } from '../strings';
 import { minutesOfPerson } from './personCard';
 
@@ -17,10 +18,11 @@ function Figure({
   color?: ColorName;
 }) {
   const language = useLanguage();
+  const narrow = useWindowDimensions().width < 375;
   const text = typeof value === 'number' ? value.toLocaleString(language) : value;
   return (
     <Column accessible role="group" aria-label={`${label}: ${text}`}>
-      <Text kind="heading" color={color}>
+      <Text kind={narrow ? 'title' : 'heading'} color={color}>
         {text}
       </Text>
       <Text kind="caption">{label}</Text>

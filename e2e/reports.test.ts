@@ -1,0 +1,266 @@
+import { hourMs, links } from '@concierge/rules';
+import { readFile } from 'node:fs/promises';
+import { button, expect, expectAccessible, expectSaved, shown, tab } from './harness/index.ts';
+import { addHousehold, test } from './harness/visits.ts';
+
+const heading = (page) => button(page, /^Choose dates:/);
+const chip = (page, name) => page.getByRole('button', { name, exact: true });
+const total = (page, name) => page.getByRole('group', { name, exact: true });
+const visitCards = (page) => button(page, /Portaria social/);
+
+/** Taps each in turn, and holds the question to the four taps that it may take. */
+async function tap(...targets) {
+  expect(targets.length).toBeLessThanOrEqual(4);
+  for (const target of targets) await target.click();
+}
+
+test.describe('from Home', () => {
+  test.beforeEach(async ({ gate, home, openApp }) => {
+    await addHousehold(gate);
+    await openApp(home.resident);
+  });
+
+  test('which days did the cleaner come last month, and for how long?', async ({ page }) => {
+    await tap(
+      button(page, 'Reports'),
+      chip(page, 'Last month'),
+      chip(page, 'By visitor'),
+      button(page, /Maria/),
+    );
+    await expect(page.getByRole('heading', { name: 'Maria Conceição' })).toBeVisible();
+    await expect(heading(page)).toHaveText('June 2026');
+    await expect(page.getByRole('img', { name: /June 2026/ })).toHaveText(['5', '19', '26']);
+    await expect(page.getByRole('img', { name: 'Friday, 19 June 2026, 2 visits' })).toBeVisible();
+    await expect(total(page, 'Days: 3')).toBeVisible();
+    await expect(total(page, 'Total time: 15 h 38 min')).toBeVisible();
+    await expect(shown(page, 'The total leaves out 1 visit with no exit.')).toBeVisible();
+    await expect(shown(page, '08:02 – 16:10')).toBeVisible();
+    await expect(shown(page, /^8 h 8 min/)).toBeVisible();
+    await expect(shown(page, 'No exit recorded')).toBeVisible();
+    await expectAccessible(page);
+  });
+
+  test('who was here on Saturday night?', async ({ page }) => {
+    const week = page.getByRole('group', { name: 'Visits by day' }).filter({ hasText: 'Sat' });
+    await tap(button(page, 'Reports'), chip(page, '7 days'), button(week, 'Saturday, 4 July 2026: 1 visit'));
+    await expect(heading(page)).toHaveText('Saturday, 4 July 2026');
+    await expect(visitCards(page)).toHaveText([/João Prado.*22:00 – 02:00.*4 h.*Overnight: left Sun, 5 Jul/]);
+
+    await button(page, 'Next period').click();
+    await expect(visitCards(page)).toHaveCount(2);
+    await expect(button(page, /Lia Campos/)).toContainText('00:00 – 00:45');
+    await expect(button(page, /João Prado/)).toBeVisible();
+  });
+
+  test('is the technician still inside?', async ({ page }) => {
+    await tap(button(page, 'Reports'));
+    await expect(button(page, /Téo Técnico/)).toHaveText(/06:10.*Portaria social · QR code.*Inside now/);
+    await expect(button(page, /Téo Técnico/)).toBeInViewport({ ratio: 1 });
+    await expect(heading(page)).toHaveText('9 Jun – 8 Jul 2026');
+    for (const figure of ['Visits: 7', 'Visitors: 4', 'Typical stay: 4 h', 'Inside now: 1'])
+      await expect(total(page, figure)).toBeVisible();
+    await expectAccessible(page);
+  });
+
+  test('did my guest ever turn up?', async ({ page }) => {
+    await tap(button(page, 'Reports'), chip(page, 'All'), chip(page, 'By visitor'));
+    await expect(button(page, /Nuno Faltou/)).toContainText('Did not come');
+    await expect(button(page, /Eva Futura/)).toContainText('Expected');
+    await expect(button(page, /Maria/)).toContainText('5 days · 6 visits · 31 h 38 min');
+    await expectAccessible(page);
+  });
+});
+
+test.describe('on Reports', () => {
+  test.beforeEach(async ({ page, gate, home, openApp }) => {
+    await addHousehold(gate);
+    await openApp(home.resident, links.reports);
+    await expect(total(page, 'Visits: 7')).toBeVisible();
+  });
+
+  test('the calendar picks the day that was tapped, a range, and a month years back', async ({ page }) => {
+    await heading(page).click();
+    await expect(chip(page, 'Thursday, 9 July 2026')).toBeDisabled();
+    await button(page, 'Previous month').click();
+    await chip(page, 'Friday, 19 June 2026').click();
+    await expectAccessible(page);
+    await button(page, 'Show Friday, 19 June 2026').click();
+    await expect(page).toHaveURL(/from=2026-06-19&to=2026-06-19/);
+    await expect(total(page, 'Visits: 2')).toBeVisible();
+
+    await heading(page).click();
+    await button(page, /choose month and year/).click();
+    await expectAccessible(page);
+    await chip(page, '2019').click();
+    await chip(page, 'March').click();
+    await chip(page, 'Sunday, 10 March 2019').click();
+    await chip(page, 'Monday, 4 March 2019').click();
+    await button(page, 'Show 4 – 10 March 2019').click();
+    await expect(shown(page, 'No visits in this period')).toBeVisible();
+    await button(page, 'Show all dates').click();
+    await expect(total(page, 'Visits: 9')).toBeVisible();
+  });
+
+  test('the period survives tabs, going back and a reload, and opens Entries', async ({
+    page,
+    server,
+    home,
+  }) => {
+    const file = (title, occurred_at) =>
+      server.put('incident-reports', {
+        condominium_id: home.condominium.id,
+        title,
+        body: 'Fixed by noon.',
+        occurred_at,
+      });
+    await file('Lift stopped', '2026-05-31T23:59');
+    await file('Power cut', '2026-06-01T00:00');
+    await chip(page, 'Last month').click();
+    await button(page, 'Previous period').click();
+    await expect(heading(page)).toHaveText('May 2026');
+
+    await page.getByRole('tab', { name: 'Incidents' }).click();
+    await expect(shown(page, 'Lift stopped')).toBeVisible();
+    await expect(shown(page, 'Fixed by noon.')).toHaveCount(1);
+    await expectAccessible(page);
+    await page.getByRole('tab', { name: 'Visits' }).click();
+    await tab(page, 'Inbox').click();
+    await tab(page, 'Home').click();
+
+    await button(page, /Entries for these dates/).click();
+    await expect(page.getByRole('heading', { name: 'Entries', exact: true })).toBeVisible();
+    await expect(heading(page)).toHaveText('May 2026');
+    await chip(page, 'Today').click();
+    await button(page, 'Back').click();
+    await expect(heading(page)).toHaveText('May 2026');
+    await page.reload();
+    await expect(heading(page)).toHaveText('May 2026');
+    await expect(visitCards(page)).toHaveCount(1);
+
+    await button(page, 'Clear filters').click();
+    await expect(total(page, 'Visits: 7')).toBeVisible();
+    await expect(button(page, 'Next period')).toBeDisabled();
+  });
+
+  test('the old result keeps its own heading until all of the new one is in', async ({ page }) => {
+    const { promise: released, resolve: release } = Promise.withResolvers();
+    await page.route('**/visit-records/summary?*', (route) => released.then(() => route.continue()));
+    const rowsCame = page.waitForResponse(/visit-records\?from=2026-06-01/);
+    await chip(page, 'Last month').click();
+    await rowsCame;
+    await expect(heading(page)).toHaveText('9 Jun – 8 Jul 2026Loading June 2026…');
+    await expect(button(page, /Téo Técnico/)).toBeVisible();
+
+    release();
+    await expect(heading(page)).toHaveText('June 2026');
+    expect(await button(page, /Téo Técnico/).count()).toBe(0);
+    expect(await total(page, 'Visits: 4').count()).toBe(1);
+  });
+
+  test('search ignores case and accents, and the shared files follow it', async ({ page }) => {
+    await button(page, 'Search by name').click();
+    await page.keyboard.type('JOAO');
+    await expect(visitCards(page)).toHaveText([/João Prado/]);
+    await expect(total(page, 'Visits: 1')).toBeVisible();
+
+    const share = async (format) => {
+      const saved = page.waitForEvent('download');
+      await button(page, format).click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+      expect((await saved).suggestedFilename()).toMatch(new RegExp(`\\.${format}$`, 'i'));
+      return readFile(await (await saved).path(), 'utf8');
+    };
+    await button(page, 'Share this report').click();
+    await expectAccessible(page);
+    expect((await share('CSV')).trim().split('\n').slice(1)).toEqual([expect.stringContaining('João Prado')]);
+
+    await page.getByRole('searchbox').fill('%');
+    await expect(shown(page, 'No one named “%” in this period')).toBeVisible();
+    await button(page, 'Cancel').click();
+    await chip(page, 'By visitor').click();
+    await button(page, 'Share this report').click();
+    expect(await share('CSV')).toContain('Nuno Faltou');
+    await button(page, 'Share this report').click();
+    expect(await share('PDF')).toMatch(/^%PDF/);
+  });
+
+  test('a refused export says why, in the sheet', async ({ page }) => {
+    // The server's tests fill a unit past the limit; here it only matters that its reason reaches the resident.
+    await page.route('**/visit-records/export?*', (route) =>
+      route.fulfill({ status: 413, json: { code: 'too_large', message: 'Choose a shorter period.' } }),
+    );
+    await button(page, 'Share this report').click();
+    await button(page, 'PDF').click();
+    await expect(page.getByRole('alert')).toHaveText('Choose a shorter period.');
+  });
+
+  test('offline, a period seen before shows its saved copy and another asks for a connection', async ({
+    page,
+    network,
+  }) => {
+    await expectSaved(page, 'Nuno Faltou');
+    await network.cut();
+    await page.reload();
+    await expect(shown(page, 'Showing saved data')).toBeVisible();
+    await expect(button(page, /Téo Técnico/)).toBeVisible();
+    await expect(total(page, 'Visits: 7')).toBeVisible();
+
+    await chip(page, 'Last month').click();
+    await expect(shown(page, 'This needs a connection')).toBeVisible();
+    await expect(heading(page)).toHaveText('June 2026');
+    await expect(visitCards(page)).toHaveCount(0);
+    await expect(page.getByRole('group', { name: /^Visits/ })).toHaveCount(0);
+
+    await expect(shown(page, 'Saved on this phone: 9 Jun – 8 Jul 2026')).toBeVisible();
+    await chip(page, 'Show').click();
+    await expect(button(page, /Téo Técnico/)).toBeVisible();
+  });
+});
+
+test('a period that reaches back before moving in says where history starts', async ({
+  page,
+  server,
+  home,
+  gate,
+  openApp,
+}) => {
+  await addHousehold(gate);
+  await openApp(await server.addResident(home.unit, { moved_in_on: '2026-07-01' }), links.reports);
+  const note = shown(page, 'Your history starts on 1 July 2026');
+  await expect(note).toBeVisible();
+  await expect(total(page, 'Visits: 4')).toBeVisible();
+  await chip(page, '7 days').click();
+  await expect(note).toBeHidden();
+});
+
+test('20,000 visits keep a bounded number of rows mounted, also under another screen', async ({
+  page,
+  home,
+  gate,
+  openApp,
+}) => {
+  test.slow();
+  const rita = await gate.visitor('Rita Frequente');
+  const events = Array.from({ length: 20_000 }, (_, index) =>
+    gate.event(rita, 'in', new Date(Date.UTC(2026, 6, 1) - index * hourMs).toISOString()),
+  );
+  for (let sent = 0; sent < events.length; sent += 5000) await gate.report(events.slice(sent, sent + 5000));
+
+  let pages = 0;
+  page.on('response', (response) => void (pages += Number(/visit-records\?.*cursor/.test(response.url()))));
+  await openApp(home.resident, `${links.reports}?period=all`);
+  await expect(total(page, 'Visits: 20,000')).toBeVisible();
+  await page.mouse.move(195, 600);
+  await expect
+    .poll(() => page.mouse.wheel(0, 50_000).then(() => pages), { intervals: [100], timeout: 60_000 })
+    .toBeGreaterThan(7);
+  const mounted = page.getByText('No exit recorded');
+  expect(await mounted.count()).toBeLessThan(60);
+
+  await tab(page, 'Inbox').click();
+  await tab(page, 'Home').click();
+  await visitCards(page).first().dispatchEvent('click');
+  await expect(page.getByRole('heading', { name: 'Rita Frequente' })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Days/ })).toBeVisible();
+  expect(await mounted.count()).toBeLessThan(100);
+});
