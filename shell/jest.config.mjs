@@ -10,6 +10,8 @@ const project = (platform) => ({
   testEnvironment: '<rootDir>/testing/environment.mjs',
   resolver: resolve('react-native-reanimated/jest/resolver.js'),
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  // No test takes snapshots, and on a cold cache two projects that load the preset's resolver at once crash Babel.
+  snapshotResolver: undefined,
   // Tests lie beside their code in every package, and borrow the shell's test tools.
   modulePaths: ['<rootDir>/node_modules'],
   moduleNameMapper: {
