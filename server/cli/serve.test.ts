@@ -79,7 +79,7 @@ describe.skipIf(postgresUrl)('start-up', () => {
       async () => ({ DATABASE_URL: `postgres://ana:hunter2@127.0.0.1:${await deadPort()}/db` }),
     ],
   ])('stops with "%s" (case %#)', async (line, wrong) => {
-    const settings = { ...(await prepareServe()).settings, ...(await wrong()) };
+    const settings = { ...(await prepareServe({ newFolder: true })).settings, ...(await wrong()) };
     expect(await refusalOf(serve, settings)).toMatch(new RegExp(`^${line}`));
   });
 

@@ -88,7 +88,7 @@ test(
 test.skipIf(postgresUrl)(
   'a first start that is killed while it writes its folder starts cleanly the next time',
   async () => {
-    const setup = await prepareServe();
+    const setup = await prepareServe({ newFolder: true });
     const folder = setup.settings.CONCIERGE_DATA_DIR;
     const first = runCli(['serve'], setup.settings);
     await expect

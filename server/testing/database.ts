@@ -23,7 +23,7 @@ export async function createPostgresDatabase() {
 }
 
 /** Creating a PGlite cluster takes seconds, so one empty cluster is kept beside the installed PGlite. */
-async function emptyCluster() {
+export async function emptyCluster() {
   const folder = fileURLToPath(new URL('../node_modules/.cache', import.meta.url));
   const { dependencies } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
   const file = `${folder}/pglite-${dependencies['@electric-sql/pglite']}.tar`;
@@ -36,12 +36,12 @@ async function emptyCluster() {
     writeFileSync(draft, Buffer.from(await dump.arrayBuffer()));
     renameSync(draft, file);
   }
-  return new Blob([readFileSync(file)]);
+  return file;
 }
 
 /** An empty database that is gone once it is closed. */
 export async function openTestDatabase() {
-  if (!postgresUrl) return openInMemory(await emptyCluster());
+  if (!postgresUrl) return openInMemory(new Blob([readFileSync(await emptyCluster())]));
   const { url, drop } = await createPostgresDatabase();
   const database = openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };

@@ -1,17 +1,20 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { extract } from 'tar';
 import { onTestFinished } from 'vitest';
 import { createBuilders, testProviderKey } from './builders.ts';
-import { createPostgresDatabase, postgresUrl } from './database.ts';
+import { createPostgresDatabase, emptyCluster, postgresUrl } from './database.ts';
 import { listenForTest } from './network.ts';
 
 const main = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+/** These processes end before optimising PGlite's code would pay. */
+const skipOptimising = '--liftoff-only';
 const compileCache = fileURLToPath(new URL('../node_modules/.cache/compiled', import.meta.url));
 
 export function scratchFolder() {
@@ -22,7 +25,7 @@ export function scratchFolder() {
 
 /** Runs the command line with only the given settings, until the test ends. */
 export function runCli(args, settings = {}) {
-  const child = spawn(process.execPath, [main, ...args], {
+  const child = spawn(process.execPath, [skipOptimising, main, ...args], {
     env: { PATH: process.env.PATH, NODE_COMPILE_CACHE: compileCache, ...settings },
   });
   let output = '';
@@ -40,8 +43,17 @@ export function runCli(args, settings = {}) {
   return { ended, stop, printed, output: () => output };
 }
 
+/** Spares a test the seconds that a first start takes. */
+async function folderWithCluster() {
+  const folder = scratchFolder();
+  const cwd = join(folder, 'postgres');
+  mkdirSync(cwd, { mode: 0o700 });
+  await extract({ file: await emptyCluster(), cwd, onwarn() {} });
+  return folder;
+}
+
 /** Settings for `serve` on an empty, lasting database, and the texts that its SMS hook receives. */
-export async function prepareServe() {
+export async function prepareServe({ newFolder = false } = {}) {
   const texts = [];
   const hook = createServer(async (request, response) => {
     texts.push(await json(request));
@@ -53,7 +65,9 @@ export async function prepareServe() {
     PORT: '0',
     CONCIERGE_PROVIDER_KEY: testProviderKey,
     CONCIERGE_SMS_URL: `http://127.0.0.1:${await listenForTest(hook)}`,
-    ...(postgres ? { DATABASE_URL: postgres.url } : { CONCIERGE_DATA_DIR: scratchFolder() }),
+    ...(postgres
+      ? { DATABASE_URL: postgres.url }
+      : { CONCIERGE_DATA_DIR: newFolder ? scratchFolder() : await folderWithCluster() }),
   };
   return { settings, texts };
 }
