@@ -17,7 +17,6 @@ export * from './reservations.ts';
 export * from './signIn.ts';
 export * from './vehicles.ts';
 export * from './search.ts';
-export * from './signIn.ts';
 export * from './visitors.ts';
 export * from './visits.ts';
 export * from './wording.ts';

@@ -1,11 +1,11 @@
-import { explainFields, minuteMs } from '@concierge/rules';
+import { explainFields } from '@concierge/rules';
 import { z } from 'zod';
 import { resolveInstant } from '../time/zones.ts';
 import { tooLarge } from './errors.ts';
+import { inFuture, isFuture } from './pastInstant.ts';
 
 export const maxBatchRows = 5_000;
 export const batchBodyLimit = 4 * 1024 * 1024;
-export const maxAheadMs = 5 * minuteMs;
 
 export const batchReply = z
   .object({
@@ -47,8 +47,7 @@ export class Batch {
         return this.reject(index, problems.join(' '));
       }
       const at = resolveInstant(data.at, zone);
-      if (at.getTime() > now.getTime() + maxAheadMs)
-        return this.reject(index, "at: More than 5 minutes ahead of the server's clock.");
+      if (isFuture(at, now)) return this.reject(index, `at: ${inFuture.en}`);
       return [{ ...data, at: at.toISOString(), index }];
     });
   }

@@ -4,6 +4,9 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Db } from '../database/tables.ts';
 
+/** The lists under `/provider` that staff act on. */
+type StaffList = 'occurrences' | 'panic-events' | 'reservations' | 'residents' | 'vehicles' | 'visitors';
+
 /** What servers tell each other. A payload holds at most 8,000 bytes, so events carry ids. */
 export interface Events {
   alerts_raised: { ids: string[] };
@@ -13,7 +16,7 @@ export interface Events {
   accounts_changed: { identifiers: string[] };
   condominium_changed: { id: string };
   /** For the provider's console: a record in one of the lists that staff act on is new or changed. */
-  staff_list_changed: { list: string; id: string };
+  staff_list_changed: { list: StaffList; id: string };
   /** Never published: this server lost the database for a while and may have missed events. */
   gap: undefined;
 }
@@ -29,6 +32,11 @@ export async function publish<Name extends keyof Events>(
   event: Events[Name],
 ): Promise<void> {
   await sql`select pg_notify(${channel}, ${JSON.stringify([name, event])})`.execute(tx);
+}
+
+/** Tells the provider's consoles, on commit, that these records are new or changed. */
+export async function tellStaff(tx: Db, list: StaffList, ...records: { id: string }[]): Promise<void> {
+  for (const { id } of records) await publish(tx, 'staff_list_changed', { list, id });
 }
 
 export function relayEvents(database: Database, bus: EventBus): Promise<void> {

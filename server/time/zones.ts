@@ -1,5 +1,6 @@
 import type { Day } from '@concierge/rules';
 import { DateTime, IANAZone } from 'luxon';
+import type { CurrentResident } from '../context.ts';
 
 export const isTimeZone = (name: string) =>
   /^(UTC|[A-Z][\w/+-]+\/[\w+-]+)$/.test(name) && IANAZone.isValidZone(name);
@@ -14,3 +15,7 @@ export function resolveInstant(text: string, zone: string): Date {
 export function startOfDay(day: Day, zone: string): Date {
   return DateTime.fromISO(day, { zone }).toJSDate();
 }
+
+/** The instant from which a resident may see the unit's past. */
+export const historyStart = ({ moved_in_on, time_zone }: CurrentResident) =>
+  startOfDay(moved_in_on, time_zone);

@@ -1,6 +1,6 @@
 import type { Db } from '../../database/tables.ts';
 import { reachedBy } from '../../http/guards.ts';
-import { publish } from '../../realtime/events.ts';
+import { publish, tellStaff } from '../../realtime/events.ts';
 import type { EditableDetails } from '../buildings/tables.ts';
 
 /**
@@ -29,6 +29,6 @@ export async function changeOwnRecords(
   for (const { id } of records) {
     await tx.updateTable('residents').set(changes).where('id', '=', id).execute();
     await tellDevices(tx, id);
-    await publish(tx, 'staff_list_changed', { list: 'residents', id });
   }
+  await tellStaff(tx, 'residents', ...records);
 }

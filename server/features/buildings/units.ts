@@ -46,8 +46,10 @@ export const unitRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ query }) => {
-      let units = db.selectFrom('units').selectAll();
-      if (query.condominium_id) units = units.where('condominium_id', '=', query.condominium_id);
+      const units = db
+        .selectFrom('units')
+        .selectAll()
+        .where((row) => row.and({ condominium_id: query.condominium_id }));
       return newestFirst(units, ['created_at', 'id'], query);
     },
   );

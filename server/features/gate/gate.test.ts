@@ -133,3 +133,10 @@ test('entries filter by person, direction and day, from the day of moving in', a
   expect(await found('from=2026-03-01&to=2026-03-10')).toEqual(['Ana Ribeiro in']);
   expect(await stays(api)).toEqual([60]);
 });
+
+test('a search finds a name whichever apostrophe the phone types', async () => {
+  const { get, event, report } = await homeWithGate(server);
+  await report([event("Joana D'Ávila", 'in', '2026-03-19T10:00')]);
+  for (const typed of ["d'avila", 'D’Ávila', 'd´avila'])
+    expect((await get(`/access-logs?person=${typed}`)).items).toHaveLength(1);
+});

@@ -5,7 +5,7 @@ import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
-import { startOfDay } from '../../time/zones.ts';
+import { historyStart } from '../../time/zones.ts';
 import { saveMessage } from './saveMessage.ts';
 
 const messageShape = z
@@ -21,8 +21,9 @@ const messageShape = z
   .meta({ id: 'Message' });
 
 /** Everything sent to the whole condominium, and what was sent to the unit since the resident moved in. */
-function messagesFor(db: Db, { condominium_id, unit_id, moved_in_on, time_zone }: CurrentResident) {
-  const since = startOfDay(moved_in_on, time_zone).toISOString();
+function messagesFor(db: Db, resident: CurrentResident) {
+  const { condominium_id, unit_id } = resident;
+  const since = historyStart(resident).toISOString();
   return db
     .selectFrom('messages')
     .selectAll()
@@ -47,8 +48,7 @@ export const messages: Feature = {
         },
       },
       ({ query, resident }) => {
-        let chosen = messagesFor(db, resident);
-        if (query.sender_role) chosen = chosen.where('sender_role', '=', query.sender_role);
+        const chosen = messagesFor(db, resident).where((row) => row.and({ sender_role: query.sender_role }));
         return newestFirst(chosen, ['sent_at', 'id'], query);
       },
     );

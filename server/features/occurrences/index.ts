@@ -77,8 +77,9 @@ export const occurrences: Feature = {
         },
       },
       ({ query }) => {
-        let found = allOccurrences(db).where(inScope('unit_id', query));
-        if (query.status) found = found.where('status', '=', query.status);
+        const found = allOccurrences(db)
+          .where(inScope('unit_id', query))
+          .where((row) => row.and({ status: query.status }));
         return newestFirst(found, ['created_at', 'id'], query);
       },
     );

@@ -5,7 +5,7 @@ import type { CurrentResident } from '../../context.ts';
 import { jsonb, lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
-import { publish } from '../../realtime/events.ts';
+import { tellStaff } from '../../realtime/events.ts';
 import { type CleanPhoto, dropPhoto, storePhotos } from '../photos/store.ts';
 
 export const allOccurrences = (db: Db) =>
@@ -21,7 +21,7 @@ export const oneOccurrence = (among: ReturnType<typeof allOccurrences>, id: stri
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 async function announce(tx: Db, id: string) {
-  await publish(tx, 'staff_list_changed', { list: 'occurrences', id });
+  await tellStaff(tx, 'occurrences', { id });
   return oneOccurrence(allOccurrences(tx), id);
 }
 

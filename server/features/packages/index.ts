@@ -4,7 +4,7 @@ import type { CurrentResident, Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
-import { startOfDay } from '../../time/zones.ts';
+import { historyStart } from '../../time/zones.ts';
 import { savePackage } from './savePackage.ts';
 
 const packageShape = z
@@ -19,12 +19,12 @@ const packageShape = z
 
 export const packages: Feature = {
   resident(routes, { db }) {
-    const packagesFor = ({ unit_id, moved_in_on, time_zone }: CurrentResident) =>
+    const packagesFor = (resident: CurrentResident) =>
       db
         .selectFrom('packages')
         .selectAll()
-        .where('unit_id', '=', unit_id)
-        .where('received_at', '>=', startOfDay(moved_in_on, time_zone).toISOString());
+        .where('unit_id', '=', resident.unit_id)
+        .where('received_at', '>=', historyStart(resident).toISOString());
 
     routes.get(
       '/packages',

@@ -3,10 +3,8 @@ import type { Insertable } from 'kysely';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
-import { publish } from '../../realtime/events.ts';
+import { publish, tellStaff } from '../../realtime/events.ts';
 import type { Clock } from '../../time/clock.ts';
-
-export const panicList = 'panic-events';
 
 type NewPanic = Omit<Insertable<Tables['panic_events']>, 'status' | 'created_at'>;
 
@@ -38,7 +36,7 @@ export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
     .executeTakeFirst();
   if (recent) throw tooSoon(Date.parse(recent.created_at) + panicIntervalMs - now.getTime());
 
-  await publish(tx, 'staff_list_changed', { list: panicList, id: alarm.id });
+  await tellStaff(tx, 'panic-events', alarm);
   return tx
     .insertInto('panic_events')
     .values({ ...alarm, status: 'sent', created_at: now })
@@ -65,7 +63,7 @@ export async function advancePanic(tx: Db, id: string, status: 'acknowledged' | 
       .set(`${status}_at`, now)
       .where('id', '=', id)
       .execute();
-    await publish(tx, 'staff_list_changed', { list: panicList, id });
+    await tellStaff(tx, 'panic-events', { id });
     await publish(tx, 'resident_frame', {
       residentId: before.resident_id,
       frame: { type: 'panic_status', id, status },

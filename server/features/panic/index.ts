@@ -78,8 +78,9 @@ export const panic: Feature = {
         },
       },
       ({ query }) => {
-        let chosen = panicsForStaff(db).where(inScope('panic_events.unit_id', query));
-        if (query.status) chosen = chosen.where('panic_events.status', '=', query.status);
+        const chosen = panicsForStaff(db)
+          .where(inScope('panic_events.unit_id', query))
+          .where((row) => row.and({ 'panic_events.status': query.status }));
         return newestFirst(chosen, ['panic_events.created_at', 'panic_events.id'], query);
       },
     );

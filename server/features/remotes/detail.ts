@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
-import { startOfDay } from '../../time/zones.ts';
+import { historyStart } from '../../time/zones.ts';
 import type { remoteDetailShape } from './shapes.ts';
 
 const latest = (...instants: (Date | string | number | null)[]) =>
@@ -33,7 +33,7 @@ export async function describeRemote(
     .executeTakeFirstOrThrow(notFound);
 
   const now = clock.now();
-  const visibleFrom = latest(startOfDay(resident.moved_in_on, resident.time_zone), remote.reassigned_at);
+  const visibleFrom = latest(historyStart(resident), remote.reassigned_at);
   const from = latest(now.getTime() - batteryChartDays * dayMs);
   const chartFrom = latest(from, visibleFrom);
 

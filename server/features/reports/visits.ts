@@ -9,7 +9,7 @@ import {
 import { type InferResult, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { withinRange } from '../../http/dateRange.ts';
-import { startOfDay } from '../../time/zones.ts';
+import { historyStart } from '../../time/zones.ts';
 import type { Filter } from './filter.ts';
 import type { Summary, VisitRow } from './shapes.ts';
 
@@ -24,7 +24,7 @@ const stateOf = (filter: Filter) =>
 /** The visits that touch the range: one scan of the unit's index, from the longest possible stay before it. */
 export function matchingVisits(db: Db, filter: Filter, cursor?: string) {
   const { resident, start, end, now } = filter;
-  const movedIn = startOfDay(resident.moved_in_on, resident.time_zone);
+  const movedIn = historyStart(resident);
   const earliest = new Date(Math.max(movedIn.getTime(), start.getTime() - longestStayMs));
   return db
     .selectFrom('visits')

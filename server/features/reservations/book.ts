@@ -3,8 +3,9 @@ import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { ApiError, invalid, notEnabled } from '../../http/errors.ts';
+import { tellStaff } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
-import { areasOf, oneReservation, reservationsOf, tellStaff } from './records.ts';
+import { areasOf, oneReservation, reservationsOf } from './records.ts';
 import { slotAt } from './slots.ts';
 
 const slotUnavailable = () =>
@@ -70,6 +71,6 @@ export async function book(
     .onConflict((conflict) => conflict.constraint('reservations_no_overlap').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(slotUnavailable);
-  await tellStaff(tx, id);
+  await tellStaff(tx, 'reservations', { id });
   return oneReservation(own, id);
 }

@@ -46,8 +46,10 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ query }) => {
-      let areas = db.selectFrom('common_areas').selectAll();
-      if (query.condominium_id) areas = areas.where('condominium_id', '=', query.condominium_id);
+      const areas = db
+        .selectFrom('common_areas')
+        .selectAll()
+        .where((row) => row.and({ condominium_id: query.condominium_id }));
       return newestFirst(areas, ['created_at', 'id'], query);
     },
   );
@@ -66,9 +68,9 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ query }) => {
-      let reservations = allReservations(db).where(inScope('unit_id', query));
-      if (query.area_id) reservations = reservations.where('area_id', '=', query.area_id);
-      if (query.status) reservations = reservations.where('status', '=', query.status);
+      const reservations = allReservations(db)
+        .where(inScope('unit_id', query))
+        .where((row) => row.and({ area_id: query.area_id, status: query.status }));
       return newestFirst(reservations, ['reservations.starts_at', 'reservations.id'], query);
     },
   );

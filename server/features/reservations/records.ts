@@ -2,7 +2,7 @@ import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { featureOff, notFound } from '../../http/errors.ts';
-import { publish } from '../../realtime/events.ts';
+import { tellStaff } from '../../realtime/events.ts';
 
 export function requireReservations(resident: CurrentResident): void {
   if (!resident.reservations_enabled) throw featureOff();
@@ -27,9 +27,6 @@ export const reservationsOf = (db: Db, resident: CurrentResident) =>
 export const oneReservation = (among: ReturnType<typeof allReservations>, id: string) =>
   among.where('reservations.id', '=', id).executeTakeFirstOrThrow(notFound);
 
-export const tellStaff = (tx: Db, id: string) =>
-  publish(tx, 'staff_list_changed', { list: 'reservations', id });
-
 /** Cancels the confirmed reservations that match, which frees their slots. */
 export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, 'reservations', SqlBool>) {
   const cancelled = await tx
@@ -39,7 +36,7 @@ export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, '
     .where(matches)
     .returning('id')
     .execute();
-  for (const { id } of cancelled) await tellStaff(tx, id);
+  await tellStaff(tx, 'reservations', ...cancelled);
 }
 
 /** Call it in a transaction. */

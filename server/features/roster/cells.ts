@@ -5,13 +5,13 @@ import {
   dayField,
   documentField,
   emailField,
-  fold,
   nameField,
   phoneField,
   problem,
   remoteSchema,
   serialField,
   unitSchema,
+  searchKey,
 } from '@concierge/rules';
 import { z } from 'zod';
 
@@ -46,7 +46,7 @@ export const nameBlock = (heading: string, block: string) =>
   !block || /\p{L}{2,}\.? /u.test(block) ? block : `${capitalize(heading.toLowerCase())} ${block}`;
 
 /** Units match whatever their letter case, accents and spacing. */
-export const unitKey = (label: string) => fold(label).replace(/\s+/g, ' ');
+export const unitKey = (label: string) => searchKey(label);
 
 /** `1,23457E+11` and `12345.0`: what is left of a long code once a spreadsheet has read it as a number. */
 const intact = z

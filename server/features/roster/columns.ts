@@ -1,4 +1,4 @@
-import { fold } from '@concierge/rules';
+import { searchKey } from '@concierge/rules';
 
 /** The headings of each column, in lower case without accents. When a file has two for one column, the earlier wins. */
 const headings = {
@@ -19,7 +19,7 @@ export type ColumnName = keyof typeof headings;
 
 /** `Nº do Apto.` and `apto` are one heading. */
 export const headingKey = (heading: string) =>
-  fold(heading.replace(/[º°]/g, ' '))
+  searchKey(heading.replace(/[º°]/g, ' '))
     .split(/[^a-z0-9]+/)
     .filter((word) => !/^(|a|de|do|da|em|n|no|num|numero|number)$/.test(word))
     .join(' ');

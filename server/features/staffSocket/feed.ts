@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../../context.ts';
 import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
 import type { Events } from '../../realtime/events.ts';
-import { panicForStaff, panicList, panicsForStaff } from '../panic/events.ts';
+import { panicForStaff, panicsForStaff } from '../panic/events.ts';
 import { staffPanicShape } from '../panic/shapes.ts';
 
 const panicFrame = (row: unknown) => ({ type: 'panic', panic: staffPanicShape.parse(row) });
@@ -30,7 +30,7 @@ export function feedConsole(socket: WebSocket, { db, events }: Context, log: Fas
 
   const tell = ({ list, id }: Events['staff_list_changed']) =>
     inTurn(async () => [
-      list === panicList ? panicFrame(await panicForStaff(db, id)) : { type: 'list_changed', list, id },
+      list === 'panic-events' ? panicFrame(await panicForStaff(db, id)) : { type: 'list_changed', list, id },
     ]);
 
   events.on('staff_list_changed', tell).on('gap', askToReconnect);

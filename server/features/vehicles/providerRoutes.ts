@@ -22,9 +22,9 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ query }) => {
-      let vehicles = allVehicles(db).where(inScope('unit_id', query));
-      if (query.status) vehicles = vehicles.where('status', '=', query.status);
-      if (query.plate) vehicles = vehicles.where('plate_key', '=', plateKey(query.plate));
+      const vehicles = allVehicles(db)
+        .where(inScope('unit_id', query))
+        .where((row) => row.and({ status: query.status, plate_key: query.plate && plateKey(query.plate) }));
       return newestFirst(vehicles, ['created_at', 'id'], query);
     },
   );

@@ -5,25 +5,23 @@ import type { CurrentResident } from '../../context.ts';
 import { lockName, violates } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
-import { publish } from '../../realtime/events.ts';
-import { startOfDay } from '../../time/zones.ts';
+import { tellStaff } from '../../realtime/events.ts';
+import { historyStart } from '../../time/zones.ts';
 
 type Details = z.output<typeof vehicleSchema>;
 
 export const allVehicles = (db: Db) => db.selectFrom('vehicles').selectAll();
 
 /** The unit's vehicles, without those that earlier residents left behind. */
-export function vehiclesOf(db: Db, { unit_id, moved_in_on, time_zone }: CurrentResident) {
-  const since = startOfDay(moved_in_on, time_zone).toISOString();
+export function vehiclesOf(db: Db, resident: CurrentResident) {
+  const since = historyStart(resident).toISOString();
   return allVehicles(db)
-    .where('unit_id', '=', unit_id)
+    .where('unit_id', '=', resident.unit_id)
     .where((row) => row('status', '=', 'active').or('removal_requested_at', '>=', since));
 }
 
 export const oneVehicle = (among: ReturnType<typeof allVehicles>, id: string) =>
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
-
-const tellStaff = (tx: Db, id: string) => publish(tx, 'staff_list_changed', { list: 'vehicles', id });
 
 function refuseDuplicate(error: unknown): never {
   if (!violates(error, 'vehicles_plate_unique')) throw error;
@@ -59,7 +57,7 @@ export async function saveVehicle(tx: Db, resident: CurrentResident, id: string,
     .returningAll()
     .executeTakeFirstOrThrow(notActive)
     .catch(refuseDuplicate);
-  await tellStaff(tx, id);
+  await tellStaff(tx, 'vehicles', vehicle);
   return vehicle;
 }
 
@@ -94,7 +92,7 @@ export async function moveVehicles(
     .returning('id')
     .execute()
     .catch(refuseDuplicate);
-  for (const { id } of moved) await tellStaff(tx, id);
+  await tellStaff(tx, 'vehicles', ...moved);
 }
 
 /** Asks the operator to remove a unit's active vehicles, or just the one named. */

@@ -1,5 +1,5 @@
 import type { Feature } from '../../context.ts';
-import { publish } from '../../realtime/events.ts';
+import { tellStaff } from '../../realtime/events.ts';
 import { providerRoutes } from './providerRoutes.ts';
 import { residentRoutes } from './residentRoutes.ts';
 
@@ -35,6 +35,6 @@ export const visitors: Feature = {
       .$if(!unitEmpty, (update) => update.where('created_by', '=', residentId))
       .returning('id')
       .execute();
-    for (const { id } of cancelled) await publish(tx, 'staff_list_changed', { list: 'visitors', id });
+    await tellStaff(tx, 'visitors', ...cancelled);
   },
 };

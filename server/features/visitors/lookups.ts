@@ -4,7 +4,7 @@ import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { newestFirst, type Paging } from '../../http/paging.ts';
-import { startOfDay } from '../../time/zones.ts';
+import { historyStart } from '../../time/zones.ts';
 
 export const statusAt = (now: Date) =>
   sql<VisitorStatus>`case when visitors.status = 'cancelled' then 'cancelled'
@@ -21,7 +21,7 @@ export const selectVisitors = (db: Db, now: Date) =>
  * move-out on the very day that the resident moved in belong to the people who left.
  */
 export function seenBy(resident: CurrentResident, now: Date) {
-  const movedIn = startOfDay(resident.moved_in_on, resident.time_zone);
+  const movedIn = historyStart(resident);
   return sql<boolean>`visitors.unit_id = ${resident.unit_id} and (
     ${statusAt(now)} = 'active'
     or visitors.created_by = ${resident.id}

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { ApiError, invalid, notEnabled, notFound } from '../../http/errors.ts';
-import { publish } from '../../realtime/events.ts';
+import { tellStaff } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { raiseAlerts } from '../alerts/raise.ts';
 import { cannotMove, unitInBody } from '../buildings/lookups.ts';
@@ -56,7 +56,7 @@ async function refreshPerson(tx: Db, unitId: string, document: string) {
 }
 
 async function announce(tx: Db, id: string, now: Date) {
-  await publish(tx, 'staff_list_changed', { list: 'visitors', id });
+  await tellStaff(tx, 'visitors', { id });
   return selectVisitors(tx, now).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
