@@ -69,6 +69,7 @@ create table socket_tickets (
 create table alerts (
   id uuid primary key default gen_random_uuid(),
   resident_id uuid not null references residents,
+  unit_id uuid not null references units,
   type text not null,
   params jsonb not null,
   ref_id uuid,
@@ -78,5 +79,5 @@ create table alerts (
 );
 create index on alerts (resident_id, created_at, id);
 create index on alerts (resident_id) where read_at is null;
-create unique index on alerts (resident_id, once_key) where once_key is not null;
+create unique index on alerts (resident_id, once_key, unit_id) where once_key is not null;
 `;

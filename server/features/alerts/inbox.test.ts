@@ -46,3 +46,18 @@ test('mark all read spares alerts that the reader has not seen yet', async () =>
   await ok(api.post('/alerts/read-all'));
   expect((await ok(api.get('/alerts'))).unread_count).toBe(0);
 });
+
+test("a resident who moves to another unit leaves the old unit's alerts behind", async () => {
+  const { condominium, unit, resident, api } = await server.addHome();
+  const parcel = await server.put('packages', { unit_id: unit.id });
+  const [old] = await allItems(api, '/alerts');
+
+  const next = await server.addUnit(condominium);
+  await resident.update({ unit_id: next.id });
+  expect(await ok(api.get('/alerts'))).toMatchObject({ items: [], unread_count: 0 });
+  expect((await api.get(`/alerts/${old.id}`)).status).toBe(404);
+  expect((await api.patch(`/alerts/${old.id}`, { read: true })).status).toBe(404);
+
+  await parcel.update({ unit_id: next.id });
+  expect(await ok(api.get('/alerts'))).toMatchObject({ items: [{ ref_id: parcel.id }], unread_count: 1 });
+});

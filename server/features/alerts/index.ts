@@ -2,7 +2,7 @@ import { alertTypes, instantField } from '@concierge/rules';
 import type { Expression, SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Feature } from '../../context.ts';
+import type { CurrentResident, Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { languageOf } from '../../http/language.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
@@ -12,26 +12,29 @@ import { resolveInstant } from '../../time/zones.ts';
 import { alertShape } from './shapes.ts';
 import { wordAlert } from './wording.ts';
 
+const addressedTo = ({ id, unit_id }: CurrentResident) =>
+  sql<boolean>`resident_id = ${id} and unit_id = ${unit_id}`;
+
 export const alerts: Feature = {
   resident(routes, { db, clock }) {
-    const inboxOf = (residentId: string) => db.selectFrom('alerts').where('resident_id', '=', residentId);
+    const inboxOf = (resident: CurrentResident) => db.selectFrom('alerts').where(addressedTo(resident));
 
-    const findAlert = (residentId: string, id: string) =>
-      inboxOf(residentId).selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+    const findAlert = (resident: CurrentResident, id: string) =>
+      inboxOf(resident).selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-    const markRead = (residentId: string, which: Expression<SqlBool>) =>
+    const markRead = (resident: CurrentResident, which: Expression<SqlBool>) =>
       db.transaction().execute(async (tx) => {
         const { numUpdatedRows } = await tx
           .updateTable('alerts')
           .set({ read_at: clock.now() })
-          .where('resident_id', '=', residentId)
+          .where(addressedTo(resident))
           .where('read_at', 'is', null)
           .where(which)
           .executeTakeFirstOrThrow();
         if (numUpdatedRows > 0)
           await publish(tx, 'resident_frame', {
-            residentId,
-            frame: { type: 'alerts_read', resident_id: residentId },
+            residentId: resident.id,
+            frame: { type: 'alerts_read', resident_id: resident.id },
           });
       });
 
@@ -43,7 +46,7 @@ export const alerts: Feature = {
           summary: 'The inbox, worded in the language of `Accept-Language`',
           querystring: pagingQuery.extend({
             type: z.enum(alertTypes).optional(),
-            unread: queryFlag.optional(),
+            unread: queryFlag.optional().describe('True keeps only the unread ones'),
           }),
           response: {
             200: listOf(alertShape).extend({ unread_count: z.int().describe('Of the whole inbox') }),
@@ -52,11 +55,11 @@ export const alerts: Feature = {
       },
       async (request) => {
         const { query, resident } = request;
-        let chosen = inboxOf(resident.id).selectAll();
+        let chosen = inboxOf(resident).selectAll();
         if (query.type) chosen = chosen.where('type', '=', query.type);
         if (query.unread) chosen = chosen.where('read_at', 'is', null);
         const page = await newestFirst(chosen, ['created_at', 'id'], query);
-        const unread = await inboxOf(resident.id)
+        const unread = await inboxOf(resident)
           .select(({ fn }) => fn.countAll<number>().as('unread_count'))
           .where('read_at', 'is', null)
           .executeTakeFirstOrThrow();
@@ -75,8 +78,7 @@ export const alerts: Feature = {
           response: { 200: alertShape },
         },
       },
-      async (request) =>
-        wordAlert(await findAlert(request.resident.id, request.params.id), languageOf(request)),
+      async (request) => wordAlert(await findAlert(request.resident, request.params.id), languageOf(request)),
     );
 
     routes.patch(
@@ -91,8 +93,8 @@ export const alerts: Feature = {
         },
       },
       async (request) => {
-        await markRead(request.resident.id, sql`id = ${request.params.id}`);
-        return wordAlert(await findAlert(request.resident.id, request.params.id), languageOf(request));
+        await markRead(request.resident, sql`id = ${request.params.id}`);
+        return wordAlert(await findAlert(request.resident, request.params.id), languageOf(request));
       },
     );
 
@@ -108,7 +110,7 @@ export const alerts: Feature = {
       },
       async ({ body: { up_to }, resident }, reply) => {
         await markRead(
-          resident.id,
+          resident,
           up_to ? sql`created_at <= ${resolveInstant(up_to, resident.time_zone)}` : sql`true`,
         );
         return reply.code(204).send(undefined);

@@ -9,7 +9,7 @@ export interface NewAlert<Type extends AlertType> {
   unit_id: string;
   ref_id: string;
   params: AlertParams[Type];
-  /** A resident gets at most one alert with this key, ever. */
+  /** A resident gets at most one alert with this key in each unit, ever. */
   once_key?: string;
   /** The day of a record in the unit's history. Those who moved in later cannot open it, so they are not told. */
   dated?: Day;
@@ -30,8 +30,8 @@ export async function raiseAlerts<Type extends AlertType>(
 ): Promise<Set<string>> {
   if (alerts.length === 0) return new Set();
   const { rows } = await sql<{ id: string; ref_id: string }>`
-    insert into alerts (resident_id, type, params, ref_id, once_key, created_at)
-    select residents.id, ${type}, given.params, given.ref_id, given.once_key, ${now}
+    insert into alerts (resident_id, unit_id, type, params, ref_id, once_key, created_at)
+    select residents.id, units.id, ${type}, given.params, given.ref_id, given.once_key, ${now}
     from jsonb_to_recordset(${jsonb(alerts)}) as given (unit_id uuid, ref_id uuid, params jsonb, once_key text, dated date)
     join units on units.id = given.unit_id
     join condominiums on condominiums.id = units.condominium_id and condominiums.status = 'active'

@@ -8,6 +8,8 @@ declare module '../../database/tables.ts' {
     alerts: {
       id: Generated<string>;
       resident_id: string;
+      /** The unit that it is about. A resident who moves to another leaves it behind. */
+      unit_id: string;
       type: AlertType;
       params: Json<AlertParams[AlertType]>;
       ref_id: string | null;
