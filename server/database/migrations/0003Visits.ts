@@ -10,6 +10,7 @@ create table visitors (
   valid_from timestamptz(3) not null,
   valid_until timestamptz(3) not null check (valid_until > valid_from),
   recurring boolean not null,
+  provided jsonb,
   status text not null check (status in ('active', 'expired', 'cancelled')),
   cancelled_at timestamptz(3),
   host_left boolean not null default false,

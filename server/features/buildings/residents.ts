@@ -2,8 +2,9 @@ import { residentSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { lockRoster } from './locks.ts';
 import { inScope, providerListQuery, unitInBody } from './lookups.ts';
-import { lockRoster, saveResidents } from './saveResidents.ts';
+import { saveResidents } from './saveResidents.ts';
 import { residentShape } from './shapes.ts';
 
 export const residentRoutes: AddRoutes = (routes, { db, clock }) => {

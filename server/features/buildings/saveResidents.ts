@@ -3,20 +3,18 @@ import { dayOf, type residentSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Departure } from '../../context.ts';
-import { jsonb, lockName } from '../../database/sqlParts.ts';
+import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { publish } from '../../realtime/events.ts';
 import * as features from '../index.ts';
+import { lockUnit } from './locks.ts';
 import type { EditableDetails } from './tables.ts';
 
 export type GivenResident = z.output<typeof residentSchema> & { id: string };
 
-/** Changes to one condominium's units, residents and remotes take turns, so each sees all of the one before. */
-export const lockRoster = (tx: Db, condominiumId: string) => lockName(tx, `roster ${condominiumId}`);
-
 async function recordDeparture(tx: Db, departure: Omit<Departure, 'unitEmpty'>) {
   // Two residents who leave at once, for other condominiums, must not each count on the other staying.
-  await lockName(tx, `unit ${departure.unitId}`);
+  await lockUnit(tx, departure.unitId);
   const remaining = await tx
     .selectFrom('residents')
     .select('id')
@@ -41,6 +39,7 @@ export async function saveResidents(
     .selectFrom('residents')
     .selectAll()
     .where(sql<boolean>`id = any(${residents.map(({ id }) => id)}::uuid[])`)
+    .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   const storedById = new Map(stored.map((resident) => [resident.id, resident]));

@@ -58,7 +58,11 @@ export const occurrences: Feature = {
       },
       async (request, reply) => {
         const { body, resident } = request;
-        const draft = { ...body, id: newRecordId(request), photos: await cleanPhotos(body.photos, 'photos') };
+        const draft = {
+          ...body,
+          id: newRecordId(request, body),
+          photos: await cleanPhotos(body.photos, 'photos'),
+        };
         reply.code(201);
         return db.transaction().execute((tx) => openOccurrence(tx, resident, draft, clock.now()));
       },

@@ -2,11 +2,12 @@ import { type occurrenceHandlingSchema, type occurrenceSchema, occurrenceStatuse
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
-import { jsonb, lockName } from '../../database/sqlParts.ts';
+import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
-import { type CleanPhoto, dropPhoto, storePhotos } from '../photos/store.ts';
+import { lockResident } from '../buildings/locks.ts';
+import { type CleanPhoto, storePhotos } from '../photos/store.ts';
 
 export const allOccurrences = (db: Db) =>
   db
@@ -27,26 +28,21 @@ async function announce(tx: Db, id: string) {
 
 type Draft = z.output<typeof occurrenceSchema> & { id: string; photos: CleanPhoto[] };
 
-/**
- * Call it in a transaction. A repeat under the same id comes from a resident who never saw the first succeed, and may
- * have edited the draft since, so it replaces the first until staff have taken that up.
- */
+/** Call it in a transaction. A repeat under the same id gives the first occurrence. */
 export async function openOccurrence(tx: Db, resident: CurrentResident, draft: Draft, now: Date) {
-  await lockName(tx, `occurrence ${draft.id}`);
-  const earlier = await allOccurrences(tx).where('id', '=', draft.id).forNoKeyUpdate().executeTakeFirst();
-  if (earlier && (earlier.status !== 'open' || earlier.reply)) return earlier;
-  for (const path of earlier?.photos ?? []) await dropPhoto(tx, path);
-  const content = { ...draft, photos: jsonb(await storePhotos(tx, resident.id, draft.photos, now)) };
+  await lockResident(tx, resident);
+  const earlier = await allOccurrences(tx).where('id', '=', draft.id).executeTakeFirst();
+  if (earlier) return earlier;
   await tx
     .insertInto('occurrences')
     .values({
-      ...content,
+      ...draft,
+      photos: jsonb(await storePhotos(tx, resident.id, draft.photos, now)),
       resident_id: resident.id,
       unit_id: resident.unit_id,
       status: 'open',
       created_at: now,
     })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(content))
     .execute();
   return announce(tx, draft.id);
 }

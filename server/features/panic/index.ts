@@ -28,7 +28,8 @@ export const panic: Feature = {
       async (request, reply) => {
         const alarm = {
           ...request.body,
-          id: newRecordId(request),
+          // A retry may have found a better place, and is still the same alarm.
+          id: newRecordId(request, {}),
           resident_id: request.resident.id,
           unit_id: request.resident.unit_id,
           idempotency_key: request.headers['idempotency-key']?.toString(),

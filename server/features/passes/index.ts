@@ -22,7 +22,7 @@ export const passes: Feature = {
         const { params, body, resident } = request;
         reply.code(201);
         return issuePass(context, resident, {
-          id: newRecordId(request),
+          id: newRecordId(request, body),
           visitor_id: params.id,
           area: body.area,
         });

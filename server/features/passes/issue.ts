@@ -32,11 +32,15 @@ export async function issuePass(
 
   // Hexadecimal, because gate readers that act as keyboards garble symbols and letter case.
   const code = randomBytes(16).toString('hex');
-  const pass = await db
+  await db
     .insertInto('access_passes')
     .values({ id, visitor_id, code, area_id: area.id, created_at: clock.now() })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ area_id: area.id }))
-    .returningAll()
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+  const pass = await db
+    .selectFrom('access_passes')
+    .selectAll()
+    .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return { ...pass, area: area.name, expires_at: visitor.valid_until };
 }

@@ -2,9 +2,10 @@ import { maxFutureReservations, type reservationSchema } from '@concierge/rules'
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
-import { ApiError, invalid, notEnabled } from '../../http/errors.ts';
+import { ApiError, invalid } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
+import { lockResident } from '../buildings/locks.ts';
 import { areasOf, oneReservation, reservationsOf } from './records.ts';
 import { slotAt } from './slots.ts';
 
@@ -22,16 +23,6 @@ function limitReached() {
   return new ApiError(422, 'reservation_limit', wording, { fields: { starts_at: wording } });
 }
 
-/** Makes this resident's other bookings wait, and their move-out too. */
-async function holdResident(tx: Db, { id, unit_id }: CurrentResident) {
-  await tx
-    .selectFrom('residents')
-    .select('id')
-    .where((row) => row.and({ id, unit_id, moved_out: false }))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notEnabled);
-}
-
 /** Call it in a transaction. A repeat under the same id gives the first reservation. */
 export async function book(
   tx: Db,
@@ -39,7 +30,7 @@ export async function book(
   { id, area_id, starts_at }: z.output<typeof reservationSchema> & { id: string },
   now: Date,
 ) {
-  await holdResident(tx, resident);
+  await lockResident(tx, resident);
   const own = reservationsOf(tx, resident);
   const earlier = await own.where('reservations.id', '=', id).executeTakeFirst();
   if (earlier) return earlier;

@@ -170,3 +170,14 @@ test('an area needs room for one slot, and stays in its condominium', async () =
     'condominium_id',
   );
 });
+
+test('a key that is used again for another slot, or from another unit, books what was asked', async () => {
+  const { condominium, ana, book } = await setUp();
+  const bookAt = (time) => ok(book(ana, time, { 'idempotency-key': 'same' }));
+  await bookAt('2026-03-14T18:00');
+  expect((await bookAt('2026-03-15T18:00')).starts_at).toBe('2026-03-15T21:00:00.000Z');
+
+  const next = await server.addUnit(condominium);
+  await ana.update({ unit_id: next.id });
+  expect(await bookAt('2026-03-14T18:00')).toMatchObject({ unit_id: next.id, status: 'confirmed' });
+});

@@ -101,7 +101,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     (request, reply) => {
       requireReservations(request.resident);
-      const wanted = { ...request.body, id: newRecordId(request) };
+      const wanted = { ...request.body, id: newRecordId(request, request.body) };
       reply.code(201);
       return db.transaction().execute((tx) => book(tx, request.resident, wanted, clock.now()));
     },

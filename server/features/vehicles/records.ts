@@ -7,6 +7,7 @@ import type { Db, Tables } from '../../database/tables.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
 import { historyStart } from '../../time/zones.ts';
+import { lockResident } from '../buildings/locks.ts';
 
 type Details = z.output<typeof vehicleSchema>;
 
@@ -38,40 +39,48 @@ const notActive = () =>
     en: "This vehicle's removal was requested, so it can no longer be changed.",
   });
 
-/** Adds a vehicle, or replaces the details of the active one with this id. Call it in a transaction. */
-export async function saveVehicle(tx: Db, resident: CurrentResident, id: string, given: Details, now: Date) {
+/** Two edits that each take the other's plate would deadlock on the unique index, so they take turns. */
+async function lockPlates(tx: Db, resident: CurrentResident) {
+  await lockResident(tx, resident);
+  await lockName(tx, `plates ${resident.condominium_id}`);
+}
+
+/** Call it in a transaction. A repeat under the same id gives the first vehicle. */
+export async function addVehicle(tx: Db, resident: CurrentResident, id: string, given: Details, now: Date) {
   const { condominium_id, unit_id } = resident;
-  const details = { ...given, plate_key: plateKey(given.plate) };
-  // A retry that races its first try would otherwise collide with it on the plate.
-  await lockName(tx, `vehicle ${id}`);
-  const vehicle = await tx
+  await lockPlates(tx, resident);
+  const added = await tx
     .insertInto('vehicles')
-    .values({ ...details, id, condominium_id, unit_id, status: 'active', created_at: now })
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet(details)
-        .where('vehicles.unit_id', '=', unit_id)
-        .where('vehicles.status', '=', 'active'),
-    )
+    .values({
+      ...given,
+      plate_key: plateKey(given.plate),
+      id,
+      condominium_id,
+      unit_id,
+      status: 'active',
+      created_at: now,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .execute()
+    .catch(refuseDuplicate);
+  await tellStaff(tx, 'vehicles', ...added);
+  return oneVehicle(allVehicles(tx), id);
+}
+
+/** Call it in a transaction. */
+export async function editVehicle(tx: Db, resident: CurrentResident, id: string, changes: Partial<Details>) {
+  await lockPlates(tx, resident);
+  const before = await oneVehicle(vehiclesOf(tx, resident), id);
+  const vehicle = await tx
+    .updateTable('vehicles')
+    .set({ ...changes, plate_key: plateKey(changes.plate ?? before.plate) })
+    .where((row) => row.and({ id, status: 'active' }))
     .returningAll()
     .executeTakeFirstOrThrow(notActive)
     .catch(refuseDuplicate);
   await tellStaff(tx, 'vehicles', vehicle);
   return vehicle;
-}
-
-/** Call it in a transaction. */
-export async function editVehicle(
-  tx: Db,
-  resident: CurrentResident,
-  id: string,
-  changes: Partial<Details>,
-  now: Date,
-) {
-  await lockName(tx, `vehicle ${id}`);
-  const { plate, make, model, color, type } = await oneVehicle(vehiclesOf(tx, resident), id);
-  return saveVehicle(tx, resident, id, { plate, make, model, color, type, ...changes }, now);
 }
 
 /** Moves the vehicles that match to a status. Call it in a transaction. */

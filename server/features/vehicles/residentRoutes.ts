@@ -3,7 +3,7 @@ import type { AddRoutes } from '../../context.ts';
 import { newRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
-import { allVehicles, editVehicle, oneVehicle, requestRemoval, saveVehicle, vehiclesOf } from './records.ts';
+import { addVehicle, allVehicles, editVehicle, oneVehicle, requestRemoval, vehiclesOf } from './records.ts';
 import { vehicleShape } from './shapes.ts';
 
 export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
@@ -49,7 +49,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       reply.code(201);
       return db
         .transaction()
-        .execute((tx) => saveVehicle(tx, resident, newRecordId(request), body, clock.now()));
+        .execute((tx) => addVehicle(tx, resident, newRecordId(request, body), body, clock.now()));
     },
   );
 
@@ -65,7 +65,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ params, body, resident }) =>
-      db.transaction().execute((tx) => editVehicle(tx, resident, params.id, body, clock.now())),
+      db.transaction().execute((tx) => editVehicle(tx, resident, params.id, body)),
   );
 
   routes.delete(

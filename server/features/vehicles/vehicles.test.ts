@@ -44,19 +44,33 @@ test('of racing registrations of one plate, exactly one wins', async () => {
   expect(replies.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
 });
 
-test('a double tap makes one vehicle, and a corrected retry corrects it', async () => {
+test('a double tap makes one vehicle, and its key never overwrites it', async () => {
   const { api } = await server.addHome();
-  const send = (color) =>
-    ok(
-      api.post(
-        '/vehicles',
-        { plate: 'ABC1234', make: 'Honda', model: 'CG', color, type: 'motorcycle' },
-        { 'idempotency-key': 'tap' },
-      ),
-    );
-  await Promise.all([send('Preta'), send('Preta')]);
-  await send('Azul');
-  expect(await allItems(api, '/vehicles')).toMatchObject([{ color: 'Azul' }]);
+  const details = { make: 'Honda', model: 'CG', color: 'Preta', type: 'motorcycle' };
+  const send = (plate) => ok(api.post('/vehicles', { ...details, plate }, { 'idempotency-key': 'tap' }));
+  const [{ id }] = await Promise.all([send('ABC1234'), send('abc-1234')]);
+  await ok(api.patch(`/vehicles/${id}`, { color: 'Azul' }));
+  expect(await send('ABC1234')).toMatchObject({ id, color: 'Azul' });
+  await send('XYZ9876');
+  expect((await allItems(api, '/vehicles')).map(({ plate }) => plate).sort()).toEqual(['ABC1234', 'XYZ9876']);
+});
+
+test("two edits that race for each other's plate are both refused", async () => {
+  const { ana, carlos } = await neighbours();
+  const hers = await ok(addVehicle(ana, { plate: 'AAA1111' }));
+  const his = await ok(addVehicle(carlos, { plate: 'BBB2222' }));
+  const replies = await Promise.all([
+    ana.api.patch(`/vehicles/${hers.id}`, { plate: his.plate }),
+    carlos.api.patch(`/vehicles/${his.id}`, { plate: hers.plate }),
+  ]);
+  expect(replies).toMatchObject([duplicate, duplicate]);
+});
+
+test('a vehicle added while the last resident leaves is never left active', async () => {
+  const { unit, resident } = await server.addHome();
+  const add = (n) => addVehicle(resident, { plate: `ABC100${n}` });
+  await Promise.all([add(0), add(1), resident.update({ moved_out: true }), ...[2, 3, 4, 5, 6, 7].map(add)]);
+  expect(await allItems(provider, `/vehicles?unit_id=${unit.id}&status=active`)).toEqual([]);
 });
 
 test('an edit changes only what it names, and may exchange the older plate', async () => {

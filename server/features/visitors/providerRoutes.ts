@@ -4,7 +4,7 @@ import { listOf } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { pageOfVisitors, selectVisitors } from './lookups.ts';
-import { cancelVisitor, changeVisitor, registerVisitor } from './saveVisitor.ts';
+import { cancelVisitor, changeVisitor, putVisitor } from './saveVisitor.ts';
 import { gateVisitor, staffChanges, statusQuery, visitorShape } from './shapes.ts';
 
 export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
@@ -46,10 +46,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: visitorShape },
       },
     },
-    ({ params, body }) =>
-      db
-        .transaction()
-        .execute((tx) => registerVisitor(tx, params.id, { ...body, created_by: null }, clock.now())),
+    ({ params, body }) => db.transaction().execute((tx) => putVisitor(tx, params.id, body, clock.now())),
   );
 
   routes.patch(

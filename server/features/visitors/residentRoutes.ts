@@ -3,8 +3,9 @@ import type { AddRoutes } from '../../context.ts';
 import { newRecordId } from '../../http/idempotency.ts';
 import { listOf, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { lockResident } from '../buildings/locks.ts';
 import { pageOfVisitors, seenBy, visitorInPath } from './lookups.ts';
-import { cancelVisitor, changeVisitor, registerVisitor } from './saveVisitor.ts';
+import { cancelVisitor, changeVisitor, inviteVisitor } from './saveVisitor.ts';
 import { statusQuery, visitorChanges, visitorShape } from './shapes.ts';
 
 export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
@@ -49,9 +50,9 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     (request, reply) => {
       const { body, resident } = request;
-      const given = { ...body, unit_id: resident.unit_id, created_by: resident.id };
+      const id = newRecordId(request, body);
       reply.code(201);
-      return db.transaction().execute((tx) => registerVisitor(tx, newRecordId(request), given, clock.now()));
+      return db.transaction().execute((tx) => inviteVisitor(tx, resident, id, body, clock.now()));
     },
   );
 
@@ -68,7 +69,10 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     async ({ params: { id }, body, resident }) => {
       await visitorInPath(db, resident, id, clock.now());
-      return db.transaction().execute((tx) => changeVisitor(tx, id, body, clock.now()));
+      return db.transaction().execute(async (tx) => {
+        await lockResident(tx, resident);
+        return changeVisitor(tx, id, body, clock.now());
+      });
     },
   );
 

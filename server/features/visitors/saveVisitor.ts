@@ -1,14 +1,17 @@
 import { dayOf, searchKey, validityProblem, type visitorSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
-import { lockName } from '../../database/sqlParts.ts';
+import type { CurrentResident } from '../../context.ts';
+import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { ApiError, invalid, notEnabled, notFound } from '../../http/errors.ts';
+import { ApiError, invalid, notFound } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { raiseAlerts } from '../alerts/raise.ts';
+import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { cannotMove, unitInBody } from '../buildings/lookups.ts';
 import { selectVisitors } from './lookups.ts';
+import type { Visitor } from './shapes.ts';
 
 type Fields = z.output<typeof visitorSchema>;
 
@@ -18,16 +21,11 @@ export const visitorCancelled = () =>
     en: 'This visitor was cancelled. Register them again.',
   });
 
-const findVisitor = (tx: Db, id: string, now: Date) =>
-  selectVisitors(tx, now).where('id', '=', id).executeTakeFirst();
+const oneVisitor = (tx: Db, id: string, now: Date) =>
+  selectVisitors(tx, now).where('id', '=', id).executeTakeFirstOrThrow();
 
-/** A unit's visitors change one transaction at a time, under the lock that a move-out holds too. */
-async function lockUnit(tx: Db, id: string) {
-  await lockName(tx, `unit ${id}`);
-  return unitInBody(tx, id);
-}
-
-function toColumns({ name, document, phone, recurring = false, ...given }: Fields, zone: string, now: Date) {
+function toColumns({ name, document, phone, ...given }: Fields, zone: string, now: Date) {
+  const recurring = given.recurring ?? false;
   const valid_from = resolveInstant(given.valid_from, zone);
   const valid_until = resolveInstant(given.valid_until, zone);
   const wrong = validityProblem(valid_from, valid_until, recurring);
@@ -57,54 +55,74 @@ async function refreshPerson(tx: Db, unitId: string, document: string) {
 
 async function announce(tx: Db, id: string, now: Date) {
   await tellStaff(tx, 'visitors', { id });
-  return selectVisitors(tx, now).where('id', '=', id).executeTakeFirstOrThrow();
+  return oneVisitor(tx, id, now);
 }
 
-/**
- * Registers a visitor for a resident, or for the gate when `created_by` is null. Under an id that is taken, it updates
- * that visitor instead and alerts nobody. Call it in a transaction.
- */
-export async function registerVisitor(
-  tx: Db,
-  id: string,
-  { unit_id, created_by, ...given }: Fields & { unit_id: string; created_by: string | null },
-  now: Date,
-) {
-  const { time_zone } = await lockUnit(tx, unit_id);
-  const columns = toColumns(given, time_zone, now);
-  if (created_by)
-    await tx
-      .selectFrom('residents')
-      .select('id')
-      .where((where) => where.and({ id: created_by, unit_id, moved_out: false }))
-      .executeTakeFirstOrThrow(notEnabled);
+/** Tells the unit of a visitor who can now get in. */
+async function alertUnit(tx: Db, visitor: Visitor, zone: string, now: Date) {
+  const { id, unit_id, name, status, valid_from, valid_until } = visitor;
+  if (status !== 'active') return;
+  const params = { name, from: dayOf(valid_from, zone), to: dayOf(Date.parse(valid_until) - 1, zone) };
+  await raiseAlerts(tx, 'visitor_registered', [{ unit_id, ref_id: id, params }], now);
+}
 
-  const person = { person_id: id, person_name: given.name, person_key: searchKey(given.name) };
+type Origin = { id: string; unit_id: string; created_by: string | null };
+
+/** Gives the new visitor, or nothing when the id is taken. */
+async function addVisitor(tx: Db, origin: Origin, given: Fields, zone: string, now: Date) {
+  await lockUnit(tx, origin.unit_id);
+  const person = { person_id: origin.id, person_name: given.name, person_key: searchKey(given.name) };
+  const provided = origin.created_by ? null : jsonb(given);
   const isNew = await tx
     .insertInto('visitors')
-    .values({ ...columns, ...person, id, unit_id, created_by, created_at: now })
+    .values({ ...origin, ...toColumns(given, zone, now), ...person, provided, created_at: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!isNew) {
-    const before = await findVisitor(tx, id, now);
-    if (before?.unit_id !== unit_id) throw cannotMove('unit_id');
-    // A late retry must not bring back someone whom a resident has since cancelled.
-    return before.status === 'cancelled' ? before : changeVisitor(tx, id, given, now);
-  }
+  if (!isNew) return undefined;
+  await refreshPerson(tx, origin.unit_id, given.document);
+  const visitor = await announce(tx, origin.id, now);
+  await alertUnit(tx, visitor, zone, now);
+  return visitor;
+}
 
-  await refreshPerson(tx, unit_id, given.document);
-  if (columns.status === 'active') {
-    const from = dayOf(columns.valid_from, time_zone);
-    const to = dayOf(columns.valid_until.getTime() - 1, time_zone);
-    await raiseAlerts(
-      tx,
-      'visitor_registered',
-      [{ unit_id, ref_id: id, params: { name: given.name, from, to } }],
-      now,
-    );
-  }
-  return announce(tx, id, now);
+/** Call it in a transaction. A repeat under the same id gives the first visitor. */
+export async function inviteVisitor(tx: Db, host: CurrentResident, id: string, given: Fields, now: Date) {
+  await lockResident(tx, host);
+  const origin = { id, unit_id: host.unit_id, created_by: host.id };
+  return (await addVisitor(tx, origin, given, host.time_zone, now)) ?? oneVisitor(tx, id, now);
+}
+
+/**
+ * Stores the gate's view of a visitor. Call it in a transaction. What the gate only repeats leaves a resident's edit or
+ * cancellation alone, and dates that let an expired visitor in again alert the unit like a new one.
+ */
+export async function putVisitor(
+  tx: Db,
+  id: string,
+  { unit_id, ...given }: Fields & { unit_id: string },
+  now: Date,
+) {
+  const { time_zone } = await unitInBody(tx, unit_id);
+  const added = await addVisitor(tx, { id, unit_id, created_by: null }, given, time_zone, now);
+  if (added) return added;
+
+  const before = await selectVisitors(tx, now)
+    .select('provided')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (before.unit_id !== unit_id) throw cannotMove('unit_id');
+  const changes = Object.entries(given).filter(([field, value]) => before.provided?.[field] !== value);
+  if (before.status === 'cancelled' || changes.length === 0) return before;
+
+  await tx
+    .updateTable('visitors')
+    .set({ provided: jsonb(given) })
+    .where('id', '=', id)
+    .execute();
+  const after = await changeVisitor(tx, id, Object.fromEntries(changes), now);
+  if (before.status === 'expired') await alertUnit(tx, after, time_zone, now);
+  return after;
 }
 
 async function lockVisitor(tx: Db, id: string, now: Date) {
@@ -113,14 +131,15 @@ async function lockVisitor(tx: Db, id: string, now: Date) {
     .select('unit_id')
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  const { time_zone } = await lockUnit(tx, unit_id);
-  return { time_zone, before: await selectVisitors(tx, now).where('id', '=', id).executeTakeFirstOrThrow() };
+  await lockUnit(tx, unit_id);
+  return oneVisitor(tx, id, now);
 }
 
 /** A later `valid_until` makes an expired visitor active again. Call it in a transaction. */
 export async function changeVisitor(tx: Db, id: string, changes: Partial<Fields>, now: Date) {
-  const { before, time_zone } = await lockVisitor(tx, id, now);
+  const before = await lockVisitor(tx, id, now);
   if (before.status === 'cancelled') throw visitorCancelled();
+  const { time_zone } = await unitInBody(tx, before.unit_id);
   const columns = toColumns({ ...before, ...changes }, time_zone, now);
   await tx.updateTable('visitors').set(columns).where('id', '=', id).execute();
   for (const document of new Set([before.document, columns.document]))
@@ -130,7 +149,7 @@ export async function changeVisitor(tx: Db, id: string, changes: Partial<Fields>
 
 /** Cancelling is final, and voids the visitor's passes with it. Call it in a transaction. */
 export async function cancelVisitor(tx: Db, id: string, now: Date) {
-  const { before } = await lockVisitor(tx, id, now);
+  const before = await lockVisitor(tx, id, now);
   if (before.status === 'cancelled') return before;
   await tx
     .updateTable('visitors')

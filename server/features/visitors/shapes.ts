@@ -17,6 +17,7 @@ export const visitorShape = z
     created_at: instant,
   })
   .meta({ id: 'Visitor' });
+export type Visitor = z.infer<typeof visitorShape>;
 
 export const visitorChanges = visitorSchema.partial();
 export const gateVisitor = visitorSchema.extend({ unit_id: idField });

@@ -1,6 +1,6 @@
 import type { VisitorStatus } from '@concierge/rules';
 import type { Generated } from 'kysely';
-import type { Instant, OptionalInstant } from '../../database/tables.ts';
+import type { Instant, Json, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
   interface Tables {
@@ -16,6 +16,8 @@ declare module '../../database/tables.ts' {
       valid_from: Instant;
       valid_until: Instant;
       recurring: boolean;
+      /** The fields of the provider's last `PUT`, to tell what the next one changes. */
+      provided: Json<Record<string, unknown>> | null;
       /** Up to an hour behind the clock. Read it through `statusAt`. */
       status: VisitorStatus;
       cancelled_at: OptionalInstant;

@@ -170,3 +170,27 @@ test('a newcomer sees past visitors from the day they moved in, and everyone who
   expect(await names(api)).toEqual(['Late', 'Since', 'Standing']);
   expect((await api.get(`/visitors/${before.id}`)).status).toBe(404);
 });
+
+test('a key that is used again neither undoes an edit nor replaces one guest with another', async () => {
+  const { api } = await homeWithGate(server);
+  const send = (fields) => ok(api.post('/visitors', { ...today, ...fields }, { 'idempotency-key': 'form' }));
+  const { id } = await send({});
+  await ok(api.patch(`/visitors/${id}`, { name: 'Jô' }));
+  await send({});
+  await send({ name: 'Maria', document: '55555' });
+  expect(await names(api)).toEqual(['Jô', 'Maria']);
+});
+
+test("what the gate repeats leaves a resident's edit alone, and a return after expiry alerts once", async () => {
+  const { api, addVisitor } = await homeWithGate(server);
+  const visitor = await addVisitor(today);
+  const { valid_until } = await ok(api.patch(`/visitors/${visitor.id}`, { valid_until: '2026-03-20T15:00' }));
+  expect(await visitor.update({})).toMatchObject({ valid_until });
+  expect(await visitor.update({ name: 'João P.' })).toMatchObject({ name: 'João P.', valid_until });
+  expect(await allItems(api, '/alerts')).toHaveLength(1);
+
+  server.clock.set('2026-03-25T09:00-03:00');
+  const again = validityOfDays('2026-03-25', '2026-03-25');
+  await Promise.all([visitor.update(again), visitor.update(again)]);
+  expect(await allItems(api, '/alerts')).toMatchObject([{ body: expect.stringContaining('25 Mar') }, {}]);
+});
