@@ -3,6 +3,7 @@ import { restoreSignIn } from '@concierge/state';
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import { AccountProvider } from './account/accountProvider';
+import { revokeLeftovers } from './account/revocations';
 import { queryClient } from './cache/queryClient';
 
 /** Gives the app its sign-in, its server data and its live connection. */
@@ -11,7 +12,13 @@ export function ClientProvider({ children }: PropsWithChildren) {
     onlineManager.setEventListener(onConnectionChange);
     focusManager.setEventListener((focused) => onForeground(() => focused()));
     void restoreSignIn();
-    return watchConnection();
+    void revokeLeftovers();
+    const stops = [
+      watchConnection(),
+      onConnectionChange((online) => online && revokeLeftovers()),
+      onForeground(revokeLeftovers),
+    ];
+    return () => stops.forEach((stop) => stop());
   }, []);
 
   return (

@@ -1,3 +1,4 @@
+import { leaveScreen } from '@testing/phone';
 import * as Location from 'expo-location';
 import { findPlace } from './location';
 
@@ -27,6 +28,15 @@ test('a silent receiver is waited for no longer than asked', async () => {
   void findPlace(2_000).then(found);
   await jest.advanceTimersByTimeAsync(2_000);
   expect(found).toHaveBeenCalledWith({ lat: -22, lng: -46 });
+});
+
+test('the wait ends when the app leaves the screen, where its timer would not fire', async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const place = findPlace(2_000);
+  await jest.advanceTimersByTimeAsync(0);
+  leaveScreen();
+  expect(await place).toEqual({ lat: -22, lng: -46 });
 });
 
 test('without permission there is no place, and no question', async () => {

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { onBackground } from './foreground';
 
 export interface Place {
   lat: number;
@@ -26,9 +27,12 @@ export function findPlace(waitMs: number): Promise<Place | undefined> {
     let best: Location.LocationObject | null = null;
     const finish = () => {
       clearTimeout(timer);
+      stopWatching();
       resolve(best ? { lat: best.coords.latitude, lng: best.coords.longitude } : undefined);
     };
     const timer = setTimeout(finish, waitMs);
+    // A phone that is locked and pocketed would otherwise hold the alarm until it is opened again.
+    const stopWatching = onBackground(finish);
     const look = async () => {
       if ((await locationPermission()) !== 'granted') return;
       best = await Location.getLastKnownPositionAsync({ maxAge: recentMs });

@@ -13,9 +13,9 @@ System.setNotificationHandler({
   }),
 });
 
-function permissionOf({ granted, status }: System.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return status === 'undetermined' ? 'unasked' : 'denied';
+/** On Android `granted` can stay true while notifications are switched off; the status covers both. */
+function permissionOf({ status }: System.NotificationPermissionsStatus): NotificationPermission {
+  return status === 'undetermined' ? 'unasked' : status;
 }
 
 const permission = async () => permissionOf(await System.getPermissionsAsync());

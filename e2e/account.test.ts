@@ -1,5 +1,15 @@
 import { links } from '@concierge/rules';
-import { button, expect, expectAccessible, expectSaved, ok, shown, tab, test } from './harness/index.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectSaved,
+  field,
+  ok,
+  shown,
+  tab,
+  test,
+} from './harness/index.ts';
 
 const notEnabled = 'Your condominium is not enabled for this service';
 
@@ -7,9 +17,8 @@ async function signIn(page, server, email) {
   await page.goto('/');
   await page.getByLabel('E-mail or phone').fill(email.toUpperCase());
   await button(page, 'Send code').click();
-  const field = page.getByRole('textbox', { name: 'Code' });
-  await field.waitFor();
-  await field.fill(server.lastCode(email));
+  await field(page, 'Code').waitFor();
+  await field(page, 'Code').fill(server.lastCode(email));
 }
 
 test('acceptance 1: a suspended condominium gets the not-enabled screen, and no way to Home', async ({
@@ -76,6 +85,24 @@ test('signs in with a code, and signing out revokes the token and wipes the devi
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('E-mail or phone')).toBeVisible();
   await expect.poll(async () => (await server.callerFor(token).get('/me')).status).toBe(401);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('a sign-out made offline revokes the token once the connection returns', async ({
+  page,
+  home,
+  openApp,
+  network,
+}) => {
+  await openApp(home.resident, links.profile);
+  await button(page, 'Sign out').click();
+  await network.cut();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(shown(page, 'You are offline')).toBeVisible();
+  await ok(home.api.get('/me'));
+
+  await network.restore();
+  await expect.poll(async () => (await home.api.get('/me')).status).toBe(401);
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 

@@ -1,9 +1,8 @@
 import { links } from '@concierge/rules';
 import { picture } from '@concierge/server/testing';
 import sharp from 'sharp';
-import { button, expect, expectAccessible, ok, shown, test } from './harness/index.ts';
+import { button, expect, expectAccessible, field, ok, shown, test } from './harness/index.ts';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const stored = async ({ api }) => (await ok(api.get('/me'))).residents[0];
 
 test('Save changes the name, and a new phone and e-mail each after its code', async ({

@@ -2,7 +2,16 @@ import { links } from '@concierge/rules';
 import { allItems, homeWithGate } from '@concierge/server/testing';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { button, expect, expectAccessible, expectSaved, shown, tab, test as base } from './harness/index.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectSaved,
+  field,
+  shown,
+  tab,
+  test as base,
+} from './harness/index.ts';
 
 const test = base.extend({
   /** Just past midnight on 20 March in São Paulo, when the browser's own date is still the 19th. */
@@ -21,8 +30,6 @@ const test = base.extend({
       }),
     ),
 });
-
-const field = (page, name) => page.getByRole('textbox', { name });
 
 async function pickDay(page, label, day) {
   await button(page, label).click();
@@ -51,7 +58,7 @@ test('acceptance 2: a visitor added for today is active, and an alert in the inb
   await openApp(home.resident);
   await button(page, 'Visitors').click();
   await expect(shown(page, 'No visitors yet')).toBeVisible();
-  await button(page, 'Add visitor').click();
+  await button(page, 'Add visitor').first().click();
   await field(page, 'Name').fill('João Pereira');
   await field(page, 'Document').fill('12.345.678-x');
   await field(page, 'Phone').fill('(11) 98765-4321');
@@ -173,7 +180,7 @@ test('offline, the saved list and its visitors show, and nothing can be changed'
   await network.cut();
   await page.reload();
   await expect(shown(page, 'Showing saved data')).toBeVisible();
-  await expect(button(page, 'Add visitor')).toBeDisabled();
+  await expect(button(page, 'Add visitor').first()).toBeDisabled();
   await button(page, visitor.name).click();
   await expect(shown(page, visitor.document)).toBeVisible();
   for (const action of ['Edit visitor', 'Send QR', 'Cancel pass'])

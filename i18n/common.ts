@@ -30,6 +30,7 @@ export const common = defineStrings('common', {
     },
     failure: {
       title: 'Could not load this',
+      notDone: 'That did not work',
       offline: 'No connection. Check it and try again.',
       unknown: 'Something went wrong. Try again in a moment.',
     },
@@ -74,6 +75,7 @@ export const common = defineStrings('common', {
     },
     failure: {
       title: 'Não foi possível carregar',
+      notDone: 'Não deu certo',
       offline: 'Sem conexão. Verifique e tente de novo.',
       unknown: 'Algo deu errado. Tente de novo em instantes.',
     },

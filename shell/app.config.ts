@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { blockedPermissions, locales, permissionPlugins } from './plugins/permissions.ts';
+import { blockedPermissions, infoPlist, locales, permissionPlugins } from './plugins/permissions.ts';
 
 const id = 'app.condominiumconcierge';
 
@@ -11,7 +11,7 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: id, infoPlist: { CFBundleLocalizations: ['pt-BR', 'en'] } },
+  ios: { bundleIdentifier: id, infoPlist: { ...infoPlist, CFBundleLocalizations: ['pt-BR', 'en'] } },
   android: {
     package: id,
     // Saved lists hold visitors' documents, which should not travel to a cloud backup.

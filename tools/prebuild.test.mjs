@@ -91,6 +91,7 @@ describe('a release', () => {
     const prompts = [
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ];
     assert.deepEqual(

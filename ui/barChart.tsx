@@ -18,7 +18,7 @@ const floor = 76;
 const height = floor + 18;
 const mostBarsWithValues = 14;
 
-const percent = (share: number) => `${share * 100}%` as const;
+const percent = (share: number) => `${Math.round(share * 10_000) / 100}%` as const;
 
 /** Each bar that has a value is a named button, so the buttons in turn are the chart's text equivalent. */
 export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {

@@ -1,6 +1,6 @@
 import { Accent, columnWidth, useAccentName, useColors } from '@concierge/theme';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 // `box-none` reaches a browser only through a style sheet.
@@ -35,13 +35,16 @@ export function Overlay({ title, open, onClose, children }: OverlayProps) {
       visible={open}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <GestureHandlerRootView style={styles.column}>
-          {/* In a browser the modal lies outside the elements that carry the accent. */}
-          <Accent name={accent}>{children}</Accent>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      {/* Outermost, because on Android it ignores `pointerEvents` and would swallow a tap outside. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={styles.column} onAccessibilityEscape={onClose}>
+            {/* In a browser the modal lies outside the elements that carry the accent. */}
+            <Accent name={accent}>{children}</Accent>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -17,8 +17,13 @@ function Handle() {
   );
 }
 
+interface SheetProps extends OverlayProps {
+  /** Set it around a `Select`: dragging the sheet by its content would take the touches of iOS's wheel. */
+  holdsPicker?: boolean;
+}
+
 /** A bottom sheet as tall as its content, which scrolls when it must. */
-export function Sheet({ title, open, onClose, children }: OverlayProps) {
+export function Sheet({ title, open, onClose, holdsPicker, children }: SheetProps) {
   const t = useStrings(common);
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -26,6 +31,7 @@ export function Sheet({ title, open, onClose, children }: OverlayProps) {
     <Overlay title={title} open={open} onClose={onClose}>
       <BottomSheet
         enablePanDownToClose
+        enableContentPanningGesture={!holdsPicker}
         onClose={onClose}
         topInset={insets.top + space.section}
         // Left on, the library reads the whole sheet to a screen reader as one English-named slider.

@@ -1,15 +1,20 @@
+import { common, currentLanguage } from '@concierge/i18n';
 import { fontFamilies, radius, useColors } from '@concierge/theme';
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
+import { Alert, Platform } from 'react-native';
 import { explainFailure } from './failure';
 
 export const toast = {
   done: (title: string) => void show({ title, preset: 'done', haptic: 'success', duration: 3 }),
   /** News, as opposed to the outcome of something that the resident did. */
   notice: (title: string) => void show({ title, preset: 'none', duration: 5 }),
-  /** Takes what a request threw. */
-  failed: (error: unknown) =>
-    void show({ title: explainFailure(error), preset: 'error', haptic: 'error', duration: 5 }),
+  /** Takes what a request threw. A phone's toast is one line on iOS and two seconds on Android: too little for a reason. */
+  failed(error: unknown) {
+    const title = explainFailure(error);
+    if (Platform.OS === 'web') show({ title, preset: 'error', duration: 5 });
+    else Alert.alert(common[currentLanguage()]('failure.notDone'), title);
+  },
 };
 
 const aboveTabBar = { bottom: 72 };

@@ -1,4 +1,4 @@
-import { backgroundCheck, cacheStore, forgetSharedFiles, notifications } from '@concierge/device';
+import { backgroundCheck, cacheStore, forgetFiles, notifications } from '@concierge/device';
 import { saveSignIn } from '@concierge/state';
 import { queryClient } from '../cache/queryClient';
 
@@ -10,7 +10,7 @@ export async function forgetSignIn(): Promise<void> {
     cacheStore.clear,
     notifications.dismiss,
     backgroundCheck.stop,
-    forgetSharedFiles,
+    forgetFiles,
   ];
   await Promise.allSettled(steps.map(async (step) => step()));
 }

@@ -1,6 +1,6 @@
-import { saveSignIn } from '@concierge/state';
-import { signOut } from '../generated';
+import { saveSignIn, useSession } from '@concierge/state';
 import { forgetSignIn } from './forgetSignIn';
+import { revoke } from './revocations';
 
 /** Signs in with a verified token, on a device cleared of any earlier account. */
 export async function startSession(token: string): Promise<void> {
@@ -8,8 +8,9 @@ export async function startSession(token: string): Promise<void> {
   await saveSignIn({ token, residentId: null });
 }
 
-/** Signs out here at once, online or not, and asks the server to revoke the token. */
+/** Signs out here at once, online or not, and has the token revoked as soon as the server can be reached. */
 export async function endSession(): Promise<void> {
-  signOut().catch(() => undefined);
+  const { token } = useSession.getState();
+  if (token) void revoke(token);
   await forgetSignIn();
 }

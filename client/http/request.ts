@@ -9,6 +9,8 @@ import { ApiError } from './apiError';
 export interface RequestOptions {
   /** Act for this resident record instead of the chosen one. */
   residentId?: string;
+  /** Act for this sign-in instead of the present one. */
+  token?: string;
   /** Lets the server recognise a retry. See `useIdempotencyKey`. */
   idempotencyKey?: string;
   /** In milliseconds. */
@@ -22,7 +24,7 @@ const http = axios.create();
 
 /** Sends a request as the signed-in resident. Fails with an `ApiError`, unless it was cancelled. */
 export async function send<T>(config: AxiosRequestConfig, options: RequestOptions = {}) {
-  const { token, residentId } = useSession.getState();
+  const { token = useSession.getState().token, residentId = useSession.getState().residentId } = options;
   const carriesFile = config.data instanceof FormData || config.responseType !== undefined;
   try {
     const response: AxiosResponse<T> = await http.request({
@@ -34,7 +36,7 @@ export async function send<T>(config: AxiosRequestConfig, options: RequestOption
         ...(config.data === undefined && { 'Content-Type': false }),
         ...config.headers,
         Authorization: token ? `Bearer ${token}` : undefined,
-        'X-Resident-Id': options.residentId ?? residentId ?? undefined,
+        'X-Resident-Id': residentId ?? undefined,
         'Accept-Language': pickLanguage(deviceLanguageTags()),
         'Idempotency-Key': options.idempotencyKey,
       },

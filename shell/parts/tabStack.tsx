@@ -16,7 +16,8 @@ export function TabStack() {
   const features = useFeatures();
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a drag anywhere goes back, which would end Panic's hold and a drag along a chart.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => {
         const owner = features.find(({ name }) => name === route.name.split('/')[0]);
         return (

@@ -37,6 +37,7 @@ AppState.addEventListener = (_type, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 };
 
-export function returnToForeground() {
-  for (const listener of appStateListeners) listener('active');
-}
+const enter = (state) => () => appStateListeners.forEach((listener) => listener(state));
+
+export const returnToForeground = enter('active');
+export const leaveScreen = enter('background');

@@ -32,7 +32,8 @@ export function Select<Value extends string>({
   return (
     <Column justifyContent="center" style={Platform.select({ native: { ...box, paddingHorizontal: 0 } })}>
       <Picker
-        aria-label={label}
+        // On a phone the picker passes on no `aria-` props.
+        {...Platform.select({ web: { 'aria-label': label }, default: { accessibilityLabel: label } })}
         mode="dropdown"
         selectedValue={value}
         onValueChange={(picked) => onChange(picked)}

@@ -25,7 +25,7 @@ export function DirectionFilter({ value, onChange }: DirectionFilterProps) {
         label={value ? directionNames[value][language] : t('direction')}
         onPress={() => setOpen(true)}
       />
-      <Sheet title={t('direction')} open={open} onClose={close}>
+      <Sheet holdsPicker title={t('direction')} open={open} onClose={close}>
         <Select<Direction | 'both'>
           label={t('direction')}
           options={[{ value: 'both', label: t('both') }, ...options]}

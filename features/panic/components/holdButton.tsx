@@ -57,6 +57,7 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
         // A shaking hand must not end the hold, nor a browser's long-press menu, which this handler keeps shut.
         onLongPress={haptics.tap}
         cancelable={false}
+        blockNativeResponder
         pressRetentionOffset={80}
         feedback="shrink"
         style={{

@@ -39,7 +39,7 @@ export function SendQr({ visitor }: { visitor: Visitor }) {
   return (
     <>
       <Button icon={faQrcode} label={t('qr.send')} disabled={!online} onPress={show} />
-      <Sheet title={t('qr.title')} open={open} onClose={close}>
+      <Sheet holdsPicker title={t('qr.title')} open={open} onClose={close}>
         {areas.length > 0 && (
           <FieldFrame label={t('qr.area')}>
             <Select

@@ -1,33 +1,19 @@
 import { useListVisitorsInfinite } from '@concierge/client';
-import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { links, type VisitorStatus, visitorStatuses } from '@concierge/rules';
-import { Button, Chip, ChipRow, List, Screen } from '@concierge/ui';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { AddButton, Chip, ChipRow, List, Screen, useAddAction } from '@concierge/ui';
 import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { VisitorCard } from '../components/visitorCard';
 import { strings } from '../strings';
 
 export function VisitorsScreen() {
   const t = useStrings(strings);
-  const online = useOnline();
+  const add = useAddAction(t('add'), links.newVisitor);
   const [status, setStatus] = useState<VisitorStatus>();
   const query = useListVisitorsInfinite({ status });
   return (
-    <Screen
-      title={t('title')}
-      scroll={false}
-      footer={
-        <Button
-          icon={faPlus}
-          label={t('add')}
-          disabled={!online}
-          onPress={() => router.push(links.newVisitor)}
-        />
-      }
-    >
+    <Screen title={t('title')} scroll={false} action={<AddButton {...add} />}>
       <List
         query={query}
         keyOf={({ id }) => id}
@@ -48,6 +34,7 @@ export function VisitorsScreen() {
           icon: faUserGroup,
           title: t(status ? 'empty.filtered' : 'empty.title'),
           body: t('empty.body'),
+          action: add,
         }}
       />
     </Screen>
