@@ -59,6 +59,7 @@ catalog:
   csv-parse: 7.0.3
   csv-stringify: 6.9.0
   ensure-string: 2.0.0
+  esbuild: 0.28.2
   eslint: 9.39.5
   eslint-config-expo: 58.0.4
   expo: 58.1.5
@@ -133,4 +134,5 @@ minimumReleaseAgeExclude:
   - zod@4.7.3
 
 patchedDependencies:
+  '@react-native-community/netinfo@12.0.1': patches/@react-native-community__netinfo@12.0.1.patch
   '@shopify/flash-list@2.3.3': patches/@shopify__flash-list@2.3.3.patch

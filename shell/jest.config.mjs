@@ -2,6 +2,12 @@ import { createRequire } from 'node:module';
 
 const { resolve } = createRequire(import.meta.url);
 
+/** Matches the files of these packages, and not of the packages that they depend on. */
+const inPackages = (...names) => `/node_modules/(${names.join('|')})/(?!.*node_modules)`;
+
+/** Flow, `jest.mock` calls and worklets need Babel. */
+const needsBabel = inPackages('react-native', '@react-native', '@react-native-picker', 'jest-expo');
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['shell', 'features', 'ui', 'client', 'state', 'device', 'i18n'].map(
@@ -21,12 +27,21 @@ const project = (platform) => ({
   },
   // Many of the libraries ship ES modules only, so all are compiled but these, which are large and need no help.
   transformIgnorePatterns: [
-    '/node_modules/(@babel|@react-native/babel-preset|axios|react|react-reconciler|libphonenumber-js|zod)/(?!.*node_modules)',
+    inPackages(
+      '@babel',
+      '@react-native/babel-preset',
+      'axios',
+      'react',
+      'react-reconciler',
+      'libphonenumber-js',
+      'zod',
+      'lodash',
+    ),
   ],
   transform: {
-    '\\.mjs$': [
-      createRequire(resolve('jest-expo/package.json')).resolve('babel-jest'),
-      { presets: [resolve('babel-preset-expo')] },
+    [`^(?!.*${needsBabel}).*/node_modules/.*\\.[cm]?[jt]sx?$`]: [
+      '<rootDir>/testing/quickTransform.cjs',
+      { platform },
     ],
   },
 });

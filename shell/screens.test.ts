@@ -1,5 +1,6 @@
-import { links } from '@concierge/rules';
+import { addDays, dayOf, defaultTimeZone, links } from '@concierge/rules';
 import { openApp, startApp } from '@testing/app';
+import { expectFitForPhone } from '@testing/fitForPhone';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 
@@ -28,6 +29,36 @@ beforeAll(async () => {
   await server.reportBattery(condominium, [
     { serial: made.remote.serial, at: new Date().toISOString(), battery_pct: 15 },
   ]);
+  await server.provider.post(`/condominiums/${condominium.id}/access-events`, {
+    events: [
+      {
+        id: 'arrival',
+        unit_id: unit.id,
+        visitor_id: made.visitor.id,
+        direction: 'in',
+        at: new Date().toISOString(),
+        gate: 'Side gate',
+        method: 'qr',
+      },
+    ],
+  });
+  await server.put('incident-reports', {
+    condominium_id: condominium.id,
+    title: 'Lift stopped',
+    body: 'It runs again.',
+    occurred_at: new Date().toISOString(),
+  });
+  made.vehicle = (await server.addVehicle(made.resident)).body;
+  made.area = await server.addCommonArea(condominium);
+  const starts_at = `${addDays(dayOf(Date.now(), defaultTimeZone), 3)}T18:00`;
+  made.reservation = (await made.api.post('/reservations', { area_id: made.area.id, starts_at })).body;
+  made.occurrence = (
+    await made.api.post('/occurrences', {
+      type: 'suggestion',
+      subject: 'Bicycle rack',
+      body: 'Could it have a roof?',
+    })
+  ).body;
 });
 
 /** Each screen's name, its link, and a text that shows only once it has drawn its data. */
@@ -46,18 +77,43 @@ const screens = [
   ['Visitor', () => links.visitor(made.visitor.id), '123456789'],
   ['New visitor', () => links.newVisitor, 'Valid until'],
   ['Edit visitor', () => links.editVisitor(made.visitor.id), '31 December 2099'],
+  ['Entries', () => links.entries, /Side gate/],
+  ['Visits', () => links.reports, /Side gate/],
+  ['Visits by visitor', () => `${links.reports}?view=visitors`, 'João Pereira'],
+  ['Incidents', () => `${links.reports}?tab=incidents`, 'Lift stopped'],
+  ['Visitor report', () => links.visitorReport(made.visitor.id), /Side gate/],
+  ['Occurrences', () => links.occurrences, 'Bicycle rack'],
+  ['Occurrence', () => links.occurrence(made.occurrence.id), 'Could it have a roof?'],
+  ['New occurrence', () => links.newOccurrence, 'Gallery'],
+  ['Reservations', () => links.reservations, 'Confirmed'],
+  ['Reservation', () => links.reservation(made.reservation.id), 'Cancel reservation'],
+  ['Common areas', () => links.newReservation, 'Salão de festas'],
+  ['Booking', () => links.bookArea(made.area.id), 'Confirm reservation'],
+  ['Vehicles', () => links.vehicles, /ABC1D23/],
+  ['Vehicle', () => links.vehicle(made.vehicle.id), 'Prata'],
+  ['New vehicle', () => links.newVehicle, 'Make'],
+  ['Edit vehicle', () => links.editVehicle(made.vehicle.id), 'Make'],
+  ['Not found', () => '/nowhere', 'Go to Home'],
   ['Profile', () => links.profile, 'Low remote battery'],
 ];
 
 test.each(screens)('%s renders', async (_name, link, text) => {
   await openApp(made.resident, link());
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+  expectFitForPhone();
+});
+
+test('the list above has every link', () => {
+  const shape = (link) => link.replace(/[\da-f-]{36}|janitor/, ':id');
+  const all = Object.values(links).map((link) => (typeof link === 'string' ? link : link(':id')));
+  expect(screens.map(([, link]) => shape(link()))).toEqual(expect.arrayContaining(all));
 });
 
 test('The QR pass of a visitor renders', async () => {
   await openApp(made.resident, links.visitor(made.visitor.id));
   await fireEvent.press(await screen.findByRole('button', { name: 'Send QR' }));
   expect(await screen.findByLabelText('QR code for João Pereira')).toBeOnTheScreen();
+  expectFitForPhone();
 });
 
 test('Sign-in renders', async () => {
