@@ -58,6 +58,7 @@ catalog:
   commander: 15.1.0
   csv-parse: 7.0.3
   csv-stringify: 6.9.0
+  dataloader: 2.2.3
   ensure-string: 2.0.0
   esbuild: 0.28.2
   eslint: 9.39.5
@@ -92,6 +93,7 @@ catalog:
   jsqr: 1.4.0
   kysely: 0.29.10
   libphonenumber-js: 1.13.19
+  lru-cache: 11.6.10
   luxon: 3.7.2
   nodemailer: 11.4.4
   orval: 8.48.0

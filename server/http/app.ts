@@ -7,7 +7,7 @@ import { audiences, type Context } from '../context.ts';
 import * as features from '../features/index.ts';
 import { describeRoute, applyContract } from './contract.ts';
 import { notFound, sendError } from './errors.ts';
-import { guards } from './guards.ts';
+import { createGuards } from './guards.ts';
 import { logSerializers } from './logging.ts';
 import { closeSockets, drainOnClose } from './shutdown.ts';
 import { refusePlainHttp, type Transport } from './transport.ts';
@@ -59,6 +59,7 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
     return { status: 'ok' };
   });
 
+  const guards = createGuards(context);
   for (const [name, feature] of Object.entries(features))
     for (const audience of audiences) {
       const addRoutes = feature[audience];
@@ -69,7 +70,7 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
             route.schema = describeRoute(route.schema, name, audience);
           });
           routes.addHook('onRequest', async (request) => {
-            await guards[audience](request, context);
+            await guards[audience](request);
           });
           await addRoutes(routes.withTypeProvider<ZodTypeProvider>(), context);
         },

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
 import { type Expression, sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
@@ -37,21 +38,38 @@ export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-/** Asks the database on every request, so a sign-out, a move-out or a suspension holds from the next one. */
-async function signIn(request: FastifyRequest, db: Db) {
-  const records = await sessionRecords(db)
-    .select(['residents.id', 'residents.unit_id', 'residents.moved_in_on'])
-    .select(['units.label as unit_label', 'units.condominium_id'])
-    .select(['condominiums.time_zone', 'condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
-    .where('sessions.token_hash', '=', hashSecret(bearerToken(request)))
-    .execute();
+/**
+ * Asks the database on every request, so a sign-out, a move-out or a suspension holds from the next one. Nothing is
+ * remembered, but requests that arrive together share one query.
+ */
+function signInReader(db: Db) {
+  return new DataLoader(
+    async (hashes: readonly string[]) => {
+      const rows = await sessionRecords(db)
+        .select(['sessions.token_hash', 'residents.id', 'residents.unit_id', 'residents.moved_in_on'])
+        .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
+        .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
+        // The subquery hides the list's length, or PostgreSQL would plan anew for each.
+        .where(sql<boolean>`token_hash = any((select ${hashes}::text[])::text[])`)
+        .execute();
+      const byHash = Map.groupBy(rows, ({ token_hash }) => token_hash);
+      return hashes.map((hash) => byHash.get(hash) ?? []);
+    },
+    { cache: false, batchScheduleFn: (read) => setImmediate(read) },
+  );
+}
+
+type SignInReader = ReturnType<typeof signInReader>;
+
+async function signIn(request: FastifyRequest, reader: SignInReader) {
+  const records = await reader.load(hashSecret(bearerToken(request)));
   if (!records[0]) throw unauthenticated();
   request.session = { id: records[0].session_id, identifier: records[0].identifier };
   return records;
 }
 
-async function pickResident(request: FastifyRequest, db: Db) {
-  const records = await signIn(request, db);
+async function pickResident(request: FastifyRequest, reader: SignInReader) {
+  const records = await signIn(request, reader);
   const enabled = records.filter(({ status }) => status === 'active');
   const chosen = request.headers['x-resident-id']?.toString().toLowerCase();
   if (!chosen && records.length > 1 && enabled.length > 0)
@@ -69,9 +87,12 @@ export function checkProviderKey(key: string, { providerKey }: Context): void {
   if (hashSecret(key) !== hashSecret(providerKey)) throw unauthenticated();
 }
 
-export const guards: Record<Audience, (request: FastifyRequest, context: Context) => unknown> = {
-  anyone: () => {},
-  account: (request, { db }) => signIn(request, db),
-  resident: (request, { db }) => pickResident(request, db),
-  provider: (request, context) => checkProviderKey(bearerToken(request), context),
-};
+export function createGuards(context: Context): Record<Audience, (request: FastifyRequest) => unknown> {
+  const reader = signInReader(context.db);
+  return {
+    anyone: () => {},
+    account: (request) => signIn(request, reader),
+    resident: (request) => pickResident(request, reader),
+    provider: (request) => checkProviderKey(bearerToken(request), context),
+  };
+}

@@ -25,34 +25,52 @@ export function readCursor<Position>(
   }
 }
 
+export const writeCursor = (position: unknown[] | null | undefined) =>
+  position ? Buffer.from(JSON.stringify(position)).toString('base64url') : null;
+
 /** Makes a page of rows that were fetched with `limit + 1`. */
 export function toPage<Row>(rows: Row[], limit: number, positionOf: (row: Row) => unknown[]) {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  return {
-    items,
-    next_cursor: last ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null,
-  };
+  return { items, next_cursor: writeCursor(last && positionOf(last)) };
 }
 
 export const timeAndId = z.tuple([instantField, idField]);
 
-/** One page of a query, newest first by a time column, with ties broken by an id column. Select both. */
-export async function newestFirst<Schema, From extends keyof Schema, Row>(
+/** A time column, and the id column that breaks its ties. */
+export type SortColumns<Schema, From extends keyof Schema> = [
+  time: StringReference<Schema, From>,
+  id: StringReference<Schema, From>,
+];
+
+/** The name that a column has in a result. */
+export const selectedAs = (column: string) => column.slice(column.indexOf('.') + 1);
+
+/** Narrows a query to one page, newest first, and one row more, which shows whether another page follows. */
+export function pageQuery<Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
-  columns: [time: StringReference<Schema, From>, id: StringReference<Schema, From>],
+  columns: SortColumns<Schema, From>,
   { cursor, limit }: Paging,
 ) {
   const after = readCursor(cursor, timeAndId);
-  const key = sql.join(columns.map((column) => sql.ref(column)));
+  const [time, id] = [sql.ref(columns[0]), sql.ref(columns[1])];
   const rest = after
-    ? query.where(sql<boolean>`(${key}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`)
+    ? query.where(sql<boolean>`(${time}, ${id}) < (${after[0]}::timestamptz, ${after[1]}::uuid)`)
     : query;
-  const rows = await rest
-    .orderBy(sql.ref(columns[0]), 'desc')
-    .orderBy(sql.ref(columns[1]), 'desc')
-    .limit(limit + 1)
-    .execute();
-  const names = columns.map((column) => column.slice(column.indexOf('.') + 1));
-  return toPage(rows, limit, (row) => names.map((name) => (row as Record<string, unknown>)[name]));
+  return rest
+    .orderBy(time, 'desc')
+    .orderBy(id, 'desc')
+    .limit(limit + 1);
+}
+
+/** One page of a query, newest first. Select both columns. */
+export async function newestFirst<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  columns: SortColumns<Schema, From>,
+  paging: Paging,
+) {
+  const rows = await pageQuery(query, columns, paging).execute();
+  return toPage(rows, paging.limit, (row) =>
+    columns.map((column) => (row as Record<string, unknown>)[selectedAs(column)]),
+  );
 }

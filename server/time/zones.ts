@@ -1,4 +1,5 @@
 import type { Day } from '@concierge/rules';
+import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
 import type { CurrentResident } from '../context.ts';
 
@@ -11,9 +12,15 @@ export function resolveInstant(text: string, zone: string): Date {
   return /(Z|[+-]\d\d:\d\d)$/.test(iso) ? new Date(iso) : DateTime.fromISO(iso, { zone }).toJSDate();
 }
 
+/** Every report asks for the same few days, and working one out is slow. */
+const dayStarts = new LRUCache<string, number, { day: Day; zone: string }>({
+  max: 10_000,
+  memoMethod: (_key, _stale, { context: { day, zone } }) => DateTime.fromISO(day, { zone }).toMillis(),
+});
+
 /** The first instant of a local day, which is not midnight on a day when summer time began. */
 export function startOfDay(day: Day, zone: string): Date {
-  return DateTime.fromISO(day, { zone }).toJSDate();
+  return new Date(dayStarts.memo(`${day} ${zone}`, { context: { day, zone } }));
 }
 
 /** The instant from which a resident may see the unit's past. */

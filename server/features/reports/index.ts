@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
+import { jsonPageSender } from '../../http/jsonPage.ts';
 import { languageOf } from '../../http/language.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, pagingQuery } from '../../http/paging.ts';
 import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';
 import { pageOfPeople } from './people.ts';
 import { exportQuery, filterQuery, personShape, summaryShape, visitShape } from './shapes.ts';
-import { describeVisit, selectVisits, summarize } from './visits.ts';
+import { selectDatedVisits, summarize } from './visits.ts';
 
 const pagedFilterQuery = filterQuery.extend(pagingQuery.shape);
 const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };
@@ -14,6 +15,7 @@ const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };
 export const reports: Feature = {
   resident(routes, context) {
     const { db } = context;
+    const sendVisits = jsonPageSender(db, visitShape);
 
     routes.get(
       '/visit-records',
@@ -25,14 +27,9 @@ export const reports: Feature = {
           response: { 200: listOf(visitShape) },
         },
       },
-      async ({ query, resident }) => {
-        const filter = await readFilter(context, resident, query);
-        const page = await newestFirst(
-          selectVisits(db, filter, query.cursor),
-          ['arrived_at', 'visits.id'],
-          query,
-        );
-        return { ...page, items: page.items.map((visit) => describeVisit(visit, filter)) };
+      async ({ query, resident }, reply) => {
+        const visits = selectDatedVisits(db, await readFilter(context, resident, query), query.cursor);
+        return sendVisits(reply, visits, ['arrived_at', 'visits.id'], query);
       },
     );
 

@@ -35,7 +35,6 @@ export const visitShape = z
     over_24_hours: z.boolean().describe('So long that it may be two missed events'),
   })
   .meta({ id: 'VisitRecord' });
-export type VisitRow = z.infer<typeof visitShape>;
 
 const openVisits = {
   inside_now: z.int(),

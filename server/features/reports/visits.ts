@@ -1,19 +1,14 @@
-import {
-  believableStayMs,
-  dayOf,
-  daysBetween,
-  longestStayMs,
-  minuteMs,
-  type VisitState,
-} from '@concierge/rules';
-import { type InferResult, sql } from 'kysely';
+import { believableStayMs, type Day, longestStayMs, minuteMs, type VisitState } from '@concierge/rules';
+import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { withinRange } from '../../http/dateRange.ts';
 import { historyStart } from '../../time/zones.ts';
 import type { Filter } from './filter.ts';
-import type { Summary, VisitRow } from './shapes.ts';
+import type { Summary } from './shapes.ts';
 
 const minutes = sql<number | null>`floor(date_part('epoch', left_at - arrived_at) / 60)::int`;
+
+const isLongStay = sql<boolean>`(${minutes} > ${sql.lit(believableStayMs / minuteMs)}) is true`;
 
 const isInside = ({ now }: Filter) =>
   sql`left_at is null and not followed and arrived_at > ${new Date(now.getTime() - believableStayMs)}`;
@@ -37,30 +32,34 @@ export function matchingVisits(db: Db, filter: Filter, cursor?: string) {
     .where(filter.people);
 }
 
+const localDay = (instant: RawBuilder<unknown>, { resident }: Filter) =>
+  sql`(${instant} at time zone ${resident.time_zone})::date`;
+
+const countedDay = (filter: Filter) =>
+  sql<Day>`greatest(${localDay(sql`arrived_at`, filter)}, ${filter.from}::date)`;
+
+/** An exit at exactly midnight does not reach into the new day. */
+function nights(filter: Filter) {
+  const lastMoment = sql`case when ${isInside(filter)} then ${filter.now} else left_at - interval '1 millisecond' end`;
+  return sql<number>`greatest(0, ${localDay(lastMoment, filter)} - ${localDay(sql`arrived_at`, filter)})`;
+}
+
 export const selectVisits = (db: Db, filter: Filter, cursor?: string) =>
   matchingVisits(db, filter, cursor)
     .select(['visits.id', 'visitor_id', 'person_id', 'person_name as visitor_name', 'arrived_at', 'left_at'])
     .select(['arrival_gate', 'arrival_method', 'departure_gate', 'departure_method'])
-    .select([stateOf(filter).as('state'), minutes.as('minutes')]);
+    .select([
+      stateOf(filter).as('state'),
+      minutes.as('minutes'),
+      sql<boolean>`arrived_at < ${filter.start}`.as('began_before_range'),
+      isLongStay.as('over_24_hours'),
+    ]);
 
 export type StoredVisit = InferResult<ReturnType<typeof selectVisits>>[number];
 
-export const isLongStay = ({ minutes }: StoredVisit) => (minutes ?? 0) * minuteMs > believableStayMs;
-
-/** Adds where the visit falls in the calendar. */
-export function describeVisit(visit: StoredVisit, { resident, from, now }: Filter): VisitRow {
-  const arrivalDay = dayOf(visit.arrived_at, resident.time_zone);
-  // An exit at exactly midnight does not reach into the new day.
-  const lastMoment = visit.left_at ? Date.parse(visit.left_at) - 1 : now;
-  const lastDay = visit.state === 'no_exit' ? arrivalDay : dayOf(lastMoment, resident.time_zone);
-  return {
-    ...visit,
-    day: arrivalDay < from ? from : arrivalDay,
-    began_before_range: arrivalDay < from,
-    nights: Math.max(0, daysBetween(arrivalDay, lastDay)),
-    over_24_hours: isLongStay(visit),
-  };
-}
+/** The same, with where each falls in the calendar. */
+export const selectDatedVisits = (db: Db, filter: Filter, cursor?: string) =>
+  selectVisits(db, filter, cursor).select([countedDay(filter).as('day'), nights(filter).as('nights')]);
 
 /** The matching visits, with what totals need of each. */
 export const countedVisits = (db: Db, filter: Filter) =>
@@ -69,9 +68,7 @@ export const countedVisits = (db: Db, filter: Filter) =>
     'arrived_at',
     stateOf(filter).as('state'),
     minutes.as('minutes'),
-    sql`greatest((arrived_at at time zone ${filter.resident.time_zone})::date, ${filter.from}::date)`.as(
-      'day',
-    ),
+    countedDay(filter).as('day'),
   ]);
 
 export const stateCounts = sql`count(*) filter (where state = 'inside') as inside_now,

@@ -12,7 +12,7 @@ import {
 } from '@concierge/rules';
 import type { Filter } from '../filter.ts';
 import type { PersonRow } from '../shapes.ts';
-import { isLongStay, type StoredVisit } from '../visits.ts';
+import type { StoredVisit } from '../visits.ts';
 import { type Cell, sum, type Table } from './table.ts';
 import { speaker } from './wording.ts';
 
@@ -25,7 +25,7 @@ function sheetTime(instant: string | null, zone: string) {
 
 export function visitsTable(
   rows: StoredVisit[],
-  { resident, start }: Filter,
+  { resident }: Filter,
   language: Language,
 ): Table<StoredVisit> {
   const say = speaker(language);
@@ -36,7 +36,7 @@ export function visitsTable(
     detail: `${gate} · ${method(used)}`,
   });
   const notes = (visit: StoredVisit) =>
-    [isLongStay(visit) && longStayName[language], new Date(visit.arrived_at) < start && say('beganEarlier')]
+    [visit.over_24_hours && longStayName[language], visit.began_before_range && say('beganEarlier')]
       .filter(Boolean)
       .join(' · ');
 
@@ -48,7 +48,7 @@ export function visitsTable(
       minutes: sum(rows, ({ minutes }) => minutes),
       insideNow: sum(rows, ({ state }) => state === 'inside'),
       noExit: sum(rows, ({ state }) => state === 'no_exit'),
-      hasLongStay: rows.some(isLongStay),
+      hasLongStay: rows.some(({ over_24_hours }) => over_24_hours),
     },
     pdf: [
       { title: say('visitor'), share: 0.255, cell: (visit) => ({ text: visit.visitor_name }) },
@@ -72,7 +72,7 @@ export function visitsTable(
         cell: (visit) => ({
           text: visit.minutes === null ? '–' : formatMinutes(visit.minutes),
           detail: notes(visit),
-          tone: isLongStay(visit) ? 'warning' : undefined,
+          tone: visit.over_24_hours ? 'warning' : undefined,
         }),
       },
     ],
