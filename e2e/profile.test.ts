@@ -13,7 +13,7 @@ test('Save changes the name, and a new phone and e-mail each after its code', as
 }) => {
   const email = `new.${home.resident.email}`;
   await openApp(home.resident, links.profile);
-  await expect(shown(page, home.resident.document)).toBeVisible();
+  await expect(shown(page, '123.456.789-00')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(3);
   await expectAccessible(page);
 

@@ -53,3 +53,8 @@ export function formatMinutes(minutes: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 }
+
+/** Eleven digits take a CPF's punctuation. Other documents have no one form, and stay as they are. */
+export function formatDocument(stored: string): string {
+  return stored.replace(/^(\d{3})(\d{3})(\d{3})(\d{2})$/, '$1.$2.$3-$4');
+}

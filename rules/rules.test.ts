@@ -4,6 +4,7 @@ import {
   documentField,
   explainFields,
   formatDay,
+  formatDocument,
   formatMinutes,
   instantField,
   line,
@@ -65,6 +66,13 @@ test("days and times are the condominium's", () => {
     '2026-02-01',
     '2026-12-31',
   ]);
+});
+
+test('a CPF is shown with its punctuation, which the field drops again', () => {
+  const stored = ['52998224725', '339027481', 'FZ123456789', '529982247250'];
+  const shown = stored.map(formatDocument);
+  expect(shown).toEqual(['529.982.247-25', ...stored.slice(1)]);
+  expect(shown.map((text) => documentField.parse(text))).toEqual(stored);
 });
 
 test('dates and lengths are worded in both languages', () => {

@@ -1,5 +1,6 @@
 import { useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
+import { formatDocument } from '@concierge/rules';
 import { Column, Group, SubmitButton, TextField, ValueRow } from '@concierge/ui';
 import { strings } from '../strings';
 import { useDetailsForm } from '../useDetailsForm';
@@ -30,7 +31,7 @@ export function DetailsForm() {
         autoCorrect={false}
       />
       <Group>
-        <ValueRow label={t('document.label')} detail={t('document.note')} value={document} />
+        <ValueRow label={t('document.label')} detail={t('document.note')} value={formatDocument(document)} />
       </Group>
       <SubmitButton form={form} />
       {pending && <CodeSheet key={pending.identifier} {...pending} />}

@@ -1,5 +1,5 @@
 import type { Visitor } from '@concierge/client';
-import { formatPhone } from '@concierge/rules';
+import { formatDocument, formatPhone } from '@concierge/rules';
 import { Group, StatusWord, ValueRow } from '@concierge/ui';
 import { useVisitorWords } from '../useVisitorWords';
 
@@ -15,7 +15,7 @@ export function VisitorFacts({ visitor }: { visitor: Visitor }) {
       </Group>
       <Group title={t('one')}>
         <ValueRow label={t('name')} value={visitor.name} />
-        <ValueRow label={t('document')} value={visitor.document} />
+        <ValueRow label={t('document')} value={formatDocument(visitor.document)} />
         {visitor.phone && <ValueRow label={t('phone')} value={formatPhone(visitor.phone)} />}
       </Group>
     </>
