@@ -7,7 +7,8 @@ const surfaces = {
     text: '#17171A',
     muted: '#5B5B64',
     good: '#17703A',
-    warning: '#8F4E00',
+    warning: '#A34400',
+    battery: '#DE6400',
     danger: '#B9232B',
     onAccent: '#FFFFFF',
     scrim: '#00000066',
@@ -21,6 +22,7 @@ const surfaces = {
     muted: '#A8A8B1',
     good: '#5FD38A',
     warning: '#FFB84D',
+    battery: '#FFB84D',
     danger: '#FF8F8A',
     onAccent: '#000000',
     scrim: '#000000B3',
@@ -29,7 +31,7 @@ const surfaces = {
 
 const accents = {
   purple: { light: '#7A3DB8', dark: '#C79BF2' },
-  amber: { light: '#8F4E00', dark: '#FFB84D' },
+  amber: { light: '#A34400', dark: '#FFB84D' },
   blue: { light: '#0D5DB0', dark: '#6FB7FF' },
   teal: { light: '#066D66', dark: '#45D0BF' },
   indigo: { light: '#4550C4', dark: '#A3ADFF' },

@@ -7,6 +7,7 @@ import { useDates } from './dates';
 import { Icon } from './icon';
 import { Card, Column, Row } from './layout';
 import { Text } from './text';
+import { useLargeText } from './textRoom';
 import { Touchable } from './touchable';
 
 /** A quiet heading over a group or a run of cards. */
@@ -55,15 +56,16 @@ export function AgendaCard(props: AgendaCardProps) {
   const { title, detail, detailLines, time, status, leading, unread, onPress, children } = props;
   const t = useStrings(common);
   const colors = useColors();
+  const largeText = useLargeText();
   const content = (
     <Row gap="inner">
-      {leading}
+      {!!leading && !largeText && <Column alignSelf={time ? 'flex-start' : 'center'}>{leading}</Column>}
       <Column flex={1} gap={2}>
-        <Row gap="gap" alignItems="flex-start">
-          <Text kind="title" flex={1}>
+        <Row columnGap="gap" alignItems="flex-start" flexWrap={largeText ? 'wrap' : 'nowrap'}>
+          <Text kind="title" flexGrow={1}>
             {title}
           </Text>
-          <Row gap={6} minHeight={22}>
+          <Row gap={6} minHeight={time || unread ? 22 : 0} maxWidth="100%">
             {!!time && <Text kind="detail">{time}</Text>}
             {unread && (
               <Column

@@ -4,6 +4,7 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { Icon, type IconDefinition } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
+import { useLargeText } from './textRoom';
 import { Touchable } from './touchable';
 
 interface BannerProps {
@@ -15,21 +16,25 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'accent', icon, action }: BannerProps) {
   const grave = tone === 'danger' || tone === 'warning';
+  const largeText = useLargeText();
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      gap={10}
+      columnGap={10}
+      flexWrap={largeText ? 'wrap' : 'nowrap'}
       paddingHorizontal="inner"
       borderRadius="control"
       backgroundColor={`${tone}Tint`}
     >
-      <Icon icon={icon ?? (grave ? faCircleExclamation : faCircleInfo)} size={16} color={tone} />
-      <Text kind="detail" color="text" flex={1} paddingVertical="inner">
+      {!largeText && (
+        <Icon icon={icon ?? (grave ? faCircleExclamation : faCircleInfo)} size={16} color={tone} />
+      )}
+      <Text kind="detail" color="text" flexGrow={1} paddingVertical="inner">
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={{ maxWidth: '40%' }}>
+        <Touchable onPress={() => action.onPress()} style={{ maxWidth: largeText ? '100%' : '40%' }}>
           <Text kind="label" textDecorationLine="underline" textAlign="center">
             {action.label}
           </Text>

@@ -15,7 +15,7 @@ export interface Bar {
 
 const top = 16;
 const floor = 76;
-const height = floor + 18;
+const height = floor + 20;
 const mostBarsWithValues = 14;
 
 const percent = (share: number) => `${Math.round(share * 10_000) / 100}%` as const;
@@ -30,7 +30,7 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
   const type = { fill: colors.muted, fontFamily: fontFamilies.regular, fontSize: 12 };
   const placed = bars.map((bar, index) => {
     const middle = (index + 0.5) * slot;
-    const rise = Math.max(4, ((floor - top) * bar.value) / most);
+    const rise = Math.max(bar.value ? 7 : 4, ((floor - top) * bar.value) / most);
     // A bar takes half of an empty neighbour's room, since a month's bars are thin.
     const [before, after] = [index - 1, index + 1].map((beside) =>
       bars[beside]?.value === 0 ? slot : slot / 2,
@@ -50,16 +50,16 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
               </SvgText>
             </>
           )}
-          <Line x1="0" x2="100%" y1={floor} y2={floor} stroke={colors.hairline} />
-          {filled.map(({ middle, rise }, index) => (
+          {/* An empty day keeps a grey stub, so that the days can be counted off. */}
+          {placed.map(({ value, middle, rise }, index) => (
             <Rect
               key={index}
               x={percent(middle - width / 2)}
               y={floor - rise}
               width={percent(width)}
               height={rise}
-              rx={3}
-              fill={colors.accent}
+              rx={value ? 3 : 2}
+              fill={value ? colors.accent : colors.hairline}
             />
           ))}
           {valued &&

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Icon, type IconDefinition } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
+import { useLargeText } from './textRoom';
 import { Touchable } from './touchable';
 
 const variants = {
@@ -24,6 +25,7 @@ export interface ButtonProps {
 
 export function Button({ label, onPress, variant = 'primary', icon, busy, disabled }: ButtonProps) {
   const colors = useColors();
+  const largeText = useLargeText();
   const look: { ink: ColorName; ground?: ColorName } = variants[variant];
   const ink = disabled ? 'muted' : look.ink;
   return (
@@ -46,7 +48,7 @@ export function Button({ label, onPress, variant = 'primary', icon, busy, disabl
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon icon={icon} size={16} color={ink} />
+        icon && !largeText && <Icon icon={icon} size={16} color={ink} />
       )}
       <Text kind="title" color={ink} textAlign="center">
         {label}

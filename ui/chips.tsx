@@ -28,6 +28,7 @@ export function Chip({ label, onPress, selected = false, opens, icon, disabled }
       accessibilityState={{ selected }}
       aria-pressed={opens ? undefined : selected}
       disabled={disabled}
+      style={{ paddingVertical: space.tight }}
       onPress={() => {
         haptics.select();
         onPress();
@@ -43,7 +44,7 @@ export function Chip({ label, onPress, selected = false, opens, icon, disabled }
         opacity={disabled ? 0.5 : 1}
       >
         {icon && <Icon icon={icon} size={13} color={ink} />}
-        <Text kind="label" color={ink}>
+        <Text kind="label" color={ink} paddingVertical={2}>
           {label}
         </Text>
         {opens && <Icon icon={faChevronDown} size={11} color={ink} />}

@@ -11,6 +11,11 @@ function luminance(hex, under = hex) {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b;
 }
 
+function contrast(ink, ground, under = ground) {
+  const both = [luminance(ink) + 0.05, luminance(ground, under) + 0.05];
+  return Math.max(...both) / Math.min(...both);
+}
+
 const inks = ['text', 'muted', 'good', 'warning', 'danger', 'accent'];
 const pairs = [
   ...inks.flatMap((ink) => ['page', 'card', 'fill'].map((ground) => [ink, ground])),
@@ -24,11 +29,18 @@ test.each(['light', 'dark'])('text has AA contrast in the %s theme, with every a
     const colors = paletteOf(scheme, accent);
     return pairs.flatMap(([ink, ground]) =>
       ['page', 'card'].flatMap((under) => {
-        const both = [luminance(colors[ink]) + 0.05, luminance(colors[ground], colors[under]) + 0.05];
-        const ratio = Math.max(...both) / Math.min(...both);
+        const ratio = contrast(colors[ink], colors[ground], colors[under]);
         return ratio < 4.5 ? `${accent}: ${ink} on ${ground} over ${under} is ${ratio.toFixed(2)}` : [];
       }),
     );
   });
   expect(faint).toEqual([]);
 });
+
+test.each(['light', 'dark'])(
+  'the battery gauge stands out 3 to 1 from its card in the %s theme',
+  (scheme) => {
+    const { battery, card } = paletteOf(scheme);
+    expect(contrast(battery, card)).toBeGreaterThan(3);
+  },
+);

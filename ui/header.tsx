@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useTextRoom } from './textRoom';
 
 export interface HeaderProps {
   title: string;
@@ -23,30 +24,35 @@ export function goBack(): void {
   else router.replace(links.home);
 }
 
+/** About the width of one letter of a large title. */
+const letterWidth = 18;
+
 /** Drawn here, since the native header has large titles on iOS only. */
 export function Header({ title, subtitle, large, action, onBack = goBack }: HeaderProps) {
   const t = useStrings(common);
+  // A unit's number ends its name, so a long name is set smaller instead of being cut short.
+  const fitsLarge = title.length * letterWidth < useTextRoom();
   return (
     <Row
-      minHeight={56}
+      minHeight={60}
       paddingLeft={large ? 'margin' : 'tight'}
       paddingRight="inner"
-      paddingTop={large ? 'margin' : 'tight'}
-      paddingBottom={large ? 'gap' : 'tight'}
+      paddingTop={large ? 'margin' : 'gap'}
+      paddingBottom="gap"
     >
       {!large && <IconButton bare icon={faChevronLeft} label={t('back')} onPress={onBack} />}
       <Column flex={1} paddingRight="gap">
         <Text
-          kind={large ? 'largeTitle' : 'heading'}
+          kind={large && fitsLarge ? 'largeTitle' : 'heading'}
           role="heading"
           aria-level={1}
-          numberOfLines={2}
+          numberOfLines={large ? 3 : 2}
           maxFontSizeMultiplier={1.4}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text kind="detail" numberOfLines={1}>
+          <Text kind="detail" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}

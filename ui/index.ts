@@ -36,6 +36,7 @@ export * from './segments';
 export * from './sheet';
 export * from './states';
 export * from './text';
+export * from './textRoom';
 export * from './tile';
 export * from './toast';
 export * from './touchable';

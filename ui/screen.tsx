@@ -1,6 +1,6 @@
 import { space, useColors } from '@concierge/theme';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 import { Column } from './layout';
@@ -40,7 +40,13 @@ export function Screen({ title, scroll = true, footer, children, ...header }: Sc
         {title !== undefined && <Header title={title} {...header} />}
         {scroll ? <Page>{children}</Page> : children}
         {footer && (
-          <Column paddingHorizontal="margin" paddingVertical="inner" gap="gap">
+          <Column
+            paddingHorizontal="margin"
+            paddingVertical="inner"
+            gap="gap"
+            borderTopWidth={title === undefined ? 0 : StyleSheet.hairlineWidth}
+            borderColor="hairline"
+          >
             {footer}
           </Column>
         )}

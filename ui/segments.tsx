@@ -35,7 +35,12 @@ export function Segments<Value extends string>({ options, value, onChange }: Seg
               backgroundColor: selected ? colors.card : undefined,
             }}
           >
-            <Text kind="label" color={selected ? 'accent' : 'muted'} textAlign="center">
+            <Text
+              kind="label"
+              color={selected ? 'accent' : 'muted'}
+              textAlign="center"
+              maxFontSizeMultiplier={1.6}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -2,12 +2,13 @@ import { common, useStrings } from '@concierge/i18n';
 import { type Tone, useColors } from '@concierge/theme';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { explainFailure } from './failure';
 import { IconBadge, type IconDefinition } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
+import { useLargeText } from './textRoom';
 
 export interface EmptyStateProps {
   icon: IconDefinition;
@@ -19,18 +20,20 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, body, tone, action }: EmptyStateProps) {
+  const short = useWindowDimensions().height < 700;
+  const largeText = useLargeText();
   return (
     <Column
       flexGrow={1}
       alignItems="center"
       justifyContent="center"
       gap="margin"
-      padding="margin"
-      paddingVertical={48}
+      paddingHorizontal={largeText ? 0 : 'margin'}
+      paddingVertical={short ? 'margin' : 48}
     >
-      <IconBadge icon={icon} size={64} tone={tone} />
+      <IconBadge icon={icon} size={short ? 48 : 64} tone={tone} />
       <Column gap={6} maxWidth="100%">
-        <Text kind="heading" role="heading" aria-level={2} textAlign="center">
+        <Text kind="heading" role="heading" aria-level={2} textAlign="center" maxFontSizeMultiplier={1.7}>
           {title}
         </Text>
         {!!body && (

@@ -1,38 +1,57 @@
 import { radius, space, useColors } from '@concierge/theme';
-import type { PropsWithChildren } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { IconBadge, type IconDefinition } from './icon';
-import { Row } from './layout';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { Children, createContext, type PropsWithChildren, use } from 'react';
+import { Icon, IconBadge, type IconDefinition } from './icon';
+import { Column, Row } from './layout';
 import { Text } from './text';
+import { useLargeText, useTextRoom } from './textRoom';
 import { Touchable } from './touchable';
+
+const FillsRowContext = createContext(false);
 
 export function Tile({ icon, label, onPress }: { icon: IconDefinition; label: string; onPress: () => void }) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const wide = use(FillsRowContext);
+  const largeText = useLargeText();
   return (
     <Touchable
       feedback="shrink"
       onPress={() => onPress()}
       style={{
-        flexGrow: 1,
-        flexBasis: fontScale > 1.3 ? '100%' : '40%',
-        gap: 10,
-        padding: space.inner + 2,
+        flex: 1,
+        flexDirection: wide ? 'row' : 'column',
+        alignItems: 'center',
+        gap: wide ? space.inner : space.gap,
+        paddingVertical: space.inner + 2,
+        paddingHorizontal: wide ? space.margin : space.tight,
         borderRadius: radius.surface,
         backgroundColor: colors.card,
       }}
     >
       <IconBadge icon={icon} />
-      <Text kind="title">{label}</Text>
+      <Text kind={wide ? 'title' : 'label'} flexGrow={wide ? 1 : 0}>
+        {label}
+      </Text>
+      {wide && !largeText && <Icon icon={faChevronRight} size={13} color="muted" />}
     </Touchable>
   );
 }
 
-/** Two tiles a row, or one when the text is large. */
+/** Three tiles a row, or fewer as the room for text shrinks. The first row takes the remainder, so the last is full. */
 export function TileGrid({ children }: PropsWithChildren) {
+  const room = useTextRoom();
+  const columns = room >= 355 ? 3 : room >= 250 ? 2 : 1;
+  const tiles = Children.toArray(children);
+  const rows = [];
+  for (let end = tiles.length; end > 0; end -= columns)
+    rows.unshift(tiles.slice(Math.max(0, end - columns), end));
   return (
-    <Row flexWrap="wrap" alignItems="stretch" gap="gap">
-      {children}
-    </Row>
+    <Column gap="gap">
+      {rows.map((row, index) => (
+        <Row key={index} alignItems="stretch" gap="gap">
+          <FillsRowContext value={row.length === 1}>{row}</FillsRowContext>
+        </Row>
+      ))}
+    </Column>
   );
 }

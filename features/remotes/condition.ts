@@ -1,5 +1,5 @@
 import type { Remote } from '@concierge/client';
-import type { Tone } from '@concierge/theme';
+import type { ColorName, Tone } from '@concierge/theme';
 import type { IconDefinition } from '@concierge/ui';
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBatteryFull } from '@fortawesome/free-solid-svg-icons/faBatteryFull';
@@ -7,13 +7,13 @@ import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQua
 import { faQuestion } from '@fortawesome/free-solid-svg-icons/faQuestion';
 
 const conditions = {
-  low: { name: 'low', tone: 'warning', icon: faBatteryQuarter },
-  ok: { name: 'ok', tone: 'good', icon: faBatteryFull },
-  unheard: { name: 'unheard', tone: 'muted', icon: faQuestion },
-  retired: { name: 'retired', tone: 'muted', icon: faBan },
-} as const satisfies Record<string, { name: string; tone: Tone; icon: IconDefinition }>;
+  low: { name: 'low', tone: 'warning', paint: 'battery', icon: faBatteryQuarter },
+  ok: { name: 'ok', tone: 'good', paint: 'good', icon: faBatteryFull },
+  unheard: { name: 'unheard', tone: 'muted', paint: 'muted', icon: faQuestion },
+  retired: { name: 'retired', tone: 'muted', paint: 'muted', icon: faBan },
+} as const satisfies Record<string, { name: string; tone: Tone; paint: ColorName; icon: IconDefinition }>;
 
-/** How a remote is doing, and the colour and icon that say so. */
+/** How a remote is doing, and what says so: `tone` colours its words and icon, `paint` its gauge. */
 export function conditionOf({ retired, last_seen, low }: Remote) {
   if (retired) return conditions.retired;
   if (!last_seen) return conditions.unheard;

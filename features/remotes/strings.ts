@@ -83,7 +83,7 @@ export const strings = defineStrings('remotes', {
       serial: 'Número de série',
       never: 'Nunca',
       notSeen: 'Sem registro',
-      notBefore: 'A partir de {{when}}',
+      notBefore: 'Após {{when}}',
       nextLow: 'Na próxima leitura fraca',
     },
     chart: {

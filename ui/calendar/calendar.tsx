@@ -12,6 +12,7 @@ import { Stepper } from '../stepper';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { DayCell, DayContext, type DayOptions } from './dayCell';
+import { MarksElsewhere } from './marksElsewhere';
 import { MonthJump } from './monthJump';
 import { strings } from './strings';
 
@@ -40,7 +41,7 @@ interface CalendarProps extends DayOptions {
 
 /** A month of the condominium's days. Its title opens a jump to any month and year. */
 export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
-  const { selected, min, max } = options;
+  const { selected, min, max, marks } = options;
   const t = useStrings(strings);
   const language = useLanguage();
   const { today } = useDates();
@@ -62,7 +63,7 @@ export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
       onPress={() => setJumping(!jumping)}
       style={{ flexDirection: 'row', alignItems: 'center', gap: space.gap, flexShrink: 1 }}
     >
-      <Text kind="title" aria-live="polite" textAlign="center">
+      <Text kind="title" aria-live="polite" textAlign="center" maxFontSizeMultiplier={1.3}>
         {monthName}
       </Text>
       <Icon icon={jumping ? faCaretUp : faCaretDown} size={13} />
@@ -105,6 +106,7 @@ export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
               style={{ paddingLeft: 0, paddingRight: 0 }}
             />
           </DayContext>
+          {marks && <MarksElsewhere marked={Object.keys(marks)} month={month} onTurn={turnTo} />}
         </>
       )}
     </Column>

@@ -2,6 +2,8 @@ import { defineStrings } from '@concierge/i18n';
 
 export const strings = defineStrings('calendar', {
   en: {
+    daysIn_one: '1 day in {{month}}',
+    daysIn_other: '{{count}} days in {{month}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     earlierYears: 'Earlier years',
@@ -9,6 +11,8 @@ export const strings = defineStrings('calendar', {
     jump: '{{month}}: choose month and year',
   },
   pt: {
+    daysIn_one: '1 dia em {{month}}',
+    daysIn_other: '{{count}} dias em {{month}}',
     previousMonth: 'Mês anterior',
     nextMonth: 'Próximo mês',
     earlierYears: 'Anos anteriores',

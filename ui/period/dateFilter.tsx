@@ -81,7 +81,9 @@ export const DateFilter = memo(function DateFilter({
           >
             <Icon icon={faCalendarDays} size={15} />
             <Column flexShrink={1} aria-live="polite">
-              <Text kind="title">{words}</Text>
+              <Text kind="title" maxFontSizeMultiplier={1.6}>
+                {words}
+              </Text>
               {loading && (
                 <Text kind="caption" numberOfLines={1}>
                   {t('loading', { period: wordsOf(period) })}

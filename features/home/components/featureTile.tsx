@@ -3,10 +3,14 @@ import { Accent } from '@concierge/theme';
 import { type Feature, Tile } from '@concierge/ui';
 import { router } from 'expo-router';
 
-export function FeatureTile({ feature: { strings, accent, icon, home } }: { feature: Feature }) {
+export function FeatureTile({
+  feature: { strings, accent, icon },
+  link,
+}: {
+  feature: Feature;
+  link: string;
+}) {
   const t = useStrings(strings);
-  const link = home?.tile;
-  if (!link) return null;
   return (
     <Accent name={accent}>
       <Tile icon={icon} label={t('title')} onPress={() => router.navigate(link)} />

@@ -18,13 +18,16 @@ export function HomeScreen() {
       action={<FeatureParts features={features} pick={(home) => [home.action]} />}
     >
       <Page refreshControl={refreshControl}>
-        <Column gap="inner">
+        <Column gap="margin">
           <FeatureParts features={features} pick={(home) => [home.lead]} />
           <FeatureParts features={features} pick={(home) => home.cards} />
           <TileGrid>
-            {features.map((feature) => (
-              <FeatureTile key={feature.name} feature={feature} />
-            ))}
+            {features.map(
+              (feature) =>
+                feature.home?.tile && (
+                  <FeatureTile key={feature.name} feature={feature} link={feature.home.tile} />
+                ),
+            )}
           </TileGrid>
         </Column>
       </Page>

@@ -23,7 +23,7 @@ export function CountAndAction({ count, action, onPress, disabled }: CountAndAct
       <Text kind="label" color="muted">
         {t('unread', { count })}
       </Text>
-      <Touchable disabled={disabled} onPress={() => onPress()}>
+      <Touchable disabled={disabled} onPress={() => onPress()} style={{ flexShrink: 1 }}>
         <Text kind="label" color={disabled ? 'muted' : 'accent'}>
           {action}
         </Text>

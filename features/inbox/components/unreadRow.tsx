@@ -1,7 +1,7 @@
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { radius, space, useColors } from '@concierge/theme';
-import { Column, Row, Text, Touchable } from '@concierge/ui';
+import { Column, Row, Text, Touchable, useLargeText } from '@concierge/ui';
 import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { strings } from '../strings';
@@ -11,12 +11,13 @@ import { AlertBadge } from './alertBadge';
 import { CountAndAction } from './countAndAction';
 
 /** Narrow enough that the next card shows its edge on the smallest phone. */
-const cardWidth = 272;
+const cardWidth = 280;
 
 /** Home's row of unread alerts, from every unit of the account, newest first. */
 export function UnreadRow() {
   const t = useStrings(strings);
   const colors = useColors();
+  const largeText = useLargeText();
   const open = useOpenAlert();
   const { units, here, total } = useUnread();
   const cards = units
@@ -27,7 +28,7 @@ export function UnreadRow() {
   if (cards.length === 0) return null;
 
   return (
-    <Column gap="tight">
+    <Column gap="tight" marginTop={-space.tight}>
       <CountAndAction count={total} action={t('seeAll')} onPress={() => router.navigate(links.inbox)} />
       <ScrollView
         horizontal
@@ -43,13 +44,14 @@ export function UnreadRow() {
             style={{
               width: cardWidth,
               flexGrow: 1,
-              padding: space.inner,
+              paddingVertical: space.inner,
+              paddingHorizontal: space.margin,
               borderRadius: radius.surface,
               backgroundColor: colors.card,
             }}
           >
             <Row gap="inner">
-              <AlertBadge type={alert.type} />
+              {!largeText && <AlertBadge type={alert.type} />}
               <Column flex={1} gap={2}>
                 <Text kind="label">{alert.title}</Text>
                 <Text kind="detail" numberOfLines={otherUnit ? 1 : 2}>

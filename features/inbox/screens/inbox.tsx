@@ -1,14 +1,12 @@
 import { itemsOf, useListAlertsInfinite } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { links } from '@concierge/rules';
-import { AgendaCard, Chip, List, Screen, useDates } from '@concierge/ui';
-import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { AgendaCard, List, Screen, useDates } from '@concierge/ui';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { AlertBadge } from '../components/alertBadge';
 import { type AlertFilter, AlertFilters } from '../components/alertFilters';
 import { MarkAllRead } from '../components/markAllRead';
+import { MessagesButton } from '../components/messagesButton';
 import { OtherUnits } from '../components/otherUnits';
 import { strings } from '../strings';
 import { useOpenAlert } from '../useOpenAlert';
@@ -31,12 +29,7 @@ export function InboxScreen() {
       : { title: t('empty.title'), body: t('empty.body') };
 
   return (
-    <Screen
-      large
-      title={t('title')}
-      scroll={false}
-      action={<Chip icon={faEnvelope} label={t('messages')} onPress={() => router.push(links.messages)} />}
-    >
+    <Screen large title={t('title')} scroll={false} action={<MessagesButton />}>
       <List
         query={query}
         keyOf={(alert) => alert.id}

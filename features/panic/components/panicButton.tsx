@@ -1,7 +1,7 @@
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { radius, space, useColors } from '@concierge/theme';
-import { Column, Icon, Text, Touchable } from '@concierge/ui';
+import { Column, Icon, Text, Touchable, useLargeText } from '@concierge/ui';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { router } from 'expo-router';
@@ -13,6 +13,7 @@ export function PanicButton() {
   const t = useStrings(strings);
   const colors = useColors();
   const { stage } = useAlarm();
+  const largeText = useLargeText();
   return (
     <Touchable
       feedback="shrink"
@@ -29,14 +30,14 @@ export function PanicButton() {
     >
       <Icon icon={faTriangleExclamation} size={36} color="onPanic" />
       <Column flex={1}>
-        <Text kind="figure" color="onPanic">
+        <Text kind="figure" color="onPanic" maxFontSizeMultiplier={1.5}>
           {t('title')}
         </Text>
         <Text kind="detail" color="onPanic">
           {stage && stage !== 'closed' ? t(`${stage}.title`) : t('purpose')}
         </Text>
       </Column>
-      <Icon icon={faChevronRight} size={15} color="onPanic" />
+      {!largeText && <Icon icon={faChevronRight} size={15} color="onPanic" />}
     </Touchable>
   );
 }

@@ -20,18 +20,17 @@ export function PanicScreen() {
       title={t('title')}
       subtitle={`${unit.label} · ${condominium.name}`}
       footer={
-        unanswered ? (
+        unanswered && (
           <CallConcierge
             phone={condominium.concierge_phone}
             variant={stage === 'retrying' || stage === 'failed' ? 'panic' : 'primary'}
           />
-        ) : (
-          !stage && <LocationNote />
         )
       }
     >
       {stage && <AlarmStatus stage={stage} {...alarm} />}
       {!isUnderWay(stage) && <Trigger again={!!stage} />}
+      {!stage && <LocationNote />}
     </Screen>
   );
 }

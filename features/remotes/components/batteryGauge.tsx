@@ -27,7 +27,7 @@ function arcTo(pct: number): string {
 export function BatteryGauge({ remote }: { remote: Remote }) {
   const t = useStrings(strings);
   const colors = useColors();
-  const { name, tone, icon } = conditionOf(remote);
+  const { name, tone, paint, icon } = conditionOf(remote);
   const pct = remote.battery_pct;
   const arc = { fill: 'none', strokeWidth: stroke, strokeLinecap: 'round' } as const;
   const [inner, outer] = [onDial(lowBatteryPct, ring - stroke), onDial(lowBatteryPct, ring + stroke)];
@@ -44,7 +44,7 @@ export function BatteryGauge({ remote }: { remote: Remote }) {
     >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Path {...arc} d={arcTo(100)} stroke={pct === null ? colors[`${tone}Tint`] : colors.fill} />
-        {!!pct && <Path {...arc} d={arcTo(pct)} stroke={colors[tone]} />}
+        {!!pct && <Path {...arc} d={arcTo(pct)} stroke={colors[paint]} />}
         {pct !== null && (
           <Line x1={inner.x} y1={inner.y} x2={outer.x} y2={outer.y} stroke={colors.card} strokeWidth={2.5} />
         )}

@@ -4,7 +4,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { Circle, G, Line, Path } from 'react-native-svg';
 
 const marks = {
-  alert: { icon: faBell, color: 'warning' },
+  alert: { icon: faBell, color: 'battery' },
   replaced: { icon: faPlus, color: 'good' },
 } as const;
 

@@ -15,15 +15,15 @@ export function ChartReadings({ layout, focus }: { layout: ChartLayout; focus: P
         const last = run.at(-1);
         if (!first || !last) return null;
         if (first === last)
-          return <Circle key={index} cx={first.x} cy={first.y} r={3} fill={colors.accent} />;
+          return <Circle key={index} cx={first.x} cy={first.y} r={3} fill={colors.battery} />;
         const ground = [last, first].map(({ x }) => ({ x, y: plot.bottom }));
         return (
           <G key={index}>
-            <Polygon points={outline([...run, ...ground])} fill={colors.accentTint} />
+            <Polygon points={outline([...run, ...ground])} fill={colors.battery} fillOpacity={0.12} />
             <Polyline
               points={outline(run)}
               fill="none"
-              stroke={colors.accent}
+              stroke={colors.battery}
               strokeWidth={2.5}
               strokeLinejoin="round"
               strokeLinecap="round"
@@ -32,7 +32,7 @@ export function ChartReadings({ layout, focus }: { layout: ChartLayout; focus: P
         );
       })}
       {flags.map(({ x, y, reading }) => (
-        <Circle key={reading.at} cx={x} cy={y} r={3} fill={reading.low ? colors.warning : colors.good} />
+        <Circle key={reading.at} cx={x} cy={y} r={3} fill={reading.low ? colors.battery : colors.good} />
       ))}
       <Circle cx={focus.x} cy={focus.y} r={5} fill={colors.card} stroke={colors.text} strokeWidth={2.5} />
     </G>

@@ -7,7 +7,7 @@ import { useRemoteWords } from '../useRemoteWords';
 
 export function RemoteCard({ remote }: { remote: Remote }) {
   const { t, when, nameOf } = useRemoteWords();
-  const { name, tone, icon } = conditionOf(remote);
+  const { name, tone, paint, icon } = conditionOf(remote);
   const { battery_pct: pct, last_seen } = remote;
   const state = t(`state.${name}`);
   return (
@@ -27,7 +27,7 @@ export function RemoteCard({ remote }: { remote: Remote }) {
           backgroundColor="fill"
           overflow="hidden"
         >
-          <Column width={`${pct}%`} height={6} borderRadius="pill" backgroundColor={tone} />
+          <Column width={`${pct}%`} height={6} borderRadius="pill" backgroundColor={paint} />
         </Row>
       )}
     </AgendaCard>

@@ -1,19 +1,23 @@
-import type { Remote } from '@concierge/client';
+import type { RemoteDetail } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { daysBetween } from '@concierge/rules';
-import { BlockRow, Column, Group, Row, Text, useDates } from '@concierge/ui';
+import { BlockRow, Column, Group, Text, useDates, useTextRoom } from '@concierge/ui';
 import { conditionOf } from '../condition';
 import { strings } from '../strings';
+import { useAlertRows } from '../useAlertRows';
 import { BatteryGauge } from './batteryGauge';
 
 /** After this long without a reading, the level on show may be out of date. */
 const silentDays = 7;
 
-/** The level, what it means and what to do about it. */
-export function RemoteStatus({ remote }: { remote: Remote }) {
+/** The level, what it means, what to do about it and, while it is low, when the resident is told. */
+export function RemoteStatus({ remote }: { remote: RemoteDetail }) {
   const t = useStrings(strings);
   const dates = useDates();
   const { name, tone } = conditionOf(remote);
+  const stacked = useTextRoom() < 350;
+  const textAlign = stacked ? 'center' : 'left';
+  const alertRows = useAlertRows(remote);
   const heard = name === 'low' || name === 'ok';
   const silence = remote.last_seen ? daysBetween(dates.dayOf(remote.last_seen), dates.today) : 0;
   const notes = [
@@ -23,16 +27,23 @@ export function RemoteStatus({ remote }: { remote: Remote }) {
   return (
     <Group note={notes.filter(Boolean).join(' ')}>
       <BlockRow>
-        <Row gap="margin">
+        <Column
+          flexDirection={stacked ? 'column' : 'row'}
+          alignItems="center"
+          gap={stacked ? 'gap' : 'margin'}
+        >
           <BatteryGauge remote={remote} />
-          <Column flex={1} gap="tight">
-            <Text kind="heading" color={tone}>
+          <Column flexShrink={1} gap="tight">
+            <Text kind="heading" color={tone} textAlign={textAlign} maxFontSizeMultiplier={1.7}>
               {t(`state.${name}`)}
             </Text>
-            <Text kind="detail">{t(`advice.${name}`)}</Text>
+            <Text kind="detail" textAlign={textAlign}>
+              {t(`advice.${name}`)}
+            </Text>
           </Column>
-        </Row>
+        </Column>
       </BlockRow>
+      {name === 'low' && alertRows}
     </Group>
   );
 }

@@ -19,10 +19,10 @@ export function RemotesHomeCard() {
   const summary = allOk ? t('home.allOk', { remotes: count }) : count;
 
   return low.length > 0 ? (
-    <Column borderWidth={2} borderColor="warning" borderRadius={16}>
+    <Column borderWidth={2} borderColor="battery" borderRadius={16}>
       <AgendaCard
         title={t('title')}
-        detail={low.map((remote) => `${nameOf(remote)}: ${levelOf(remote)}`).join(' · ')}
+        detail={low.map((remote) => `${nameOf(remote)}: ${levelOf(remote)}`).join('\n')}
         status={{ tone: 'warning', label: t('home.low', { count: low.length }) }}
         leading={<IconBadge icon={faBatteryQuarter} tone="warning" />}
         onPress={open}

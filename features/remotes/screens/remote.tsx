@@ -19,7 +19,7 @@ export function RemoteScreen() {
       title={query.data ? nameOf(query.data) : t('one')}
       subtitle={query.data?.label ? t('one') : undefined}
       scroll={false}
-      footer={<CallConcierge phone={phone} variant={urgent ? 'primary' : 'secondary'} />}
+      footer={urgent && <CallConcierge phone={phone} />}
     >
       <Detail query={query}>
         {(remote) => (
@@ -33,6 +33,7 @@ export function RemoteScreen() {
               </Group>
             )}
             <RemoteFacts remote={remote} />
+            {!urgent && <CallConcierge phone={phone} variant="secondary" />}
           </>
         )}
       </Detail>

@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
+/** The screen's width as text feels it: doubling the text halves it. */
+export function useTextRoom(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
+/** True when words need the whole width, so that what sits beside them must stack or go. */
+export function useLargeText(): boolean {
+  return useTextRoom() < 280;
+}
