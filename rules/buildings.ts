@@ -21,7 +21,7 @@ export const residentSchema = z.object({
   moved_in_on: dayField
     .nullish()
     .describe('Left out, it stays as it is, or is today for someone new to the unit'),
-  moved_out: z.boolean().optional().describe('Left out, it stays as it is'),
+  moved_out: z.boolean().nullish().describe('Left out, it stays as it is'),
 });
 
 export const serialField = line(64);
@@ -33,5 +33,5 @@ export const remoteSchema = z.object({
   unit_id: idField,
   serial: serialField,
   label: blankable(line(60)),
-  retired: z.boolean().optional().describe('Left out, it stays as it is'),
+  retired: z.boolean().nullish().describe('Left out, it stays as it is'),
 });

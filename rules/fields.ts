@@ -41,15 +41,23 @@ export const blankable = <Field extends z.ZodType<string, string>>(field: Field)
 
 export const idField = z.guid().toLowerCase();
 
-const inSupportedYears = (text: string) => text >= '1970' && text < '2200';
+/** The days that a stored date or instant may fall on. */
+export const supportedDays = { first: '1970-01-01', last: '2199-12-31' };
 
-export const dayField = z
+const inSupportedYears = (text: string) =>
+  text >= supportedDays.first && text.slice(0, 10) <= supportedDays.last;
+const unsupportedYear = problem({ pt: 'Use um ano de 1970 a 2199.', en: 'Use a year from 1970 to 2199.' });
+
+/** A real date of any year. */
+export const anyDayField = z
   .string()
   .refine(
-    (text) => z.regexes.date.test(text) && inSupportedYears(text),
+    (text) => z.regexes.date.test(text),
     problem({ pt: 'Use uma data real, como 2026-03-10.', en: 'Use a real date, such as 2026-03-10.' }),
   )
   .meta({ format: 'date' });
+
+export const dayField = anyDayField.refine(inSupportedYears, unsupportedYear).meta({ format: 'date' });
 
 const clockPattern = /^[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4])(:?[0-5]\d)?)?$/;
 
@@ -57,13 +65,13 @@ const clockPattern = /^[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]
 export const instantField = z
   .string()
   .refine(
-    (text) =>
-      z.regexes.date.test(text.slice(0, 10)) && clockPattern.test(text.slice(10)) && inSupportedYears(text),
+    (text) => z.regexes.date.test(text.slice(0, 10)) && clockPattern.test(text.slice(10)),
     problem({
       pt: 'Use data e hora em ISO 8601, como 2026-03-10T22:30:00-03:00.',
       en: 'Use an ISO 8601 date and time, such as 2026-03-10T22:30:00-03:00.',
     }),
   )
+  .refine(inSupportedYears, unsupportedYear)
   .describe("ISO 8601. Without an offset it is the condominium's local time.");
 
 export const nameField = line(120);

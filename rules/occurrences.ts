@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { line, paragraph } from './fields.ts';
+import { blankable, line, paragraph } from './fields.ts';
 
 export const occurrenceTypes = ['suggestion', 'complaint', 'request', 'other'] as const;
 export type OccurrenceType = (typeof occurrenceTypes)[number];
@@ -19,7 +19,7 @@ export const occurrenceSchema = z.object({
 export const occurrenceHandlingSchema = z.object({
   status: z
     .enum(occurrenceStatuses)
-    .optional()
+    .nullish()
     .describe('The next status; `answered` needs a reply, now or earlier'),
-  reply: paragraph(2000).optional().describe('Added to the replies, unless it repeats the latest'),
+  reply: blankable(paragraph(2000)).describe('Added to the replies, unless it repeats the latest'),
 });

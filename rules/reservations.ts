@@ -8,6 +8,12 @@ export const maxFutureReservations = 2;
 export const reservationStatuses = ['confirmed', 'cancelled'] as const;
 export type ReservationStatus = (typeof reservationStatuses)[number];
 
+const hourOr = (usual: number, hour: z.ZodInt) =>
+  hour
+    .nullish()
+    .transform((given) => given ?? usual)
+    .describe(`Left out, ${usual}`);
+
 export const commonAreaSchema = z
   .object({
     condominium_id: idField,
@@ -15,8 +21,8 @@ export const commonAreaSchema = z
     slot_hours: z.int().min(1).max(24),
     max_days_ahead: z.int().min(0).max(730),
     cancel_cutoff_hours: z.int().min(0).max(8760),
-    opens_hour: z.int().min(0).max(23).default(8),
-    closes_hour: z.int().min(1).max(24).default(24),
+    opens_hour: hourOr(8, z.int().min(0).max(23)),
+    closes_hour: hourOr(24, z.int().min(1).max(24)),
   })
   .refine(
     (area) => area.opens_hour + area.slot_hours <= area.closes_hour,

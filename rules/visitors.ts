@@ -40,7 +40,7 @@ export const visitorSchema = z.object({
   phone: blankable(phoneField),
   valid_from: instantField,
   valid_until: instantField,
-  recurring: z.boolean().optional().describe('False when left out of a new visitor'),
+  recurring: z.boolean().nullish().describe('False when left out of a new visitor'),
 });
 
 /** The same fields as a form holds them, with days in place of instants. */

@@ -11,9 +11,8 @@ export function useBooking(areaId: string) {
   const t = useStrings(strings);
   const [slot, setSlot] = useState<Slot>();
   const { idempotencyKey } = useIdempotencyKey();
-  // Confirming one slot again is a retry, and confirming another is a new request.
   const { mutate, reset, isPending, error } = useCreateReservation({
-    request: { idempotencyKey: `${idempotencyKey} ${slot?.starts_at}` },
+    request: { idempotencyKey },
     mutation: { onSettled: () => void refreshLists('/reservations', '/common-areas') },
   });
 

@@ -36,10 +36,15 @@ export function describeRoute(
   } as FastifySchema;
 }
 
+/** A filter that a form or a URL template left blank was not chosen. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 /** Makes the routes' zod schemas check requests, shape replies and write the OpenAPI document. */
 export async function applyContract(app: FastifyInstance): Promise<void> {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart, method }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {}, { reportInput: true });
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {});
+    const { data, error } = schema.safeParse(given, { reportInput: true });
     if (!error) return { value: data };
     // A malformed id in a path names nothing, unless the caller is choosing it.
     return { error: httpPart === 'params' && method !== 'PUT' ? notFound() : invalidIssues(error.issues) };

@@ -1,4 +1,4 @@
-import { addDays, type Day, dayField, dayOf } from '@concierge/rules';
+import { addDays, anyDayField, type Day, dayOf, supportedDays } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { startOfDay } from '../time/zones.ts';
@@ -6,8 +6,8 @@ import { invalid } from './errors.ts';
 import { readCursor, timeAndId } from './paging.ts';
 
 export const dateRangeQuery = z.object({
-  from: dayField.optional().describe('The first local day. Left out, since history starts'),
-  to: dayField.optional().describe('The last local day, included. Left out, today'),
+  from: anyDayField.optional().describe('The first local day. Left out, since history starts'),
+  to: anyDayField.optional().describe('The last local day, included. Left out, today'),
 });
 
 export interface DateRange {
@@ -18,19 +18,24 @@ export interface DateRange {
   end: Date;
 }
 
+/** Programs write an open end as year 1 or 9999, where nothing is stored. */
+const clamp = (day: Day, first: Day) =>
+  day < first ? first : day > supportedDays.last ? supportedDays.last : day;
+
 /** The days that a query asks for, cut to begin no earlier than `earliest`. The cut may leave none. */
 export function resolveRange(
   query: z.output<typeof dateRangeQuery>,
   zone: string,
   now: Date,
-  earliest: Day = '1970-01-01',
+  earliest: Day = supportedDays.first,
 ): DateRange {
-  const to = query.to ?? dayOf(now, zone);
-  if (query.from && query.from > to)
+  const last = query.to ?? dayOf(now, zone);
+  if (query.from && query.from > last)
     throw invalid({
       from: { pt: 'O início não pode vir depois do fim.', en: 'The start must not be after the end.' },
     });
-  const from = query.from && query.from > earliest ? query.from : earliest;
+  const from = clamp(query.from ?? earliest, earliest);
+  const to = clamp(last, supportedDays.first);
   return { from, to, start: startOfDay(from, zone), end: startOfDay(addDays(to, 1), zone) };
 }
 

@@ -17,8 +17,7 @@ export function SendQr({ visitor }: { visitor: Visitor }) {
   const areas = useListCommonAreas({ limit: 200 }).data?.items ?? [];
   const { idempotencyKey, renewKey } = useIdempotencyKey();
   const pass = useMutation({
-    mutationFn: (area: string) =>
-      createPass(visitor.id, { area }, { idempotencyKey: `${idempotencyKey}:${area}` }),
+    mutationFn: (area: string) => createPass(visitor.id, { area }, { idempotencyKey }),
   });
 
   const show = () => {

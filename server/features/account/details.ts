@@ -1,23 +1,17 @@
-import { nameField, problem } from '@concierge/rules';
+import { blankable, contactKinds, emailField, nameField, phoneField } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
+import { invalid } from '../../http/errors.ts';
 import { changeOwnRecords, lockOwnRecords, tellDevices } from './ownRecords.ts';
 import { accountShape, alertPrefsShape, loadAccount } from './records.ts';
 
-/** Refused aloud, so that no caller takes a 200 for the change. */
-const needsCode = z
-  .unknown()
-  .refine(
-    () => false,
-    problem({
-      pt: 'Um novo e-mail ou telefone precisa de um código: use /me/contact/code.',
-      en: 'A new e-mail or phone needs a code: use /me/contact/code.',
-    }),
-  )
-  .optional()
-  .describe('Refused here. See `/me/contact/code`');
+const needsCode = {
+  pt: 'Um novo e-mail ou telefone precisa de um código: use /me/contact/code.',
+  en: 'A new e-mail or phone needs a code: use /me/contact/code.',
+};
+const unchanged = 'Only as it already is. See `/me/contact/code`';
 
 export const detailRoutes: AddRoutes = (routes, { db }) => {
   routes.patch(
@@ -29,13 +23,23 @@ export const detailRoutes: AddRoutes = (routes, { db }) => {
         body: z.object({
           name: nameField.optional(),
           alert_prefs: alertPrefsShape.partial().optional(),
-          email: needsCode,
-          phone: needsCode,
+          email: blankable(emailField).optional().describe(unchanged),
+          phone: blankable(phoneField).optional().describe(unchanged),
         }),
         response: { 200: accountShape },
       },
     },
-    async ({ body: { name, alert_prefs }, resident, session }) => {
+    async ({ body: { name, alert_prefs, ...contact }, resident, session }) => {
+      const stored = await db
+        .selectFrom('residents')
+        .select(contactKinds)
+        .where('id', '=', resident.id)
+        .executeTakeFirstOrThrow();
+      // Refused aloud, so that no caller takes a 200 for the change.
+      for (const kind of contactKinds)
+        if (contact[kind] !== undefined && contact[kind] !== stored[kind])
+          throw invalid({ [kind]: needsCode });
+
       await db.transaction().execute(async (tx) => {
         if (name)
           await changeOwnRecords(tx, await lockOwnRecords(tx, session.identifier, resident.id), { name });

@@ -98,3 +98,10 @@ test('there is no way to delete the account', async () => {
   expect((await api.delete('/me')).status).toBe(404);
   expect((await server.provider.delete(`/residents/${resident.id}`)).status).toBe(404);
 });
+
+test('a whole profile may be saved with its e-mail and phone as they are', async () => {
+  const { api, resident } = await server.addHome();
+  const profile = { name: 'Ana Souza', email: resident.email.toUpperCase(), phone: null };
+  expect((await ok(api.patch('/me', profile))).residents).toMatchObject([{ name: 'Ana Souza' }]);
+  expect((await api.patch('/me', { ...profile, email: null })).body.fields).toHaveProperty('email');
+});

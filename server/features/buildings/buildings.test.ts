@@ -65,3 +65,19 @@ test("the provider's lists page through records made at one instant", async () =
   expect(await ids('residents')).toEqual([resident.id]);
   expect((await server.provider.get('/units?cursor=WyJ4Il0')).body.fields).toHaveProperty('cursor');
 });
+
+test('null in an optional field means that it was left out', async () => {
+  const { condominium, unit, resident } = await server.addHome({
+    condominium: { time_zone: 'America/Manaus' },
+  });
+  expect((await condominium.update({ time_zone: null })).time_zone).toBe('America/Manaus');
+  const kept = await resident.update({ moved_in_on: null, moved_out: null });
+  expect(kept).toMatchObject({ moved_in_on: '2015-01-01', moved_out: false });
+  expect(await ok(server.provider.get(`/residents/${resident.id}`))).toEqual(kept);
+  const remote = await server.addRemote(unit, { retired: true });
+  expect((await remote.update({ retired: null })).retired).toBe(true);
+  expect(await server.addCommonArea(condominium, { opens_hour: null, closes_hour: null })).toMatchObject({
+    opens_hour: 8,
+    closes_hour: 24,
+  });
+});

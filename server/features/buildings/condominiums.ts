@@ -20,7 +20,7 @@ const condominiumBody = condominiumShape.omit({ id: true }).extend({
       isTimeZone,
       problem({ pt: 'Use um fuso como America/Manaus.', en: 'Use a zone such as America/Manaus.' }),
     )
-    .optional()
+    .nullish()
     .describe(`Left out, it stays as it is, or is ${defaultTimeZone} for a new condominium`),
 });
 
@@ -42,7 +42,9 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
         return tx
           .insertInto('condominiums')
           .values({ ...body, id, time_zone: body.time_zone ?? defaultTimeZone, created_at: clock.now() })
-          .onConflict((conflict) => conflict.column('id').doUpdateSet(body))
+          .onConflict((conflict) =>
+            conflict.column('id').doUpdateSet({ ...body, time_zone: body.time_zone ?? undefined }),
+          )
           .returningAll()
           .executeTakeFirstOrThrow();
       }),

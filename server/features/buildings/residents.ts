@@ -1,5 +1,6 @@
 import { residentSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
+import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockRoster } from './locks.ts';
@@ -44,5 +45,19 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
         ['created_at', 'id'],
         query,
       ),
+  );
+
+  routes.get(
+    '/residents/:id',
+    {
+      schema: {
+        operationId: 'getResident',
+        summary: 'One resident',
+        params: idParams,
+        response: { 200: residentShape },
+      },
+    },
+    ({ params }) =>
+      db.selectFrom('residents').selectAll().where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
   );
 };

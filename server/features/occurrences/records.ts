@@ -55,7 +55,8 @@ export async function handleOccurrence(
   now: Date,
 ) {
   const before = await oneOccurrence(allOccurrences(tx).forNoKeyUpdate(), id);
-  const { status = before.status, reply } = given;
+  const { reply } = given;
+  const status = given.status ?? before.status;
   const added = reply && reply !== before.reply ? [{ body: reply, created_at: now.toISOString() }] : [];
   if (status === before.status && added.length === 0) return before;
 

@@ -1,4 +1,4 @@
-import { idField, line } from '@concierge/rules';
+import { idField } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
@@ -43,7 +43,8 @@ export function selectPeople(db: Db, filter: Filter) {
   return db.selectFrom(people.as('people')).selectAll().orderBy(order);
 }
 
-const position = z.tuple([z.int32().min(0), line(4_000, 0), idField]);
+// The key must come back exactly as stored, so it is checked and not cleaned.
+const position = z.tuple([z.int32().min(0), z.string().regex(/^\P{Cc}*$/u), idField]);
 
 export async function pageOfPeople(db: Db, filter: Filter, { cursor, limit }: Paging) {
   const after = readCursor(cursor, position);

@@ -208,3 +208,23 @@ test('impossible dates, a backwards range and unreadable cursors give 422', asyn
     for (const cursor of ['abc', btoa('[1,2]')])
       expect(await refusal(`${path}?cursor=${cursor}`)).toBe('422 cursor');
 });
+
+test('an open range may be written with blanks, or with the first and last dates there are', async () => {
+  const { api, get, addVisitor, stay } = await homeWithGate(server);
+  await stay(await addVisitor(), '2026-03-10T10:00', '2026-03-10T11:00');
+  for (const range of ['from=&to=&visitor_id=&limit=', 'from=0001-01-01&to=9999-12-31']) {
+    expect((await get(`/visit-records/summary?${range}`)).visits).toBe(1);
+    expect((await get(`/access-logs?${range}`)).items).toHaveLength(2);
+  }
+  for (const range of ['to=0000-01-01', 'from=9999-01-01&to=9999-12-31'])
+    expect((await get(`/visit-records?${range}`)).items).toEqual([]);
+  expect((await api.get('/visit-records?from=9999-12-31&to=9999-01-01')).status).toBe(422);
+});
+
+test('the visitor report pages through names in any script', async () => {
+  const { api, addVisitor } = await homeWithGate(server);
+  const names = ['김민준', '김서연', '이도윤', 'がく', 'がんじ'];
+  for (const name of names) await addVisitor({ name });
+  const people = await allItems(api, '/visit-records/by-visitor?limit=1');
+  expect(people.map(({ name }) => name).sort()).toEqual(names.sort());
+});

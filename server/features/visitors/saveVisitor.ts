@@ -140,7 +140,8 @@ export async function changeVisitor(tx: Db, id: string, changes: Partial<Fields>
   const before = await lockVisitor(tx, id, now);
   if (before.status === 'cancelled') throw visitorCancelled();
   const { time_zone } = await unitInBody(tx, before.unit_id);
-  const columns = toColumns({ ...before, ...changes }, time_zone, now);
+  const recurring = changes.recurring ?? before.recurring;
+  const columns = toColumns({ ...before, ...changes, recurring }, time_zone, now);
   await tx.updateTable('visitors').set(columns).where('id', '=', id).execute();
   for (const document of new Set([before.document, columns.document]))
     await refreshPerson(tx, before.unit_id, document);

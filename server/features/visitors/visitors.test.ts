@@ -194,3 +194,13 @@ test("what the gate repeats leaves a resident's edit alone, and a return after e
   await Promise.all([visitor.update(again), visitor.update(again)]);
   expect(await allItems(api, '/alerts')).toMatchObject([{ body: expect.stringContaining('25 Mar') }, {}]);
 });
+
+test('a date past the last supported year is refused by its cause', async () => {
+  const { api } = await homeWithGate(server);
+  const { body } = await api.post('/visitors', {
+    ...today,
+    recurring: true,
+    valid_until: '9999-12-31T23:59:59Z',
+  });
+  expect(body.fields).toEqual({ valid_until: 'Use a year from 1970 to 2199.' });
+});
