@@ -1,5 +1,5 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
-import { type Language, minuteMs, type Wording } from '@concierge/rules';
+import { contactKind, type Language, minuteMs, type Wording } from '@concierge/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
@@ -49,7 +49,7 @@ export async function sendCode(
   request: FastifyRequest,
   { identifier, purpose }: CodeRequest,
 ) {
-  const channel = identifier.includes('@') ? 'email' : 'sms';
+  const channel = contactKind(identifier) === 'email' ? 'email' : 'sms';
   const send = context.senders[channel];
   if (!send) throw invalid({ identifier: noChannel[channel] });
 

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { codeCheckSchema, codeRequestSchema, dayMs } from '@concierge/rules';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
+import { reachedBy } from '../../http/guards.ts';
 import { hashSecret, newSecret } from '../../http/secrets.ts';
 import { noContent } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { redeemCode, sendCode } from './codes.ts';
 
 const purpose = 'sign-in';
+
+/** How long a sign-in may wait for the provider to add its resident. */
+const waitForRecordMs = 30 * dayMs;
 
 export const signIn: Feature = {
   anyone(routes, context) {
@@ -81,6 +86,19 @@ export const signIn: Feature = {
       async run({ db, clock }) {
         const dayAgo = new Date(clock.now().getTime() - dayMs).toISOString();
         await db.deleteFrom('one_time_codes').where('created_at', '<', dayAgo).execute();
+      },
+    },
+    {
+      // Phone numbers are given out again, and the last holder's token must not reach the next holder's home.
+      name: 'forget-orphan-sign-ins',
+      cron: '30 * * * *',
+      async run({ db, clock }) {
+        const records = db.selectFrom('residents').where(reachedBy(sql.ref('sessions.identifier')));
+        await db
+          .deleteFrom('sessions')
+          .where('created_at', '<', new Date(clock.now().getTime() - waitForRecordMs).toISOString())
+          .where(({ not, exists }) => not(exists(records)))
+          .execute();
       },
     },
   ],

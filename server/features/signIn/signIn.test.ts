@@ -114,3 +114,18 @@ test('sign-out revokes that token only', async () => {
   expect(await api.get('/me')).toMatchObject({ status: 401, body: { code: 'unauthenticated' } });
   expect(await reached(otherDevice)).toEqual([resident.id]);
 });
+
+test("an old sign-in that reaches nobody ends, so it never reaches the phone number's next holder", async () => {
+  const { unit, resident: staying } = await server.addHome();
+  const phone = '+5511977770001';
+  const leaving = await server.addResident(unit, { email: null, phone });
+  await leaving.update({ moved_out: true });
+  await server.runJob('forget-orphan-sign-ins');
+  expect((await leaving.api.get('/me')).body).toEqual({ residents: [] });
+
+  server.clock.advance(31 * 86_400_000);
+  await server.runJob('forget-orphan-sign-ins');
+  await server.addResident(unit, { email: null, phone });
+  expect((await leaving.api.get('/me')).status).toBe(401);
+  expect((await staying.api.get('/me')).status).toBe(200);
+});
