@@ -61,9 +61,17 @@ export const dayField = anyDayField.refine(inSupportedYears, unsupportedYear).me
 
 const clockPattern = /^[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4])(:?[0-5]\d)?)?$/;
 
+/** The standard also allows `20260310T223000`, a decimal comma and, in RFC 3339, lower case. */
+const usualSpelling = (text: string) =>
+  text
+    .toUpperCase()
+    .replace(',', '.')
+    .replace(/^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)/, '$1-$2-$3T$4:$5:$6');
+
 /** ISO 8601. Without an offset it is the condominium's local time, which the server resolves. */
 export const instantField = z
   .string()
+  .overwrite(usualSpelling)
   .refine(
     (text) => z.regexes.date.test(text.slice(0, 10)) && clockPattern.test(text.slice(10)),
     problem({

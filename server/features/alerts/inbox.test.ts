@@ -61,3 +61,11 @@ test("a resident who moves to another unit leaves the old unit's alerts behind",
   await parcel.update({ unit_id: next.id });
   expect(await ok(api.get('/alerts'))).toMatchObject({ items: [{ ref_id: parcel.id }], unread_count: 1 });
 });
+
+test.each([
+  ['pt;q=0.4, en-GB;q=0.9', 'Remote battery low'],
+  ['en;q=0', 'Controle com bateria fraca'],
+])('Accept-Language: %s is read by its weights', async (header, title) => {
+  const { api } = await homeWithAlerts(1);
+  expect((await ok(api.get('/alerts', { 'accept-language': header }))).items).toMatchObject([{ title }]);
+});

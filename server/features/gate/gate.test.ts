@@ -140,3 +140,12 @@ test('a search finds a name whichever apostrophe the phone types', async () => {
   for (const typed of ["d'avila", 'D’Ávila', 'd´avila'])
     expect((await get(`/access-logs?person=${typed}`)).items).toHaveLength(1);
 });
+
+test.each(['20260319T100000', '20260319T100000-0300', '2026-03-19t13:00:00z', '2026-03-19T10:00:00,000'])(
+  '%s is ISO 8601 too',
+  async (at) => {
+    const { get, event, report } = await homeWithGate(server);
+    await report([event('Rui', 'in', at)]);
+    expect((await get('/access-logs')).items).toMatchObject([{ at: '2026-03-19T13:00:00.000Z' }]);
+  },
+);
