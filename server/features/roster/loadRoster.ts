@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Day, serialKey } from '@concierge/rules';
+import { type Day, dayOf, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
@@ -12,7 +12,7 @@ import type { Roster } from './readRoster.ts';
 interface Target {
   condominiumId: string;
   timeZone: string;
-  /** For rows without a move-in date. */
+  /** For residents with no move-in date, in the file or from before. */
   movedInOn: Day | undefined;
   now: Date;
 }
@@ -46,7 +46,15 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
   const stored = await tx
     .selectFrom('residents')
     .innerJoin('units', 'units.id', 'residents.unit_id')
-    .select(['residents.id', 'unit_id', 'document', 'provided', 'moved_out'])
+    .select([
+      'residents.id',
+      'unit_id',
+      'document',
+      'provided',
+      'moved_out',
+      'moved_in_on',
+      'residents.created_at',
+    ])
     .where('condominium_id', '=', target.condominiumId)
     .orderBy('moved_out', 'desc')
     .execute();
@@ -56,6 +64,10 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     before: known.get(unitIdOf(row.unit) + row.document),
   }));
 
+  // A date meant for this month's newcomers must not replace the dates that everyone else was given.
+  const hasOwnDate = (resident?: (typeof stored)[number]) =>
+    resident && resident.moved_in_on !== dayOf(resident.created_at, target.timeZone);
+
   // A blank cell, or a column that this file lacks, takes nothing away.
   const given = rows.map(({ before, unit, name, document, email, phone, moved_in_on }) => ({
     id: before?.id ?? randomUUID(),
@@ -64,7 +76,7 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     document,
     email: email ?? before?.provided.email ?? null,
     phone: phone ?? before?.provided.phone ?? null,
-    moved_in_on: moved_in_on ?? target.movedInOn,
+    moved_in_on: moved_in_on ?? (hasOwnDate(before) ? undefined : target.movedInOn),
   }));
   const written = await saveResidents(tx, given, target.timeZone, target.now);
 

@@ -172,3 +172,16 @@ test("the command reads Excel's Windows encoding, tries it dry, and reports bad 
   expect((await run()).code).toBe(0);
   expect(await contents(condominium)).toEqual(exampleContents.map((line) => line.replace("'", '’')));
 });
+
+test("a move-in date for newcomers leaves the others' dates alone", async () => {
+  const condominium = await server.addCondominium();
+  const csv = 'Unidade;Nome;Documento\n1;Ana;11111';
+  await ok(load(condominium, csv, { moved_in_on: '01/02/2020' }));
+  await ok(load(condominium, `${csv}\n2;Rui;22222`, { moved_in_on: '01/07/2025' }));
+  expect(await contents(condominium)).toEqual([
+    '1',
+    '1|Ana|11111|||2020-02-01',
+    '2',
+    '2|Rui|22222|||2025-07-01',
+  ]);
+});
