@@ -1,6 +1,8 @@
 import type { Tone } from '@concierge/theme';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Icon, type IconDefinition } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -17,6 +19,10 @@ interface BannerProps {
 export function Banner({ message, tone = 'accent', icon, action }: BannerProps) {
   const grave = tone === 'danger' || tone === 'warning';
   const largeText = useLargeText();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (tone === 'danger' && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -23,6 +23,8 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
         ref={ref}
         aria-label={label}
         aria-invalid={invalid}
+        // A phone has no `aria-invalid`, and a refused field is given the focus.
+        accessibilityHint={error?.message ?? hint}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         {...input}
