@@ -30,14 +30,16 @@ async function tryOnce(
 async function deliver(residentId: string, press: Press): Promise<void> {
   setAttempt(residentId, { ...press, phase: 'sending' });
   const place = await findPlace(panicLocationWaitMs);
-  for (;;) {
-    const progress = await tryOnce(residentId, press, place);
+  for (let overdue = false; ;) {
+    const progress = overdue ? ({ phase: 'failed' } as const) : await tryOnce(residentId, press, place);
     // The list of alarms may have shown meanwhile that an earlier try was stored.
     const current = attemptOf(residentId);
     if (current?.key !== press.key || !isUnderWay(current.phase)) return;
     setAttempt(residentId, { ...press, ...progress });
     if (progress.phase !== 'retrying') return void refreshLists('/panic');
     await new Promise((resume) => setTimeout(resume, pauseMs));
+    // The pause lasts for as long as the app is off the screen, and an alarm must not go out long after its minute.
+    overdue = Date.now() > press.pressedAt + panicRetryMs + pauseMs;
   }
 }
 

@@ -24,7 +24,7 @@ export function useDetailsForm() {
       throw besideField(asFailure(error).fields?.identifier ?? explainFailure(error));
     });
     const confirmed = await new Promise<boolean>((onDone) => setPending({ identifier, onDone }));
-    setPending(undefined);
+    setPending({ identifier });
     if (!confirmed) throw besideField(t('code.unconfirmed'));
   };
 
@@ -39,6 +39,7 @@ export function useDetailsForm() {
         for (const kind of contactKinds)
           if (values[kind] && values[kind] !== saved[kind]) await changeContact(kind, values[kind]);
       } finally {
+        setPending(undefined);
         await refreshLists('/me');
       }
       toast.done(t('saved'));

@@ -14,6 +14,8 @@ export function resetPhone() {
     tray: [],
     lastTap: null,
     toasts: [],
+    /** What was handed to the share sheet. */
+    shared: [],
     scheduledTasks: new Set(),
   });
 }

@@ -32,6 +32,9 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri, { mimeType }) => mockPhone.shared.push({ uri, mimeType }),
+}));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: (key) => mockPhone.keychain.getItem(key),
   setItemAsync: (key, value) => mockPhone.keychain.setItem(key, value),

@@ -4,7 +4,7 @@ import { ThemeRoot } from '@concierge/theme';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { Alert } from 'react-native';
+import { Alert, DeviceEventEmitter, Platform } from 'react-native';
 import { goBack, Screen, SubmitButton, TextField, useForm } from '..';
 
 async function openForm(save) {
@@ -56,15 +56,27 @@ test('a refused save shows why and keeps the text, and a good one leaves without
   expect(alert).not.toHaveBeenCalled();
 });
 
-test('typed text is lost only once the resident agrees', async () => {
+/** Android's back button, and what iOS's stack reports when it has held a swipe back. */
+const systemBack = Platform.select({
+  android: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
+  ios: () =>
+    fireEvent(screen.getByLabelText('Contact'), 'nativeDismissCancelled', {
+      nativeEvent: { dismissCount: 1 },
+    }),
+});
+
+test.each([
+  ["the header's", () => press('Back')],
+  ["the system's", systemBack],
+])('on %s way back, typed text is lost only once the resident agrees', async (_name, back) => {
   const alert = await openForm(jest.fn());
   const answer = (label) =>
     act(async () => alert.mock.lastCall[2].find(({ text }) => text === label).onPress());
 
-  await press('Back');
+  await back();
   await answer('Keep editing');
   expect(screen.getByLabelText('Contact')).toHaveDisplayValue(' Ana@Example.com');
-  await press('Back');
+  await back();
   await answer('Discard');
   await expectClosed();
 });

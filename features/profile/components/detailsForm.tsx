@@ -34,7 +34,7 @@ export function DetailsForm() {
         <ValueRow label={t('document.label')} detail={t('document.note')} value={formatDocument(document)} />
       </Group>
       <SubmitButton form={form} />
-      {pending && <CodeSheet key={pending.identifier} {...pending} />}
+      {pending && <CodeSheet {...pending} />}
     </Column>
   );
 }

@@ -1,6 +1,10 @@
+import { endSession } from '@concierge/client';
+import { shareFile } from '@concierge/device';
 import { addDays, dayOf, defaultTimeZone, formatDay, links } from '@concierge/rules';
 import { openApp } from '@testing/app';
+import { phone } from '@testing/phone';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { Alert } from 'react-native';
 
 const press = async (name) =>
@@ -62,4 +66,16 @@ test('an occurrence is sent, and its reply read', async () => {
   await server.provider.patch(`/occurrences/${id}`, { reply: 'We will ask for a quote.' });
   await press(/Bicycle rack/);
   await shows('We will ask for a quote.');
+});
+
+test('a shared file gets a name that a URI can hold, and goes with picked photos at sign-out', async () => {
+  const photo = new File(Paths.cache, 'ImagePicker', 'taken.jpg');
+  photo.create({ intermediates: true });
+  await shareFile({ name: 'QR João [1/2].png', mimeType: 'image/png', bytes: Uint8Array.of(1, 2, 3) });
+  const shared = new File(phone.shared[0].uri);
+  expect(decodeURI(shared.uri)).toMatch(/\/shared\/QR João -1-2-\.png$/);
+  expect([...(await shared.bytes())]).toEqual([1, 2, 3]);
+
+  await endSession();
+  expect([shared.exists, photo.exists]).toEqual([false, false]);
 });
