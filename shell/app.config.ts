@@ -17,10 +17,14 @@ export default {
     // Saved lists hold visitors' documents, which should not travel to a cloud backup.
     allowBackup: false,
     blockedPermissions,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#7A3DB8' },
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: '#7A3DB8',
+    },
   },
   locales,
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     // One bundle, so that a screen not yet visited, such as Panic, still opens offline.
