@@ -57,7 +57,7 @@ test('acceptance 2: a visitor added for today is active, and an alert in the inb
 }) => {
   await openApp(home.resident);
   await button(page, 'Visitors').click();
-  await expect(shown(page, 'No visitors yet')).toBeVisible();
+  await expect(shown(page, 'No visitors expected')).toBeVisible();
   await button(page, 'Add visitor').first().click();
   await field(page, 'Name').fill('João Pereira');
   await field(page, 'Document').fill('12.345.678-x');
@@ -144,6 +144,11 @@ test('acceptance 5: a shared pass is invalid once the visitor is cancelled', asy
   await expect(shown(page, /^Cancelled$/)).toBeVisible();
   await expect(button(page, 'Send QR')).toHaveCount(0);
   expect(await home.scan(forEntrance)).toEqual({ valid: false, reason: 'cancelled' });
+
+  await openApp(home.resident, links.visitors);
+  await expect(shown(page, 'No visitors expected')).toBeVisible();
+  await button(page, 'Cancelled').click();
+  await expect(button(page, visitor.name)).toBeVisible();
 });
 
 test("an edit keeps the concierge's hours, and the visitor's screen leads to their report", async ({

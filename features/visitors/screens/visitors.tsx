@@ -7,10 +7,11 @@ import { useState } from 'react';
 import { VisitorCard } from '../components/visitorCard';
 import { strings } from '../strings';
 
+/** Opens on those who can get in, whom past visitors would soon bury. */
 export function VisitorsScreen() {
   const t = useStrings(strings);
   const add = useAddAction(t('add'), links.newVisitor);
-  const [status, setStatus] = useState<VisitorStatus>();
+  const [status, setStatus] = useState<VisitorStatus>('active');
   const query = useListVisitorsInfinite({ status });
   return (
     <Screen title={t('title')} scroll={false} action={<AddButton {...add} />}>
@@ -19,22 +20,21 @@ export function VisitorsScreen() {
         keyOf={({ id }) => id}
         renderItem={(visitor) => <VisitorCard visitor={visitor} />}
         header={
-          <ChipRow onClear={status && (() => setStatus(undefined))}>
+          <ChipRow>
             {visitorStatuses.map((choice) => (
               <Chip
                 key={choice}
                 label={t(`filter.${choice}`)}
                 selected={choice === status}
-                onPress={() => setStatus(choice === status ? undefined : choice)}
+                onPress={() => setStatus(choice)}
               />
             ))}
           </ChipRow>
         }
         empty={{
           icon: faUserGroup,
-          title: t(status ? 'empty.filtered' : 'empty.title'),
-          body: t('empty.body'),
-          action: add,
+          title: t(`empty.${status}`),
+          ...(status === 'active' && { body: t('empty.body'), action: add }),
         }}
       />
     </Screen>
