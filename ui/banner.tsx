@@ -6,7 +6,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { Icon, type IconDefinition } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { useLargeText } from './textRoom';
+import { useLargeText } from './room';
 import { Touchable } from './touchable';
 
 interface BannerProps {

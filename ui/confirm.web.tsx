@@ -1,5 +1,6 @@
 import { common, useStrings } from '@concierge/i18n';
 import { useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from './button';
 import { Card, Column } from './layout';
 import { Overlay } from './overlay';
@@ -28,13 +29,13 @@ export function ConfirmHost() {
   };
   return (
     <Overlay open title={asked.title} onClose={() => answer(false)}>
-      <Card margin={32} padding="section" gap="section">
-        <Column gap={6}>
+      <Card margin="section" padding="section" gap="section" flexShrink={1}>
+        <ScrollView contentContainerStyle={{ gap: 6 }}>
           <Text kind="heading" role="heading" aria-level={2}>
             {asked.title}
           </Text>
           {!!asked.body && <Text color="muted">{asked.body}</Text>}
-        </Column>
+        </ScrollView>
         <Column gap="gap">
           <Button variant="secondary" label={asked.dismiss ?? t('cancel')} onPress={() => answer(false)} />
           <Button

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useTextRoom } from './textRoom';
+import { useTextRoom } from './room';
 
 export interface HeaderProps {
   title: string;

@@ -31,6 +31,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         onChangeText={onChange}
         autoFocus={autoFocus}
         maxLength={100}
+        maxFontSizeMultiplier={1.6}
         autoCorrect={false}
         enterKeyHint="search"
         style={{

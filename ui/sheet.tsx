@@ -44,7 +44,7 @@ export function Sheet({ title, open, onClose, holdsPicker, children }: SheetProp
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Row paddingLeft="margin" paddingRight="tight">
-            <Text kind="heading" role="heading" aria-level={2} flex={1}>
+            <Text kind="heading" role="heading" aria-level={2} flex={1} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
             <IconButton bare icon={faXmark} color="muted" label={t('close')} onPress={onClose} />

@@ -2,13 +2,13 @@ import { common, useStrings } from '@concierge/i18n';
 import { type Tone, useColors } from '@concierge/theme';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { explainFailure } from './failure';
 import { IconBadge, type IconDefinition } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { useLargeText } from './textRoom';
+import { useLargeText, useShortScreen } from './room';
 
 export interface EmptyStateProps {
   icon: IconDefinition;
@@ -20,7 +20,7 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, body, tone, action }: EmptyStateProps) {
-  const short = useWindowDimensions().height < 700;
+  const short = useShortScreen();
   const largeText = useLargeText();
   return (
     <Column

@@ -17,7 +17,7 @@ export const toast = {
   },
 };
 
-const aboveTabBar = { bottom: 72 };
+const aboveFooter = { bottom: 144 };
 
 /** Draws toasts in a browser; phones have their own. */
 export function ToastHost() {
@@ -25,8 +25,8 @@ export function ToastHost() {
   return (
     <Toaster
       position="bottom-center"
-      offset={aboveTabBar}
-      mobileOffset={aboveTabBar}
+      offset={aboveFooter}
+      mobileOffset={aboveFooter}
       toastOptions={{
         style: {
           fontFamily: fontFamilies.regular,

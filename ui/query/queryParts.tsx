@@ -9,6 +9,10 @@ import { Column } from '../layout';
 import { ErrorState, LoadingState } from '../states';
 import { type QueryState, useQueryView } from './queryState';
 
+export function OfflineBanner() {
+  return <Banner tone="muted" icon={faWifi} message={useStrings(common)('savedData.offline')} />;
+}
+
 /** Says that the data on screen is a saved copy, when it is. */
 export function SavedDataBanner({ query }: { query: QueryState<unknown> }) {
   const t = useStrings(common);
@@ -17,7 +21,7 @@ export function SavedDataBanner({ query }: { query: QueryState<unknown> }) {
   return (
     <Column paddingHorizontal="margin" paddingBottom="gap">
       {offline ? (
-        <Banner tone="muted" icon={faWifi} message={t('savedData.offline')} />
+        <OfflineBanner />
       ) : (
         <Banner
           tone="warning"

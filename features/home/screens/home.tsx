@@ -1,5 +1,6 @@
 import { useResident } from '@concierge/client';
-import { Column, Page, Screen, TileGrid, useFeatures, usePullToRefresh } from '@concierge/ui';
+import { useOnline } from '@concierge/device';
+import { Column, OfflineBanner, Page, Screen, TileGrid, useFeatures, usePullToRefresh } from '@concierge/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { FeatureParts } from '../components/featureParts';
 import { FeatureTile } from '../components/featureTile';
@@ -7,6 +8,7 @@ import { FeatureTile } from '../components/featureTile';
 export function HomeScreen() {
   const { unit, condominium } = useResident();
   const features = useFeatures().filter(({ home }) => home?.shownWhen?.(condominium) ?? true);
+  const online = useOnline();
   const queryClient = useQueryClient();
   const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   return (
@@ -20,6 +22,7 @@ export function HomeScreen() {
       <Page refreshControl={refreshControl}>
         <Column gap="margin">
           <FeatureParts features={features} pick={(home) => [home.lead]} />
+          {!online && <OfflineBanner />}
           <FeatureParts features={features} pick={(home) => home.cards} />
           <TileGrid>
             {features.map(

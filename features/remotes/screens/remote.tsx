@@ -13,7 +13,7 @@ export function RemoteScreen() {
   const { t, nameOf } = useRemoteWords();
   const query = useGetRemote(id);
   const phone = useResident().condominium.concierge_phone;
-  const urgent = !query.data || needsBattery(query.data);
+  const urgent = query.data ? needsBattery(query.data) : !query.isLoading;
   return (
     <Screen
       title={query.data ? nameOf(query.data) : t('one')}

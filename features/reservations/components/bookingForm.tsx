@@ -1,6 +1,6 @@
 import type { CommonArea } from '@concierge/client';
 import { addDays, type Day } from '@concierge/rules';
-import { Calendar, Card, Screen, SubmitButton, Text } from '@concierge/ui';
+import { Calendar, Card, Screen, SubmitButton, Text, useLargeText } from '@concierge/ui';
 import { useState } from 'react';
 import { useBooking } from '../useBooking';
 import { useReservationWords } from '../useReservationWords';
@@ -15,9 +15,12 @@ export function BookingForm({ area }: { area: CommonArea }) {
     setDay(picked);
     choose(undefined);
   };
+  // Large text in the footer would leave no room to choose another slot.
+  const largeText = useLargeText();
+  const summary = slot && <SlotSummary slot={slot} />;
   const footer = (
     <>
-      {slot && <SlotSummary slot={slot} />}
+      {!largeText && summary}
       <SubmitButton form={form} label={t('slots.confirm')} disabled={!slot} />
     </>
   );
@@ -38,6 +41,7 @@ export function BookingForm({ area }: { area: CommonArea }) {
           {t('slots.pickDay')}
         </Text>
       )}
+      {largeText && summary}
     </Screen>
   );
 }

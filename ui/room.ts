@@ -6,6 +6,11 @@ export function useTextRoom(): number {
   return width / fontScale;
 }
 
+/** True on the smallest phones, where generous spacing would push the point of a screen out of sight. */
+export function useShortScreen(): boolean {
+  return useWindowDimensions().height < 700;
+}
+
 /** True when words need the whole width, so that what sits beside them must stack or go. */
 export function useLargeText(): boolean {
   return useTextRoom() < 280;
