@@ -1,3 +1,4 @@
+// eslint-disable-next-line layout/stay-inside -- the root manifest names what the bundle leaves out
 import manifest from '../package.json' with { type: 'json' };
 
 export default {

@@ -60,6 +60,7 @@ export default [
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
+  { files: ['**/*.mjs'], languageOptions: { ecmaVersion: 'latest' } },
   { files: ['e2e/harness/**'], rules: { 'no-empty-pattern': 'off' } },
   ...Object.entries(layers).map(([name, allowed]) => ({
     files: [`${name}/**`],
