@@ -11,7 +11,8 @@ export function watchConnection(): () => void {
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: `${serverUrl()}/health`,
-    reachabilityMethod: 'GET',
+    // The body of a GET would lie unread and hold its connection.
+    reachabilityMethod: 'HEAD',
     reachabilityTest: async (response) => response.ok,
     reachabilityShortTimeout: 3_000,
     reachabilityRequestTimeout: 8_000,

@@ -35,7 +35,8 @@ const retry = () => refreshLists(accountPath);
 export function AccountProvider({ children }: PropsWithChildren) {
   const { ready, token, residentId, chooseResident } = useSession();
   const started = useStarted(token);
-  const me = useGetMe({ query: { enabled: started } });
+  // The start has only just asked.
+  const me = useGetMe({ query: { enabled: started, staleTime: patienceMs } });
   const residents = started ? me.data?.residents : undefined;
   const standing = residents && standingOf(residents, residentId);
   const chosen = standing?.resident;

@@ -1,6 +1,8 @@
 import { backgroundCheck, cacheStore, notifications, onForeground, randomId } from '@concierge/device';
+import { queryClient } from '../cache/queryClient';
+import { getGetMeQueryOptions } from '../generated';
 import { onFrame } from '../live/frames';
-import { checkForAlerts } from './newAlerts';
+import { checkForAlerts, type CheckOptions } from './newAlerts';
 import type { PushChannel } from './pushChannel';
 
 const tokenKey = 'push-token';
@@ -18,15 +20,17 @@ export function devicePushChannel(channelName: string): PushChannel {
 
     onMessage(listener) {
       // A check that fails has lost nothing: the next one finds the same alerts.
-      const check = (heardId?: string) => void checkForAlerts(listener, heardId).catch(() => undefined);
+      const check = (options?: CheckOptions) => void checkForAlerts(listener, options).catch(() => undefined);
+      const checkKnownUnits = () =>
+        check({ residents: queryClient.getQueryData(getGetMeQueryOptions().queryKey)?.residents });
       const stops = [
         onForeground(check),
         onFrame((frame) => {
-          if (frame.type === 'alert') check(frame.alert.id);
-          if (frame.type === 'ready' || frame.type === 'alerts_read') check();
+          if (frame.type === 'alert') check({ heardId: frame.alert.id });
+          if (frame.type === 'ready' || frame.type === 'alerts_read') checkKnownUnits();
         }),
       ];
-      check();
+      checkKnownUnits();
       return () => stops.forEach((stop) => stop());
     },
   };

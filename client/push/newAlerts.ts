@@ -34,15 +34,21 @@ async function checkInbox(residentId: string, offer: (alert: PushedAlert) => unk
 
 let lastCheck: Promise<unknown> = Promise.resolve();
 
+export interface CheckOptions {
+  /** An alert known to have arrived just now. */
+  heardId?: string;
+  /** The account's records, where the caller has them. Otherwise the server is asked. */
+  residents?: ResidentRecord[];
+}
+
 /**
  * Offers each unread alert that this device has not yet been told of, in all of the account's units, oldest first.
- * Checks take turns, so the socket and the background check never offer the same one. `heardId` is an alert known to
- * have arrived just now.
+ * Checks take turns, so the socket and the background check never offer the same one.
  */
-export function checkForAlerts(offer: Offer, heardId?: string): Promise<void> {
+export function checkForAlerts(offer: Offer, options: CheckOptions = {}): Promise<void> {
   const check = lastCheck.then(async () => {
     if (!useSession.getState().token) return;
-    const { residents } = await getMe();
+    const { heardId, residents = (await getMe()).residents } = options;
     const inboxes = residents
       .filter(isEnabled)
       .map(({ id }) => checkInbox(id, (alert) => offer(alert, residents), heardId));
