@@ -38,6 +38,7 @@ test('entries show time, person, gate and method, and filter by person, dates an
   await expectSaved(page, 'Garage');
   await network.cut();
   await button(page, '30 days').click();
+  await page.waitForURL(/period=30-days/);
   await page.reload();
   await expect(shown(page, 'Showing saved data')).toBeVisible();
   await expect(rows).toHaveCount(3);

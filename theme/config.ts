@@ -27,6 +27,8 @@ export const tamaguiConfig = createTamagui({
     defaultPosition: 'relative',
     styleCompat: 'react-native',
     disableSSR: true,
+    // Screens mount far more often than the scheme changes.
+    optimizeFor: 'first-render',
   },
 });
 

@@ -35,5 +35,5 @@ export function useAccentName(): AccentName {
 
 /** The current colours as plain values, for SVG and for components that are not Tamagui's. */
 export function useColors(): Palette {
-  return themes[`${useScheme()}_${useAccentName()}`];
+  return themes[useThemeName() as keyof typeof themes];
 }

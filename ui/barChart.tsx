@@ -1,5 +1,6 @@
 import { haptics } from '@concierge/device';
 import { fontFamilies, useColors } from '@concierge/theme';
+import { memo, useDeferredValue } from 'react';
 import { Pressable } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 import { Column } from './layout';
@@ -20,6 +21,35 @@ const mostBarsWithValues = 14;
 
 const percent = (share: number) => `${Math.round(share * 10_000) / 100}%` as const;
 
+/** They lie unseen over the bars, so they may follow a frame after new bars are drawn. */
+const BarButtons = memo(function BarButtons({ bars }: { bars: Bar[] }) {
+  const colors = useColors();
+  // A bar takes half of an empty neighbour's room, since a month's bars are thin.
+  const taken = (index: number) => (bars[index]?.value === 0 ? 0.5 : 0);
+  return bars.map(
+    ({ value, label, onPress }, index) =>
+      value > 0 && (
+        <Pressable
+          key={index}
+          role="button"
+          aria-label={label}
+          onPress={() => {
+            haptics.select();
+            onPress();
+          }}
+          style={({ pressed }) => ({
+            position: 'absolute',
+            height,
+            left: percent((index - taken(index - 1)) / bars.length),
+            right: percent(1 - (index + 1 + taken(index + 1)) / bars.length),
+            borderRadius: 6,
+            backgroundColor: pressed ? colors.accentTint : undefined,
+          })}
+        />
+      ),
+  );
+});
+
 /** Each bar that has a value is a named button, so the buttons in turn are the chart's text equivalent. */
 export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
   const colors = useColors();
@@ -31,11 +61,7 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
   const placed = bars.map((bar, index) => {
     const middle = (index + 0.5) * slot;
     const rise = Math.max(bar.value ? 7 : 4, ((floor - top) * bar.value) / most);
-    // A bar takes half of an empty neighbour's room, since a month's bars are thin.
-    const [before, after] = [index - 1, index + 1].map((beside) =>
-      bars[beside]?.value === 0 ? slot : slot / 2,
-    );
-    return { ...bar, middle, rise, left: middle - (before ?? 0), right: 1 - middle - (after ?? 0) };
+    return { ...bar, middle, rise };
   });
   const filled = placed.filter(({ value }) => value > 0);
   return (
@@ -80,25 +106,7 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
           })}
         </Svg>
       </Column>
-      {filled.map(({ label: name, left, right, onPress }) => (
-        <Pressable
-          key={name}
-          role="button"
-          aria-label={name}
-          onPress={() => {
-            haptics.select();
-            onPress();
-          }}
-          style={({ pressed }) => ({
-            position: 'absolute',
-            height,
-            left: percent(left),
-            right: percent(right),
-            borderRadius: 6,
-            backgroundColor: pressed ? colors.accentTint : undefined,
-          })}
-        />
-      ))}
+      <BarButtons bars={useDeferredValue(bars)} />
     </Column>
   );
 }

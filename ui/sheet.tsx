@@ -22,38 +22,45 @@ interface SheetProps extends OverlayProps {
   holdsPicker?: boolean;
 }
 
-/** A bottom sheet as tall as its content, which scrolls when it must. */
-export function Sheet({ title, open, onClose, holdsPicker, children }: SheetProps) {
+/** Apart from `Sheet`, so that the sheet and animation libraries are not run until one opens. */
+function Panel({ title, onClose, holdsPicker, children }: SheetProps) {
   const t = useStrings(common);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay title={title} open={open} onClose={onClose}>
-      <BottomSheet
-        enablePanDownToClose
-        enableContentPanningGesture={!holdsPicker}
-        onClose={onClose}
-        topInset={insets.top + space.section}
-        // Left on, the library reads the whole sheet to a screen reader as one English-named slider.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={{ backgroundColor: colors.card, borderTopLeftRadius: 20, borderTopRightRadius: 20 }}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Row paddingLeft="margin" paddingRight="tight">
-            <Text kind="heading" role="heading" aria-level={2} flex={1} maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            <IconButton bare icon={faXmark} color="muted" label={t('close')} onPress={onClose} />
-          </Row>
-          <Column gap="margin" padding="margin" paddingTop="gap" paddingBottom={insets.bottom + space.margin}>
-            <OnCardContext value>{children}</OnCardContext>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
+    <BottomSheet
+      enablePanDownToClose
+      enableContentPanningGesture={!holdsPicker}
+      onClose={onClose}
+      topInset={insets.top + space.section}
+      // Left on, the library reads the whole sheet to a screen reader as one English-named slider.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={Handle}
+      backgroundComponent={null}
+      style={{ backgroundColor: colors.card, borderTopLeftRadius: 20, borderTopRightRadius: 20 }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Row paddingLeft="margin" paddingRight="tight">
+          <Text kind="heading" role="heading" aria-level={2} flex={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          <IconButton bare icon={faXmark} color="muted" label={t('close')} onPress={onClose} />
+        </Row>
+        <Column gap="margin" padding="margin" paddingTop="gap" paddingBottom={insets.bottom + space.margin}>
+          <OnCardContext value>{children}</OnCardContext>
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it must. */
+export function Sheet(props: SheetProps) {
+  return (
+    <Overlay {...props}>
+      <Panel {...props} />
     </Overlay>
   );
 }

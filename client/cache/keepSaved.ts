@@ -2,8 +2,8 @@ import { cacheStore } from '@concierge/device';
 import { dayMs } from '@concierge/rules';
 import { useSession } from '@concierge/state';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { contractVersion } from '../generated/contractVersion';
 import { accountPath, pathOf, queryClient } from './queryClient';
 import { writeSavedCopy } from './savedCopy';
@@ -13,19 +13,27 @@ const isWorthSaving = ({ state: { data }, meta }: Query) =>
   data !== undefined && !(data instanceof Blob) && meta?.saved !== false;
 const isResidents = (query: Query) => !isAccount(query);
 
+const changesData = (event: QueryCacheNotifyEvent) =>
+  event.type === 'removed' ||
+  (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+
+/** Long enough for new data to be drawn before it is written, and for answers that come together to be written once. */
+const saveDelayMs = 400;
+
 /** Restores the queries saved under a key, and saves them as they change. */
 function keep(key: string, belongs: (query: Query) => boolean) {
   const { token } = useSession.getState();
   let stopped = false;
-  const [unsubscribe, restoring] = persistQueryClient({
+  const options = {
     queryClient,
     maxAge: 30 * dayMs,
     buster: contractVersion,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) => belongs(query) && isWorthSaving(query),
+      shouldDehydrateQuery: (query: Query) => belongs(query) && isWorthSaving(query),
     },
     persister: createAsyncStoragePersister({
       key,
+      throttleTime: 0,
       serialize: writeSavedCopy,
       storage: {
         // A read may end after the unit changed, and a delayed write may come due after sign-out.
@@ -36,12 +44,31 @@ function keep(key: string, belongs: (query: Query) => boolean) {
         removeItem: cacheStore.removeItem,
       },
     }),
+  };
+
+  let isRestored = false;
+  const restored = persistQueryClientRestore(options)
+    .catch(() => undefined)
+    .then(() => void (isRestored = true));
+
+  let due: ReturnType<typeof setTimeout> | undefined;
+  const save = () => {
+    clearTimeout(due);
+    due = undefined;
+    // Any sooner, it would write over the copy that is still being read.
+    if (isRestored) void persistQueryClientSave(options);
+    else if (!stopped) due = setTimeout(save, saveDelayMs);
+  };
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (changesData(event) && belongs(event.query)) due ??= setTimeout(save, saveDelayMs);
   });
+
   return {
-    restored: restoring.catch(() => undefined),
+    restored,
     stop() {
       stopped = true;
       unsubscribe();
+      if (due) save();
     },
   };
 }

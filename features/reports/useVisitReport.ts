@@ -5,6 +5,7 @@ import {
 } from '@concierge/client';
 import type { Period } from '@concierge/rules';
 import { type ListQuery, useLoadedFilter } from '@concierge/ui';
+import { useDeferredValue } from 'react';
 
 export type ReportView = 'visits' | 'visitors';
 
@@ -13,7 +14,9 @@ export interface VisitFilter extends Period {
   visitor_id?: string;
 }
 
-function useReportQueries(filter: VisitFilter, enabled: boolean) {
+const lacksData = ({ state }: { state: { data: unknown } }) => state.data === undefined;
+
+function useReportQueries(filter: VisitFilter, enabled: boolean | typeof lacksData) {
   // Searches would crowd whole periods out of the saved copy.
   const options = { query: { enabled, meta: { saved: !filter.q } } };
   return {
@@ -25,7 +28,12 @@ function useReportQueries(filter: VisitFilter, enabled: boolean) {
 
 /** Totals and both lists, which load, refresh and change filter together so that they always agree. */
 export function useVisitReport(wanted: VisitFilter) {
-  const loading = Object.values(useReportQueries(wanted, true)).some((query) => query.isPending);
+  // A result that is at hand is drawn first, and refreshed after.
+  const key = JSON.stringify(wanted);
+  const drawn = useDeferredValue(key) === key;
+  const loading = Object.values(useReportQueries(wanted, drawn || lacksData)).some(
+    (query) => query.isPending,
+  );
   const filter = useLoadedFilter(wanted, loading);
   const { summary, visits, people } = useReportQueries(filter, false);
   const parts = [summary, visits, people];

@@ -10,7 +10,7 @@ import {
 } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { Banner } from '../banner';
 import { Chip, ChipRow } from '../chips';
 import { useDates } from '../dates';
@@ -23,6 +23,28 @@ import { Touchable } from '../touchable';
 import { RangePicker } from './rangePicker';
 import { strings } from './strings';
 import type { PeriodControl } from './usePeriod';
+
+type PresetsProps = Pick<PeriodControl, 'preset' | 'choose'> & { onPick: () => void };
+
+const Presets = memo(function Presets({ preset, choose, onPick }: PresetsProps) {
+  const t = useStrings(strings);
+  return (
+    <ChipRow
+      reveal={preset && periodPresets.indexOf(preset) >= periodPresets.length / 2 ? 'end' : 'start'}
+      onClear={preset ? undefined : () => choose({ period: defaultPreset })}
+    >
+      {!preset && <Chip selected opens label={t('custom')} onPress={onPick} />}
+      {periodPresets.map((each) => (
+        <Chip
+          key={each}
+          label={t(`preset.${each}`)}
+          selected={each === preset}
+          onPress={() => choose({ period: each })}
+        />
+      ))}
+    </ChipRow>
+  );
+});
 
 interface DateFilterProps {
   control: PeriodControl;
@@ -45,6 +67,7 @@ export const DateFilter = memo(function DateFilter({
   const language = useLanguage();
   const dates = useDates();
   const [picking, setPicking] = useState(false);
+  const pick = useCallback(() => setPicking(true), []);
   const wordsOf = ({ from = historyFrom, to }: Period) =>
     formatPeriod({ from: from && from <= to ? from : undefined, to }, language);
   const words = capitalize(wordsOf(shown));
@@ -55,20 +78,7 @@ export const DateFilter = memo(function DateFilter({
   };
   return (
     <Column>
-      <ChipRow
-        reveal={preset && periodPresets.indexOf(preset) >= periodPresets.length / 2 ? 'end' : 'start'}
-        onClear={preset ? undefined : () => choose({ period: defaultPreset })}
-      >
-        {!preset && <Chip selected opens label={t('custom')} onPress={() => setPicking(true)} />}
-        {periodPresets.map((each) => (
-          <Chip
-            key={each}
-            label={t(`preset.${each}`)}
-            selected={each === preset}
-            onPress={() => choose({ period: each })}
-          />
-        ))}
-      </ChipRow>
+      <Presets preset={preset} choose={choose} onPick={pick} />
       <Column marginHorizontal={-12}>
         <Stepper
           back={{ label: t('previous'), onPress: step(-1) }}
@@ -76,7 +86,7 @@ export const DateFilter = memo(function DateFilter({
         >
           <Touchable
             aria-label={`${t('choose')}: ${words}`}
-            onPress={() => setPicking(true)}
+            onPress={pick}
             style={{ flexDirection: 'row', alignItems: 'center', gap: space.gap, flexShrink: 1 }}
           >
             <Icon icon={faCalendarDays} size={15} />

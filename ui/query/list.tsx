@@ -1,12 +1,12 @@
 import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { DayHeading } from '../agenda';
 import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
-import { itemsOf, type ListData, listRows } from './listRows';
+import { itemsOf, type ListData, type ListRow, listRows } from './listRows';
 import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
 
@@ -32,7 +32,13 @@ interface ListProps<Item> {
   onRefresh?: () => Promise<unknown>;
 }
 
-/** The scaffold of every list. Goes inside `<Screen scroll={false}>`. */
+const keyOfRow = ({ key }: ListRow<unknown>) => key;
+const kindOfRow = ({ kind }: ListRow<unknown>) => kind;
+
+/**
+ * The scaffold of every list. Goes inside `<Screen scroll={false}>`. Its rows render only when the data changes, as long
+ * as `keyOf`, `dayOf` and `renderItem` stay the same functions.
+ */
 export function List<Item>({
   query,
   keyOf,
@@ -45,7 +51,15 @@ export function List<Item>({
 }: ListProps<Item>) {
   const { data, offline } = useQueryView(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
-  const rows = listRows(itemsOf(data), keyOf, dayOf);
+  const rows = useMemo(() => listRows(itemsOf(data), keyOf, dayOf), [data, keyOf, dayOf]);
+  const renderRow = useCallback(
+    ({ item: row, index }: { item: ListRow<Item>; index: number }) => (
+      <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
+        {row.kind === 'day' ? <DayHeading day={row.day} /> : renderItem(row.item)}
+      </Column>
+    ),
+    [renderItem],
+  );
   // A page asked for during a refetch would cancel it, and one asked for after a failure would loop.
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.error && !offline;
   return (
@@ -53,13 +67,11 @@ export function List<Item>({
       <SavedDataBanner query={query} />
       <FlashList
         data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
-        renderItem={({ item: row, index }) => (
-          <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
-            {row.kind === 'day' ? <DayHeading day={row.day} /> : renderItem(row.item)}
-          </Column>
-        )}
+        keyExtractor={keyOfRow}
+        getItemType={kindOfRow}
+        renderItem={renderRow}
+        // A phone's default. A browser's would draw twice as many rows out of sight.
+        drawDistance={250}
         ListHeaderComponent={
           <Column gap="gap" paddingTop="gap" paddingBottom={header ? 'inner' : 0}>
             {header}

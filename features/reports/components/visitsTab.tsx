@@ -4,7 +4,7 @@ import { links } from '@concierge/rules';
 import { Card, DateFilter, Group, LinkRow, List, type PeriodControl, Column, useDates } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { strings } from '../strings';
 import { type ReportView, useVisitReport, type VisitFilter } from '../useVisitReport';
 import { PersonCard } from './personCard';
@@ -16,14 +16,16 @@ import { VisitsChart } from './visitsChart';
 type ReportItem = VisitRecord | VisitorTotals;
 
 const isVisit = (row: ReportItem) => 'arrived_at' in row;
+const keyOf = (row: ReportItem) => (isVisit(row) ? row.id : row.visitor_id);
 
-// Memoized like the header's parts, since a refresh in the background renders the tab twice more.
-const ReportRow = memo(function ReportRow({ row, control }: { row: ReportItem; control: PeriodControl }) {
-  const open = () => router.push(control.linkTo(links.visitorReport(row.visitor_id)));
-  return isVisit(row) ? (
-    <VisitCard visit={row} title={row.visitor_name} onPress={open} />
-  ) : (
-    <PersonCard person={row} onPress={open} />
+const EntriesLink = memo(function EntriesLink({ onPress }: { onPress: () => void }) {
+  const t = useStrings(strings);
+  return (
+    <Column paddingTop="inner">
+      <Group>
+        <LinkRow label={t('entries.label')} detail={t('entries.detail')} onPress={onPress} />
+      </Group>
+    </Column>
   );
 });
 
@@ -40,7 +42,24 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
   const dates = useDates();
   const { moved_in_on } = useResident();
   const { filter, summary, visits, people } = useVisitReport(wanted);
-  const openEntries = () => router.push(control.linkTo(links.entries));
+  const { linkTo } = control;
+  const openEntries = useCallback(() => router.push(linkTo(links.entries)), [linkTo]);
+  const dayOf = useCallback(
+    (row: ReportItem) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined),
+    [dates],
+  );
+  const renderItem = useCallback(
+    (row: ReportItem) => {
+      const open = () => router.push(linkTo(links.visitorReport(row.visitor_id)));
+      return isVisit(row) ? (
+        <VisitCard visit={row} title={row.visitor_name} onPress={open} />
+      ) : (
+        <PersonCard person={row} onPress={open} />
+      );
+    },
+    [linkTo],
+  );
+
   const header = (
     <>
       <DateFilter
@@ -62,24 +81,16 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
     <List<ReportItem>
       query={view === 'visits' ? visits : people}
       header={header}
-      keyOf={(row) => (isVisit(row) ? row.id : row.visitor_id)}
-      dayOf={(row) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined)}
-      renderItem={(row) => <ReportRow row={row} control={control} />}
+      keyOf={keyOf}
+      dayOf={dayOf}
+      renderItem={renderItem}
       empty={{
         icon: faUserClock,
         title: filter.q ? t('empty.named', { text: filter.q }) : t(`empty.${view}`),
         body: filter.from || filter.q ? undefined : t('empty.visitsBody'),
         action: control.widen(filter),
       }}
-      footer={
-        summary && (
-          <Column paddingTop="inner">
-            <Group>
-              <LinkRow label={t('entries.label')} detail={t('entries.detail')} onPress={openEntries} />
-            </Group>
-          </Column>
-        )
-      }
+      footer={summary && <EntriesLink onPress={openEntries} />}
     />
   );
 }
