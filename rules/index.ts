@@ -1,22 +1,75 @@
 export * from './alerts.ts';
 export * from './battery.ts';
-export * from './buildings.ts';
 export * from './calendar.ts';
 export * from './contact.ts';
-export * from './fields.ts';
 export * from './formats.ts';
 export * from './links.ts';
-export * from './notices.ts';
 export * from './panic.ts';
-export * from './occurrences.ts';
-export * from './photos.ts';
-export * from './profile.ts';
 export * from './periodBuckets.ts';
 export * from './periods.ts';
-export * from './reservations.ts';
-export * from './signIn.ts';
-export * from './vehicles.ts';
+export * from './photos.ts';
 export * from './search.ts';
-export * from './visitors.ts';
 export * from './visits.ts';
 export * from './wording.ts';
+
+// These build schemas. Named exports let the app run them, and zod, on first use; `export *` would do so at its start.
+export { remoteSchema, residentSchema, serialField, serialKey, unitSchema } from './buildings.ts';
+export {
+  anyDayField,
+  blankable,
+  dayField,
+  documentField,
+  emailField,
+  identifierField,
+  idField,
+  instantField,
+  line,
+  nameField,
+  paragraph,
+  phoneField,
+  supportedDays,
+} from './fields.ts';
+export { messageNewsMs, messageSchema, packageSchema, type SenderRole, senderRoles } from './notices.ts';
+export {
+  maxOccurrencePhotos,
+  occurrenceHandlingSchema,
+  occurrenceSchema,
+  type OccurrenceStatus,
+  occurrenceStatuses,
+  type OccurrenceType,
+  occurrenceTypes,
+} from './occurrences.ts';
+export { panicSchema } from './panicSchema.ts';
+export { type ContactKind, contactKind, contactKinds, profileSchema } from './profile.ts';
+export {
+  canCancel,
+  commonAreaSchema,
+  maxFutureReservations,
+  reservationSchema,
+  type ReservationStatus,
+  reservationStatuses,
+} from './reservations.ts';
+export { codeCheckSchema, codeField, codeRequestSchema } from './signIn.ts';
+export {
+  digitsRestrictedOn,
+  plateField,
+  plateKey,
+  restrictedWeekday,
+  rotationAlertTime,
+  vehicleSchema,
+  type VehicleStatus,
+  vehicleStatuses,
+  type VehicleType,
+  vehicleTypes,
+} from './vehicles.ts';
+export {
+  mainEntrance,
+  maxVisitorDays,
+  validityOfDays,
+  validityProblem,
+  visitorFormSchema,
+  visitorSchema,
+  type VisitorStatus,
+  visitorStatuses,
+  visitorStatusNames,
+} from './visitors.ts';
