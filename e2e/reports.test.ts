@@ -40,6 +40,13 @@ test.describe('from Home', () => {
     await expectAccessible(page);
   });
 
+  test("a visitor's calendar leads to the months that hold the rest of their days", async ({ page }) => {
+    await tap(button(page, 'Reports'), button(page, /Maria/).first(), button(page, '2 days in June'));
+    await expect(page.getByRole('img', { name: /June 2026/ })).toHaveText(['19', '26']);
+    await button(page, '1 day in July').click();
+    await expect(page.getByRole('img', { name: /July 2026/ })).toHaveText(['3']);
+  });
+
   test('who was here on Saturday night?', async ({ page }) => {
     const week = page.getByRole('group', { name: 'Visits by day' }).filter({ hasText: 'Sat' });
     await tap(button(page, 'Reports'), chip(page, '7 days'), button(week, 'Saturday, 4 July 2026: 1 visit'));

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, Switch, type ViewStyle } from 'react-native';
 import { Subheading } from './agenda';
 import { Icon, IconBadge, type IconDefinition } from './icon';
 import { Card, Column, Row } from './layout';
+import { useLargeText } from './room';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -61,9 +62,10 @@ interface ValueProps extends RowProps {
 
 /** The value drops under the label when the two do not fit side by side. */
 function RowContent({ label, detail, icon, value, color = 'muted' }: ValueProps) {
+  const largeText = useLargeText();
   return (
     <>
-      {icon && <IconBadge icon={icon} size={32} />}
+      {icon && !largeText && <IconBadge icon={icon} size={32} />}
       <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="margin">
         <Column flexShrink={1}>
           <Text>{label}</Text>

@@ -34,10 +34,10 @@ export function Header({ title, subtitle, large, action, onBack = goBack }: Head
   const fitsLarge = title.length * letterWidth < useTextRoom();
   return (
     <Row
-      minHeight={60}
+      minHeight={64}
       paddingLeft={large ? 'margin' : 'tight'}
       paddingRight="inner"
-      paddingTop={large ? 'margin' : 'gap'}
+      paddingTop={large ? 'margin' : 'inner'}
       paddingBottom="gap"
     >
       {!large && <IconButton bare icon={faChevronLeft} label={t('back')} onPress={onBack} />}
@@ -52,7 +52,7 @@ export function Header({ title, subtitle, large, action, onBack = goBack }: Head
           {title}
         </Text>
         {!!subtitle && (
-          <Text kind="detail" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text kind="detail" numberOfLines={large ? 1 : 2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}

@@ -23,6 +23,7 @@ export * from './group';
 export { goBack } from './header';
 export * from './icon';
 export * from './layout';
+export * from './mediaRow';
 export * from './photo';
 export * from './period/dateFilter';
 export * from './period/usePeriod';

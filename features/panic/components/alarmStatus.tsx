@@ -2,12 +2,12 @@ import { useStrings } from '@concierge/i18n';
 import { panicStatuses } from '@concierge/rules';
 import type { Tone } from '@concierge/theme';
 import {
-  Column,
+  BlockRow,
   Group,
   IconBadge,
   type IconDefinition,
   LoadingState,
-  Row,
+  MediaRow,
   Text,
   useDates,
   ValueRow,
@@ -47,17 +47,16 @@ export function AlarmStatus({ stage, event, until = 0 }: Alarm & { stage: Stage 
 
   return (
     <Group>
-      <Row padding="margin" gap="inner">
-        <IconBadge {...looks[stage]} size={48} />
-        <Column flex={1} gap={2}>
-          <Text kind="heading" role="alert">
+      <BlockRow>
+        <MediaRow media={<IconBadge {...looks[stage]} size={48} />}>
+          <Text kind="heading" role="alert" maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
           <Text color="muted">
             {stage === 'limited' ? <Wait key={until} until={until} /> : t(`${stage}.body`)}
           </Text>
-        </Column>
-      </Row>
+        </MediaRow>
+      </BlockRow>
       {isUnderWay(stage) && <LoadingState small />}
       {panicStatuses.map((step) => {
         const at = event?.[stamps[step]];

@@ -1,7 +1,7 @@
 import { refreshLists, usePhotos, useResident, useSetMyPhoto } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
-import { Card, Column, LoadingState, Photo, PhotoButtons, Row, Text, toast } from '@concierge/ui';
+import { Card, LoadingState, MediaRow, Photo, PhotoButtons, Text, toast } from '@concierge/ui';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { strings } from '../strings';
 
@@ -19,13 +19,22 @@ export function ProfilePhoto() {
   });
   return (
     <Card gap="margin">
-      <Row gap="margin">
-        <Photo round size={72} uri={uri} icon={faUser} label={t(photo_url ? 'photo.yours' : 'photo.none')} />
-        <Column flex={1}>
-          <Text kind="heading">{name}</Text>
-          <Text kind="detail">{`${unit.label}\n${condominium.name}`}</Text>
-        </Column>
-      </Row>
+      <MediaRow
+        media={
+          <Photo
+            round
+            size={72}
+            uri={uri}
+            icon={faUser}
+            label={t(photo_url ? 'photo.yours' : 'photo.none')}
+          />
+        }
+      >
+        <Text kind="heading" maxFontSizeMultiplier={1.7}>
+          {name}
+        </Text>
+        <Text kind="detail">{`${unit.label}\n${condominium.name}`}</Text>
+      </MediaRow>
       {upload.isPending ? (
         <LoadingState small />
       ) : (

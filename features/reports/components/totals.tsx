@@ -2,9 +2,8 @@ import type { VisitorTotals, VisitSummary } from '@concierge/client';
 import { useLanguage, useStrings } from '@concierge/i18n';
 import { formatMinutes } from '@concierge/rules';
 import type { ColorName } from '@concierge/theme';
-import { Column, Row, Text } from '@concierge/ui';
+import { Column, Row, Text, useTextRoom } from '@concierge/ui';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { strings } from '../strings';
 import { minutesOfPerson } from './personCard';
 
@@ -18,11 +17,11 @@ function Figure({
   color?: ColorName;
 }) {
   const language = useLanguage();
-  const narrow = useWindowDimensions().width < 375;
+  const room = useTextRoom();
   const text = typeof value === 'number' ? value.toLocaleString(language) : value;
   return (
-    <Column accessible role="group" aria-label={`${label}: ${text}`}>
-      <Text kind={narrow ? 'title' : 'heading'} color={color}>
+    <Column accessible role="group" aria-label={`${label}: ${text}`} minWidth={room < 320 ? '45%' : 0}>
+      <Text kind={room < 375 ? 'title' : 'heading'} color={color}>
         {text}
       </Text>
       <Text kind="caption">{label}</Text>
