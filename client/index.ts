@@ -1,7 +1,7 @@
 export * from './account/session';
 export { isEnabled, type ResidentRecord } from './account/standing';
 export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
-export { itemsOf, type Page, refreshLists } from './cache/queryClient';
+export { refreshLists } from './cache/queryClient';
 export * from './cache/savedInstead';
 export * from './clientProvider';
 export * from './generated';

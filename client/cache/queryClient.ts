@@ -1,11 +1,6 @@
 import { dayMs } from '@concierge/rules';
-import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../http/apiError';
-
-export interface Page<Item> {
-  items: Item[];
-  next_cursor: string | null;
-}
 
 export const accountPath = '/me';
 
@@ -26,16 +21,11 @@ export const queryClient = new QueryClient({
 
 // Generated keys are `[path, params]`, led by this word for a paged list.
 const paged = 'infinite';
-const paging: object = { getNextPageParam: (page: Page<unknown>) => page.next_cursor };
+const paging: object = { getNextPageParam: (page: { next_cursor: string | null }) => page.next_cursor };
 queryClient.setQueryDefaults([paged], paging);
 
 export const isPaged = ({ queryKey }: Pick<Query, 'queryKey'>) => queryKey[0] === paged;
 export const pathOf = (query: Pick<Query, 'queryKey'>) => String(query.queryKey[isPaged(query) ? 1 : 0]);
-
-/** The rows of every loaded page. */
-export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
-  return data?.pages.flatMap((page) => page.items) ?? [];
-}
 
 /**
  * Fetches again whatever lies at or under these paths, or everything when none is given:

@@ -30,7 +30,7 @@ function resolverOf<Input extends FieldValues, Output>(
 }
 
 /** Asks before the screen is left, while `unsaved` holds. */
-export function useLeaveGuard(unsaved: boolean): void {
+function useLeaveGuard(unsaved: boolean): void {
   const t = useStrings(common);
   const [discarded, setDiscarded] = useState(false);
   usePreventRemove(unsaved && !discarded, async ({ repeat }) => {

@@ -1,4 +1,4 @@
-import { itemsOf, useListAlertsInfinite } from '@concierge/client';
+import { useListAlertsInfinite } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { AgendaCard, List, Screen, useDates } from '@concierge/ui';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
@@ -17,7 +17,7 @@ export function InboxScreen() {
   const open = useOpenAlert();
   const [filter, setFilter] = useState<AlertFilter>({});
   const query = useListAlertsInfinite(filter);
-  const [newest] = itemsOf(query.data);
+  const newest = query.data?.pages[0]?.items[0];
 
   const empty =
     filter.type || filter.unread
