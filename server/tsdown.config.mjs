@@ -18,5 +18,8 @@ export default {
     from: `node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
     to: `../dist/server/fonts/${weight}`,
   })),
+  // V8 keeps the source in memory, at twice the size if any of it is not Latin-1. Names and lines stay, for stack traces.
+  minify: { compress: false, mangle: false, codegen: { removeWhitespace: false, asciiOnly: true } },
+  outputOptions: { comments: { legal: true, annotation: false, jsdoc: false } },
   logLevel: 'warn',
 };

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { maxPhotoMegapixels, photoSide, type Wording } from '@concierge/rules';
-import sharp from 'sharp';
 import type { Db } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 
@@ -30,6 +29,8 @@ export async function cleanPhotos(files: Buffer[], field: string): Promise<Clean
   const photos = [];
   for (const file of files) {
     if (!signatures.test(file.toString('latin1', 0, 12))) throw invalid({ [field]: wrongKind });
+    // Loaded on first use, which keeps start-up short.
+    const { default: sharp } = await import('sharp');
     const jpeg = await sharp(file, { limitInputPixels: maxPhotoMegapixels * 1e6, failOn: 'truncated' })
       .autoOrient()
       .resize(photoSide, photoSide, { fit: 'inside', withoutEnlargement: true })
