@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import { giveWay } from '../time/turns.ts';
 import type { Db } from './tables.ts';
 
 const fetchRows = 500;
@@ -26,12 +26,12 @@ export async function readInPages<Schema, From extends keyof Schema, Row>(
 
   async function drain(session: Db, name: string) {
     const cursor = sql.id(name);
-    await setImmediate();
+    await giveWay();
     await sql`declare ${cursor} no scroll cursor with hold for ${query}`.execute(session);
     try {
       const all: Row[] = [];
       for (;;) {
-        await setImmediate();
+        await giveWay();
         const { rows } = await sql<Row>`fetch ${sql.lit(fetchRows)} from ${cursor}`.execute(session);
         all.push(...rows);
         if (rows.length < fetchRows) return all;

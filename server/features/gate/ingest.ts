@@ -1,13 +1,17 @@
 import { searchKey } from '@concierge/rules';
 import { type Selectable, sql } from 'kysely';
+import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { inSlices, jsonb } from '../../database/sqlParts.ts';
+import { jsonb } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
 import { idFromText } from '../../http/idempotency.ts';
+import { inSlices } from '../../time/turns.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
 import { pairAround } from './pairing.ts';
 import { eventRow } from './shapes.ts';
+
+const compiledRow = z.compile(eventRow);
 
 type AccessLog = Selectable<Tables['access_logs']>;
 
@@ -52,7 +56,7 @@ export async function ingestEvents(
 ): Promise<BatchReply> {
   const batch = new Batch(rows);
   const { time_zone } = await condominiumInPath(db, condominiumId);
-  const events = batch.read(eventRow, time_zone, clock.now());
+  const events = batch.read(compiledRow, time_zone, clock.now());
   const units = await unitsOf(
     db,
     condominiumId,

@@ -1,12 +1,16 @@
 import { batteryReminderMs, lowBatteryPct, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { inSlices, jsonb } from '../../database/sqlParts.ts';
+import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
+import { inSlices } from '../../time/turns.ts';
 import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
 import { readingRow } from './shapes.ts';
+
+const compiledRow = z.compile(readingRow);
 
 interface Reading {
   remote_id: string;
@@ -76,7 +80,7 @@ export async function ingestReadings(
 ): Promise<BatchReply> {
   const batch = new Batch(rows);
   const { time_zone } = await condominiumInPath(db, condominiumId);
-  const wellFormed = batch.read(readingRow, time_zone, clock.now());
+  const wellFormed = batch.read(compiledRow, time_zone, clock.now());
 
   const keys = [...new Set(wellFormed.map(({ serial }) => serialKey(serial)))];
   const known = await db

@@ -1,8 +1,8 @@
 import { addDays, digitsRestrictedOn, rotationAlertTime, wallClock, weekdayOf } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Job } from '../../context.ts';
-import { inSlices } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
+import { inSlices } from '../../time/turns.ts';
 import { raiseAlerts } from '../alerts/raise.ts';
 
 const rotationCities = (db: Db) => db.selectFrom('condominiums').where('plate_rotation_city', '=', true);

@@ -1,6 +1,6 @@
 import type { Language } from '@concierge/rules';
 import { stringify } from 'csv-stringify/sync';
-import { inSlices } from '../../../database/sqlParts.ts';
+import { inSlices } from '../../../time/turns.ts';
 import type { Table } from './table.ts';
 
 /** What Excel expects between columns, where the language is spoken. */

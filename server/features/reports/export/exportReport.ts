@@ -11,7 +11,6 @@ import type { exportQuery } from '../shapes.ts';
 import { selectVisits } from '../visits.ts';
 import { writeCsv } from './csv.ts';
 import { describeReport } from './heading.ts';
-import { writePdf } from './pdf.ts';
 import type { Table } from './table.ts';
 import { peopleTable, visitsTable } from './views.ts';
 import { speaker } from './wording.ts';
@@ -36,6 +35,8 @@ export async function exportReport(
       return { name, type: 'text/csv; charset=utf-8', content: Readable.from(writeCsv(table, language)) };
     const condominium = await condominiumInPath(db, filter.resident.condominium_id);
     const heading = describeReport(say(`${view}Title`), condominium.name, filter, table.totals, language);
+    // Loaded on first use, which keeps start-up short.
+    const { writePdf } = await import('./pdf.ts');
     return { name, type: 'application/pdf', content: Readable.from(writePdf(table, heading, language)) };
   }
 

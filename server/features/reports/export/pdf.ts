@@ -1,6 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Language } from '@concierge/rules';
-import { inSlices } from '../../../database/sqlParts.ts';
+import { giveWay, inSlices } from '../../../time/turns.ts';
 import type { Heading } from './heading.ts';
 import { colors, drawFooter, drawHeading, frame, openPdf, type Pdf, pen } from './pdfPage.ts';
 import type { PdfColumn, Table } from './table.ts';
@@ -77,7 +76,7 @@ export async function* writePdf<Row>(
 ): AsyncGenerator<Buffer> {
   const say = speaker(language);
   const pdf = openPdf(heading, language);
-  await setImmediate();
+  await giveWay();
   const { measure, drawHead, drawRow } = tableOn(pdf, table.pdf);
 
   let page = { top: drawHeading(pdf, heading), lines: [] as { row: Row; y: number; height: number }[] };
@@ -95,7 +94,7 @@ export async function* writePdf<Row>(
     }
 
   for (const [index, { top, lines }] of pages.entries()) {
-    await setImmediate();
+    await giveWay();
     if (index > 0) pdf.addPage();
     drawHead(top);
     for (const line of lines) drawRow(line.row, line.y, line.height);
@@ -104,7 +103,7 @@ export async function* writePdf<Row>(
     const drawn = pdf.read() as Buffer | null;
     if (drawn) yield drawn;
   }
-  await setImmediate();
+  await giveWay();
   pdf.end();
   for (let rest: Buffer | null; (rest = pdf.read() as Buffer | null);) yield rest;
 }
