@@ -8,3 +8,4 @@ export { m0006Notices } from './0006Notices.ts';
 export { m0007Reservations } from './0007Reservations.ts';
 export { m0008Vehicles } from './0008Vehicles.ts';
 export { m0009Occurrences } from './0009Occurrences.ts';
+export { m0010StaffLists } from './0010StaffLists.ts';

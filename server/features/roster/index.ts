@@ -44,7 +44,7 @@ export const roster: Feature = {
         const today = dayOf(now, timeZone);
         const movedIn = dayFirstField(today).optional().safeParse(body.moved_in_on);
         if (movedIn.error) throw refuseRoster({ moved_in_on: movedIn.error.issues[0]?.message ?? '' });
-        const listed = readRoster(body.csv, today);
+        const listed = await readRoster(body.csv, today);
 
         const tx = await db.startTransaction().execute();
         let keep = false;

@@ -3,6 +3,7 @@ import { type Day, dayOf, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
+import { reachedBy } from '../../http/guards.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { saveResidents } from '../buildings/saveResidents.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
@@ -115,19 +116,17 @@ async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (ke
 /** E-mails and phones of this condominium that reach more than one unit, here or elsewhere. */
 async function sharedIdentifiers(tx: Db, condominiumId: string) {
   const { rows } = await sql<{ identifier: string; units: string }>`
-    with held as (
-      select identifier, units.id, units.condominium_id, condominiums.name, units.label
-      from residents
-      join units on units.id = residents.unit_id
-      join condominiums on condominiums.id = units.condominium_id
-      cross join unnest(array[email, phone]) as identifier
-      where identifier is not null and not moved_out
+    with repeated as (
+      select identifier from residents, unnest(array[email, phone]) as identifier group by identifier having count(*) > 1
     )
     select identifier,
-      string_agg(distinct label || case when condominium_id = ${condominiumId} then '' else ' (' || name || ')' end, ', ') as units
-    from held
+      string_agg(distinct label || case when condominium_id = ${condominiumId} then '' else ' (' || condominiums.name || ')' end, ', ') as units
+    from repeated
+    cross join lateral (select unit_id from residents where ${reachedBy(sql.ref('identifier'))} offset 0) as residents
+    join units on units.id = residents.unit_id
+    join condominiums on condominiums.id = units.condominium_id
     group by identifier
-    having count(distinct id) > 1 and bool_or(condominium_id = ${condominiumId})
+    having count(distinct units.id) > 1 and bool_or(condominium_id = ${condominiumId})
     order by identifier`.execute(tx);
   return rows;
 }

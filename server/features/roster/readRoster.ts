@@ -1,5 +1,6 @@
 import { type Day, explainIssue, serialKey } from '@concierge/rules';
 import type { z } from 'zod';
+import { inSlices } from '../../time/turns.ts';
 import {
   cellFields,
   dayFirstField,
@@ -135,7 +136,7 @@ function merge<Item extends Entry>(
 }
 
 /** The units, residents and remotes of a CSV file, or a 422 that lists every bad row by its line. */
-export function readRoster(csv: string, today: Day): Roster {
+export async function readRoster(csv: string, today: Day): Promise<Roster> {
   const { header, rows } = readSheet(csv);
   const columns = findColumns(header.cells);
   const dateField = dayFirstField(today);
@@ -144,7 +145,7 @@ export function readRoster(csv: string, today: Day): Roster {
   const remotes = new Map<string, RosterRemote>();
   const problems: Record<string, string> = {};
 
-  for (const sheetRow of rows) {
+  function readRow(sheetRow: SheetRow) {
     const row = new RowReader(header.cells, columns, sheetRow);
     const block = row.cell('block');
     const number = row.read('unit', cellFields.unit);
@@ -180,6 +181,7 @@ export function readRoster(csv: string, today: Day): Roster {
     if (row.problems.length > 0) problems[`line ${sheetRow.line}`] = row.problems.join(' ');
   }
 
+  for await (const slice of inSlices(rows)) slice.forEach(readRow);
   if (rows.length === 0) problems.file = 'There are no rows under the header.';
   if (Object.keys(problems).length > 0) throw refuseRoster(problems);
   const used = new Set(Object.values(columns).flat());
