@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { allItems, homeWithGate, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
+import { visitShape } from './shapes.ts';
 
 const server = await serverForFile();
 const on = (first, last = first) => `from=2026-03-${first}&to=2026-03-${last}`;
@@ -19,6 +20,15 @@ test('a day runs from local midnight to the last millisecond', async () => {
     { arrived_at: '2026-03-11T01:30:00.000Z', day: '2026-03-10' },
   ]);
   expect((await get(`/visit-records/summary?${on(10)}`)).days).toEqual([{ date: '2026-03-10', visits: 2 }]);
+});
+
+test("a page that the database writes holds the contract's fields and no others, with text intact", async () => {
+  const { get, addVisitor, stay } = await homeWithGate(server);
+  const name = 'Zé "Aspas" \\ </script> 😀';
+  await stay(await addVisitor({ name }), '2026-03-10T10:00', '2026-03-10T11:00');
+  const page = await get('/visit-records?limit=1');
+  expect(page).toEqual({ items: [visitShape.parse(page.items[0])], next_cursor: null });
+  expect(page.items[0].visitor_name).toBe(name);
 });
 
 test('a day with no midnight starts at 03:00Z and lasts 23 hours', async () => {
