@@ -159,12 +159,9 @@ test('a first start with no connection says so, and goes on by itself when it re
   openApp,
   network,
 }) => {
-  await page.route('**/me', (route) => route.abort());
-  await openApp(home.resident);
   await network.cut();
-  await page.reload();
+  await openApp(home.resident);
   await expect(shown(page, 'Could not reach the concierge')).toBeVisible();
-  await page.unroute('**/me');
   await network.restore();
   await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
 });

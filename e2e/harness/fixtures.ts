@@ -59,12 +59,19 @@ export const test = base.extend({
   /** Cuts the app off from the server. Its own files still load, as they do on a phone, so a reload is a cold start. */
   network: ({ context, server }, provide) => {
     const api = (url) => !url.pathname.startsWith('/app');
+    // The route stays once it is set: removing one fails the requests that it is handling just then.
+    let isCut = false;
+    const handle = (route) =>
+      isCut && !route.request().isNavigationRequest()
+        ? route.abort('internetdisconnected')
+        : route.fallback();
     return provide({
       async cut() {
-        await context.route(api, (route) => route.abort('internetdisconnected'));
+        isCut = true;
+        await context.route(api, handle);
         for (const socket of server.app.websocketServer.clients) socket.terminate();
       },
-      restore: () => context.unroute(api),
+      restore: async () => void (isCut = false),
     });
   },
 });
