@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { inSlices } from '../time/turns.ts';
 import type { Db } from './tables.ts';
 
 /** A `jsonb` parameter, sent the same way by both drivers. With `jsonb_to_recordset` it carries a set of rows. */
@@ -12,4 +13,18 @@ export async function lockName(tx: Db, name: string): Promise<void> {
 /** Whether the database refused a write because of the named constraint. */
 export function violates(error: unknown, constraint: string): boolean {
   return error instanceof Error && 'constraint' in error && error.constraint === constraint;
+}
+
+/** Stores rows in one transaction a slice, and adds up the counts that `store` returns. */
+export async function storeInSlices<Row>(
+  db: Db,
+  rows: Row[],
+  store: (tx: Db, slice: Row[]) => Promise<number>,
+) {
+  // PostgreSQL holds up nobody while it works, so it can take more rows for each commit.
+  const sliceRows = db.getExecutor().adapter.supportsMultipleConnections ? 250 : undefined;
+  let stored = 0;
+  for await (const slice of inSlices(rows, sliceRows))
+    stored += await db.transaction().execute((tx) => store(tx, slice));
+  return stored;
 }

@@ -8,10 +8,8 @@ export async function giveWay(): Promise<void> {
   for (let turn = 0; turn < turnsOfARequest; turn++) await setImmediate();
 }
 
-const sliceRows = 100;
-
 /** Yields the rows in slices, giving way in between. */
-export async function* inSlices<Row>(rows: Row[]): AsyncGenerator<Row[]> {
+export async function* inSlices<Row>(rows: Row[], sliceRows = 100): AsyncGenerator<Row[]> {
   for (let start = 0; start < rows.length; start += sliceRows) {
     if (start > 0) await giveWay();
     yield rows.slice(start, start + sliceRows);

@@ -2,7 +2,7 @@ import { searchKey } from '@concierge/rules';
 import { type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { jsonb } from '../../database/sqlParts.ts';
+import { jsonb, storeInSlices } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
 import { idFromText } from '../../http/idempotency.ts';
@@ -93,8 +93,5 @@ export async function ingestEvents(
     .map((log) => ({ log, key: sortKey(log) }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ log }) => log);
-  let accepted = 0;
-  for await (const slice of inSlices(sorted))
-    accepted += await db.transaction().execute((tx) => record(tx, slice));
-  return batch.reply(accepted);
+  return batch.reply(await storeInSlices(db, sorted, record));
 }

@@ -2,10 +2,9 @@ import { batteryReminderMs, lowBatteryPct, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { jsonb } from '../../database/sqlParts.ts';
+import { jsonb, storeInSlices } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
-import { inSlices } from '../../time/turns.ts';
 import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
 import { readingRow } from './shapes.ts';
@@ -102,8 +101,8 @@ export async function ingestReadings(
     };
   });
 
-  let accepted = 0;
-  for await (const slice of inSlices(statesFirst(readings)))
-    accepted += await db.transaction().execute((tx) => record(tx, slice, clock.now()));
+  const accepted = await storeInSlices(db, statesFirst(readings), (tx, slice) =>
+    record(tx, slice, clock.now()),
+  );
   return batch.reply(accepted);
 }
