@@ -26,6 +26,8 @@ export function describeRoute(
   feature: string,
   audience: Audience,
 ): FastifySchema {
+  // A route that is not in the document declares no replies, so the refusals' shape would be taken for all of them.
+  if (schema?.hide) return schema;
   const response = { ...(schema?.response as object), default: errorReply };
   return {
     ...schema,
