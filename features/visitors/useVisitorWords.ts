@@ -30,9 +30,11 @@ export function useVisitorWords() {
     }),
     startOf: (visitor: Visitor) => limit(visitor.valid_from, daysOf(visitor).first, ['00:00']),
     endOf: (visitor: Visitor) => limit(visitor.valid_until, daysOf(visitor).last, ['23:59', '00:00']),
-    periodOf: (visitor: Visitor) =>
-      [...new Set(Object.values(daysOf(visitor)))]
-        .map((day) => dates.relativeDay(day, { short: true }))
-        .join(' – '),
+    periodOf(visitor: Visitor) {
+      const days = [...new Set(Object.values(daysOf(visitor)))];
+      // Beside a date with its year, one without would read as the same year.
+      const year = days.some((day) => day.slice(0, 4) !== dates.today.slice(0, 4));
+      return days.map((day) => dates.relativeDay(day, { short: true, year })).join(' – ');
+    },
   };
 }
