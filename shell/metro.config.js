@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// The default leaves a core free, which on two cores doubles the first build.
+config.maxWorkers = Math.min(availableParallelism(), 6);
 
 /** Imports that the app never reaches, by the library that makes them. */
 const unused = [

@@ -18,6 +18,7 @@ const light = [
   { name: 'rules', folder: 'rules', command: 'vitest run' },
 ];
 
+/** Each of these uses every core but also waits, so two run at once. */
 const heavy = [
   { name: 'server', folder: 'server', command: 'vitest run', env: embedded },
   {
@@ -28,10 +29,11 @@ const heavy = [
   },
   { name: 'native', folder: 'shell', command: 'npm run -s test', env: embedded },
   { name: 'bundles', folder: 'shell', command: 'npm run -s export:native' },
-  { name: 'browser', folder: 'e2e', command: 'npm run -s test', env: embedded },
 ];
 
-const names = [...generated, ...light, ...heavy].map(({ name }) => name);
+const browser = [{ name: 'browser', folder: 'e2e', command: 'npm run -s test', env: embedded }];
+
+const names = [...generated, ...light, ...heavy, ...browser].map(({ name }) => name);
 const wanted = process.argv.slice(2);
 if (wanted.some((name) => !names.includes(name))) {
   console.error(`The checks are: ${names.join(', ')}.`);
@@ -61,7 +63,8 @@ async function runAll(checks, atOnce) {
 
 await runAll(generated, 1);
 await runAll(light, availableParallelism());
-await runAll(heavy, 1);
+await runAll(heavy, 2);
+await runAll(browser, 1);
 
 const { passed, failed, skipped } = results;
 if (failed.length > 0) console.log(`Failed: ${failed.join(', ')}`);
