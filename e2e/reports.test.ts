@@ -108,6 +108,18 @@ test.describe('on Reports', () => {
     await expect(total(page, 'Visits: 9')).toBeVisible();
   });
 
+  test('a calendar opened again while it still fades out has forgotten the last tap', async ({ page }) => {
+    await heading(page).click();
+    await chip(page, 'Wednesday, 1 July 2026').click();
+    await page.addStyleTag({ content: '* { animation-duration: 1000s !important }' });
+    await button(page, 'Close').click();
+
+    await heading(page).click();
+    await expect(button(page, /^Show/)).toHaveText('Show 9 Jun – 8 Jul 2026');
+    await chip(page, 'Saturday, 4 July 2026').click();
+    await expect(button(page, /^Show/)).toHaveText('Show Saturday, 4 July 2026');
+  });
+
   test('the period survives tabs, going back and a reload, and opens Entries', async ({
     page,
     server,

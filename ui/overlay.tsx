@@ -1,5 +1,5 @@
 import { Accent, columnWidth, useAccentName, useColors } from '@concierge/theme';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -21,10 +21,19 @@ export interface OverlayProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+/** How many times it has opened. */
+function useOpenings(open: boolean) {
+  const [last, setLast] = useState({ open, openings: 0 });
+  if (last.open !== open) setLast({ open, openings: last.openings + Number(open) });
+  return last.openings;
+}
+
 /** Covers the app and holds the focus. Android's back button, Escape and a tap outside close it. */
 export function Overlay({ title, open, onClose, children }: OverlayProps) {
   const colors = useColors();
   const accent = useAccentName();
+  // On iOS and the web a modal keeps its content while it fades out, so a quick reopening would find it half used.
+  const openings = useOpenings(open);
   return (
     <Modal
       transparent
@@ -36,7 +45,7 @@ export function Overlay({ title, open, onClose, children }: OverlayProps) {
       onRequestClose={onClose}
     >
       {/* Outermost, because on Android it ignores `pointerEvents` and would swallow a tap outside. */}
-      <GestureHandlerRootView>
+      <GestureHandlerRootView key={openings}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={styles.column} onAccessibilityEscape={onClose}>
