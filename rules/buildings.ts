@@ -21,6 +21,12 @@ export const residentSchema = z.object({
   moved_in_on: dayField
     .nullish()
     .describe('Left out, it stays as it is, or is today for someone new to the unit'),
+  backdate: z
+    .boolean()
+    .nullish()
+    .describe(
+      "Takes a `moved_in_on` that repeats an earlier stay's, which otherwise opens no earlier history",
+    ),
   moved_out: z.boolean().nullish().describe('Left out, it stays as it is'),
 });
 

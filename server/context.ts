@@ -47,6 +47,8 @@ export interface Departure {
   unitId: string;
   /** Nobody lives there now. */
   unitEmpty: boolean;
+  /** The residents whose day to move in is still to come. What they registered is not the leavers'. */
+  awaited: string[];
   now: Date;
 }
 

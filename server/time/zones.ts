@@ -26,3 +26,6 @@ export function startOfDay(day: Day, zone: string): Date {
 /** The instant from which a resident may see the unit's past. */
 export const historyStart = ({ moved_in_on, time_zone }: CurrentResident) =>
   startOfDay(moved_in_on, time_zone);
+
+/** Until then a resident can sign in, and sees nothing of the unit but what they registered themselves. */
+export const hasMovedIn = (resident: CurrentResident, now: Date) => historyStart(resident) <= now;

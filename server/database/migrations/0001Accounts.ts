@@ -31,6 +31,7 @@ create table residents (
   push_token text,
   alert_prefs jsonb not null default '{}',
   moved_in_on date not null,
+  earlier_move_ins jsonb not null default '[]',
   moved_out boolean not null,
   created_at timestamptz(3) not null
 );

@@ -11,7 +11,9 @@ create table vehicles (
   type text not null check (type in ('car', 'motorcycle')),
   status text not null check (status in ('active', 'removal_requested', 'removed')),
   removal_requested_at timestamptz(3),
-  created_at timestamptz(3) not null
+  created_at timestamptz(3) not null,
+  created_by uuid references residents,
+  left_behind boolean not null default false
 );
 create unique index vehicles_plate_unique on vehicles (condominium_id, plate_key) where status <> 'removed';
 create index on vehicles (unit_id);

@@ -8,12 +8,12 @@ import { languageOf } from '../../http/language.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams, noContent, queryFlag } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
-import { resolveInstant } from '../../time/zones.ts';
+import { historyStart, resolveInstant } from '../../time/zones.ts';
 import { alertShape } from './shapes.ts';
 import { wordAlert } from './wording.ts';
 
-const addressedTo = ({ id, unit_id }: CurrentResident) =>
-  sql<boolean>`resident_id = ${id} and unit_id = ${unit_id}`;
+const addressedTo = (resident: CurrentResident) =>
+  sql<boolean>`resident_id = ${resident.id} and unit_id = ${resident.unit_id} and created_at >= ${historyStart(resident)}`;
 
 export const alerts: Feature = {
   resident(routes, { db, clock }) {

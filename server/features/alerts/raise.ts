@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { publish } from '../../realtime/events.ts';
+import { localToday } from '../buildings/lookups.ts';
 import type { AlertParams } from './wording.ts';
 
 export interface NewAlert<Type extends AlertType> {
@@ -19,7 +20,7 @@ export interface NewAlert<Type extends AlertType> {
 const idsPerEvent = 200;
 
 /**
- * Puts each alert in the inbox of every current resident of its unit, if the condominium is active, and sends it to
+ * Puts each alert in the inbox of everyone who lives in its unit today, if the condominium is active, and sends it to
  * their sockets on commit. Call it in the transaction that records the cause. Returns the `ref_id`s that reached someone.
  */
 export async function raiseAlerts<Type extends AlertType>(
@@ -36,7 +37,7 @@ export async function raiseAlerts<Type extends AlertType>(
     join units on units.id = given.unit_id
     join condominiums on condominiums.id = units.condominium_id and condominiums.status = 'active'
     join residents on residents.unit_id = units.id and not residents.moved_out
-      and (given.dated is null or residents.moved_in_on <= given.dated)
+      and residents.moved_in_on <= least(given.dated, ${localToday(now)})
     order by residents.id, given.once_key
     on conflict do nothing
     returning id, ref_id`.execute(tx);

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { dayOf, type residentSchema } from '@concierge/rules';
+import { type Day, dayOf, type residentSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Departure } from '../../context.ts';
@@ -8,21 +8,42 @@ import type { Db } from '../../database/tables.ts';
 import { publish } from '../../realtime/events.ts';
 import * as features from '../index.ts';
 import { lockUnit } from './locks.ts';
+import { localToday } from './lookups.ts';
 import type { EditableDetails } from './tables.ts';
 
-export type GivenResident = z.output<typeof residentSchema> & { id: string };
+export type GivenResident = z.output<typeof residentSchema> & {
+  id: string;
+  /** For a new record of someone who is known under other ids. */
+  earlier_move_ins?: Day[];
+};
 
-async function recordDeparture(tx: Db, departure: Omit<Departure, 'unitEmpty'>) {
+async function recordDeparture(tx: Db, departure: Omit<Departure, 'unitEmpty' | 'awaited'>) {
   // Two residents who leave at once, for other condominiums, must not each count on the other staying.
   await lockUnit(tx, departure.unitId);
   const remaining = await tx
     .selectFrom('residents')
-    .select('id')
+    .innerJoin('units', 'units.id', 'residents.unit_id')
+    .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+    .select((row) => ['residents.id', row('moved_in_on', '>', localToday(departure.now)).as('toCome')])
     .where('unit_id', '=', departure.unitId)
     .where('moved_out', '=', false)
-    .executeTakeFirst();
+    .execute();
+  const awaited = remaining.filter(({ toCome }) => toCome).map(({ id }) => id);
   for (const feature of Object.values(features))
-    await feature.onDeparture?.(tx, { ...departure, unitEmpty: !remaining });
+    await feature.onDeparture?.(tx, {
+      ...departure,
+      awaited,
+      unitEmpty: awaited.length === remaining.length,
+    });
+}
+
+/**
+ * Other systems keep one date for a person and send it wherever they live. So the date of an earlier stay never starts
+ * this one sooner than `otherwise`, unless the provider insists.
+ */
+function moveInDay({ moved_in_on, backdate }: GivenResident, earlier: Day[], otherwise: Day): Day {
+  if (!moved_in_on) return otherwise;
+  return moved_in_on < otherwise && earlier.includes(moved_in_on) && !backdate ? otherwise : moved_in_on;
 }
 
 /** As many of the longest e-mail addresses as fit in one event. */
@@ -53,14 +74,20 @@ export async function saveResidents(
       before?.provided[name] === provided[name] ? before[name] : provided[name];
     const moved_out = given.moved_out ?? before?.moved_out ?? false;
     const arrives = !before || before.unit_id !== given.unit_id || (before.moved_out && !moved_out);
+    const earlier_move_ins = before
+      ? before.earlier_move_ins.concat(arrives ? before.moved_in_on : [])
+      : (given.earlier_move_ins ?? []);
     const after = {
       ...(before ?? { alert_prefs: {}, created_at: now }),
-      ...given,
+      id: given.id,
+      unit_id: given.unit_id,
+      document: given.document,
       name: detail('name'),
       email: detail('email'),
       phone: detail('phone'),
       provided,
-      moved_in_on: given.moved_in_on ?? (arrives ? today : before.moved_in_on),
+      moved_in_on: moveInDay(given, earlier_move_ins, arrives ? today : before.moved_in_on),
+      earlier_move_ins,
       moved_out,
     };
     return isDeepStrictEqual(before, after) ? [] : { before, after, leaves: moved_out || arrives };
@@ -71,9 +98,9 @@ export async function saveResidents(
     insert into residents
     select * from jsonb_populate_recordset(null::residents, ${jsonb(changes.map(({ after }) => after))})
     on conflict (id) do update
-    set (unit_id, name, document, email, phone, provided, moved_in_on, moved_out) = (
+    set (unit_id, name, document, email, phone, provided, moved_in_on, earlier_move_ins, moved_out) = (
       excluded.unit_id, excluded.name, excluded.document, excluded.email, excluded.phone,
-      excluded.provided, excluded.moved_in_on, excluded.moved_out
+      excluded.provided, excluded.moved_in_on, excluded.earlier_move_ins, excluded.moved_out
     )`.execute(tx);
 
   for (const { before, leaves } of changes)

@@ -34,6 +34,8 @@ declare module '../../database/tables.ts' {
       /** A type that is missing is on. */
       alert_prefs: ColumnType<Partial<Record<AlertType, boolean>>, never, string>;
       moved_in_on: Day;
+      /** The `moved_in_on` of this person's earlier stays. */
+      earlier_move_ins: Json<Day[]>;
       moved_out: boolean;
       created_at: Instant;
     };

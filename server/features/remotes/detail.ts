@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
-import { historyStart } from '../../time/zones.ts';
+import { remotesOf } from './lookups.ts';
 import type { remoteDetailShape } from './shapes.ts';
 
 const latest = (...instants: (Date | string | number | null)[]) =>
@@ -25,15 +25,11 @@ export async function describeRemote(
   resident: CurrentResident,
   id: string,
 ): Promise<z.infer<typeof remoteDetailShape>> {
-  const remote = await db
-    .selectFrom('remotes')
-    .selectAll()
+  const now = clock.now();
+  const { held_since: visibleFrom, ...remote } = await remotesOf(db, resident, now)
     .where('id', '=', id)
-    .where('unit_id', '=', resident.unit_id)
     .executeTakeFirstOrThrow(notFound);
 
-  const now = clock.now();
-  const visibleFrom = latest(historyStart(resident), remote.reassigned_at);
   const from = latest(now.getTime() - batteryChartDays * dayMs);
   const chartFrom = latest(from, visibleFrom);
 

@@ -8,6 +8,7 @@ import { lockRoster } from '../buildings/locks.ts';
 import { cannotMove, inScope, providerListQuery, unitInBody } from '../buildings/lookups.ts';
 import { describeRemote } from './detail.ts';
 import { ingestReadings } from './ingest.ts';
+import { remotesOf } from './lookups.ts';
 import { saveRemotes } from './saveRemotes.ts';
 import { readingRow, remoteDetailShape, remoteShape } from './shapes.ts';
 
@@ -24,11 +25,7 @@ export const remotes: Feature = {
         },
       },
       ({ query, resident }) => {
-        const inUse = context.db
-          .selectFrom('remotes')
-          .selectAll()
-          .where('unit_id', '=', resident.unit_id)
-          .where('retired', '=', false);
+        const inUse = remotesOf(context.db, resident, context.clock.now()).where('retired', '=', false);
         return newestFirst(inUse, ['created_at', 'id'], query);
       },
     );

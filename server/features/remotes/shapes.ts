@@ -22,7 +22,9 @@ export const remoteShape = z
 
 export const remoteDetailShape = remoteShape
   .extend({
-    next_reminder_at: instant.nullable().describe('No alert comes before this; null when one could come now'),
+    next_reminder_at: instant
+      .nullable()
+      .describe('A week after `last_alert_at`, while that is ahead. No alert comes before it'),
     replaced_at: instant.nullable(),
     history: z.object({
       from: instant,

@@ -54,6 +54,7 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
       'provided',
       'moved_out',
       'moved_in_on',
+      'earlier_move_ins',
       'residents.created_at',
     ])
     .where('condominium_id', '=', target.condominiumId)
@@ -69,6 +70,11 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
   const hasOwnDate = (resident?: (typeof stored)[number]) =>
     resident && resident.moved_in_on !== dayOf(resident.created_at, target.timeZone);
 
+  // Someone listed under a new unit gets a new record, and their row may still hold the date of the old one.
+  const byDocument = Map.groupBy(stored, ({ document }) => document);
+  const otherMoveIns = (document: string) =>
+    (byDocument.get(document) ?? []).flatMap((stay) => [stay.moved_in_on, ...stay.earlier_move_ins]);
+
   // A blank cell, or a column that this file lacks, takes nothing away.
   const given = rows.map(({ before, unit, name, document, email, phone, moved_in_on }) => ({
     id: before?.id ?? randomUUID(),
@@ -78,6 +84,7 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     email: email ?? before?.provided.email ?? null,
     phone: phone ?? before?.provided.phone ?? null,
     moved_in_on: moved_in_on ?? (hasOwnDate(before) ? undefined : target.movedInOn),
+    earlier_move_ins: before?.earlier_move_ins ?? otherMoveIns(document),
   }));
   const written = await saveResidents(tx, given, target.timeZone, target.now);
 
@@ -87,6 +94,11 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     counts: tally(rows.length, added.length, written),
     undated: target.movedInOn ? [] : added.filter(({ moved_in_on }) => !moved_in_on),
     unreachable: rows.filter((_, index) => !given[index]?.email && !given[index]?.phone),
+    misdated: rows.filter(({ before }, index) =>
+      given[index]?.earlier_move_ins.some(
+        (day) => day === given[index]?.moved_in_on && day !== before?.moved_in_on,
+      ),
+    ),
     movedOut: rows.filter(({ before }) => before?.moved_out),
     unlisted: rows.length && stored.filter(({ id, moved_out }) => !moved_out && !listed.has(id)).length,
   };
@@ -155,6 +167,10 @@ export async function loadRoster(tx: Db, roster: Roster, target: Target) {
       ...onLines(
         residents.undated,
         'no move-in date, so their history starts today. Give one in the file or with --moved-in.',
+      ),
+      ...onLines(
+        residents.misdated,
+        'the move-in date is that of another stay of theirs, so it opens no earlier history. If it is right, PUT it with "backdate": true.',
       ),
       ...onLines(residents.unreachable, 'no e-mail or phone, so they cannot sign in.'),
       ...onLines(residents.movedOut, 'recorded as moved out, which an import does not undo.'),

@@ -6,20 +6,19 @@ import { lockName, violates } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
-import { historyStart } from '../../time/zones.ts';
+import { hasMovedIn, historyStart } from '../../time/zones.ts';
 import { lockResident } from '../buildings/locks.ts';
 
 type Details = z.output<typeof vehicleSchema>;
 
 export const allVehicles = (db: Db) => db.selectFrom('vehicles').selectAll();
 
-/** The unit's vehicles, without those that earlier residents left behind. */
-export function vehiclesOf(db: Db, resident: CurrentResident) {
-  const since = historyStart(resident).toISOString();
-  return allVehicles(db)
-    .where('unit_id', '=', resident.unit_id)
-    .where((row) => row('status', '=', 'active').or('removal_requested_at', '>=', since));
-}
+/** The vehicles that the resident registered in the unit, and those of their household in their own time there. */
+export const vehiclesOf = (db: Db, resident: CurrentResident, now: Date) =>
+  allVehicles(db).where('unit_id', '=', resident.unit_id).where(sql<boolean>`(created_by = ${resident.id} or (
+    ${hasMovedIn(resident, now)} and not left_behind
+    and (status = 'active' or removal_requested_at >= ${historyStart(resident)})
+  ))`);
 
 export const oneVehicle = (among: ReturnType<typeof allVehicles>, id: string) =>
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
@@ -59,6 +58,7 @@ export async function addVehicle(tx: Db, resident: CurrentResident, id: string, 
       unit_id,
       status: 'active',
       created_at: now,
+      created_by: resident.id,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
@@ -69,9 +69,15 @@ export async function addVehicle(tx: Db, resident: CurrentResident, id: string, 
 }
 
 /** Call it in a transaction. */
-export async function editVehicle(tx: Db, resident: CurrentResident, id: string, changes: Partial<Details>) {
+export async function editVehicle(
+  tx: Db,
+  resident: CurrentResident,
+  id: string,
+  changes: Partial<Details>,
+  now: Date,
+) {
   await lockPlates(tx, resident);
-  const before = await oneVehicle(vehiclesOf(tx, resident), id);
+  const before = await oneVehicle(vehiclesOf(tx, resident, now), id);
   const vehicle = await tx
     .updateTable('vehicles')
     .set({ ...changes, plate_key: plateKey(changes.plate ?? before.plate) })
@@ -94,7 +100,9 @@ export async function moveVehicles(
     .updateTable('vehicles')
     .set({
       status,
-      removal_requested_at: status === 'active' ? null : sql`coalesce(removal_requested_at, ${now})`,
+      ...(status === 'active'
+        ? { removal_requested_at: null, left_behind: false }
+        : { removal_requested_at: sql`coalesce(removal_requested_at, ${now})` }),
     })
     .where('status', '<>', status)
     .where(matches)
@@ -104,6 +112,9 @@ export async function moveVehicles(
   await tellStaff(tx, 'vehicles', ...moved);
 }
 
-/** Asks the operator to remove a unit's active vehicles, or just the one named. */
-export const requestRemoval = (tx: Db, which: { unit_id: string; id?: string }, now: Date) =>
-  moveVehicles(tx, (row) => row.and({ ...which, status: 'active' }), 'removal_requested', now);
+/** Asks the operator to remove those of a unit's active vehicles that match. */
+export const requestRemoval = (
+  tx: Db,
+  which: { unit_id: string; id?: string; left_behind?: true },
+  now: Date,
+) => moveVehicles(tx, (row) => row.and({ ...which, status: 'active' }), 'removal_requested', now);

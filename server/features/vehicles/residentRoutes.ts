@@ -18,7 +18,11 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ query, resident }) =>
-      newestFirst(vehiclesOf(db, resident).where('status', '<>', 'removed'), ['created_at', 'id'], query),
+      newestFirst(
+        vehiclesOf(db, resident, clock.now()).where('status', '<>', 'removed'),
+        ['created_at', 'id'],
+        query,
+      ),
   );
 
   routes.get(
@@ -31,7 +35,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: vehicleShape },
       },
     },
-    ({ params, resident }) => oneVehicle(vehiclesOf(db, resident), params.id),
+    ({ params, resident }) => oneVehicle(vehiclesOf(db, resident, clock.now()), params.id),
   );
 
   routes.post(
@@ -65,7 +69,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     ({ params, body, resident }) =>
-      db.transaction().execute((tx) => editVehicle(tx, resident, params.id, body)),
+      db.transaction().execute((tx) => editVehicle(tx, resident, params.id, body, clock.now())),
   );
 
   routes.delete(
@@ -80,7 +84,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     ({ params: { id }, resident }) =>
       db.transaction().execute(async (tx) => {
-        const vehicle = await oneVehicle(vehiclesOf(tx, resident), id);
+        const vehicle = await oneVehicle(vehiclesOf(tx, resident, clock.now()), id);
         await requestRemoval(tx, { id, unit_id: vehicle.unit_id }, clock.now());
         return oneVehicle(allVehicles(tx), id);
       }),

@@ -1,4 +1,5 @@
 import type { VehicleStatus, VehicleType } from '@concierge/rules';
+import type { Generated } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
@@ -17,6 +18,9 @@ declare module '../../database/tables.ts' {
       /** When it stopped being active. */
       removal_requested_at: OptionalInstant;
       created_at: Instant;
+      created_by: string | null;
+      /** The household that it belonged to has left the unit. */
+      left_behind: Generated<boolean>;
     };
   }
 }

@@ -1,5 +1,6 @@
 import type { Feature } from '../../context.ts';
 import { tellStaff } from '../../realtime/events.ts';
+import { notCreatedBy } from '../buildings/lookups.ts';
 import { providerRoutes } from './providerRoutes.ts';
 import { residentRoutes } from './residentRoutes.ts';
 
@@ -25,14 +26,14 @@ export const visitors: Feature = {
     },
   ],
 
-  async onDeparture(tx, { residentId, unitId, unitEmpty, now }) {
+  async onDeparture(tx, { residentId, unitId, unitEmpty, awaited, now }) {
     const cancelled = await tx
       .updateTable('visitors')
       .set({ status: 'cancelled', cancelled_at: now, host_left: true })
       .where('unit_id', '=', unitId)
       .where('status', '=', 'active')
       .where('valid_until', '>', now.toISOString())
-      .$if(!unitEmpty, (update) => update.where('created_by', '=', residentId))
+      .where((row) => (unitEmpty ? notCreatedBy(awaited) : row('created_by', '=', residentId)))
       .returning('id')
       .execute();
     await tellStaff(tx, 'visitors', ...cancelled);

@@ -4,7 +4,7 @@ import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { newestFirst, type Paging } from '../../http/paging.ts';
-import { historyStart } from '../../time/zones.ts';
+import { hasMovedIn, historyStart } from '../../time/zones.ts';
 
 export const statusAt = (now: Date) =>
   sql<VisitorStatus>`case when visitors.status = 'cancelled' then 'cancelled'
@@ -21,8 +21,10 @@ export const selectVisitors = (db: Db, now: Date) =>
  * move-out on the very day that the resident moved in belong to the people who left.
  */
 export function seenBy(resident: CurrentResident, now: Date) {
+  const inUnit = sql`visitors.unit_id = ${resident.unit_id}`;
+  if (!hasMovedIn(resident, now)) return sql<boolean>`${inUnit} and visitors.created_by = ${resident.id}`;
   const movedIn = historyStart(resident);
-  return sql<boolean>`visitors.unit_id = ${resident.unit_id} and (
+  return sql<boolean>`${inUnit} and (
     ${statusAt(now)} = 'active'
     or visitors.created_by = ${resident.id}
     or least(visitors.valid_until, visitors.cancelled_at - interval '24 hours' * visitors.host_left::int) > ${movedIn}
