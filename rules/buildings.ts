@@ -8,9 +8,10 @@ import {
   line,
   nameField,
   phoneField,
+  plainText,
 } from './fields.ts';
 
-export const unitSchema = z.object({ condominium_id: idField, label: line(80) });
+export const unitSchema = z.object({ condominium_id: idField, label: line(80, 1, plainText) });
 
 export const residentSchema = z.object({
   unit_id: idField,
@@ -30,7 +31,7 @@ export const residentSchema = z.object({
   moved_out: z.boolean().nullish().describe('Left out, it stays as it is'),
 });
 
-export const serialField = line(64);
+export const serialField = line(64, 1, plainText);
 
 /** Serials match whatever their letter case. */
 export const serialKey = (serial: string) => serial.toUpperCase();

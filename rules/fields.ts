@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { normalizePhone } from './contact.ts';
+import { plainWidth } from './width.ts';
 import { problem } from './wording.ts';
 
 const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+/** The base of what identifies something, such as a document, a plate or a serial. */
+export const plainText = z.string().overwrite(plainWidth);
 
 const checkedText = (base: z.ZodString, min: number, max: number) =>
   base
@@ -24,9 +28,9 @@ export const paragraph = (max: number, min = 1) =>
   );
 
 /** One line of text, with runs of white space folded. */
-export const line = (max: number, min = 1) =>
+export const line = (max: number, min = 1, base = z.string()) =>
   checkedText(
-    z.string().overwrite((typed) => typed.replace(/\s+/g, ' ')),
+    base.overwrite((typed) => typed.replace(/\s+/g, ' ')),
     min,
     max,
   );
@@ -84,8 +88,7 @@ export const instantField = z
 
 export const nameField = line(120);
 
-export const documentField = z
-  .string()
+export const documentField = plainText
   .overwrite((text) => text.replace(/[\s./\-\u2010-\u2015]/g, '').toUpperCase())
   .refine(
     (text) => /^[A-Z0-9]{5,20}$/.test(text),
@@ -95,8 +98,7 @@ export const documentField = z
 const isEmail = (text: string) => text.length <= 254 && z.regexes.email.test(text);
 const isPhone = (text: string) => normalizePhone(text) === text;
 
-export const emailField = z
-  .string()
+export const emailField = plainText
   .trim()
   .toLowerCase()
   .refine(
@@ -104,8 +106,7 @@ export const emailField = z
     problem({ pt: 'Use um e-mail como nome@exemplo.com.', en: 'Use an e-mail such as name@example.com.' }),
   );
 
-export const phoneField = z
-  .string()
+export const phoneField = plainText
   .overwrite((text) => normalizePhone(text) ?? text)
   .refine(
     isPhone,
@@ -116,8 +117,7 @@ export const phoneField = z
   );
 
 /** What a resident signs in with: a lower-case e-mail or an E.164 phone number. */
-export const identifierField = z
-  .string()
+export const identifierField = plainText
   .overwrite((text) => normalizePhone(text) ?? text.trim().toLowerCase())
   .refine(
     (text) => isEmail(text) || isPhone(text),

@@ -10,6 +10,7 @@ export * from './periods.ts';
 export * from './photos.ts';
 export * from './search.ts';
 export * from './visits.ts';
+export * from './width.ts';
 export * from './wording.ts';
 
 // These build schemas. Named exports let the app run them, and zod, on first use; `export *` would do so at its start.
@@ -27,6 +28,7 @@ export {
   nameField,
   paragraph,
   phoneField,
+  plainText,
   supportedDays,
 } from './fields.ts';
 export { messageNewsMs, messageSchema, packageSchema, type SenderRole, senderRoles } from './notices.ts';

@@ -1,17 +1,23 @@
 import { expect, test } from 'vitest';
 import {
   addDays,
+  codeField,
   documentField,
   explainFields,
   formatDay,
   formatDocument,
   formatMinutes,
+  identifierField,
   instantField,
   line,
   monthEnd,
   monthStart,
   normalizePhone,
+  phoneField,
   pickLanguage,
+  plateField,
+  serialField,
+  unitSchema,
   wallClock,
 } from './index.ts';
 
@@ -45,6 +51,16 @@ test.each([
 ])('the instant %s is readable: %s', (text, readable) =>
   expect(instantField.safeParse(text).success).toBe(readable),
 );
+
+test.each([
+  ['１２３．４５６．７８９－００', '12345678900', documentField],
+  ['（１１）\u3000９８７６５－４３２１', '+5511987654321', phoneField],
+  ['ａｎａ１＠example.com', 'ana1@example.com', identifierField],
+  ['１２３ ４５６', '123456', codeField],
+  ['ａｂｃ－１２３４', 'ABC1234', plateField],
+  ['ＲＣ－１０１', 'RC-101', serialField],
+  ['１º andar １０１', '1º andar 101', unitSchema.shape.label],
+])('the full-width %s is %s', (typed, stored, field) => expect(field.parse(typed)).toBe(stored));
 
 test('a line folds white space, composes accents and explains what it refuses', () => {
   expect(line(20).parse(' Joa\u0303o\n Silva ')).toBe('João Silva');

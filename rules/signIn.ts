@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { identifierField } from './fields.ts';
+import { identifierField, plainText } from './fields.ts';
 import { problem } from './wording.ts';
 
-export const codeField = z
-  .string()
+export const codeField = plainText
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .refine(
     (text) => /^\d{6}$/.test(text),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { line } from './fields.ts';
+import { line, plainText } from './fields.ts';
 import { problem } from './wording.ts';
 
 export const vehicleTypes = ['car', 'motorcycle'] as const;
@@ -9,8 +9,7 @@ export const vehicleStatuses = ['active', 'removal_requested', 'removed'] as con
 export type VehicleStatus = (typeof vehicleStatuses)[number];
 
 /** The older `ABC1234` or the Mercosul `ABC1D23`, typed in any case, with or without spaces and hyphens. */
-export const plateField = z
-  .string()
+export const plateField = plainText
   .overwrite((text) => text.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase())
   .refine(
     (text) => /^[A-Z]{3}\d[A-Z\d]\d\d$/.test(text),

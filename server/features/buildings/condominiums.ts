@@ -1,4 +1,4 @@
-import { defaultTimeZone, line, nameField, problem } from '@concierge/rules';
+import { defaultTimeZone, line, nameField, plainText, problem } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
@@ -10,7 +10,7 @@ import { condominiumShape } from './shapes.ts';
 const condominiumBody = condominiumShape.omit({ id: true }).extend({
   name: nameField,
   // Concierge lines are often 0800 or 4004 numbers, which have no international form, so this is kept as typed.
-  concierge_phone: line(30).refine(
+  concierge_phone: line(30, 1, plainText).refine(
     (text) => /^\+?([ ().-]*\d){3,15}$/.test(text),
     problem({ pt: 'Use um número de telefone.', en: 'Use a phone number.' }),
   ),

@@ -47,6 +47,14 @@ test('an exit closes a visit of up to 30 days, which a report of its last day fi
   ]);
 });
 
+test("an exit closes a visit of its own registration only, though reports join a person's", async () => {
+  const { api, get, addVisitor, event, report } = await homeWithGate(server);
+  const [first, renewed] = [await addVisitor({ document: '55555' }), await addVisitor({ document: '55555' })];
+  await report([event(first, 'in', '2026-03-10T22:00'), event(renewed, 'out', '2026-03-11T02:00')]);
+  expect((await get(`/visit-records?visitor_id=${renewed.id}`)).items).toMatchObject([{ state: 'no_exit' }]);
+  expect(await allItems(api, '/access-logs')).toHaveLength(2);
+});
+
 test('a late entry shifts a whole chain of entries six minutes apart', async () => {
   const { api, addVisitor, event, report } = await homeWithGate(server);
   const visitor = await addVisitor();

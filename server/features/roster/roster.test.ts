@@ -56,6 +56,10 @@ test.each([
     example.replace(/.*/, 'BLOCO;Nº do Apto.;NAME;cpf;Email;Phone;Move-in date;Remote serial;remote_label'),
   ],
   [
+    'with full-width digits',
+    example.replace('011.222.333-03', '1122233303').replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]),
+  ],
+  [
     'after a spreadsheet',
     example
       .replace('011.222.333-03', '1122233303')

@@ -1,3 +1,4 @@
+import { plainWidth } from '@concierge/rules';
 import { CsvError, type Info, parse } from 'csv-parse/sync';
 import { invalid, tooLarge } from '../../http/errors.ts';
 import { findColumns } from './columns.ts';
@@ -32,7 +33,7 @@ function readRows(text: string, delimiter: string, to: number, lenient = false):
   }) as unknown as { record: string[]; info: Info }[];
   return records.map(({ record, info }) => ({
     line: info.lines - record.join('').split('\n').length + 1,
-    cells: record.map((cell) => cell.trim()),
+    cells: record.map((cell) => plainWidth(cell).trim()),
   }));
 }
 
