@@ -18,6 +18,11 @@ export function problem(wording: Wording, field?: string) {
 
 const required: Wording = { pt: 'Preencha este campo.', en: 'Fill in this field.' };
 const unreadable: Wording = { pt: 'Valor inválido.', en: 'This value is not valid.' };
+const wrongType: Record<string, Wording> = {
+  string: { pt: 'Use um texto.', en: 'Use a string.' },
+  number: { pt: 'Use um número.', en: 'Use a number.' },
+  boolean: { pt: 'Use true ou false.', en: 'Use true or false.' },
+};
 
 /** Explains a zod issue to a person. Parse with `reportInput`, which tells a missing value from a wrong one. */
 export function explainIssue(issue: z.core.$ZodIssue): Wording {
@@ -25,7 +30,7 @@ export function explainIssue(issue: z.core.$ZodIssue): Wording {
     case 'custom':
       return (issue.params as Wording | undefined) ?? unreadable;
     case 'invalid_type':
-      return issue.input == null ? required : unreadable;
+      return issue.input == null ? required : (wrongType[issue.expected] ?? unreadable);
     case 'invalid_value':
       return {
         pt: `Use um destes: ${issue.values.join(', ')}.`,

@@ -206,6 +206,17 @@ describe('the seven-day limit', () => {
   });
 });
 
+test('a value of the wrong type is rejected with the type that is wanted', async () => {
+  const { rejected } = await send(
+    ...[{ battery_pct: '15' }, { low: 1 }, { serial: 123 }].map((wrong) => ({ ...reading(15), ...wrong })),
+  );
+  expect(rejected.map(({ reason }) => reason)).toEqual([
+    'battery_pct: Use a number.',
+    'low: Use true or false.',
+    'serial: Use a string.',
+  ]);
+});
+
 describe('delivery', () => {
   test('every current resident of the unit gets one, whatever their toggle, and nobody else', async () => {
     const housemate = await server.addResident(home.unit);
