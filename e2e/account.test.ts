@@ -66,6 +66,7 @@ test('a suspension in mid-use blocks the app, and lifting it lets the resident b
 
   await home.condominium.update({ status: 'active' });
   await button(page, 'Try again').click();
+  await tab(page, 'Home').click();
   await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import {
   expectAccessible,
   expectSaved,
   ok,
+  reloadAt,
   shown,
   tab,
   test as base,
@@ -57,7 +58,7 @@ test('acceptance 6: 15% raises exactly one alert, and 14% the same day raises no
   await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox');
 
   await button(page, 'Back').click();
-  await page.reload();
+  await reloadAt(page, /\/inbox$/);
   await expect(alerts(page)).toHaveCount(1);
   await expect(unreadMarks(page)).toHaveCount(0);
 });

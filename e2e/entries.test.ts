@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, expectSaved, shown } from './harness/index.ts';
+import { button, expect, expectAccessible, expectSaved, reloadAt, shown } from './harness/index.ts';
 import { test } from './harness/visits.ts';
 
 test('entries show time, person, gate and method, and filter by person, dates and direction', async ({
@@ -38,8 +38,7 @@ test('entries show time, person, gate and method, and filter by person, dates an
   await expectSaved(page, 'Garage');
   await network.cut();
   await button(page, '30 days').click();
-  await page.waitForURL(/period=30-days/);
-  await page.reload();
+  await reloadAt(page, /period=30-days/);
   await expect(shown(page, 'Showing saved data')).toBeVisible();
   await expect(rows).toHaveCount(3);
 });

@@ -1,6 +1,6 @@
 import { hourMs, links } from '@concierge/rules';
 import { readFile } from 'node:fs/promises';
-import { button, expect, expectAccessible, expectSaved, shown, tab } from './harness/index.ts';
+import { button, expect, expectAccessible, expectSaved, reloadAt, shown, tab } from './harness/index.ts';
 import { addHousehold, test } from './harness/visits.ts';
 
 const heading = (page) => button(page, /^Choose dates:/);
@@ -152,7 +152,7 @@ test.describe('on Reports', () => {
     await chip(page, 'Today').click();
     await button(page, 'Back').click();
     await expect(heading(page)).toHaveText('May 2026');
-    await page.reload();
+    await reloadAt(page, /\/reports\?.*from=2026-05-01/);
     await expect(heading(page)).toHaveText('May 2026');
     await expect(visitCards(page)).toHaveCount(1);
 

@@ -13,3 +13,9 @@ export const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${
 /** Waits until the device has saved a list holding this text, which it does within a second of showing it. */
 export const expectSaved = (page, text) =>
   expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+
+/** A cold start after a tap that navigates. The address follows the screen a moment later, and a reload uses it. */
+export async function reloadAt(page, address) {
+  await expect(page).toHaveURL(address);
+  await page.reload();
+}
