@@ -87,6 +87,7 @@ catalog:
   fast-check: 5.0.1
   fastify: 5.12.10
   fastify-type-provider-zod: 7.0.0
+  fontkit: 3.1.1
   i18next: 27.2.17
   jest: 30.5.2
   jest-expo: 58.0.16

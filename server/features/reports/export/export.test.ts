@@ -66,6 +66,15 @@ test('the PDF has the unit, range, totals, every row and page numbers, with name
   );
 });
 
+test('PDFs share their fonts, and each still holds its own text', async () => {
+  // The first name is drawn from the glyphs of the second, with accents on top.
+  for (const name of ['Ǩǩ Ẑẑ', 'Kk Zz']) {
+    const { get, addVisitor, stay } = await homeWithGate(server);
+    await stay(await addVisitor({ name }), '2026-03-20T10:00');
+    expect((await pagesOf(await get('/visit-records/export?format=pdf')))[0]).toContain(name);
+  }
+});
+
 test('20,000 visits page and export without a repeat or a gap, and past 50,000 the export is refused', async () => {
   const { api, get, addVisitor, stay, event, report } = await homeWithGate(server);
   const visitor = await addVisitor();

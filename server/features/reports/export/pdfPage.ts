@@ -1,5 +1,5 @@
 import PDFDocument from 'pdfkit';
-import { fontFile } from './fonts.ts';
+import { fonts } from './fonts.ts';
 import type { Heading } from './heading.ts';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -18,11 +18,11 @@ export const colors = {
 export const frame = { left: 42, top: 42, width: 511, bottom: 786 };
 
 export function openPdf({ title, place }: Heading, language: string): Pdf {
-  const regular = fontFile('400Regular');
+  const { regular, strong } = fonts;
   const info = { Title: `${title} · ${place}`, Creator: 'Condominium Concierge' };
   return new PDFDocument({ size: 'A4', margin: 0, font: regular, lang: language, displayTitle: true, info })
     .registerFont('regular', regular)
-    .registerFont('strong', fontFile('600SemiBold'));
+    .registerFont('strong', strong);
 }
 
 export const pen = (pdf: Pdf, font: 'regular' | 'strong', size: number, color: keyof typeof colors) =>
