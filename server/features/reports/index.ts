@@ -7,7 +7,7 @@ import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';
 import { pageOfPeople } from './people.ts';
 import { exportQuery, filterQuery, personShape, summaryShape, visitShape } from './shapes.ts';
-import { selectDatedVisits, summarize } from './visits.ts';
+import { selectListedVisits, summarize } from './visits.ts';
 
 const pagedFilterQuery = filterQuery.extend(pagingQuery.shape);
 const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };
@@ -28,7 +28,7 @@ export const reports: Feature = {
         },
       },
       async ({ query, resident }, reply) => {
-        const visits = selectDatedVisits(db, await readFilter(context, resident, query), query.cursor);
+        const visits = selectListedVisits(db, await readFilter(context, resident, query), query.cursor);
         return sendVisits(reply, visits, ['arrived_at', 'visits.id'], query);
       },
     );

@@ -43,6 +43,16 @@ test('a day with no midnight starts at 03:00Z and lasts 23 hours', async () => {
   expect((await get('/visit-records/summary')).days.map(({ visits }) => visits)).toEqual([1, 2, 1]);
 });
 
+test('a stay is marked as soon as it passes 24 hours, though its minutes round down', async () => {
+  const { get, addVisitor, stay } = await homeWithGate(server);
+  await stay(await addVisitor(), '2026-03-10T09:00', '2026-03-11T09:00:00.001');
+  await stay(await addVisitor(), '2026-03-10T08:00', '2026-03-11T08:00');
+  expect((await get('/visit-records')).items).toMatchObject([
+    { minutes: 1440, over_24_hours: true },
+    { minutes: 1440, over_24_hours: false },
+  ]);
+});
+
 test('an overnight stay is found on either day and counts once', async () => {
   const { get, addVisitor, event, report, stay } = await homeWithGate(server);
   const guest = await addVisitor();

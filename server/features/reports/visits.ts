@@ -1,4 +1,4 @@
-import { believableStayMs, type Day, longestStayMs, minuteMs, type VisitState } from '@concierge/rules';
+import { believableStayMs, type Day, longestStayMs, type VisitState } from '@concierge/rules';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { withinRange } from '../../http/dateRange.ts';
@@ -8,7 +8,7 @@ import type { Summary } from './shapes.ts';
 
 const minutes = sql<number | null>`floor(date_part('epoch', left_at - arrived_at) / 60)::int`;
 
-const isLongStay = sql<boolean>`(${minutes} > ${sql.lit(believableStayMs / minuteMs)}) is true`;
+const isLongStay = sql<boolean>`(left_at - arrived_at > ${sql.lit(`${believableStayMs} milliseconds`)}::interval) is true`;
 
 const isInside = ({ now }: Filter) =>
   sql`left_at is null and not followed and arrived_at > ${new Date(now.getTime() - believableStayMs)}`;
@@ -44,9 +44,9 @@ function nights(filter: Filter) {
   return sql<number>`greatest(0, ${localDay(lastMoment, filter)} - ${localDay(sql`arrived_at`, filter)})`;
 }
 
-export const selectVisits = (db: Db, filter: Filter, cursor?: string) =>
+const selectVisits = (db: Db, filter: Filter, cursor?: string) =>
   matchingVisits(db, filter, cursor)
-    .select(['visits.id', 'visitor_id', 'person_id', 'person_name as visitor_name', 'arrived_at', 'left_at'])
+    .select(['person_name as visitor_name', 'arrived_at', 'left_at'])
     .select(['arrival_gate', 'arrival_method', 'departure_gate', 'departure_method'])
     .select([
       stateOf(filter).as('state'),
@@ -55,11 +55,19 @@ export const selectVisits = (db: Db, filter: Filter, cursor?: string) =>
       isLongStay.as('over_24_hours'),
     ]);
 
-export type StoredVisit = InferResult<ReturnType<typeof selectVisits>>[number];
+/** For the app's list, with where each falls in the calendar. */
+export const selectListedVisits = (db: Db, filter: Filter, cursor?: string) =>
+  selectVisits(db, filter, cursor).select([
+    'visits.id',
+    'visitor_id',
+    countedDay(filter).as('day'),
+    nights(filter).as('nights'),
+  ]);
 
-/** The same, with where each falls in the calendar. */
-export const selectDatedVisits = (db: Db, filter: Filter, cursor?: string) =>
-  selectVisits(db, filter, cursor).select([countedDay(filter).as('day'), nights(filter).as('nights')]);
+export const selectExportedVisits = (db: Db, filter: Filter) =>
+  selectVisits(db, filter).select('person_id').orderBy('arrived_at', 'desc').orderBy('visits.id', 'desc');
+
+export type ExportedVisit = InferResult<ReturnType<typeof selectExportedVisits>>[number];
 
 /** The matching visits, with what totals need of each. */
 export const countedVisits = (db: Db, filter: Filter) =>

@@ -8,7 +8,7 @@ import { condominiumInPath } from '../../buildings/lookups.ts';
 import type { Filter } from '../filter.ts';
 import { selectPeople } from '../people.ts';
 import type { exportQuery } from '../shapes.ts';
-import { selectVisits } from '../visits.ts';
+import { selectExportedVisits } from '../visits.ts';
 import { writeCsv } from './csv.ts';
 import { describeReport } from './heading.ts';
 import type { Table } from './table.ts';
@@ -43,6 +43,6 @@ export async function exportReport(
   const limits = { maxRows: maxExportRows, refusal: tooManyRows };
   if (view === 'visitors')
     return toFile(peopleTable(await readInPages(db, selectPeople(db, filter), limits), filter, language));
-  const visits = selectVisits(db, filter).orderBy('arrived_at', 'desc').orderBy('visits.id', 'desc');
+  const visits = selectExportedVisits(db, filter);
   return toFile(visitsTable(await readInPages(db, visits, limits), filter, language));
 }

@@ -12,7 +12,7 @@ import {
 } from '@concierge/rules';
 import type { Filter } from '../filter.ts';
 import type { PersonRow } from '../shapes.ts';
-import type { StoredVisit } from '../visits.ts';
+import type { ExportedVisit } from '../visits.ts';
 import { type Cell, sum, type Table } from './table.ts';
 import { speaker } from './wording.ts';
 
@@ -24,10 +24,10 @@ function sheetTime(instant: string | null, zone: string) {
 }
 
 export function visitsTable(
-  rows: StoredVisit[],
+  rows: ExportedVisit[],
   { resident }: Filter,
   language: Language,
-): Table<StoredVisit> {
+): Table<ExportedVisit> {
   const say = speaker(language);
   const zone = resident.time_zone;
   const method = (used: AccessMethod | null) => used && methodNames[used][language];
@@ -35,7 +35,7 @@ export function visitsTable(
     text: formatInstant(at, zone, language),
     detail: `${gate} · ${method(used)}`,
   });
-  const notes = (visit: StoredVisit) =>
+  const notes = (visit: ExportedVisit) =>
     [visit.over_24_hours && longStayName[language], visit.began_before_range && say('beganEarlier')]
       .filter(Boolean)
       .join(' · ');
