@@ -27,8 +27,12 @@ function preparing(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
+      // Not pg's own promise: V8 puts its closure in the old heap, which keeps every result until a full collection.
       const query = (text: string, values: unknown[]) =>
-        client.query({ text, values, name: values.length ? nameOf(text) : undefined });
+        new Promise((resolve, reject) => {
+          const name = values.length ? nameOf(text) : undefined;
+          client.query({ text, values, name }, (error, result) => (error ? reject(error) : resolve(result)));
+        });
       return { query, release: client.release } as unknown as Awaited<ReturnType<PostgresPool['connect']>>;
     },
   };
