@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../database/tables.ts';
-import { pageQuery, type Paging, selectedAs, type SortColumns, writeCursor } from './paging.ts';
+import { pageQuery, type Paging, positionOf, type SortColumns, toPage } from './paging.ts';
 
 const isoText = (column: string) => `to_char("${column}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
@@ -13,7 +13,7 @@ const isInstant = (field: z.core.$ZodType): boolean =>
 
 /**
  * `newestFirst` for a busy route. The database writes the items' JSON, from the shape's fields and no others, so that
- * this process handles one text instead of every value of every row.
+ * this process handles one text a row instead of every value.
  */
 export function jsonPageSender<Shape extends z.ZodObject>(db: Db, { shape }: Shape) {
   const fields = Object.entries(shape)
@@ -26,14 +26,11 @@ export function jsonPageSender<Shape extends z.ZodObject>(db: Db, { shape }: Sha
     columns: SortColumns<Schema, From>,
     paging: Paging,
   ) => {
-    const position = `${isoText(selectedAs(columns[0]))}, "${selectedAs(columns[1])}"::text`;
-    const { rows } = await sql<{ items: string; last: string[] | null }>`
-      with page as materialized ${pageQuery(query, columns, paging)}
-      select
-        array_to_json(array(select item from (select ${sql.raw(fields)} from page limit ${paging.limit}) as item))::text as items,
-        (select json_build_array(${sql.raw(position)}) from (select * from page offset ${paging.limit - 1} limit 1) as last
-         where (select count(*) from page) > ${paging.limit}) as last`.execute(db);
-    const cursor = JSON.stringify(writeCursor(rows[0]?.last));
-    return reply.type('application/json').send(`{"items":${rows[0]?.items},"next_cursor":${cursor}}`);
+    const { rows } = await sql<{ json: string }>`
+      select row_to_json(item)::text as json
+      from (select ${sql.raw(fields)} from ${pageQuery(query, columns, paging)} as page) as item`.execute(db);
+    const page = toPage(rows, paging.limit, ({ json }) => positionOf(JSON.parse(json), columns));
+    const [items, cursor] = [page.items.map(({ json }) => json).join(), JSON.stringify(page.next_cursor)];
+    return reply.type('application/json').send(`{"items":[${items}],"next_cursor":${cursor}}`);
   };
 }

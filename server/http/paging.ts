@@ -25,14 +25,14 @@ export function readCursor<Position>(
   }
 }
 
-export const writeCursor = (position: unknown[] | null | undefined) =>
+const writeCursor = (position: unknown[] | undefined) =>
   position ? Buffer.from(JSON.stringify(position)).toString('base64url') : null;
 
 /** Makes a page of rows that were fetched with `limit + 1`. */
-export function toPage<Row>(rows: Row[], limit: number, positionOf: (row: Row) => unknown[]) {
+export function toPage<Row>(rows: Row[], limit: number, locate: (row: Row) => unknown[]) {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  return { items, next_cursor: writeCursor(last && positionOf(last)) };
+  return { items, next_cursor: writeCursor(last && locate(last)) };
 }
 
 export const timeAndId = z.tuple([instantField, idField]);
@@ -43,8 +43,9 @@ export type SortColumns<Schema, From extends keyof Schema> = [
   id: StringReference<Schema, From>,
 ];
 
-/** The name that a column has in a result. */
-export const selectedAs = (column: string) => column.slice(column.indexOf('.') + 1);
+/** A row's values of the sort columns, which a result names without their table. */
+export const positionOf = (row: unknown, columns: string[]) =>
+  columns.map((column) => (row as Record<string, unknown>)[column.slice(column.indexOf('.') + 1)]);
 
 /** Narrows a query to one page, newest first, and one row more, which shows whether another page follows. */
 export function pageQuery<Schema, From extends keyof Schema, Row>(
@@ -70,7 +71,5 @@ export async function newestFirst<Schema, From extends keyof Schema, Row>(
   paging: Paging,
 ) {
   const rows = await pageQuery(query, columns, paging).execute();
-  return toPage(rows, paging.limit, (row) =>
-    columns.map((column) => (row as Record<string, unknown>)[selectedAs(column)]),
-  );
+  return toPage(rows, paging.limit, (row) => positionOf(row, columns));
 }
