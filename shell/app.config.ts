@@ -27,7 +27,7 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    // One bundle, so that a screen not yet visited, such as Panic, still opens offline.
+    // All code loads at the start, so that a screen not yet visited, such as Panic, still opens offline.
     ['expo-router', { asyncRoutes: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#7A3DB8' }],
     'expo-background-task',

@@ -2,7 +2,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
 import { root, run } from './run.mjs';
 
 // npm runs `prepare` to pack or to install from git. pnpm runs it after every install, the one below included.
@@ -53,9 +52,6 @@ await step('Building the server', [...lock, 'server', 'rules'], 'dist/server', (
 });
 
 const app = ['shell', 'features', 'ui', 'client', 'state', 'device', 'theme', 'i18n', 'rules'];
-await step('Building the app (about a minute the first time)', [...lock, ...app], 'dist/web', async () => {
-  const result = await run('shell', 'npm run export:web');
-  for (const file of filesIn(join(root, 'dist/web/_expo')).filter((name) => name.endsWith('.js')))
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
-  return result;
-});
+await step('Building the app (about a minute the first time)', [...lock, ...app], 'dist/web', () =>
+  run('shell', 'npm run export:web'),
+);

@@ -9,9 +9,14 @@ interface FeaturePartsProps {
 
 /** What the features put in one place on Home, each in its own accent. */
 export function FeatureParts({ features, pick }: FeaturePartsProps) {
-  return features.map(({ name, accent, home = {} }) => (
-    <Accent key={name} name={accent}>
-      {pick(home)?.map((Part, index) => Part && <Part key={index} />)}
-    </Accent>
-  ));
+  return features.flatMap(({ name, accent, home = {} }) =>
+    pick(home)?.map(
+      (Part, index) =>
+        Part && (
+          <Accent key={`${name} ${index}`} name={accent}>
+            <Part />
+          </Accent>
+        ),
+    ),
+  );
 }
