@@ -1,8 +1,9 @@
 import { haptics } from '@concierge/device';
 import { fontFamilies, useColors } from '@concierge/theme';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { Pressable } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
+import { usePainted } from './afterPaint';
 import { Column } from './layout';
 
 export interface Bar {
@@ -21,7 +22,6 @@ const mostBarsWithValues = 14;
 
 const percent = (share: number) => `${Math.round(share * 10_000) / 100}%` as const;
 
-/** They lie unseen over the bars, so they may follow a frame after new bars are drawn. */
 const BarButtons = memo(function BarButtons({ bars }: { bars: Bar[] }) {
   const colors = useColors();
   // A bar takes half of an empty neighbour's room, since a month's bars are thin.
@@ -49,6 +49,11 @@ const BarButtons = memo(function BarButtons({ bars }: { bars: Bar[] }) {
       ),
   );
 });
+
+/** The buttons lie unseen over the bars, so they may follow a frame after new bars are drawn. */
+function LateBarButtons({ bars }: { bars: Bar[] }) {
+  return <BarButtons bars={usePainted(bars)} />;
+}
 
 /** Each bar that has a value is a named button, so the buttons in turn are the chart's text equivalent. */
 export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
@@ -106,7 +111,7 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
           })}
         </Svg>
       </Column>
-      <BarButtons bars={useDeferredValue(bars)} />
+      <LateBarButtons bars={bars} />
     </Column>
   );
 }

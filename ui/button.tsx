@@ -1,4 +1,5 @@
 import { type ColorName, radius, space, useColors } from '@concierge/theme';
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconDefinition } from './icon';
 import { Column } from './layout';
@@ -64,7 +65,14 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   color?: ColorName;
 }
 
-export function IconButton({ icon, label, onPress, disabled, bare, color = 'accent' }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled,
+  bare,
+  color = 'accent',
+}: IconButtonProps) {
   const disc = disabled ? 'fill' : 'accentTint';
   return (
     <Touchable
@@ -85,4 +93,4 @@ export function IconButton({ icon, label, onPress, disabled, bare, color = 'acce
       </Column>
     </Touchable>
   );
-}
+});

@@ -1,4 +1,5 @@
 export * from './addButton';
+export * from './afterPaint';
 export * from './agenda';
 export * from './banner';
 export * from './barChart';

@@ -23,7 +23,7 @@ export interface OverlayProps extends PropsWithChildren {
 
 /** How many times it has opened. */
 function useOpenings(open: boolean) {
-  const [last, setLast] = useState({ open, openings: 0 });
+  const [last, setLast] = useState({ open, openings: Number(open) });
   if (last.open !== open) setLast({ open, openings: last.openings + Number(open) });
   return last.openings;
 }
@@ -34,6 +34,7 @@ export function Overlay({ title, open, onClose, children }: OverlayProps) {
   const accent = useAccentName();
   // On iOS and the web a modal keeps its content while it fades out, so a quick reopening would find it half used.
   const openings = useOpenings(open);
+  if (openings === 0) return null;
   return (
     <Modal
       transparent

@@ -4,8 +4,7 @@ import {
   useListVisitsByVisitorInfinite,
 } from '@concierge/client';
 import type { Period } from '@concierge/rules';
-import { type ListQuery, useLoadedFilter } from '@concierge/ui';
-import { useDeferredValue } from 'react';
+import { type ListQuery, useLoadedFilter, usePainted } from '@concierge/ui';
 
 export type ReportView = 'visits' | 'visitors';
 
@@ -26,15 +25,19 @@ function useReportQueries(filter: VisitFilter, enabled: boolean | typeof lacksDa
   };
 }
 
-/** Totals and both lists, which load, refresh and change filter together so that they always agree. */
-export function useVisitReport(wanted: VisitFilter) {
+/** Loads the report for the wanted filter, and gives the last filter whose report is in. */
+export function useLoadedReport(wanted: VisitFilter): VisitFilter {
   // A result that is at hand is drawn first, and refreshed after.
   const key = JSON.stringify(wanted);
-  const drawn = useDeferredValue(key) === key;
+  const drawn = usePainted(key) === key;
   const loading = Object.values(useReportQueries(wanted, drawn || lacksData)).some(
     (query) => query.isPending,
   );
-  const filter = useLoadedFilter(wanted, loading);
+  return useLoadedFilter(wanted, loading);
+}
+
+/** Totals and both lists for the filter that `useLoadedReport` gave. They refresh together, so they always agree. */
+export function useVisitReport(filter: VisitFilter) {
   const { summary, visits, people } = useReportQueries(filter, false);
   const parts = [summary, visits, people];
 
@@ -49,7 +52,6 @@ export function useVisitReport(wanted: VisitFilter) {
     fetchNextPage: list.fetchNextPage,
   });
   return {
-    filter,
     summary: summary.data,
     visits: asList(visits),
     people: asList(people),

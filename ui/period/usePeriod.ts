@@ -2,6 +2,7 @@ import { useStrings } from '@concierge/i18n';
 import { type Period, type PeriodChoice, readPeriod, widerPreset } from '@concierge/rules';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { afterPaint } from '../afterPaint';
 import type { ButtonProps } from '../button';
 import { useDates } from '../dates';
 import { strings } from './strings';
@@ -16,8 +17,7 @@ function useRoutedChoice() {
   useEffect(() => {
     if (!ahead) return;
     const { period, from, to } = ahead;
-    const frame = requestAnimationFrame(() => navigation.setParams({ period, from, to }));
-    return () => cancelAnimationFrame(frame);
+    return afterPaint(() => navigation.setParams({ period, from, to }));
   }, [ahead, navigation]);
   const choose: (next: PeriodChoice) => void = setAhead;
   return [ahead ?? routed, choose] as const;

@@ -3,6 +3,7 @@ import { space } from '@concierge/theme';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { Platform } from 'react-native';
+import { usePainted } from '../afterPaint';
 import { DayHeading } from '../agenda';
 import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
@@ -52,6 +53,8 @@ export function List<Item>({
   const { data, offline } = useQueryView(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const rows = useMemo(() => listRows(itemsOf(data), keyOf, dayOf), [data, keyOf, dayOf]);
+  // When another result comes, the rows in sight are drawn first, and those beyond the edges after.
+  const replaced = usePainted(rows[0]?.key) !== rows[0]?.key;
   const renderRow = useCallback(
     ({ item: row, index }: { item: ListRow<Item>; index: number }) => (
       <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
@@ -70,8 +73,9 @@ export function List<Item>({
         keyExtractor={keyOfRow}
         getItemType={kindOfRow}
         renderItem={renderRow}
-        // A phone's default. A browser's would draw twice as many rows out of sight.
-        drawDistance={250}
+        // 250 is a phone's default. A browser's would draw twice as many rows out of sight.
+        drawDistance={replaced ? 0 : 250}
+        maxItemsInRecyclePool={replaced ? 0 : undefined}
         ListHeaderComponent={
           <Column gap="gap" paddingTop="gap" paddingBottom={header ? 'inner' : 0}>
             {header}

@@ -6,7 +6,7 @@ import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
 import { memo, useCallback } from 'react';
 import { strings } from '../strings';
-import { type ReportView, useVisitReport, type VisitFilter } from '../useVisitReport';
+import { type ReportView, useLoadedReport, useVisitReport, type VisitFilter } from '../useVisitReport';
 import { PersonCard } from './personCard';
 import { ReportTotals } from './totals';
 import { ViewChoice } from './viewChoice';
@@ -29,19 +29,19 @@ const EntriesLink = memo(function EntriesLink({ onPress }: { onPress: () => void
   );
 });
 
-interface VisitsTabProps {
+interface ReportProps {
   control: PeriodControl;
-  wanted: VisitFilter;
+  filter: VisitFilter;
   view: ReportView;
   searching: boolean;
 }
 
 /** Both views are rows of one list, so switching between them leaves the filter and the chart where they are. */
-export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) {
+const Report = memo(function Report({ control, filter, view, searching }: ReportProps) {
   const t = useStrings(strings);
   const dates = useDates();
   const { moved_in_on } = useResident();
-  const { filter, summary, visits, people } = useVisitReport(wanted);
+  const { summary, visits, people } = useVisitReport(filter);
   const { linkTo } = control;
   const openEntries = useCallback(() => router.push(linkTo(links.entries)), [linkTo]);
   const dayOf = useCallback(
@@ -93,4 +93,9 @@ export function VisitsTab({ control, wanted, view, searching }: VisitsTabProps) 
       footer={summary && <EntriesLink onPress={openEntries} />}
     />
   );
+});
+
+/** Apart from the report, which so does not render again as each part of the next one arrives. */
+export function VisitsTab({ filter, ...props }: ReportProps) {
+  return <Report {...props} filter={useLoadedReport(filter)} />;
 }

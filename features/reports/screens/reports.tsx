@@ -2,7 +2,7 @@ import { useStrings } from '@concierge/i18n';
 import { Column, IconButton, Row, Screen, Segments, usePeriod, useSettledText } from '@concierge/ui';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { IncidentsTab } from '../components/incidentsTab';
 import { NameSearch } from '../components/nameSearch';
 import { ShareReport } from '../components/shareReport';
@@ -10,6 +10,17 @@ import { VisitsTab } from '../components/visitsTab';
 import { strings } from '../strings';
 
 const tabs = ['visits', 'incidents'] as const;
+
+const TabChoice = memo(function TabChoice({ tab }: { tab: (typeof tabs)[number] }) {
+  const t = useStrings(strings);
+  return (
+    <Segments
+      options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
+      value={tab}
+      onChange={(next) => router.setParams({ tab: next })}
+    />
+  );
+});
 
 export function ReportsScreen() {
   const t = useStrings(strings);
@@ -19,30 +30,23 @@ export function ReportsScreen() {
   const control = usePeriod();
   // Not in the route, which a browser would keep in its history. Undefined while the search is closed.
   const [typed, setTyped] = useState<string>();
+  const search = useCallback(() => setTyped(''), []);
   const searching = typed !== undefined;
   const filter = { ...control.period, q: useSettledText(typed ?? '') || undefined };
 
   const actions = (
     <Row>
-      {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={() => setTyped('')} />}
+      {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={search} />}
       <ShareReport filter={filter} view={view} subject={t(`view.${view}`)} />
     </Row>
   );
   return (
     <Screen title={t('title')} scroll={false} action={tab === 'visits' && actions}>
       <Column paddingHorizontal="margin" paddingBottom="tight">
-        {searching ? (
-          <NameSearch text={typed} onChange={setTyped} />
-        ) : (
-          <Segments
-            options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
-            value={tab}
-            onChange={(next) => router.setParams({ tab: next })}
-          />
-        )}
+        {searching ? <NameSearch text={typed} onChange={setTyped} /> : <TabChoice tab={tab} />}
       </Column>
       {tab === 'visits' ? (
-        <VisitsTab control={control} wanted={filter} view={view} searching={searching} />
+        <VisitsTab control={control} filter={filter} view={view} searching={searching} />
       ) : (
         <IncidentsTab control={control} />
       )}

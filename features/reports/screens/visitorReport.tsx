@@ -8,7 +8,7 @@ import { PersonSummary } from '../components/personSummary';
 import { ShareReport } from '../components/shareReport';
 import { VisitCard } from '../components/visitCard';
 import { strings } from '../strings';
-import { useVisitReport } from '../useVisitReport';
+import { useLoadedReport, useVisitReport } from '../useVisitReport';
 
 export function VisitorReportScreen() {
   const t = useStrings(strings);
@@ -17,12 +17,8 @@ export function VisitorReportScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { moved_in_on } = useResident();
   const control = usePeriod();
-  const {
-    filter,
-    summary,
-    visits,
-    firstPerson: person,
-  } = useVisitReport({ ...control.period, visitor_id: id });
+  const filter = useLoadedReport({ ...control.period, visitor_id: id });
+  const { summary, visits, firstPerson: person } = useVisitReport(filter);
   // A period in which they neither came nor were expected has no row to take the name from.
   const registration = useGetVisitor(id).data;
   const name = person?.name ?? registration?.name;
