@@ -1,4 +1,5 @@
 import { useResident } from '@concierge/client';
+import { SavedInbox } from '@concierge/features/inbox/components/savedInbox';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
 import { useUnread } from '@concierge/features/inbox/useUnread';
 import { useStrings } from '@concierge/i18n';
@@ -52,6 +53,7 @@ export function TabBar() {
         />
         <Tabs.Screen name="(profile)" options={tab(t('tabs.profile'), faUser)} />
       </Tabs>
+      <SavedInbox />
     </TimeZoneContext>
   );
 }

@@ -1,0 +1,96 @@
+import { links } from '@concierge/rules';
+import { button, expect, ok, shown, tab, test as base } from './harness/index.ts';
+
+const test = base.extend({
+  /** Adds a remote and has it raise its alert. */
+  runLow: ({ server, home }, provide) =>
+    provide(async (label) => {
+      const { serial } = await server.addRemote(home.unit, { label });
+      const at = server.clock.now().toISOString();
+      await ok(server.reportBattery(home.condominium, [{ serial, at, battery_pct: 15 }]));
+    }),
+});
+
+const alerts = (page) => button(page, /Remote battery low/);
+
+/** The inbox's own list as the device has saved it. Home's row saves the same alerts under another key. */
+const savedInbox = (page) =>
+  page.evaluate(() =>
+    JSON.stringify(
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith('concierge.cache.lists.'))
+        .flatMap(([, copy]) => JSON.parse(copy).clientState.queries)
+        .filter(({ queryKey }) => queryKey[0] === 'infinite' && queryKey[1] === '/alerts'),
+    ),
+  );
+
+test('offline, an inbox that was never opened holds the alerts that Home showed', async ({
+  page,
+  home,
+  openApp,
+  network,
+  runLow,
+}) => {
+  await runLow('Car');
+  await openApp(home.resident);
+  await expect.poll(() => savedInbox(page)).toContain('“Car”');
+  await runLow('Scooter');
+  await expect.poll(() => savedInbox(page)).toContain('“Scooter”');
+
+  await network.cut();
+  await page.reload();
+  await tab(page, 'Inbox').click();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  await expect(shown(page, 'Showing saved data')).toBeVisible();
+  await expect(alerts(page)).toHaveText([/“Scooter”/, /“Car”/]);
+});
+
+test('a row that arrives at the top is the first for the keyboard and a screen reader too', async ({
+  page,
+  home,
+  openApp,
+  runLow,
+}) => {
+  await runLow('Car');
+  await runLow('Van');
+  await openApp(home.resident, links.inbox);
+  await button(page, /“Van”/).focus();
+
+  await runLow('Scooter');
+  await expect(alerts(page)).toHaveText([/“Scooter”/, /“Van”/, /“Car”/]);
+  await expect(button(page, /“Van”/)).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, /“Scooter”/)).toBeFocused();
+});
+
+test('rows stay in order as scrolling reuses them', async ({ page, home, openApp, runLow }) => {
+  for (let number = 40; number > 0; number--) await runLow(`Remote ${number}`);
+  await openApp(home.resident, links.inbox);
+  const numbers = async () =>
+    (await alerts(page).allTextContents()).map((text) => Number(/“Remote (\d+)”/.exec(text)[1]));
+
+  await button(page, /“Remote 1”/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    expect(Math.max(...(await numbers()))).toBeGreaterThan(25);
+  }).toPass({ intervals: [100] });
+  const inDocument = await numbers();
+  expect(inDocument).toEqual(inDocument.toSorted((a, b) => a - b));
+});
+
+test('Panic and a sheet open once the app has started, even if its files can no longer be fetched', async ({
+  page,
+  context,
+  home,
+  openApp,
+}) => {
+  await openApp(home.resident);
+  await expect(button(page, /Panic/)).toBeVisible();
+  await context.setOffline(true);
+  await button(page, /Panic/).click();
+  await expect(page.getByRole('heading', { name: 'Panic' })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Reports').click();
+  await button(page, /^Choose dates/).click();
+  await expect(button(page, 'Previous month')).toBeVisible();
+});
