@@ -136,6 +136,11 @@ minimumReleaseAgeExclude:
   - smtp-server@3.23.8
   - zod@4.7.3
 
+overrides:
+  # The persister is a release behind, and would bring the app a second copy of both.
+  '@tanstack/query-core': 5.109.0
+  '@tanstack/query-persist-client-core': 5.109.0
+
 patchedDependencies:
   '@react-native-community/netinfo@12.0.1': patches/@react-native-community__netinfo@12.0.1.patch
   '@shopify/flash-list@2.3.3': patches/@shopify__flash-list@2.3.3.patch

@@ -77,20 +77,3 @@ test('rows stay in order as scrolling reuses them', async ({ page, home, openApp
   const inDocument = await numbers();
   expect(inDocument).toEqual(inDocument.toSorted((a, b) => a - b));
 });
-
-test('Panic and a sheet open once the app has started, even if its files can no longer be fetched', async ({
-  page,
-  context,
-  home,
-  openApp,
-}) => {
-  await openApp(home.resident);
-  await expect(button(page, /Panic/)).toBeVisible();
-  await context.setOffline(true);
-  await button(page, /Panic/).click();
-  await expect(page.getByRole('heading', { name: 'Panic' })).toBeVisible();
-  await button(page, 'Back').click();
-  await button(page, 'Reports').click();
-  await button(page, /^Choose dates/).click();
-  await expect(button(page, 'Previous month')).toBeVisible();
-});

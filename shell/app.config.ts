@@ -28,7 +28,7 @@ export default {
   experiments: { baseUrl: '/app' },
   plugins: [
     // All code loads at the start, so that a screen not yet visited, such as Panic, still opens offline.
-    ['expo-router', { asyncRoutes: false }],
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#7A3DB8' }],
     'expo-background-task',
     ...permissionPlugins,

@@ -19,9 +19,8 @@ export function RootStack() {
       <Stack.Protected guard={status === 'ready'} redirectTo="sign-in">
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>
-      <Stack.Protected guard={status !== 'ready'} redirectTo="(tabs)">
-        <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
-      </Stack.Protected>
+      {/* It leaves by itself. A guard here would make every signed-in start render the navigators twice. */}
+      <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { Tabs } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -28,31 +29,38 @@ const tab = (title: string, icon: IconDefinition, count = 0) => ({
   ),
 });
 
-export function TabBar() {
+/** Apart from `TabBar`, which renders whenever the unread alerts are fetched, even if their count stays. */
+const Navigator = memo(function Navigator({ count }: { count: number }) {
   const t = useStrings(strings);
   const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: 56 + insets.bottom },
+      }}
+    >
+      <Tabs.Screen name="(home)" options={tab(t('tabs.home'), faHouse)} />
+      <Tabs.Screen
+        name="(inbox)"
+        options={{
+          ...tab(t('tabs.inbox'), faInbox, count),
+          ...(count > 0 && { tabBarAccessibilityLabel: t('tabs.inboxUnread', { count }) }),
+        }}
+      />
+      <Tabs.Screen name="(profile)" options={tab(t('tabs.profile'), faUser)} />
+    </Tabs>
+  );
+});
+
+export function TabBar() {
   const { condominium } = useResident();
-  const { total: count } = useUnread();
+  const { total } = useUnread();
   useAlertDelivery();
   return (
     <TimeZoneContext value={condominium.time_zone}>
-      <Tabs
-        screenOptions={{
-          headerShown: false,
-          tabBarLabelPosition: 'below-icon',
-          tabBarStyle: { height: 56 + insets.bottom },
-        }}
-      >
-        <Tabs.Screen name="(home)" options={tab(t('tabs.home'), faHouse)} />
-        <Tabs.Screen
-          name="(inbox)"
-          options={{
-            ...tab(t('tabs.inbox'), faInbox, count),
-            ...(count > 0 && { tabBarAccessibilityLabel: t('tabs.inboxUnread', { count }) }),
-          }}
-        />
-        <Tabs.Screen name="(profile)" options={tab(t('tabs.profile'), faUser)} />
-      </Tabs>
+      <Navigator count={total} />
       <SavedInbox />
     </TimeZoneContext>
   );
