@@ -50,9 +50,19 @@ const BarButtons = memo(function BarButtons({ bars }: { bars: Bar[] }) {
   );
 });
 
-/** The buttons lie unseen over the bars, so they may follow a frame after new bars are drawn. */
+/** The buttons lie unseen over the bars, so they follow after new bars are drawn. Until then the old ones take no tap. */
 function LateBarButtons({ bars }: { bars: Bar[] }) {
-  return <BarButtons bars={usePainted(bars)} />;
+  const painted = usePainted(bars);
+  return (
+    <Column
+      position="absolute"
+      width="100%"
+      height={height}
+      pointerEvents={painted === bars ? 'auto' : 'none'}
+    >
+      <BarButtons bars={painted} />
+    </Column>
+  );
 }
 
 /** Each bar that has a value is a named button, so the buttons in turn are the chart's text equivalent. */
