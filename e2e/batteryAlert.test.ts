@@ -1,31 +1,7 @@
 import { dayMs, hourMs, links } from '@concierge/rules';
-import {
-  button,
-  expect,
-  expectAccessible,
-  expectSaved,
-  ok,
-  reloadAt,
-  shown,
-  tab,
-  test as base,
-} from './harness/index.ts';
+import { button, expect, expectAccessible, expectSaved, ok, reloadAt, shown, tab } from './harness/index.ts';
+import { alerts, test } from './harness/remotes.ts';
 
-const test = base.extend({
-  /** Sends one reading, stamped with the server's present. A boolean is a receiver's low flag. */
-  report: ({ server, home }, provide) =>
-    provide(async ({ serial }, level) => {
-      const reading = typeof level === 'boolean' ? { low: level } : { battery_pct: level };
-      const at = server.clock.now().toISOString();
-      const reply = await ok(server.reportBattery(home.condominium, [{ serial, at, ...reading }]));
-      expect(reply.accepted).toBe(1);
-    }),
-  /** Adds a remote and has it raise its alert. */
-  runLow: ({ server, home, report }, provide) =>
-    provide(async (label, unit = home.unit) => report(await server.addRemote(unit, { label }), 15)),
-});
-
-const alerts = (page) => button(page, /Remote battery low/);
 const unreadMarks = (page) => page.getByRole('img', { name: 'Unread' });
 
 /** Opens the app and waits until its socket is live. */

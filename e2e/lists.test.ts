@@ -1,17 +1,6 @@
 import { links } from '@concierge/rules';
-import { button, expect, ok, shown, tab, test as base } from './harness/index.ts';
-
-const test = base.extend({
-  /** Adds a remote and has it raise its alert. */
-  runLow: ({ server, home }, provide) =>
-    provide(async (label) => {
-      const { serial } = await server.addRemote(home.unit, { label });
-      const at = server.clock.now().toISOString();
-      await ok(server.reportBattery(home.condominium, [{ serial, at, battery_pct: 15 }]));
-    }),
-});
-
-const alerts = (page) => button(page, /Remote battery low/);
+import { button, expect, shown, tab } from './harness/index.ts';
+import { alerts, test } from './harness/remotes.ts';
 
 /** The inbox's own list as the device has saved it. Home's row saves the same alerts under another key. */
 const savedInbox = (page) =>
