@@ -24,21 +24,14 @@ export async function readInPages<Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
   { maxRows, refusal }: { maxRows: number; refusal(): Error },
 ): Promise<Row[]> {
-  if (
-    await query
-      .clearSelect()
-      .select(sql`1`.as('extra'))
-      .offset(maxRows)
-      .limit(1)
-      .executeTakeFirst()
-  )
-    throw refusal();
-
   async function drain(session: Db, name: string) {
     const cursor = sql.id(name);
     await giveWay();
-    await sql`declare ${cursor} no scroll cursor with hold for ${query}`.execute(session);
+    await sql`declare ${cursor} scroll cursor with hold for ${query.limit(maxRows + 1)}`.execute(session);
     try {
+      const beyond = await sql`fetch absolute ${sql.lit(maxRows + 1)} from ${cursor}`.execute(session);
+      if (beyond.rows.length > 0) throw refusal();
+      await sql`move absolute 0 in ${cursor}`.execute(session);
       const all: Row[] = [];
       for (;;) {
         await giveWay();

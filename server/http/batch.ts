@@ -1,5 +1,6 @@
 import { explainFields } from '@concierge/rules';
 import { z } from 'zod';
+import { inSlices } from '../time/turns.ts';
 import { resolveInstant } from '../time/zones.ts';
 import { tooLarge } from './errors.ts';
 import { inFuture, isFuture } from './pastInstant.ts';
@@ -37,8 +38,8 @@ export class Batch {
   }
 
   /** The well-formed rows, with `at` resolved in the condominium's zone and not ahead of the clock. */
-  read<Row extends { at: string }>(shape: z.ZodType<Row>, zone: string, now: Date) {
-    return this.#rows.flatMap((given, index) => {
+  async read<Row extends { at: string }>(shape: z.ZodType<Row>, zone: string, now: Date) {
+    const readRow = ([index, given]: [number, unknown]) => {
       const { data, error } = shape.safeParse(given, { reportInput: true });
       if (error) {
         const problems = Object.entries(explainFields(error.issues)).map(
@@ -49,7 +50,11 @@ export class Batch {
       const at = resolveInstant(data.at, zone);
       if (isFuture(at, now)) return this.reject(index, `at: ${inFuture.en}`);
       return [{ ...data, at: at.toISOString(), index }];
-    });
+    };
+    const rows = [];
+    for await (const slice of inSlices([...this.#rows.entries()], 1_000))
+      rows.push(...slice.flatMap(readRow));
+    return rows;
   }
 
   /** Returns no rows, for use in `flatMap`. */

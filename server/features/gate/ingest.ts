@@ -56,7 +56,7 @@ export async function ingestEvents(
 ): Promise<BatchReply> {
   const batch = new Batch(rows);
   const { time_zone } = await condominiumInPath(db, condominiumId);
-  const events = batch.read(compiledRow, time_zone, clock.now());
+  const events = await batch.read(compiledRow, time_zone, clock.now());
   const units = await unitsOf(
     db,
     condominiumId,

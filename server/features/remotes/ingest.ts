@@ -79,7 +79,7 @@ export async function ingestReadings(
 ): Promise<BatchReply> {
   const batch = new Batch(rows);
   const { time_zone } = await condominiumInPath(db, condominiumId);
-  const wellFormed = batch.read(compiledRow, time_zone, clock.now());
+  const wellFormed = await batch.read(compiledRow, time_zone, clock.now());
 
   const keys = [...new Set(wellFormed.map(({ serial }) => serialKey(serial)))];
   const known = await db
