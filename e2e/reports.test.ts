@@ -252,6 +252,25 @@ test('a period that reaches back before moving in says where history starts', as
   await expect(note).toBeHidden();
 });
 
+test('a search made far down the list shows its result from the top', async ({
+  page,
+  gate,
+  home,
+  openApp,
+}) => {
+  const arrivals = (hour) => Array.from({ length: 20 }, (_, day) => [`06-${10 + day} ${hour}:00`]);
+  await gate.visitor('Lia Campos', arrivals(10));
+  await gate.visitor('Rita Frequente', arrivals(11));
+  await openApp(home.resident, links.reports);
+  await visitCards(page).first().hover();
+  await page.mouse.wheel(0, 1_500);
+  await expect(total(page, 'Visits: 40')).not.toBeInViewport();
+
+  await button(page, /^Search/).click();
+  await page.getByRole('searchbox').fill('lia');
+  await expect(total(page, 'Visits: 20')).toBeInViewport();
+});
+
 test('20,000 visits keep a bounded number of rows mounted, also under another screen', async ({
   page,
   home,

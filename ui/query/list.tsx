@@ -1,7 +1,7 @@
 import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 import { usePainted } from '../afterPaint';
 import { DayHeading } from '../agenda';
@@ -29,6 +29,8 @@ interface ListProps<Item> {
   /** Under the last item. */
   footer?: ReactNode;
   empty: EmptyStateProps;
+  /** Names the search whose result this is. When it changes, the list goes back to its top. */
+  searchKey?: string;
   /** Refreshes what the header shows, on a pull. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -48,6 +50,7 @@ export function List<Item>({
   header,
   footer,
   empty,
+  searchKey,
   onRefresh,
 }: ListProps<Item>) {
   const { data, offline } = useQueryView(query);
@@ -63,12 +66,19 @@ export function List<Item>({
     ),
     [renderItem],
   );
+  const list = useRef<FlashListRef<ListRow<Item>>>(null);
+  const searched = useRef(searchKey);
+  useEffect(() => {
+    if (searched.current !== searchKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    searched.current = searchKey;
+  }, [searchKey]);
   // A page asked for during a refetch would cancel it, and one asked for after a failure would loop.
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.error && !offline;
   return (
     <>
       <SavedDataBanner query={query} />
       <FlashList
+        ref={list}
         data={rows}
         keyExtractor={keyOfRow}
         getItemType={kindOfRow}

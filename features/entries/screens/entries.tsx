@@ -51,6 +51,7 @@ export function EntriesScreen() {
       </Row>
       <List
         query={query}
+        searchKey={`${filter.direction} ${filter.person}`}
         header={
           <DateFilter
             control={control}

@@ -81,6 +81,7 @@ const Report = memo(function Report({ control, filter, view, searching }: Report
     <List<ReportItem>
       query={view === 'visits' ? visits : people}
       header={header}
+      searchKey={filter.q}
       keyOf={keyOf}
       dayOf={dayOf}
       renderItem={renderItem}
