@@ -44,7 +44,6 @@ test('acceptance 1: a suspended condominium gets the not-enabled screen, and no 
 
 test('a suspension in mid-use blocks the app, and lifting it lets the resident back', async ({
   page,
-  server,
   home,
   openApp,
 }) => {
@@ -54,14 +53,14 @@ test('a suspension in mid-use blocks the app, and lifting it lets the resident b
   await expect(shown(page, 'Gate remotes')).toBeVisible();
 
   await page.route(
-    `${server.url}/alerts`,
+    ({ pathname }) => pathname === '/vehicles',
     async (route) => {
       await home.condominium.update({ status: 'suspended' });
       await route.continue();
     },
     { times: 1 },
   );
-  await tab(page, 'Inbox').click();
+  await button(page, 'Vehicles').click();
   await expect(shown(page, notEnabled)).toBeVisible();
 
   await home.condominium.update({ status: 'active' });
@@ -165,4 +164,22 @@ test('a first start with no connection says so, and goes on by itself when it re
   await expect(shown(page, 'Could not reach the concierge')).toBeVisible();
   await network.restore();
   await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
+});
+
+test('someone who is yet to move in is told when their alerts and remotes start', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const notice = 'Alerts, remotes and history start on 20 January 2099, your move-in day.';
+  await server.addRemote(home.unit);
+  await openApp(await server.addResident(home.unit, { moved_in_on: '2099-01-20' }));
+  await expect(shown(page, notice)).toBeVisible();
+  await button(page, /Gate remotes/).click();
+  await expect(page.getByRole('heading', { name: 'No remotes yet' })).toBeVisible();
+  await expect(shown(page, notice)).toBeVisible();
+  await tab(page, 'Inbox').click();
+  await expect(page.getByRole('heading', { name: 'No alerts yet' })).toBeVisible();
+  await expect(shown(page, notice)).toBeVisible();
 });

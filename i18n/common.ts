@@ -3,6 +3,7 @@ import { defineStrings } from './strings';
 export const common = defineStrings('common', {
   en: {
     back: 'Back',
+    beforeMoveIn: 'Alerts, remotes and history start on {{day}}, your move-in day.',
     cancel: 'Cancel',
     clear: 'Clear',
     clearFilters: 'Clear filters',
@@ -48,6 +49,7 @@ export const common = defineStrings('common', {
   },
   pt: {
     back: 'Voltar',
+    beforeMoveIn: 'Avisos, controles e histórico começam em {{day}}, o dia da sua mudança.',
     cancel: 'Cancelar',
     clear: 'Limpar',
     clearFilters: 'Limpar filtros',

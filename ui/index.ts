@@ -25,6 +25,7 @@ export { goBack } from './header';
 export * from './icon';
 export * from './layout';
 export * from './mediaRow';
+export * from './moveInNotice';
 export * from './photo';
 export * from './period/dateFilter';
 export * from './period/usePeriod';

@@ -7,7 +7,7 @@ export const strings = defineStrings('remotes', {
     unnamed: 'Remote {{serial}}',
     rule: 'You are alerted when a battery drops below {{limit}}%, at most once a week for each remote.',
     empty: {
-      title: 'No remotes in this unit',
+      title: 'No remotes yet',
       body: 'Remotes appear here once the concierge registers them.',
     },
     state: { low: 'Battery low', ok: 'Battery OK', unheard: 'No reading yet', retired: 'No longer in use' },
@@ -60,7 +60,7 @@ export const strings = defineStrings('remotes', {
     unnamed: 'Controle {{serial}}',
     rule: 'Você recebe um aviso quando a bateria fica abaixo de {{limit}}%, no máximo uma vez por semana para cada controle.',
     empty: {
-      title: 'Nenhum controle nesta unidade',
+      title: 'Nenhum controle ainda',
       body: 'Os controles aparecem aqui assim que a portaria os cadastra.',
     },
     state: { low: 'Bateria fraca', ok: 'Bateria boa', unheard: 'Ainda sem leitura', retired: 'Fora de uso' },

@@ -1,12 +1,23 @@
 import { useResident } from '@concierge/client';
 import { useOnline } from '@concierge/device';
-import { Column, OfflineBanner, Page, Screen, TileGrid, useFeatures, usePullToRefresh } from '@concierge/ui';
+import {
+  Banner,
+  Column,
+  OfflineBanner,
+  Page,
+  Screen,
+  TileGrid,
+  useFeatures,
+  useMoveInNotice,
+  usePullToRefresh,
+} from '@concierge/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { FeatureParts } from '../components/featureParts';
 import { FeatureTile } from '../components/featureTile';
 
 export function HomeScreen() {
-  const { unit, condominium } = useResident();
+  const { unit, condominium, moved_in_on } = useResident();
+  const notice = useMoveInNotice(moved_in_on);
   const features = useFeatures().filter(({ home }) => home?.shownWhen?.(condominium) ?? true);
   const online = useOnline();
   const queryClient = useQueryClient();
@@ -23,6 +34,7 @@ export function HomeScreen() {
         <Column gap="margin">
           <FeatureParts features={features} pick={(home) => [home.lead]} />
           {!online && <OfflineBanner />}
+          {!!notice && <Banner message={notice} />}
           <FeatureParts features={features} pick={(home) => home.cards} />
           <TileGrid>
             {features.map(

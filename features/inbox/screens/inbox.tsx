@@ -1,6 +1,6 @@
-import { useListAlertsInfinite } from '@concierge/client';
+import { useListAlertsInfinite, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { AgendaCard, List, Screen, useDates } from '@concierge/ui';
+import { AgendaCard, List, Screen, useDates, useMoveInNotice } from '@concierge/ui';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { useState } from 'react';
 import { AlertBadge } from '../components/alertBadge';
@@ -18,6 +18,7 @@ export function InboxScreen() {
   const [filter, setFilter] = useState<AlertFilter>({});
   const query = useListAlertsInfinite(filter);
   const newest = query.data?.pages[0]?.items[0];
+  const notice = useMoveInNotice(useResident().moved_in_on);
 
   const empty =
     filter.type || filter.unread
@@ -26,7 +27,7 @@ export function InboxScreen() {
           body: t('noMatch.body'),
           action: { label: t('noMatch.action'), onPress: () => setFilter({}) },
         }
-      : { title: t('empty.title'), body: t('empty.body') };
+      : { title: t('empty.title'), body: notice ?? t('empty.body') };
 
   return (
     <Screen large title={t('title')} scroll={false} action={<MessagesButton />}>
