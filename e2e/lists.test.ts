@@ -55,8 +55,11 @@ test('a row that arrives at the top is the first for the keyboard and a screen r
 test('rows stay in order as scrolling reuses them', async ({ page, home, openApp, runLow }) => {
   for (let number = 40; number > 0; number--) await runLow(`Remote ${number}`);
   await openApp(home.resident, links.inbox);
-  const numbers = async () =>
-    (await alerts(page).allTextContents()).map((text) => Number(/“Remote (\d+)”/.exec(text)[1]));
+  // Read in one step: between finding rows and reading them, the scroll could give them other contents.
+  const numbers = () =>
+    page.evaluate(() =>
+      Array.from(document.body.innerText.matchAll(/“Remote (\d+)”/g), ([, n]) => Number(n)),
+    );
 
   await button(page, /“Remote 1”/).hover();
   await expect(async () => {
