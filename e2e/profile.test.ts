@@ -1,5 +1,6 @@
 import { links } from '@concierge/rules';
 import { picture } from '@concierge/server/testing';
+import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { button, expect, expectAccessible, field, ok, shown, test } from './harness/index.ts';
 
@@ -65,10 +66,13 @@ test('a picture over the limit is scaled down and saved, and a file that is no p
   home,
   openApp,
 }) => {
-  const choose = async (source, file) => {
+  // From disk, because a large buffer reaches the page slowly, as text.
+  const file = test.info().outputPath('photo.png');
+  const choose = async (source, content) => {
+    await writeFile(file, content);
     const chooser = page.waitForEvent('filechooser');
     await button(page, source).click();
-    await (await chooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: file });
+    await (await chooser).setFiles(file);
   };
   await openApp(home.resident, links.profile);
   await choose('Camera', Buffer.from('not a picture'));
