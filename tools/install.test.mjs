@@ -48,8 +48,9 @@ async function get(url, headers) {
 }
 
 async function assertServesApp(url) {
-  const [, script] = /<script src="([^"]+)"/.exec(await get(`${url}/`));
-  const [, font] = /"(\/app\/assets\/[^"]+\.(?:ttf|woff2))"/.exec(await get(url + script));
+  const scripts = [...(await get(`${url}/`)).matchAll(/<script src="([^"]+)"/g)];
+  const code = (await Promise.all(scripts.map(([, script]) => get(url + script)))).join('');
+  const [, font] = /"(\/app\/assets\/[^"]+\.(?:ttf|woff2))"/.exec(code);
   await get(url + font);
   await get(`${url}/docs/static/swagger-ui-bundle.js`);
 }
