@@ -9,10 +9,24 @@ export const alertTypes = [
 ] as const;
 export type AlertType = (typeof alertTypes)[number];
 
+/** The kinds of record whose changes are announced to the residents who can see them. */
+export type Topic =
+  | 'incidents'
+  | 'messages'
+  | 'occurrences'
+  | 'packages'
+  | 'passages'
+  | 'remotes'
+  | 'reservations'
+  | 'vehicles'
+  | 'visitors';
+
 /** The frames that the app's socket, opened with a ticket, receives. They carry ids and nothing personal. */
 export type TicketFrame =
   | { type: 'alert'; alert: { id: string; resident_id: string } }
   | { type: 'panic_status'; id: string; status: PanicStatus }
+  /** Something of these kinds that this resident can see is new or changed. */
+  | { type: 'changed'; resident_id: string; topics: Topic[] }
   /** Alerts were marked read, perhaps on another device. */
   | { type: 'alerts_read'; resident_id: string }
   /** The account's units, or their condominiums, changed: fetch `/me` again. */

@@ -9,7 +9,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database } from './database/database.ts';
 import type { Db } from './database/tables.ts';
-import type { CodeSenders } from './features/signIn/senders.ts';
+import type { Senders } from './senders.ts';
 import type { EventBus } from './realtime/events.ts';
 import type { Clock } from './time/clock.ts';
 
@@ -18,7 +18,7 @@ export interface Context {
   db: Db;
   clock: Clock;
   events: EventBus;
-  senders: CodeSenders;
+  senders: Senders;
   providerKey: string;
   backUp: Database['backUp'];
 }

@@ -3,7 +3,7 @@ import type { Context } from './context.ts';
 import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import * as features from './features/index.ts';
-import type { CodeSenders } from './features/signIn/senders.ts';
+import type { Senders } from './senders.ts';
 import { buildApp, type HttpOptions } from './http/app.ts';
 import { startJobs } from './jobs.ts';
 import { relayEvents } from './realtime/events.ts';
@@ -12,7 +12,7 @@ import { type Clock, systemClock } from './time/clock.ts';
 export interface ServerOptions extends HttpOptions {
   database: Database;
   providerKey: string;
-  senders: CodeSenders;
+  senders: Senders;
   clock?: Clock;
 }
 

@@ -3,14 +3,14 @@ import pg from 'pg';
 import type { Database } from '../database/database.ts';
 import { openFolder } from '../database/folder.ts';
 import { openPostgres } from '../database/postgres.ts';
-import { type CodeSenders, smsHookSender, smtpSender } from '../features/signIn/senders.ts';
+import { type Senders, smsHookSender, smtpSender } from '../senders.ts';
 import { createServer } from '../server.ts';
 import { blame, StartupError } from '../startupError.ts';
 import { listen, webRoot } from './listen.ts';
 import { allSettings, readSettings, type Settings } from './settings.ts';
 import { readTransport } from './tls.ts';
 
-function readSenders(settings: Settings): CodeSenders {
+function readSenders(settings: Settings): Senders {
   const { CONCIERGE_SMTP_URL: smtpUrl, CONCIERGE_SMS_URL: smsUrl } = settings;
   if (!smtpUrl && !smsUrl)
     throw new StartupError(

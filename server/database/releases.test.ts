@@ -1,53 +1,59 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { sql } from 'kysely';
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { sample } from '../demo/cast.ts';
-import { ok, openTestDatabase, startTestServer } from '../testing/index.ts';
-import { migrationHashes, releasesFolder, rowsOf } from '../testing/releases.ts';
-import { migrate } from './migrate.ts';
-import { jsonb } from './sqlParts.ts';
+import { ok, startTestServer } from '../testing/index.ts';
+import {
+  migrationHashes,
+  openReleasedDatabase,
+  readRelease,
+  releasesFolder,
+  rowsOf,
+} from '../testing/releases.ts';
 
-describe.each(readdirSync(releasesFolder))('release %s', (file) => {
-  const [{ migrations }, ...records] = readFileSync(new URL(file, releasesFolder), 'utf8')
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
-  const released = Object.entries(migrations);
-  const tables = [...Map.groupBy(records, ({ table }) => table)].map(([table, list]) => [
-    table,
-    list.map(({ row }) => row),
-  ]);
+/** Columns that a later migration moves or works out anew. Their feature's `upgrade.test.ts` checks the result. */
+const reshaped = {
+  '1.0.0': {
+    residents: [],
 
-  test('its migrations are unchanged, and newer ones come after them', () => {
-    expect(
-      Object.entries(migrationHashes).slice(0, released.length),
-      'Add a new migration. Only before a version is released, refresh it with `npm run freeze`',
-    ).toEqual(released);
-  });
+    sessions: [],
 
-  test('its database opens in this server with every row intact', async () => {
-    const database = await openTestDatabase();
-    await migrate(database.db, released.at(-1)[0]);
-    for (const [table, rows] of tables)
-      await sql`
-        insert into ${sql.table(table)} overriding system value
-        select * from jsonb_populate_recordset(null::${sql.table(table)}, ${jsonb(rows)})`.execute(
-        database.db,
-      );
-    await sql`
-      select setval(oid, 1000000) from pg_class
-      where relkind = 'S' and relnamespace = 'public'::regnamespace`.execute(database.db);
+    remotes: [],
 
-    const server = await startTestServer({ database });
-    onTestFinished(server.close);
-    for (const [table, rows] of tables) {
-      const migrated = await rowsOf(server.db, table);
-      expect(migrated, table).toHaveLength(rows.length);
-      expect(migrated, table).toEqual(
-        expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
-      );
-    }
-    const ana = server.callerFor(await server.signIn(sample.ana.email));
-    expect((await ok(ana.get('/remotes'))).items).not.toEqual([]);
-  });
-});
+    visitors: [],
+
+    access_logs: [],
+  },
+};
+
+describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')))(
+  'release %s',
+  (version) => {
+    const { migrations, tables } = readRelease(version);
+    const released = Object.entries(migrations);
+
+    test('its migrations are unchanged, and newer ones come after them', () => {
+      expect(
+        Object.entries(migrationHashes).slice(0, released.length),
+        'Add a new migration. Only before a version is released, refresh it with `npm run freeze`',
+      ).toEqual(released);
+    });
+
+    test('its database opens in this server with every row intact', async () => {
+      const server = await startTestServer({ database: await openReleasedDatabase(version) });
+      onTestFinished(server.close);
+      for (const [table, rows] of Object.entries(tables)) {
+        const moved = reshaped[version]?.[table] ?? [];
+        const kept = (row) =>
+          Object.fromEntries(Object.entries(row).filter(([name]) => !moved.includes(name)));
+        const migrated = await rowsOf(server.db, table);
+        expect(migrated, table).toHaveLength(rows.length);
+        expect(migrated, table).toEqual(
+          expect.arrayContaining(rows.map((row) => expect.objectContaining(kept(row)))),
+        );
+      }
+      const ana = server.callerFor(await server.signIn(sample.ana.email));
+      expect((await ok(ana.get('/remotes'))).items).not.toEqual([]);
+    });
+  },
+);

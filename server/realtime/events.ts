@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { TicketFrame } from '@concierge/rules';
+import type { TicketFrame, Topic } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Db } from '../database/tables.ts';
@@ -7,9 +7,13 @@ import type { Db } from '../database/tables.ts';
 /** The lists under `/provider` that staff act on. */
 type StaffList = 'occurrences' | 'panic-events' | 'reservations' | 'residents' | 'vehicles' | 'visitors';
 
+/** Who can see a change: the residents of some units, or of a whole condominium. */
+export type Viewers = { unitIds: string[] } | { condominiumId: string };
+
 /** What servers tell each other. A payload holds at most 8,000 bytes, so events carry ids. */
 export interface Events {
   alerts_raised: { ids: string[] };
+  records_changed: { topics: Topic[]; viewers: Viewers };
   /** For the sockets of one resident record. */
   resident_frame: { residentId: string; frame: TicketFrame };
   /** What these identifiers reach, or their sessions, changed. */
@@ -37,6 +41,24 @@ export async function publish<Name extends keyof Events>(
 /** Tells the provider's consoles, on commit, that these records are new or changed. */
 export async function tellStaff(tx: Db, list: StaffList, ...records: { id: string }[]): Promise<void> {
   for (const { id } of records) await publish(tx, 'staff_list_changed', { list, id });
+}
+
+/** As many ids as fit in one event. */
+export const idsPerEvent = 190;
+
+/** Tells the open apps of these units, on commit, what to fetch again. Each unit gets one frame a call. */
+export async function tellUnits(tx: Db, topics: Topic[], unitIds: Iterable<string>): Promise<void> {
+  const ids = [...new Set(unitIds)];
+  for (let start = 0; start < ids.length; start += idsPerEvent)
+    await publish(tx, 'records_changed', {
+      topics,
+      viewers: { unitIds: ids.slice(start, start + idsPerEvent) },
+    });
+}
+
+/** The same for every unit of a condominium. */
+export function tellCondominium(tx: Db, topics: Topic[], condominiumId: string): Promise<void> {
+  return publish(tx, 'records_changed', { topics, viewers: { condominiumId } });
 }
 
 export function relayEvents(database: Database, bus: EventBus): Promise<void> {

@@ -1,6 +1,10 @@
 import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
+import { migrate } from '../database/migrate.ts';
 import * as migrations from '../database/migrations/index.ts';
+import { jsonb } from '../database/sqlParts.ts';
+import { openTestDatabase } from './database.ts';
 
 export const releasesFolder = new URL('releases/', import.meta.url);
 
@@ -13,4 +17,34 @@ export const migrationHashes = Object.fromEntries(
 export async function rowsOf(db, table) {
   const { rows } = await sql`select to_jsonb(t) as row from ${sql.table(table)} as t`.execute(db);
   return rows.map(({ row }) => row);
+}
+
+/** What `npm run freeze` recorded of a release: its migrations' hashes, and the sample rows of each table. */
+export function readRelease(version) {
+  const [{ migrations }, ...records] = readFileSync(new URL(`${version}.jsonl`, releasesFolder), 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  const tables = {};
+  for (const { table, row } of records) (tables[table] ??= []).push(row);
+  return { migrations, tables };
+}
+
+/**
+ * A database as that release left it, to pass to `startTestServer`, which upgrades it. `edit` gets the rows by table,
+ * and may change them or add more.
+ */
+export async function openReleasedDatabase(version, edit = () => {}) {
+  const { migrations, tables } = readRelease(version);
+  edit(tables);
+  const database = await openTestDatabase();
+  await migrate(database.db, Object.keys(migrations).at(-1));
+  for (const [table, rows] of Object.entries(tables))
+    await sql`
+      insert into ${sql.table(table)} overriding system value
+      select * from jsonb_populate_recordset(null::${sql.table(table)}, ${jsonb(rows)})`.execute(database.db);
+  await sql`
+    select setval(oid, 1000000) from pg_class
+    where relkind = 'S' and relnamespace = 'public'::regnamespace`.execute(database.db);
+  return database;
 }

@@ -2,7 +2,7 @@ import type { AlertType, Day } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { publish } from '../../realtime/events.ts';
+import { idsPerEvent, publish } from '../../realtime/events.ts';
 import { localToday } from '../buildings/lookups.ts';
 import type { AlertParams } from './wording.ts';
 
@@ -15,9 +15,6 @@ export interface NewAlert<Type extends AlertType> {
   /** The day of a record in the unit's history. Those who moved in later cannot open it, so they are not told. */
   dated?: Day;
 }
-
-/** As many ids as fit in one event. */
-const idsPerEvent = 200;
 
 /**
  * Puts each alert in the inbox of everyone who lives in its unit today, if the condominium is active, and sends it to

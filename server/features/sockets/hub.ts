@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { type Session, sessionRecords } from '../../http/guards.ts';
 import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
+import type { Events } from '../../realtime/events.ts';
 import { alertShape } from '../alerts/shapes.ts';
 import { wordAlert } from '../alerts/wording.ts';
 
@@ -38,6 +39,7 @@ export class Hub {
     this.#db = db;
     this.#log = log;
     events.on('alerts_raised', ({ ids }) => this.#inTurn(() => this.#deliverAlerts(ids)));
+    events.on('records_changed', (change) => this.#inTurn(() => this.#deliverChange(change)));
     events.on('resident_frame', ({ residentId, frame }) =>
       this.#inTurn(() => this.#deliverFrame(residentId, frame)),
     );
@@ -130,6 +132,20 @@ export class Hub {
             type: 'alert',
             alert: alertShape.parse(wordAlert(alert, client.language)),
           });
+  }
+
+  async #deliverChange({ topics, viewers }: Events['records_changed']) {
+    const residents = await this.#enabledResidents()
+      .select('residents.id')
+      .where(
+        'unitIds' in viewers
+          ? sql<boolean>`units.id = any(${viewers.unitIds}::uuid[])`
+          : sql<boolean>`units.condominium_id = ${viewers.condominiumId}`,
+      )
+      .execute();
+    for (const resident of residents)
+      for (const client of this.#devicesOf(resident))
+        this.#send(client, { type: 'changed', resident_id: resident.id, topics });
   }
 
   async #deliverFrame(residentId: string, frame: TicketFrame) {

@@ -1,20 +1,20 @@
 import { unescape } from 'node:querystring';
 import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
-import { isLoopback } from '../../http/loopback.ts';
+import { isLoopback } from './http/loopback.ts';
 
-export interface CodeMessage {
+export interface OutgoingMessage {
   to: string;
   subject: string;
   text: string;
 }
 
-export type CodeSender = (message: CodeMessage) => Promise<void>;
+export type Sender = (message: OutgoingMessage) => Promise<void>;
 
-/** A channel that is left out cannot be used to sign in. */
-export interface CodeSenders {
-  email?: CodeSender;
-  sms?: CodeSender;
+/** The provider's ways to reach a person outside the app. One that is not set up is left out. */
+export interface Senders {
+  email?: Sender;
+  sms?: Sender;
 }
 
 const timeoutMs = 8_000;
@@ -25,7 +25,7 @@ async function overdue(): Promise<never> {
   throw new Error('The SMTP server did not answer in time.');
 }
 
-export function smtpSender(url: string, from: string): CodeSender {
+export function smtpSender(url: string, from: string): Sender {
   const { hostname, searchParams } = new URL(url);
   const transport = createTransport({
     url,
@@ -40,7 +40,7 @@ export function smtpSender(url: string, from: string): CodeSender {
   };
 }
 
-export function smsHookSender(address: string): CodeSender {
+export function smsHookSender(address: string): Sender {
   const url = new URL(address);
   const headers = new Headers({ 'content-type': 'application/json' });
   // `fetch` refuses a user and password in the address.

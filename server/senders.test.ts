@@ -3,9 +3,9 @@ import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, test } from 'vitest';
-import { ok, postgresUrl } from '../../testing/index.ts';
-import { deadPort, listenForTest } from '../../testing/network.ts';
-import { serverForFile } from '../../testing/suite.ts';
+import { ok, postgresUrl } from './testing/index.ts';
+import { deadPort, listenForTest } from './testing/network.ts';
+import { serverForFile } from './testing/suite.ts';
 import { smsHookSender, smtpSender } from './senders.ts';
 
 describe.skipIf(postgresUrl)('sending codes', async () => {
