@@ -41,17 +41,6 @@ export interface Job {
   run(context: Context): Promise<void>;
 }
 
-/** A resident left a unit, by moving out or to another one. */
-export interface Departure {
-  residentId: string;
-  unitId: string;
-  /** Nobody lives there now. */
-  unitEmpty: boolean;
-  /** The residents whose day to move in is still to come. What they registered is not the leavers'. */
-  awaited: string[];
-  now: Date;
-}
-
 /** Who may call a route: anyone, any sign-in, a resident of an active condominium, or the provider. */
 export const audiences = ['anyone', 'account', 'resident', 'provider'] as const;
 export type Audience = (typeof audiences)[number];
@@ -59,8 +48,6 @@ export type Audience = (typeof audiences)[number];
 /** What a feature folder exports. Each audience's routes get that audience's guard; the provider's go under `/provider`. */
 export interface Feature extends Partial<Record<Audience, AddRoutes>> {
   jobs?: Job[];
-  /** Runs in the transaction that records the departure. */
-  onDeparture?(tx: Db, departure: Departure): Promise<void>;
 }
 
 /** The resident record that a request acts as. */
@@ -68,7 +55,7 @@ export interface CurrentResident {
   id: string;
   unit_id: string;
   unit_label: string;
-  /** The unit's history is visible from this day. */
+  /** For features/households/access.ts, which says what the resident may see. */
   moved_in_on: Day;
   condominium_id: string;
   time_zone: string;

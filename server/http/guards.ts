@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { type Expression, sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
+import { hasAccess, stayColumns } from '../features/households/access.ts';
 import { invalid, notEnabled, unauthenticated } from './errors.ts';
 import { hashSecret } from './secrets.ts';
 
@@ -23,7 +24,7 @@ declare module 'fastify' {
 
 /** The `residents` rows that a verified identifier reaches. */
 export const reachedBy = (identifier: string | Expression<string>) =>
-  sql<boolean>`(residents.email = ${identifier} or residents.phone = ${identifier}) and not residents.moved_out`;
+  sql<boolean>`(residents.email = ${identifier} or residents.phone = ${identifier}) and ${hasAccess}`;
 
 /** Sessions joined to the records they reach, a row for each; a session that reaches none has one row of nulls. */
 export const sessionRecords = (db: Db) =>
@@ -46,7 +47,7 @@ function signInReader(db: Db) {
   return new DataLoader(
     async (hashes: readonly string[]) => {
       const rows = await sessionRecords(db)
-        .select(['sessions.token_hash', 'residents.id', 'residents.unit_id', 'residents.moved_in_on'])
+        .select(['sessions.token_hash', 'residents.id', 'residents.unit_id', ...stayColumns])
         .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
         .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
         // The subquery hides the list's length, or PostgreSQL would plan anew for each.

@@ -1,7 +1,6 @@
 import type { Day } from '@concierge/rules';
 import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
-import type { CurrentResident } from '../context.ts';
 
 export const isTimeZone = (name: string) =>
   /^(UTC|[A-Z][\w/+-]+\/[\w+-]+)$/.test(name) && IANAZone.isValidZone(name);
@@ -22,10 +21,3 @@ const dayStarts = new LRUCache<string, number, { day: Day; zone: string }>({
 export function startOfDay(day: Day, zone: string): Date {
   return new Date(dayStarts.memo(`${day} ${zone}`, { context: { day, zone } }));
 }
-
-/** The instant from which a resident may see the unit's past. */
-export const historyStart = ({ moved_in_on, time_zone }: CurrentResident) =>
-  startOfDay(moved_in_on, time_zone);
-
-/** Until then a resident can sign in, and sees nothing of the unit but what they registered themselves. */
-export const hasMovedIn = (resident: CurrentResident, now: Date) => historyStart(resident) <= now;

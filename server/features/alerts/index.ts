@@ -8,7 +8,8 @@ import { languageOf } from '../../http/language.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams, noContent, queryFlag } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
-import { historyStart, resolveInstant } from '../../time/zones.ts';
+import { resolveInstant } from '../../time/zones.ts';
+import { historyStart } from '../households/access.ts';
 import { alertShape } from './shapes.ts';
 import { wordAlert } from './wording.ts';
 

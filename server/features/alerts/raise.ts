@@ -1,9 +1,9 @@
-import type { AlertType, Day } from '@concierge/rules';
+import type { AlertType } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { idsPerEvent, publish } from '../../realtime/events.ts';
-import { localToday } from '../buildings/lookups.ts';
+import { livesThereSince } from '../households/access.ts';
 import type { AlertParams } from './wording.ts';
 
 export interface NewAlert<Type extends AlertType> {
@@ -12,8 +12,8 @@ export interface NewAlert<Type extends AlertType> {
   params: AlertParams[Type];
   /** A resident gets at most one alert with this key in each unit, ever. */
   once_key?: string;
-  /** The day of a record in the unit's history. Those who moved in later cannot open it, so they are not told. */
-  dated?: Day;
+  /** When the record happened in the unit. Those who moved in later cannot open it, so they are not told. */
+  happened_at?: string;
 }
 
 /**
@@ -30,11 +30,10 @@ export async function raiseAlerts<Type extends AlertType>(
   const { rows } = await sql<{ id: string; ref_id: string }>`
     insert into alerts (resident_id, unit_id, type, params, ref_id, once_key, created_at)
     select residents.id, units.id, ${type}, given.params, given.ref_id, given.once_key, ${now}
-    from jsonb_to_recordset(${jsonb(alerts)}) as given (unit_id uuid, ref_id uuid, params jsonb, once_key text, dated date)
+    from jsonb_to_recordset(${jsonb(alerts)}) as given (unit_id uuid, ref_id uuid, params jsonb, once_key text, happened_at timestamptz)
     join units on units.id = given.unit_id
     join condominiums on condominiums.id = units.condominium_id and condominiums.status = 'active'
-    join residents on residents.unit_id = units.id and not residents.moved_out
-      and residents.moved_in_on <= least(given.dated, ${localToday(now)})
+    join residents on residents.unit_id = units.id and ${livesThereSince(sql`least(given.happened_at, ${now})`)}
     order by residents.id, given.once_key
     on conflict do nothing
     returning id, ref_id`.execute(tx);

@@ -2,13 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Day, dayOf, type residentSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
-import type { Departure } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { publish } from '../../realtime/events.ts';
-import * as features from '../index.ts';
-import { lockUnit } from './locks.ts';
-import { localToday } from './lookups.ts';
+import { recordDeparture } from '../households/departure.ts';
 import type { EditableDetails } from './tables.ts';
 
 export type GivenResident = z.output<typeof residentSchema> & {
@@ -16,26 +13,6 @@ export type GivenResident = z.output<typeof residentSchema> & {
   /** For a new record of someone who is known under other ids. */
   earlier_move_ins?: Day[];
 };
-
-async function recordDeparture(tx: Db, departure: Omit<Departure, 'unitEmpty' | 'awaited'>) {
-  // Two residents who leave at once, for other condominiums, must not each count on the other staying.
-  await lockUnit(tx, departure.unitId);
-  const remaining = await tx
-    .selectFrom('residents')
-    .innerJoin('units', 'units.id', 'residents.unit_id')
-    .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
-    .select((row) => ['residents.id', row('moved_in_on', '>', localToday(departure.now)).as('toCome')])
-    .where('unit_id', '=', departure.unitId)
-    .where('moved_out', '=', false)
-    .execute();
-  const awaited = remaining.filter(({ toCome }) => toCome).map(({ id }) => id);
-  for (const feature of Object.values(features))
-    await feature.onDeparture?.(tx, {
-      ...departure,
-      awaited,
-      unitEmpty: awaited.length === remaining.length,
-    });
-}
 
 /**
  * Other systems keep one date for a person and send it wherever they live. So the date of an earlier stay never starts
@@ -104,8 +81,7 @@ export async function saveResidents(
     )`.execute(tx);
 
   for (const { before, leaves } of changes)
-    if (before && !before.moved_out && leaves)
-      await recordDeparture(tx, { residentId: before.id, unitId: before.unit_id, now });
+    if (before && !before.moved_out && leaves) await recordDeparture(tx, before.id, before.unit_id, now);
 
   const identifiers = changes
     .flatMap(({ before, after }) => [before?.email, before?.phone, after.email, after.phone])

@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { batchBodyLimit, batchReply, batchRows } from '../../http/batch.ts';
-import { dateRangeQuery, resolveRange, withinRange } from '../../http/dateRange.ts';
+import { dateRangeQuery, withinRange } from '../../http/dateRange.ts';
 import { hasWords, nameSearchField } from '../../http/nameSearch.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { visibleRange } from '../households/access.ts';
 import { ingestEvents } from './ingest.ts';
 import { accessLogShape, eventRow } from './shapes.ts';
 
@@ -31,7 +32,7 @@ export const gate: Feature = {
         },
       },
       ({ query, resident }) => {
-        const range = resolveRange(query, resident.time_zone, clock.now(), resident.moved_in_on);
+        const range = visibleRange(query, resident, clock.now());
         let logs = db
           .selectFrom('access_logs')
           .select(['id', 'unit_id', 'visitor_id', 'direction', 'gate', 'method', 'at'])

@@ -5,7 +5,7 @@ import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
-import { historyStart } from '../../time/zones.ts';
+import { historyStart } from '../households/access.ts';
 import { saveMessage } from './saveMessage.ts';
 
 const messageShape = z

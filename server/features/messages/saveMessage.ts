@@ -1,4 +1,4 @@
-import { dayOf, messageNewsMs, type messageSchema } from '@concierge/rules';
+import { messageNewsMs, type messageSchema } from '@concierge/rules';
 import type { z } from 'zod';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
@@ -41,7 +41,7 @@ export async function saveMessage(tx: Db, id: string, given: z.output<typeof mes
     const alert = {
       ref_id: id,
       params: { sender_role, subject },
-      dated: unit_id ? dayOf(sent_at, time_zone) : undefined,
+      happened_at: unit_id ? sent_at : undefined,
     };
     await raiseAlerts(
       tx,

@@ -4,7 +4,7 @@ import type { CurrentResident, Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
-import { historyStart } from '../../time/zones.ts';
+import { historyStart } from '../households/access.ts';
 import { savePackage } from './savePackage.ts';
 
 const packageShape = z

@@ -1,4 +1,4 @@
-import { dayOf, type packageSchema } from '@concierge/rules';
+import type { packageSchema } from '@concierge/rules';
 import type { z } from 'zod';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
@@ -36,7 +36,7 @@ export async function savePackage(tx: Db, id: string, given: z.output<typeof pac
 
   // A package logged under the wrong unit is news to the right one.
   if (!picked_up_at && before?.unit_id !== unit_id) {
-    const alert = { unit_id, ref_id: id, params: { carrier }, dated: dayOf(received_at, time_zone) };
+    const alert = { unit_id, ref_id: id, params: { carrier }, happened_at: received_at };
     await raiseAlerts(tx, 'package_arrived', [{ ...alert, once_key: `package ${id}` }], now);
   }
   return record;

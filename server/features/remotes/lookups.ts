@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
-import { hasMovedIn, historyStart } from '../../time/zones.ts';
+import { hasMovedIn, historyStart } from '../households/access.ts';
 
 /** The remotes that a resident holds, in their present state. An alert to earlier holders is left out. */
 export function remotesOf(db: Db, resident: CurrentResident, now: Date) {

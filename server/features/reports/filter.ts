@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
-import { type DateRange, resolveRange } from '../../http/dateRange.ts';
+import type { DateRange } from '../../http/dateRange.ts';
 import { notFound } from '../../http/errors.ts';
 import { hasWords } from '../../http/nameSearch.ts';
-import { seenBy } from '../visitors/lookups.ts';
+import { firstDay, visibleRange, visitorsSeenBy } from '../households/access.ts';
 import type { filterQuery } from './shapes.ts';
 
 /** What one report is about. The list, the totals, the visitor report and the exports all start from it. */
@@ -24,7 +24,7 @@ export async function readFilter(
   query: z.output<typeof filterQuery>,
 ): Promise<Filter> {
   const now = clock.now();
-  const range = resolveRange(query, resident.time_zone, now, resident.moved_in_on);
+  const range = visibleRange(query, resident, now);
   const conditions = [sql`true`];
   const narrowedTo = [];
   if (query.visitor_id) {
@@ -36,7 +36,7 @@ export async function readFilter(
         '=',
         sql<string>`(select document from visitors where id = ${query.visitor_id} and unit_id = ${resident.unit_id})`,
       )
-      .where(seenBy(resident, now))
+      .where(visitorsSeenBy(resident, now))
       .limit(1)
       .executeTakeFirstOrThrow(notFound);
     conditions.push(sql`visitors.document = ${document}`);
@@ -46,7 +46,7 @@ export async function readFilter(
     conditions.push(hasWords(sql.ref('visitors.person_key'), query.q));
     narrowedTo.push(`“${query.q}”`);
   }
-  const cutByHistory = query.from !== undefined && query.from < resident.moved_in_on;
+  const cutByHistory = query.from !== undefined && query.from < firstDay(resident);
   return {
     ...range,
     resident,

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
 import { type Paging, readCursor, toPage } from '../../http/paging.ts';
-import { seenBy, statusAt } from '../visitors/lookups.ts';
+import { visitorsSeenBy } from '../households/access.ts';
+import { statusAt } from '../visitors/lookups.ts';
 import type { Filter } from './filter.ts';
 import type { PersonRow } from './shapes.ts';
 import { countedVisits, stateCounts } from './visits.ts';
@@ -21,7 +22,7 @@ export function selectPeople(db: Db, filter: Filter) {
       group by person_id
     ), invited as (
       select person_id, max(valid_until) as valid_until from visitors
-      where ${seenBy(resident, now)} and ${filter.people} and status <> 'cancelled'
+      where ${visitorsSeenBy(resident, now)} and ${filter.people} and status <> 'cancelled'
         and ${start < end} and valid_until > ${start} and valid_from < ${end}
       group by person_id
     ), welcome as (

@@ -2,7 +2,7 @@ import { believableStayMs, type Day, longestStayMs, type VisitState } from '@con
 import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { withinRange } from '../../http/dateRange.ts';
-import { historyStart } from '../../time/zones.ts';
+import { firstDay, historyStart } from '../households/access.ts';
 import type { Filter } from './filter.ts';
 import type { Summary } from './shapes.ts';
 
@@ -94,5 +94,5 @@ export async function summarize(db: Db, filter: Filter): Promise<Summary> {
     from counted
   )`;
   const row = await db.selectFrom(totals.as('totals')).selectAll().executeTakeFirstOrThrow();
-  return { ...row, from, to, history_from: resident.moved_in_on, cut_by_history: cutByHistory };
+  return { ...row, from, to, history_from: firstDay(resident), cut_by_history: cutByHistory };
 }

@@ -9,6 +9,7 @@ import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
 import type { Events } from '../../realtime/events.ts';
 import { alertShape } from '../alerts/shapes.ts';
 import { wordAlert } from '../alerts/wording.ts';
+import { hasAccess } from '../households/access.ts';
 
 export const maxSocketsPerAccount = 20;
 
@@ -108,7 +109,7 @@ export class Hub {
       .selectFrom('residents')
       .innerJoin('units', 'units.id', 'residents.unit_id')
       .select(['residents.email', 'residents.phone'])
-      .where('residents.moved_out', '=', false);
+      .where(hasAccess);
   }
 
   #enabledResidents() {

@@ -6,19 +6,15 @@ import { lockName, violates } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
-import { hasMovedIn, historyStart } from '../../time/zones.ts';
 import { lockResident } from '../buildings/locks.ts';
+import { vehiclesSeenBy } from '../households/access.ts';
 
 type Details = z.output<typeof vehicleSchema>;
 
 export const allVehicles = (db: Db) => db.selectFrom('vehicles').selectAll();
 
-/** The vehicles that the resident registered in the unit, and those of their household in their own time there. */
 export const vehiclesOf = (db: Db, resident: CurrentResident, now: Date) =>
-  allVehicles(db).where('unit_id', '=', resident.unit_id).where(sql<boolean>`(created_by = ${resident.id} or (
-    ${hasMovedIn(resident, now)} and not left_behind
-    and (status = 'active' or removal_requested_at >= ${historyStart(resident)})
-  ))`);
+  allVehicles(db).where(vehiclesSeenBy(resident, now));
 
 export const oneVehicle = (among: ReturnType<typeof allVehicles>, id: string) =>
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);

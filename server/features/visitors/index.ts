@@ -1,6 +1,4 @@
 import type { Feature } from '../../context.ts';
-import { tellStaff } from '../../realtime/events.ts';
-import { notCreatedBy } from '../buildings/lookups.ts';
 import { providerRoutes } from './providerRoutes.ts';
 import { residentRoutes } from './residentRoutes.ts';
 
@@ -25,17 +23,4 @@ export const visitors: Feature = {
       },
     },
   ],
-
-  async onDeparture(tx, { residentId, unitId, unitEmpty, awaited, now }) {
-    const cancelled = await tx
-      .updateTable('visitors')
-      .set({ status: 'cancelled', cancelled_at: now, host_left: true })
-      .where('unit_id', '=', unitId)
-      .where('status', '=', 'active')
-      .where('valid_until', '>', now.toISOString())
-      .where((row) => (unitEmpty ? notCreatedBy(awaited) : row('created_by', '=', residentId)))
-      .returning('id')
-      .execute();
-    await tellStaff(tx, 'visitors', ...cancelled);
-  },
 };

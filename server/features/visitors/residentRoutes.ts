@@ -4,7 +4,8 @@ import { newRecordId } from '../../http/idempotency.ts';
 import { listOf, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockResident } from '../buildings/locks.ts';
-import { pageOfVisitors, seenBy, visitorInPath } from './lookups.ts';
+import { visitorsSeenBy } from '../households/access.ts';
+import { pageOfVisitors, visitorInPath } from './lookups.ts';
 import { cancelVisitor, changeVisitor, inviteVisitor } from './saveVisitor.ts';
 import { statusQuery, visitorChanges, visitorShape } from './shapes.ts';
 
@@ -21,7 +22,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     ({ query, resident }) => {
       const now = clock.now();
-      return pageOfVisitors(db, seenBy(resident, now), query, now);
+      return pageOfVisitors(db, visitorsSeenBy(resident, now), query, now);
     },
   );
 

@@ -1,4 +1,5 @@
 import { formatDay, formatInstant, formatMinutes, type Language, visitStateNames } from '@concierge/rules';
+import { firstDay } from '../../households/access.ts';
 import type { Filter } from '../filter.ts';
 import type { Totals } from './table.ts';
 import { speaker } from './wording.ts';
@@ -27,7 +28,7 @@ export function describeReport(
     ],
     notes: [
       narrowedTo.length > 0 && say('only', narrowedTo.join(', ')),
-      cutByHistory && say('cut', formatDay(resident.moved_in_on, language)),
+      cutByHistory && say('cut', formatDay(firstDay(resident), language)),
       withoutExit > 0 && say('totalLeavesOut', withoutExit),
       totals.hasLongStay && say('longStays'),
     ].filter((note) => typeof note === 'string'),
