@@ -9,6 +9,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database } from './database/database.ts';
 import type { Db } from './database/tables.ts';
+import type { HeavyWork } from './http/heavyWork.ts';
 import type { Senders } from './senders.ts';
 import type { EventBus } from './realtime/events.ts';
 import type { Clock } from './time/clock.ts';
@@ -19,6 +20,7 @@ export interface Context {
   clock: Clock;
   events: EventBus;
   senders: Senders;
+  heavyWork: HeavyWork;
   providerKey: string;
   backUp: Database['backUp'];
 }

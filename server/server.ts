@@ -5,6 +5,7 @@ import { migrate } from './database/migrate.ts';
 import * as features from './features/index.ts';
 import type { Senders } from './senders.ts';
 import { buildApp, type HttpOptions } from './http/app.ts';
+import { HeavyWork } from './http/heavyWork.ts';
 import { startJobs } from './jobs.ts';
 import { relayEvents } from './realtime/events.ts';
 import { type Clock, systemClock } from './time/clock.ts';
@@ -27,7 +28,15 @@ export async function createServer({
   ...http
 }: ServerOptions) {
   const { db, backUp, upkeep } = database;
-  const context: Context = { db, clock, events: new EventEmitter(), senders, providerKey, backUp };
+  const context: Context = {
+    db,
+    clock,
+    events: new EventEmitter(),
+    senders,
+    heavyWork: new HeavyWork(),
+    providerKey,
+    backUp,
+  };
   const jobs = upkeep
     ? [...featureJobs, { name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep }]
     : featureJobs;

@@ -22,7 +22,7 @@ function shareRepeats<Row>(rows: Row[]): Row[] {
 export async function readInPages<Schema, From extends keyof Schema, Row>(
   db: Db,
   query: SelectQueryBuilder<Schema, From, Row>,
-  { maxRows, refusal }: { maxRows: number; refusal(): Error },
+  { maxRows, refusal, signal }: { maxRows: number; refusal(): Error; signal: AbortSignal },
 ): Promise<Row[]> {
   async function drain(session: Db, name: string) {
     const cursor = sql.id(name);
@@ -35,6 +35,7 @@ export async function readInPages<Schema, From extends keyof Schema, Row>(
       const all: Row[] = [];
       for (;;) {
         await giveWay();
+        signal.throwIfAborted();
         const { rows } = await sql<Row>`fetch ${sql.lit(fetchRows)} from ${cursor}`.execute(session);
         all.push(...shareRepeats(rows));
         if (rows.length < fetchRows) return all;

@@ -5,11 +5,12 @@ import { acceptPhotos, photoField } from '../photos/upload.ts';
 import { changeOwnRecords, lockOwnRecords } from './ownRecords.ts';
 import { accountShape, loadAccount } from './records.ts';
 
-export const photoRoutes: AddRoutes = async (routes, { db, clock }) => {
+export const photoRoutes: AddRoutes = async (routes, { db, clock, heavyWork }) => {
   await acceptPhotos(routes, 'photo', 1);
   routes.put(
     '/me/photo',
     {
+      onRequest: heavyWork.admit,
       schema: {
         operationId: 'setMyPhoto',
         summary: "Set the profile photo, in each of this person's units",
@@ -18,8 +19,9 @@ export const photoRoutes: AddRoutes = async (routes, { db, clock }) => {
         response: { 200: accountShape },
       },
     },
-    async ({ body, resident, session }) => {
-      const photos = await cleanPhotos([body.photo], 'photo');
+    async (request) => {
+      const { body, resident, session } = request;
+      const photos = await cleanPhotos(heavyWork, request, [body.photo], 'photo');
       await db.transaction().execute(async (tx) => {
         for (const { id, photo_url: replaced } of await lockOwnRecords(tx, session.identifier, resident.id)) {
           const [photo_url] = await storePhotos(tx, id, photos, clock.now());

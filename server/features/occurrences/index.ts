@@ -16,7 +16,7 @@ import { allOccurrences, handleOccurrence, occurrencesOf, oneOccurrence, openOcc
 import { occurrenceShape } from './shapes.ts';
 
 export const occurrences: Feature = {
-  async resident(routes, { db, clock }) {
+  async resident(routes, { db, clock, heavyWork }) {
     await acceptPhotos(routes, 'photos', maxOccurrencePhotos);
 
     routes.get(
@@ -48,6 +48,7 @@ export const occurrences: Feature = {
     routes.post(
       '/occurrences',
       {
+        onRequest: heavyWork.admit,
         schema: {
           operationId: 'createOccurrence',
           summary: `Open an occurrence, as a form with up to ${maxOccurrencePhotos} photos or as JSON with none`,
@@ -61,7 +62,7 @@ export const occurrences: Feature = {
         const draft = {
           ...body,
           id: newRecordId(request, body),
-          photos: await cleanPhotos(body.photos, 'photos'),
+          photos: await cleanPhotos(heavyWork, request, body.photos, 'photos'),
         };
         reply.code(201);
         return db.transaction().execute((tx) => openOccurrence(tx, resident, draft, clock.now()));

@@ -14,7 +14,7 @@ const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };
 
 export const reports: Feature = {
   resident(routes, context) {
-    const { db } = context;
+    const { db, heavyWork } = context;
     const sendVisits = jsonPageSender(db, visitShape);
 
     routes.get(
@@ -62,6 +62,7 @@ export const reports: Feature = {
     routes.get(
       '/visit-records/export',
       {
+        onRequest: heavyWork.admit,
         schema: {
           operationId: 'exportVisits',
           summary: 'The whole filtered report as a file; 413 past 50,000 rows',
@@ -73,7 +74,9 @@ export const reports: Feature = {
       },
       async (request, reply) => {
         const filter = await readFilter(context, request.resident, request.query);
-        const { name, type, content } = await exportReport(db, filter, request.query, languageOf(request));
+        const { name, type, content } = await heavyWork.run(request, (left) =>
+          exportReport(db, filter, request.query, languageOf(request), left),
+        );
         return reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content);
       },
     );

@@ -19,10 +19,11 @@ const rosterReply = z.object({
 export type RosterReply = z.infer<typeof rosterReply>;
 
 export const roster: Feature = {
-  provider(routes, { db, clock }) {
+  provider(routes, { db, clock, heavyWork }) {
     routes.post(
       '/condominiums/:id/roster',
       {
+        onRequest: heavyWork.admit,
         bodyLimit: batchBodyLimit,
         schema: {
           operationId: 'importRoster',
@@ -38,29 +39,32 @@ export const roster: Feature = {
           response: { 200: rosterReply },
         },
       },
-      async ({ params, body }) => {
-        const { id: condominiumId, time_zone: timeZone } = await condominiumInPath(db, params.id);
-        const now = clock.now();
-        const today = dayOf(now, timeZone);
-        const movedIn = dayFirstField(today).optional().safeParse(body.moved_in_on);
-        if (movedIn.error) throw refuseRoster({ moved_in_on: movedIn.error.issues[0]?.message ?? '' });
-        const listed = await readRoster(body.csv, today);
+      (request) =>
+        heavyWork.run(request, async (left) => {
+          const { params, body } = request;
+          const { id: condominiumId, time_zone: timeZone } = await condominiumInPath(db, params.id);
+          const now = clock.now();
+          const today = dayOf(now, timeZone);
+          const movedIn = dayFirstField(today).optional().safeParse(body.moved_in_on);
+          if (movedIn.error) throw refuseRoster({ moved_in_on: movedIn.error.issues[0]?.message ?? '' });
+          const listed = await readRoster(body.csv, today);
 
-        const tx = await db.startTransaction().execute();
-        let keep = false;
-        try {
-          const reply = await loadRoster(tx, listed, {
-            condominiumId,
-            timeZone,
-            movedInOn: movedIn.data,
-            now,
-          });
-          keep = !body.dry_run;
-          return reply;
-        } finally {
-          await (keep ? tx.commit() : tx.rollback()).execute();
-        }
-      },
+          const tx = await db.startTransaction().execute();
+          let keep = false;
+          try {
+            const reply = await loadRoster(tx, listed, {
+              condominiumId,
+              timeZone,
+              movedInOn: movedIn.data,
+              now,
+            });
+            left.throwIfAborted();
+            keep = !body.dry_run;
+            return reply;
+          } finally {
+            await (keep ? tx.commit() : tx.rollback()).execute();
+          }
+        }),
     );
   },
 };

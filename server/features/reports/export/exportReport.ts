@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { type Language, maxExportRows } from '@concierge/rules';
 import type { z } from 'zod';
 import { readInPages } from '../../../database/readInPages.ts';
@@ -21,26 +20,45 @@ const tooManyRows = () =>
     en: `The report has more than ${maxExportRows.toLocaleString('en')} rows. Choose a shorter period.`,
   });
 
+/** The file is made whole before it is sent, so that a slow reader holds neither a connection nor a turn in the queue. */
+async function collect(parts: AsyncIterable<string | Buffer>, signal: AbortSignal): Promise<Buffer> {
+  const all = [];
+  for await (const part of parts) {
+    signal.throwIfAborted();
+    all.push(Buffer.from(part));
+  }
+  return Buffer.concat(all);
+}
+
 export async function exportReport(
   db: Db,
   filter: Filter,
   { view, format }: z.output<typeof exportQuery>,
   language: Language,
+  signal: AbortSignal,
 ) {
   const say = speaker(language);
 
   async function toFile<Row>(table: Table<Row>) {
     const name = `${say(view).toLowerCase()}_${filter.from}_${filter.to}.${format}`;
     if (format === 'csv')
-      return { name, type: 'text/csv; charset=utf-8', content: Readable.from(writeCsv(table, language)) };
+      return {
+        name,
+        type: 'text/csv; charset=utf-8',
+        content: await collect(writeCsv(table, language), signal),
+      };
     const condominium = await condominiumInPath(db, filter.resident.condominium_id);
     const heading = describeReport(say(`${view}Title`), condominium.name, filter, table.totals, language);
     // Loaded on first use, which keeps start-up short.
     const { writePdf } = await import('./pdf.ts');
-    return { name, type: 'application/pdf', content: Readable.from(writePdf(table, heading, language)) };
+    return {
+      name,
+      type: 'application/pdf',
+      content: await collect(writePdf(table, heading, language, signal), signal),
+    };
   }
 
-  const limits = { maxRows: maxExportRows, refusal: tooManyRows };
+  const limits = { maxRows: maxExportRows, refusal: tooManyRows, signal };
   if (view === 'visitors')
     return toFile(peopleTable(await readInPages(db, selectPeople(db, filter), limits), filter, language));
   const visits = selectExportedVisits(db, filter);

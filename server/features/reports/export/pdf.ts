@@ -68,11 +68,12 @@ function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {
   };
 }
 
-/** Rows are dealt to pages first, so that each page knows the total and is sent as soon as it is drawn. */
+/** Rows are dealt to pages first, so that each page knows the total. */
 export async function* writePdf<Row>(
   table: Table<Row>,
   heading: Heading,
   language: Language,
+  signal: AbortSignal,
 ): AsyncGenerator<Buffer> {
   const say = speaker(language);
   const pdf = openPdf(heading, language);
@@ -84,6 +85,7 @@ export async function* writePdf<Row>(
   let y = page.top + headHeight;
   for await (const slice of inSlices(table.rows))
     for (const row of slice) {
+      signal.throwIfAborted();
       const height = measure(row);
       if (y + height > frame.bottom) {
         pages.push((page = { top: frame.top, lines: [] }));
