@@ -1,4 +1,4 @@
-import { hourMs } from './calendar.ts';
+import { dayMs, hourMs, minuteMs } from './calendar.ts';
 
 /** A reading below this percentage is low. */
 export const lowBatteryPct = 20;
@@ -9,5 +9,17 @@ export const batteryReminderMs = 168 * hourMs;
 /** A rise of this many points reads as a new battery. */
 export const replacementRisePct = 25;
 
+/** A tired battery can recover for a while. Falling back this close to the old level, this soon, shows that it did. */
+export const relapse = { marginPct: 10, withinMs: 7 * dayMs };
+
 /** How far back a remote's chart reaches. */
 export const batteryChartDays = 90;
+
+/** A good reading older than this no longer says that the battery is good. */
+export const silentAfterMs = 14 * dayMs;
+
+export const remoteConditions = ['ok', 'low', 'silent', 'unheard'] as const;
+export type RemoteCondition = (typeof remoteConditions)[number];
+
+/** How long an alert stays unread before it also goes out by e-mail or SMS. */
+export const batteryMessageDelayMs = 30 * minuteMs;

@@ -1,9 +1,9 @@
-import { explainFields } from '@concierge/rules';
+import { dayMs, explainFields } from '@concierge/rules';
+import { Duration } from 'luxon';
 import { z } from 'zod';
 import { inSlices } from '../time/turns.ts';
 import { resolveInstant } from '../time/zones.ts';
 import { tooLarge } from './errors.ts';
-import { inFuture, isFuture } from './pastInstant.ts';
 
 export const maxBatchRows = 5_000;
 export const batchBodyLimit = 4 * 1024 * 1024;
@@ -23,6 +23,29 @@ export function batchRows(row: z.ZodType) {
   return z.array(z.unknown()).meta({ items, maxItems: maxBatchRows });
 }
 
+interface TimeRule {
+  /** For a time without an offset. */
+  zone: string;
+  now: Date;
+  /** How fast a device's clock may run. */
+  maxAheadMs: number;
+}
+
+/** A device that loses power starts again in 1970 or 2000. */
+const earliestBelievable = new Date('2005-01-01T00:00:00Z');
+
+const inWords = (ms: number) =>
+  Duration.fromObject({ seconds: Math.ceil(ms / 1000) }, { locale: 'en' })
+    .shiftTo(...(ms > 2 * dayMs ? (['days', 'hours'] as const) : (['hours', 'minutes', 'seconds'] as const)))
+    .toHuman({ showZeros: false, maximumFractionDigits: 0, listStyle: 'narrow' });
+
+function clockProblem(at: Date, { now, maxAheadMs }: TimeRule): string | undefined {
+  if (at < earliestBelievable) return "Before 2005: the device's clock has been reset.";
+  const aheadMs = at.getTime() - now.getTime();
+  if (aheadMs > maxAheadMs)
+    return `${inWords(aheadMs)} ahead of the server's clock; the limit is ${inWords(maxAheadMs)}. Check the device's clock and time zone.`;
+}
+
 /** A batch being read. Each step passes on the rows it keeps and records why it dropped the others. */
 export class Batch {
   readonly #rejected: BatchReply['rejected'] = [];
@@ -37,9 +60,9 @@ export class Batch {
     this.#rows = rows;
   }
 
-  /** The well-formed rows, with `at` resolved in the condominium's zone and not ahead of the clock. */
-  async read<Row extends { at: string }>(shape: z.ZodType<Row>, zone: string, now: Date) {
-    const readRow = ([index, given]: [number, unknown]) => {
+  /** The well-formed rows with a believable time. Their `at`, where they have one, comes back in UTC. */
+  async read<Row extends { at: string | null }>(shape: z.ZodType<Row>, rule: TimeRule) {
+    const readRow = ([index, given]: [number, unknown]): (Row & { index: number })[] => {
       const { data, error } = shape.safeParse(given, { reportInput: true });
       if (error) {
         const problems = Object.entries(explainFields(error.issues)).map(
@@ -47,8 +70,10 @@ export class Batch {
         );
         return this.reject(index, problems.join(' '));
       }
-      const at = resolveInstant(data.at, zone);
-      if (isFuture(at, now)) return this.reject(index, `at: ${inFuture.en}`);
+      if (data.at === null) return [{ ...data, index }];
+      const at = resolveInstant(data.at, rule.zone);
+      const problem = clockProblem(at, rule);
+      if (problem) return this.reject(index, `at: ${problem}`);
       return [{ ...data, at: at.toISOString(), index }];
     };
     const rows = [];

@@ -6,6 +6,7 @@ import { jsonb, storeInSlices } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
 import { idFromText } from '../../http/idempotency.ts';
+import { clockToleranceMs } from '../../http/pastInstant.ts';
 import { inSlices } from '../../time/turns.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
 import { pairAround } from './pairing.ts';
@@ -56,7 +57,11 @@ export async function ingestEvents(
 ): Promise<BatchReply> {
   const batch = new Batch(rows);
   const { time_zone } = await condominiumInPath(db, condominiumId);
-  const events = await batch.read(compiledRow, time_zone, clock.now());
+  const events = await batch.read(compiledRow, {
+    zone: time_zone,
+    now: clock.now(),
+    maxAheadMs: clockToleranceMs,
+  });
   const units = await unitsOf(
     db,
     condominiumId,

@@ -69,27 +69,99 @@ describe('the threshold', () => {
   });
 });
 
-describe('bad rows', () => {
-  test.each([255, -1, 15.5, '15', null])('level %j is rejected and changes nothing', async (level) => {
-    await sendEach(80);
+describe('readings as devices send them', () => {
+  test.each([
+    [{ battery_pct: 18.5 }, 18],
+    [{ battery_pct: 19.99 }, 19],
+    [{ battery_pct: '15.00' }, 15],
+    [{ battery_pct: ' 15,7 % ' }, 15],
+    [{ battery_pct: 1 }, 1],
+    [{ battery_pct: -1, low: true }, null],
+    [{ battery_pct: 255, low: 1 }, null],
+    [{ battery_pct: '', low: 'true' }, null],
+  ])('%j alerts once, with level %s', async (fields, battery_pct) => {
+    expect(await send({ serial: ' ab-123 ', ...fields })).toEqual({ accepted: 1, ignored: 0, rejected: [] });
+    expect(await state()).toMatchObject({ battery_pct, low: true });
+    expect(await inbox()).toHaveLength(1);
+  });
+
+  test('a serial may be a number', async () => {
+    await remote.update({ serial: '40021' });
+    expect(await send({ serial: 40021, low: 0 })).toMatchObject({ accepted: 1 });
+    expect(await state()).toMatchObject({ battery_pct: null, low: false });
+  });
+
+  test.each([8 * minuteMs, hourMs, dayMs, undefined])(
+    'a reading %s ms ahead counts as of its arrival',
+    async (ahead) => {
+      await send({ ...reading(10), at: ahead && new Date(start + ahead) });
+      expect(await state()).toMatchObject({ battery_pct: 10, last_seen: clock.now().toISOString() });
+      expect(await inbox()).toHaveLength(1);
+    },
+  );
+
+  test('a reading from a fast clock does not hide the next, and is still known as a replay', async () => {
+    const early = reading(60, new Date(start + 4 * minuteMs));
+    await send(early);
+    await send(reading(15));
     clock.advance(minuteMs);
-    expect(await send(reading(level))).toEqual({
-      accepted: 0,
-      ignored: 0,
-      rejected: [{ index: 0, reason: expect.stringMatching(/^battery_pct: /) }],
-    });
-    expect(await state()).toMatchObject({ battery_pct: 80 });
+    expect(await send(early)).toEqual({ accepted: 0, ignored: 1, rejected: [] });
+    expect(await state()).toMatchObject({ battery_pct: 15 });
+    expect(await inbox()).toHaveLength(1);
+  });
+
+  test('readings that all count as of one arrival keep their order', async () => {
+    const lows = Array.from({ length: 300 }, (_, second) => reading(15, new Date(start + second * 1000)));
+    expect(await send(reading(100, new Date(start + hourMs)), ...lows)).toMatchObject({ accepted: 301 });
+    expect(await state()).toMatchObject({ battery_pct: 100 });
+    clock.advance(minuteMs);
+    expect(await send(reading(12, null), reading(90, null))).toMatchObject({ accepted: 2 });
+    expect(await state()).toMatchObject({ battery_pct: 90 });
     expect(await inbox()).toEqual([]);
   });
+});
+
+describe('bad rows', () => {
+  test('each says its cause', async () => {
+    const { rejected } = await send(
+      reading(0.4),
+      reading(255),
+      reading(15, '2000-01-01T00:03:00'),
+      reading(15, new Date(start + 27 * hourMs + 5 * minuteMs)),
+      reading(15, new Date(start + 400 * dayMs)),
+    );
+    expect(rejected.map(({ reason }) => reason)).toEqual([
+      'battery_pct: 0.4 may mean 40%. Give a level from 0 to 100.',
+      'battery_pct: Give a level from 0 to 100, or `low`.',
+      "at: Before 2005: the device's clock has been reset.",
+      expect.stringMatching(/^at: 27 hours, 5 minutes ahead of the server's clock; the limit is 24 hours/),
+      expect.stringMatching(/^at: 400 days ahead/),
+    ]);
+  });
+
+  test.each([255, -1, 0.4, '0,4', '', 'n/a', '1e1', true, null])(
+    'level %j is rejected and changes nothing',
+    async (level) => {
+      await sendEach(80);
+      clock.advance(minuteMs);
+      expect(await send({ ...reading(0), battery_pct: level })).toEqual({
+        accepted: 0,
+        ignored: 0,
+        rejected: [{ index: 0, reason: expect.stringMatching(/^battery_pct: /) }],
+      });
+      expect(await state()).toMatchObject({ battery_pct: 80 });
+      expect(await inbox()).toEqual([]);
+    },
+  );
 
   test('each is named by index and reason, and the rest is kept', async () => {
     const reply = await send(
       { ...reading(50), serial: 'unknown' },
       reading(50, '2026-02-30T10:00:00Z'),
-      reading(50, new Date(start + 5 * minuteMs + 1)),
+      reading(50, new Date(start + dayMs + 1)),
       null,
       { ...reading(50), serial: 'a\0b' },
-      { ...reading(60, new Date(start + 5 * minuteMs)), serial: '  ab-123 ' },
+      { ...reading(60, new Date(start + dayMs)), serial: '  ab-123 ' },
     );
     expect(reply.rejected.map(({ index, reason }) => `${index} ${reason.split(':')[0]}`)).toEqual([
       '0 serial',
@@ -206,17 +278,6 @@ describe('the seven-day limit', () => {
   });
 });
 
-test('a value of the wrong type is rejected with the type that is wanted', async () => {
-  const { rejected } = await send(
-    ...[{ battery_pct: '15' }, { low: 1 }, { serial: 123 }].map((wrong) => ({ ...reading(15), ...wrong })),
-  );
-  expect(rejected.map(({ reason }) => reason)).toEqual([
-    'battery_pct: Use a number.',
-    'low: Use true or false.',
-    'serial: Use a string.',
-  ]);
-});
-
 describe('delivery', () => {
   test('every current resident of the unit gets one, whatever their toggle, and nobody else', async () => {
     const housemate = await server.addResident(home.unit);
@@ -253,7 +314,7 @@ describe('delivery', () => {
 
   test('sixteen different low readings at once alert once', async () => {
     await Promise.all(
-      Array.from({ length: 16 }, (_, index) => send(reading(index, new Date(start + index)))),
+      Array.from({ length: 16 }, (_, index) => send(reading(index, new Date(start - 16 + index)))),
     );
     expect(await inbox()).toHaveLength(1);
     expect(await state()).toMatchObject({ battery_pct: 15 });

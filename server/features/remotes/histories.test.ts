@@ -1,4 +1,4 @@
-import { dayMs, hourMs } from '@concierge/rules';
+import { dayMs, hourMs, minuteMs } from '@concierge/rules';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ok } from '../../testing/index.ts';
@@ -7,60 +7,111 @@ import { serverForFile } from '../../testing/suite.ts';
 const server = await serverForFile();
 const week = 168 * hourMs;
 
-/** The rules, one reading at a time, with nothing shared with the server. */
+/** What a device may send, and what it means. Null is a row that cannot be used. */
+const levels = [
+  [{ battery_pct: 0 }, { pct: 0, low: true }],
+  [{ battery_pct: '15.00' }, { pct: 15, low: true }],
+  [{ battery_pct: 19.9 }, { pct: 19, low: true }],
+  [{ battery_pct: 20 }, { pct: 20, low: false }],
+  [{ battery_pct: 30 }, { pct: 30, low: false }],
+  [{ battery_pct: 45 }, { pct: 45, low: false }],
+  [{ battery_pct: 100 }, { pct: 100, low: false }],
+  [
+    { battery_pct: -1, low: true },
+    { pct: null, low: true },
+  ],
+  [{ low: false }, { pct: null, low: false }],
+  [{ battery_pct: 255 }, null],
+  [{ battery_pct: 0.4 }, null],
+];
+
+/** The rules, one reading at a time, with nothing shared with the server. Each history is kept oldest first. */
 function applyToModel(remotes, readings, now) {
   const reply = { accepted: 0, ignored: 0, rejected: [] };
-  const newestOf = (remote) => Math.max(...remote.levels.keys());
-  const before = remotes.map(newestOf);
-  readings.forEach(({ which, at, level }, index) => {
-    const { levels } = remotes[which];
-    if (level === 255 || at > now + 300_000) reply.rejected.push(index);
-    else if (levels.has(at)) reply.ignored++;
-    else reply.accepted += Number(Boolean(levels.set(at, level)));
+  const before = remotes.map(({ history }) => history.at(-1));
+  const fresh = [];
+  readings.forEach(({ which, stamp, level: [, meaning] }, index) => {
+    const { stamps } = remotes[which];
+    if (!meaning || stamp > now + dayMs || (stamp !== null && stamp < Date.UTC(2005)))
+      reply.rejected.push(index);
+    else if (stamp !== null && stamps.has(stamp)) reply.ignored++;
+    else {
+      stamps.add(stamp);
+      reply.accepted++;
+      fresh.push({ which, ownTime: stamp ?? now, at: Math.min(stamp ?? now, now), ...meaning });
+    }
   });
-  remotes.forEach((remote, which) => {
-    const at = newestOf(remote);
-    const level = remote.levels.get(at);
-    const low = typeof level === 'boolean' ? level : level < 20;
-    if (at > before[which] && low && now - at <= week && now - (remote.alerts.at(-1) ?? 0) >= week)
-      remote.alerts.push(now);
+  for (const reading of fresh.sort((a, b) => a.ownTime - b.ownTime))
+    remotes[reading.which].history.push(reading);
+  remotes.forEach(({ history, alerts }, which) => {
+    const state = history.sort((a, b) => a.at - b.at).at(-1);
+    if (state !== before[which] && state.low && now - state.at <= week && now - (alerts.at(-1) ?? 0) >= week)
+      alerts.push(now);
   });
   return reply;
 }
 
 const request = fc.record({
-  clockJump: fc.constantFrom(0, 1, hourMs, dayMs, 3 * dayMs, week - 1, week, 30 * dayMs, -hourMs, -8 * dayMs),
+  clockJump: fc.constantFrom(
+    0,
+    hourMs,
+    dayMs,
+    3 * dayMs,
+    5 * dayMs,
+    8 * dayMs,
+    30 * dayMs,
+    -hourMs,
+    -8 * dayMs,
+  ),
   replayOf: fc.option(fc.nat(), { freq: 2 }),
   readings: fc.array(
     fc.record({
       which: fc.nat(1),
-      age: fc.constantFrom(0, 0, 1, hourMs, dayMs, week, week + 1, -300_000, -300_001),
-      level: fc.constantFrom(0, 15, 19, 20, 21, 100, 255, true, false),
+      age: fc.constantFrom(
+        0,
+        0,
+        null,
+        hourMs,
+        dayMs,
+        week,
+        week + 1,
+        -8 * minuteMs,
+        -dayMs,
+        -dayMs - 1,
+        9e11,
+      ),
+      level: fc.constantFrom(...levels),
     }),
     { maxLength: 4 },
   ),
 });
 
-test('random histories, late, replayed, batched and with clock jumps, agree with a naive model', async () => {
+test('random histories, late, early, replayed, batched and with clock jumps, agree with a naive model', async () => {
   const agrees = async (requests) => {
     server.clock.set('2026-03-10T15:00:00Z');
     const { condominium, unit, api } = await server.addHome();
     const remotes = [];
     for (const serial of ['A', 'B'])
-      remotes.push({ ...(await server.addRemote(unit, { serial })), levels: new Map(), alerts: [] });
+      remotes.push({
+        ...(await server.addRemote(unit, { serial })),
+        history: [],
+        stamps: new Set(),
+        alerts: [],
+      });
 
     const sent = [];
     for (const { clockJump, replayOf, readings } of requests) {
-      server.clock.advance(clockJump);
+      // The extra second keeps any two requests from arriving in one millisecond.
+      server.clock.advance(clockJump + 1000);
       const now = server.clock.now().getTime();
       const batch =
         (replayOf !== null && sent[replayOf % sent.length]) ||
-        readings.map((row) => ({ ...row, at: now - row.age }));
+        readings.map((row) => ({ ...row, stamp: row.age === null ? null : now - row.age }));
       sent.push(batch);
-      const rows = batch.map(({ which, at, level }) => ({
+      const rows = batch.map(({ which, stamp, level: [fields] }) => ({
         serial: remotes[which].serial,
-        at: new Date(at),
-        [typeof level === 'boolean' ? 'low' : 'battery_pct']: level,
+        at: stamp === null ? undefined : new Date(stamp),
+        ...fields,
       }));
       const reply = await ok(server.reportBattery(condominium, rows));
       expect({ ...reply, rejected: reply.rejected.map(({ index }) => index) }).toEqual(
@@ -69,14 +120,13 @@ test('random histories, late, replayed, batched and with clock jumps, agree with
     }
 
     const inbox = (await ok(api.get('/alerts'))).items.toReversed();
-    for (const { id, levels, alerts } of remotes) {
+    for (const { id, history, alerts } of remotes) {
       expect(
         inbox.filter(({ ref_id }) => ref_id === id).map(({ created_at }) => Date.parse(created_at)),
       ).toEqual(alerts);
-      const level = levels.get(Math.max(...levels.keys()));
       expect(await ok(api.get(`/remotes/${id}`))).toMatchObject({
-        battery_pct: typeof level === 'number' ? level : null,
-        low: typeof level === 'number' ? level < 20 : level === true,
+        battery_pct: history.at(-1)?.pct ?? null,
+        low: history.at(-1)?.low ?? false,
       });
     }
   };

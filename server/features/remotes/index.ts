@@ -9,8 +9,9 @@ import { cannotMove, inScope, providerListQuery, unitInBody } from '../buildings
 import { describeRemote } from './detail.ts';
 import { ingestReadings } from './ingest.ts';
 import { remotesOf } from './lookups.ts';
+import { readingRow } from './readingRow.ts';
 import { saveRemotes } from './saveRemotes.ts';
-import { readingRow, remoteDetailShape, remoteShape } from './shapes.ts';
+import { remoteDetailShape, remoteShape } from './shapes.ts';
 
 export const remotes: Feature = {
   resident(routes, context) {

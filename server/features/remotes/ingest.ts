@@ -1,75 +1,44 @@
-import { batteryReminderMs, lowBatteryPct, serialKey } from '@concierge/rules';
+import { dayMs, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { jsonb, storeInSlices } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import { storeInSlices } from '../../database/sqlParts.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
-import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
+import { tellUnits } from '../../realtime/events.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
-import { readingRow } from './shapes.ts';
+import { readingRow } from './readingRow.ts';
+import { type Reading, recordReadings } from './recordReadings.ts';
 
 const compiledRow = z.compile(readingRow);
 
-interface Reading {
-  remote_id: string;
-  at: string;
-  battery_pct: number | null;
-  low: boolean;
+type Received = Omit<Reading, 'at'>;
+
+/** Of readings with one remote and stamp, the first. */
+function withoutRepeats(readings: Received[]): Received[] {
+  const seen = new Set<string>();
+  return readings.filter(({ remote_id, stamp }) => {
+    const repeated = stamp !== null && seen.has(remote_id + stamp);
+    seen.add(remote_id + stamp);
+    return !repeated;
+  });
 }
 
 /**
- * Each remote's newest reading first, then the rest, without repeats. However the batch is then sliced, or cut short by
- * a crash, a reading that a later one in the same request outdates never becomes the state and never alerts.
+ * Gives each reading the time at which it counts, and puts the newest first. However the batch is then sliced, or cut
+ * short by a crash, a reading that a later one in the same request outdates never becomes the state and never alerts.
  */
-function statesFirst(readings: Reading[]): Reading[] {
-  const byMoment = new Map<string, Reading>();
-  const newest = new Map<string, Reading>();
-  for (const reading of readings) {
-    const moment = reading.remote_id + reading.at;
-    if (byMoment.has(moment)) continue;
-    byMoment.set(moment, reading);
-    if (reading.at > (newest.get(reading.remote_id)?.at ?? '')) newest.set(reading.remote_id, reading);
-  }
-  return [...new Set([...newest.values(), ...byMoment.values()])];
-}
-
-/** Stores readings, moves states forward and alerts. Returns how many readings were new. */
-async function record(tx: Db, readings: Reading[], now: Date): Promise<number> {
-  // Locking in one order makes concurrent batches take turns, so each sees the alerts of the one before.
-  const remoteIds = [...new Set(readings.map(({ remote_id }) => remote_id))];
-  await sql`select from remotes where id = any(${remoteIds}::uuid[]) order by id for no key update`.execute(
-    tx,
-  );
-
-  const weekAgo = new Date(now.getTime() - batteryReminderMs);
-  const { rows } = await sql<{ stored: number; due: NewAlert<'remote_battery_low'>[] | null }>`
-    with stored as (
-      insert into battery_readings (remote_id, at, battery_pct, low)
-      select * from jsonb_to_recordset(${jsonb(readings)}) as (remote_id uuid, at timestamptz, battery_pct int, low boolean)
-      on conflict do nothing
-      returning *
-    ), moved as (
-      update remotes set battery_pct = newest.battery_pct, low = newest.low, last_seen = newest.at
-      from (select distinct on (remote_id) * from stored order by remote_id, at desc) as newest
-      where remotes.id = any(${remoteIds}::uuid[]) and remotes.id = newest.remote_id
-        and (last_seen is null or last_seen < newest.at)
-      returning remotes.*
-    )
-    select (select count(*) from stored) as stored, json_agg(json_build_object(
-      'unit_id', unit_id,
-      'ref_id', id,
-      'params', json_build_object('serial', serial, 'label', label, 'battery_pct', battery_pct)
-    )) as due
-    from moved
-    where low and not retired and last_seen >= ${weekAgo} and (last_alert_at is null or last_alert_at <= ${weekAgo})
-  `.execute(tx);
-
-  // The limit is used up only for remotes whose alert reached somebody.
-  const told = await raiseAlerts(tx, 'remote_battery_low', rows[0]?.due ?? [], now);
-  if (told.size > 0)
-    await sql`update remotes set last_alert_at = ${now} where id = any(${[...told]}::uuid[])`.execute(tx);
-  return rows[0]?.stored ?? 0;
+function timedNewestFirst(readings: Received[], arrival: Date): Reading[] {
+  const ordered = readings
+    .map((reading) => ({ reading, ms: reading.stamp ? Date.parse(reading.stamp) : arrival.getTime() }))
+    .sort((a, b) => a.ms - b.ms)
+    .reverse();
+  // Several of one remote that all count as of their arrival keep their order, a millisecond apart.
+  const latestFreeMs = new Map<string, number>();
+  return ordered.map(({ reading, ms }) => {
+    const at = Math.min(ms, latestFreeMs.get(reading.remote_id) ?? arrival.getTime());
+    latestFreeMs.set(reading.remote_id, at - 1);
+    return { ...reading, at: new Date(at).toISOString() };
+  });
 }
 
 export async function ingestReadings(
@@ -77,9 +46,10 @@ export async function ingestReadings(
   condominiumId: string,
   rows: unknown[],
 ): Promise<BatchReply> {
+  const arrival = clock.now();
   const batch = new Batch(rows);
   const { time_zone } = await condominiumInPath(db, condominiumId);
-  const wellFormed = await batch.read(compiledRow, time_zone, clock.now());
+  const wellFormed = await batch.read(compiledRow, { zone: time_zone, now: arrival, maxAheadMs: dayMs });
 
   const keys = [...new Set(wellFormed.map(({ serial }) => serialKey(serial)))];
   const known = await db
@@ -90,19 +60,50 @@ export async function ingestReadings(
     .execute();
   const idByKey = new Map(known.map(({ serial_key, id }) => [serial_key, id]));
 
-  const readings = wellFormed.flatMap(({ index, serial, at, battery_pct = null, low }) => {
+  const received = wellFormed.flatMap(({ index, serial, at, battery_pct, low }) => {
     const remote_id = idByKey.get(serialKey(serial));
     if (!remote_id) return batch.reject(index, 'serial: No remote has this serial in this condominium.');
-    return {
-      remote_id,
-      at,
-      battery_pct,
-      low: battery_pct === null ? low === true : battery_pct < lowBatteryPct,
-    };
+    return { remote_id, stamp: at, battery_pct, low };
   });
 
-  const accepted = await storeInSlices(db, statesFirst(readings), (tx, slice) =>
-    record(tx, slice, clock.now()),
-  );
-  return batch.reply(accepted);
+  const readings = timedNewestFirst(withoutRepeats(received), arrival);
+  const changedUnits: string[] = [];
+  try {
+    const accepted = await storeInSlices(db, readings, async (tx, slice) => {
+      const { stored, unitIds } = await recordReadings(tx, slice, clock.now());
+      changedUnits.push(...unitIds);
+      return stored;
+    });
+    return batch.reply(accepted);
+  } finally {
+    await tellUnits(db, ['remotes'], changedUnits);
+  }
+}
+
+const batteryReport = z.object({
+  serial: z.unknown().optional(),
+  battery_pct: z.unknown().optional(),
+  low: z.unknown().optional(),
+});
+
+function holdsReading(event: unknown): boolean {
+  const { serial, battery_pct, low } = batteryReport.safeParse(event).data ?? {};
+  const given = (value: unknown) => value != null && value !== '';
+  return given(serial) && (given(battery_pct) || given(low));
+}
+
+/**
+ * Records the battery readings inside a batch of gate events, as it was sent. Each is judged on its own, whatever
+ * becomes of its event. Returns those that were rejected, by the event's index.
+ */
+export async function ingestReadingsInEvents(
+  context: Context,
+  condominiumId: string,
+  events: unknown[],
+): Promise<BatchReply['rejected']> {
+  const indexes = events.flatMap((event, index) => (holdsReading(event) ? index : []));
+  if (indexes.length === 0) return [];
+  const rows = indexes.map((index) => events[index]);
+  const { rejected } = await ingestReadings(context, condominiumId, rows);
+  return rejected.map(({ index, reason }) => ({ index: indexes[index] ?? index, reason }));
 }

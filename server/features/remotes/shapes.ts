@@ -1,4 +1,3 @@
-import { instantField, problem, serialField } from '@concierge/rules';
 import { z } from 'zod';
 import { id, instant } from '../../http/shapes.ts';
 
@@ -39,25 +38,3 @@ export const remoteDetailShape = remoteShape
     }),
   })
   .meta({ id: 'RemoteDetail' });
-
-export const readingRow = z
-  .object({
-    serial: serialField,
-    at: instantField,
-    battery_pct: z
-      .number()
-      .refine(
-        (pct) => Number.isInteger(pct) && pct >= 0 && pct <= 100,
-        problem({ pt: 'Use um número inteiro de 0 a 100.', en: 'Use a whole number from 0 to 100.' }),
-      )
-      .meta({ type: 'integer', minimum: 0, maximum: 100 })
-      .nullish(),
-    low: z.boolean().nullish().describe('For receivers that report no percentage'),
-  })
-  .refine(
-    ({ battery_pct, low }) => (battery_pct ?? low) != null,
-    problem(
-      { pt: 'Informe o nível ou `low`.', en: 'Give a whole number from 0 to 100, or `low`.' },
-      'battery_pct',
-    ),
-  );

@@ -20,6 +20,14 @@ declare module '../../database/tables.ts' {
       reassigned_at: OptionalInstant;
       created_at: Instant;
     };
-    battery_readings: { remote_id: string; at: Instant; battery_pct: number | null; low: boolean };
+    battery_readings: {
+      remote_id: string;
+      /** When it counts: its stamp, or its arrival if it had none or was stamped ahead. */
+      at: Instant;
+      /** The time that the device gave, by which a replay is known. */
+      stamp: OptionalInstant;
+      battery_pct: number | null;
+      low: boolean;
+    };
   }
 }
