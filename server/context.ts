@@ -43,11 +43,14 @@ export interface Job {
   run(context: Context): Promise<void>;
 }
 
-/** Who may call a route: anyone, any sign-in, a resident of an active condominium, or the provider. */
-export const audiences = ['anyone', 'account', 'resident', 'provider'] as const;
+/**
+ * Who may call a route: anyone, any sign-in, a resident of an active condominium, or the provider. A `gate` route takes
+ * the provider's key, or the gate key of the condominium whose `:id` is in its path.
+ */
+export const audiences = ['anyone', 'account', 'resident', 'provider', 'gate'] as const;
 export type Audience = (typeof audiences)[number];
 
-/** What a feature folder exports. Each audience's routes get that audience's guard; the provider's go under `/provider`. */
+/** What a feature folder exports. Each audience's routes get that audience's guard; the last two go under `/provider`. */
 export interface Feature extends Partial<Record<Audience, AddRoutes>> {
   jobs?: Job[];
 }

@@ -12,6 +12,7 @@ export { vehicles } from './vehicles/index.ts';
 export { visitors } from './visitors/index.ts';
 export { passes } from './passes/index.ts';
 export { gate } from './gate/index.ts';
+export { gateKeys } from './gateKeys/index.ts';
 export { reports } from './reports/index.ts';
 export { incidents } from './incidents/index.ts';
 export { backup } from './backup/index.ts';

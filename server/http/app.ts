@@ -74,7 +74,7 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
           });
           await addRoutes(routes.withTypeProvider<ZodTypeProvider>(), context);
         },
-        { prefix: audience === 'provider' ? '/provider' : '' },
+        { prefix: audience === 'provider' || audience === 'gate' ? '/provider' : '' },
       );
     }
 

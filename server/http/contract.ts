@@ -18,6 +18,7 @@ const security: Record<Audience, Record<string, string[]>[]> = {
   account: [{ signInToken: [] }],
   resident: [{ signInToken: [] }],
   provider: [{ providerKey: [] }],
+  gate: [{ gateKey: [] }, { providerKey: [] }],
 };
 
 /** Adds to a route's schema what follows from its feature and audience. */
@@ -75,6 +76,11 @@ export async function applyContract(app: FastifyInstance): Promise<void> {
             type: 'http',
             scheme: 'bearer',
             description: 'The value of `CONCIERGE_PROVIDER_KEY`.',
+          },
+          gateKey: {
+            type: 'http',
+            scheme: 'bearer',
+            description: 'From `POST /provider/condominiums/{id}/gate-key`, for that condominium alone.',
           },
         },
       },

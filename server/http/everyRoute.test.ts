@@ -57,10 +57,13 @@ test.each(ofAudience('account', 'resident'))(
   },
 );
 
-test.each(ofAudience('provider'))("%s refuses no key, and a resident's token", async (_name, operation) => {
-  for (const api of [server.anyone, ana])
-    expect(await refusal(send(api, operation, {}))).toBe('401 unauthenticated');
-});
+test.each(ofAudience('provider', 'gate'))(
+  "%s refuses no key, and a resident's token",
+  async (_name, operation) => {
+    for (const api of [server.anyone, ana])
+      expect(await refusal(send(api, operation, {}))).toBe('401 unauthenticated');
+  },
+);
 
 test.each(ofAudience('resident'))(
   "%s refuses a suspended condominium, and gives nothing of another unit's",
@@ -170,9 +173,9 @@ describe('fuzzing', () => {
     return changed;
   }
 
-  const callers = { anyone: server.anyone, resident: ana, provider };
+  const callers = { anyone: server.anyone, resident: ana, provider, gate: provider };
 
-  test.each(ofAudience('anyone', 'resident', 'provider'))(
+  test.each(ofAudience('anyone', 'resident', 'provider', 'gate'))(
     '%s never answers 500',
     async (_name, operation) => {
       const { parts, isForm } = await validRequest(operation);

@@ -83,9 +83,23 @@ async function pickResident(request: FastifyRequest, reader: SignInReader) {
   request.resident = record as CurrentResident;
 }
 
-export function checkProviderKey(key: string, { providerKey }: Context): void {
-  // Comparing hashes tells a caller nothing by its timing.
-  if (hashSecret(key) !== hashSecret(providerKey)) throw unauthenticated();
+/** Comparing hashes tells a caller nothing by its timing. */
+const isProviderKey = (key: string, { providerKey }: Context) => hashSecret(key) === hashSecret(providerKey);
+
+export function checkProviderKey(key: string, context: Context): void {
+  if (!isProviderKey(key, context)) throw unauthenticated();
+}
+
+async function checkGateKey(request: FastifyRequest, context: Context) {
+  const key = bearerToken(request);
+  if (isProviderKey(key, context)) return;
+  const { condominium_id } = await context.db
+    .selectFrom('gate_keys')
+    .select('condominium_id')
+    .where('key_hash', '=', hashSecret(key))
+    .executeTakeFirstOrThrow(unauthenticated);
+  const { id } = request.params as { id?: string };
+  if (id?.toLowerCase() !== condominium_id) throw unauthenticated();
 }
 
 export function createGuards(context: Context): Record<Audience, (request: FastifyRequest) => unknown> {
@@ -95,5 +109,6 @@ export function createGuards(context: Context): Record<Audience, (request: Fasti
     account: (request) => signIn(request, reader),
     resident: (request) => pickResident(request, reader),
     provider: (request) => checkProviderKey(bearerToken(request), context),
+    gate: (request) => checkGateKey(request, context),
   };
 }

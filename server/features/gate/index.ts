@@ -46,7 +46,7 @@ export const gate: Feature = {
     );
   },
 
-  provider(routes, context) {
+  gate(routes, context) {
     routes.post(
       '/condominiums/:id/access-events',
       {
