@@ -4,7 +4,7 @@ import type { Db } from './tables.ts';
 
 export interface Listener {
   onMessage(payload: string): void;
-  /** The connection was lost and is back: messages in between were missed. */
+  /** Messages may be missed: called as the connection is lost, while it stays away, and once it is back. */
   onGap(): void;
 }
 

@@ -67,6 +67,8 @@ describe.runIf(postgresUrl)('several servers on one PostgreSQL', () => {
     await expect.poll(() => desk.frames).toEqual([{ type: 'ready' }]);
 
     relay.cut();
+    // While the database is still away, so that the console moves to another server.
+    expect([await phone.closed, await desk.closed]).toEqual([1012, 1012]);
     const api = cutOff.callerFor(resident.token);
     expect(await api.get('/alerts')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
     expect(await healthOf(cutOff)).toBe(503);
@@ -74,7 +76,8 @@ describe.runIf(postgresUrl)('several servers on one PostgreSQL', () => {
     const { id } = await ok(resident.api.post('/panic'));
 
     relay.mend();
-    expect([await phone.closed, await desk.closed]).toEqual([1012, 1012]);
+    await expect.poll(relay.isListening).toBe(true);
+    await expect.poll(() => healthOf(cutOff)).toBe(200);
     const [phoneAgain, deskAgain] = [await residentSocket(cutOff, resident), await consoleSocket(cutOff)];
     expect((await ok(api.get('/alerts'))).unread_count).toBe(1);
     await expect.poll(() => deskAgain.frames).toMatchObject([{ panic: { id } }, { type: 'ready' }]);
@@ -82,8 +85,9 @@ describe.runIf(postgresUrl)('several servers on one PostgreSQL', () => {
     await expect.poll(() => phoneAgain.frames).toMatchObject([{ type: 'alert' }]);
 
     relay.freeze();
+    expect([await phoneAgain.closed, await deskAgain.closed]).toEqual([1012, 1012]);
     expect(await healthOf(cutOff)).toBe(503);
-    expect(await phoneAgain.closed).toBe(1012);
-    expect(await healthOf(cutOff)).toBe(200);
+    relay.mend();
+    await expect.poll(() => healthOf(cutOff)).toBe(200);
   });
 });

@@ -6,11 +6,19 @@ import type { Tables } from './tables.ts';
 
 const maxPreparedStatements = 500;
 const retryMs = 500;
-const probeMs = 10_000;
+const probeMs = 1_000;
+/** A database that takes longer than this to answer a probe, or to accept a connection, counts as lost. */
+const silenceMs = 5_000;
 
-/** The last one frees the locks of a server that vanished in the middle of a transaction. */
-const sessionOptions =
-  '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c idle_in_transaction_session_timeout=60s';
+/**
+ * These are statements because PgBouncer refuses start-up options. The timeout frees the locks of a server that
+ * vanished in the middle of a transaction.
+ */
+const sessionSettings = `
+  set time zone 'UTC';
+  set datestyle = ISO;
+  set jit = off;
+  set idle_in_transaction_session_timeout = '60s'`;
 
 /** A connection reports its loss as an event too; the query that was using it fails by itself. */
 const ignore = () => {};
@@ -47,7 +55,7 @@ async function keepListening(
   onSilence: () => void,
 ) {
   const connect = async () => {
-    const client = new pg.Client({ ...config, query_timeout: probeMs });
+    const client = new pg.Client({ ...config, query_timeout: silenceMs });
     const end = () => void client.end();
     const giveUp = () => {
       onSilence();
@@ -74,19 +82,22 @@ async function keepListening(
   void (async () => {
     for (;;) {
       await connection?.ended;
+      if (closing.aborted) return;
+      listener.onGap();
       await setTimeout(retryMs, undefined, { ref: false });
       if (closing.aborted) return;
       connection = await connect().catch(() => undefined);
+      // A socket that opened since the last call has missed messages too.
       if (connection) listener.onGap();
     }
   })();
 }
 
 export function openPostgres(url: string): Database {
-  const config = { connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true };
+  const config = { connectionString: url, connectionTimeoutMillis: silenceMs, keepAlive: true };
   const types = new pg.TypeOverrides();
   for (const [type, parser] of Object.entries(columnParsers)) types.setTypeParser(Number(type), parser);
-  const pool = new pg.Pool({ ...config, types, options: sessionOptions });
+  const pool = new pg.Pool({ ...config, types, onConnect: (client) => client.query(sessionSettings) });
   const connections = new Set<pg.Client>();
   pool.on('error', ignore).on('remove', (client) => connections.delete(client));
   pool.on('connect', (client) => connections.add(client.on('error', ignore)));

@@ -21,23 +21,43 @@ export const deadPort = () => listenForTest(createServer((socket) => socket.rese
 export async function relayTo(databaseUrl) {
   const target = new URL(databaseUrl);
   const links = new Set();
-  let isCut = false;
+  let state = 'up';
+  let isListening = false;
   const relay = createServer((near) => {
-    if (isCut) return near.resetAndDestroy();
+    if (state === 'cut') return near.resetAndDestroy();
+    if (state === 'frozen') return;
     const far = connect(Number(target.port || 5432), target.hostname);
     const link = [near, far];
     links.add(link);
     for (const end of link)
       end.on('error', () => {}).on('close', () => link.forEach((socket) => socket.destroy()));
     near.pipe(far).pipe(near);
+    far.on('data', (bytes) => (isListening ||= bytes.includes('LISTEN')));
   });
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${await listenForTest(relay)}`;
   const eachEnd = (action) => [...links].flat().forEach(action);
   return {
     url: url.href,
-    cut: () => ((isCut = true), eachEnd((socket) => socket.destroy())),
-    mend: () => (isCut = false),
-    freeze: () => eachEnd((socket) => socket.unpipe().pause()),
+    /** Whether the database has confirmed a `listen` since the last cut. */
+    isListening: () => isListening,
+    cut() {
+      [state, isListening] = ['cut', false];
+      eachEnd((socket) => socket.destroy());
+    },
+    freeze() {
+      state = 'frozen';
+      eachEnd((socket) => socket.unpipe().pause());
+    },
+    mend: () => (state = 'up'),
   };
+}
+
+/** A port that was free a moment ago, for a program that cannot pick its own. */
+export async function freePort() {
+  const probe = createServer();
+  await once(probe.listen(0, '127.0.0.1'), 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
 }
