@@ -78,9 +78,22 @@ test.skipIf(postgresUrl).each([
   expect(readdirSync(folder)).toEqual([]);
 });
 
-test.runIf(postgresUrl)("on PostgreSQL, both commands point to PostgreSQL's own tools", async () => {
-  const setup = await prepareServe();
-  const file = join(scratchFolder(), 'backup.tar.gz');
-  expect(await backUp(file, (await startServe(setup)).url).ended).toEqual(refusal('pg_dump'));
-  expect(await runCli(['restore', file], setup.settings).ended).toEqual(refusal('pg_restore'));
+test.skipIf(postgresUrl)('a backup ends while three clients keep writing', async () => {
+  const server = await startServe(await prepareServe());
+  const condominium = await server.addCondominium();
+  const download = server.provider.get('/backup');
+  let [writes, isOver] = [0, false];
+  void download.finally(() => (isOver = true));
+  const write = async () => {
+    while (!isOver) await server.addUnit(condominium, { label: `Apto ${writes++}` });
+  };
+  await Promise.all([write(), write(), write()]);
+  expect((await download).status).toBe(200);
+  // A backup that waits behind the writers for each of its thousand files lets several thousand pass.
+  expect(writes).toBeLessThan(1_000);
+});
+
+test.runIf(postgresUrl)("on PostgreSQL, backup points to PostgreSQL's own tool", async () => {
+  const server = await startServe(await prepareServe());
+  expect(await backUp(join(scratchFolder(), 'backup.tar.gz'), server.url).ended).toEqual(refusal('pg_dump'));
 });

@@ -1,10 +1,11 @@
-import { createReadStream, createWriteStream, existsSync, rmSync, statSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync, statSync } from 'node:fs';
 import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { putInPlace } from '../database/disk.ts';
 import { blame, StartupError } from '../startupError.ts';
 import { callProvider } from './providerApi.ts';
+import { removeOnExit } from './removeOnExit.ts';
 
 function refuseToOverwrite(file: string): void {
   if (existsSync(file)) throw new StartupError(`${file} already exists. Choose another name.`);
@@ -22,8 +23,7 @@ export async function backup(file: string): Promise<void> {
   refuseToOverwrite(file);
   const { body } = await callProvider('GET', '/backup');
   const draft = `${file}.${process.pid}.partial`;
-  process.on('exit', () => existsSync(draft) && rmSync(draft));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(1));
+  removeOnExit(draft);
   try {
     await pipeline(body ?? [], createWriteStream(draft, { flags: 'wx', mode: 0o600 }));
     await verify(draft);

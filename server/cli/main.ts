@@ -31,7 +31,7 @@ program
 
 program
   .command('restore')
-  .description('restore a backup into an empty data folder')
+  .description('restore a backup into an empty data folder, or the empty PostgreSQL database at DATABASE_URL')
   .argument('<file>', 'a file that backup wrote')
   .action(async (file: string) => (await import('./restore.ts')).restore(file));
 

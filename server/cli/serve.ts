@@ -1,11 +1,9 @@
-import { sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from '../database/database.ts';
 import { openFolder } from '../database/folder.ts';
-import { openPostgres } from '../database/postgres.ts';
 import { type Senders, smsHookSender, smtpSender } from '../senders.ts';
 import { createServer } from '../server.ts';
 import { blame, StartupError } from '../startupError.ts';
+import { connect } from './connect.ts';
 import { listen, webRoot } from './listen.ts';
 import { allSettings, readSettings, type Settings } from './settings.ts';
 import { readTransport } from './tls.ts';
@@ -20,17 +18,6 @@ function readSenders(settings: Settings): Senders {
     email: smtpUrl ? smtpSender(smtpUrl, settings.CONCIERGE_MAIL_FROM) : undefined,
     sms: smsUrl ? smsHookSender(smsUrl) : undefined,
   };
-}
-
-async function connect(url: string): Promise<Database> {
-  try {
-    const database = openPostgres(url);
-    const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(database.db);
-    if (rows[0]?.server_encoding !== 'UTF8') throw new Error('its encoding is not UTF8');
-    return database;
-  } catch (error) {
-    throw blame('DATABASE_URL: cannot use the database', error);
-  }
 }
 
 export async function serve(): Promise<void> {

@@ -44,7 +44,7 @@ export function runCli(args, settings = {}) {
 }
 
 /** Spares a test the seconds that a first start takes. */
-async function folderWithCluster() {
+export async function folderWithCluster() {
   const folder = scratchFolder();
   const cwd = join(folder, 'postgres');
   mkdirSync(cwd, { mode: 0o700 });
