@@ -1,6 +1,7 @@
 import { explainFields, type Language, type Wording } from '@concierge/rules';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { discardBody } from './discardBody.ts';
 import { languageOf } from './language.ts';
 
 interface Details {
@@ -92,8 +93,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   });
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+export async function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = toApiError(error, request);
+  await discardBody(request.raw);
   if (refusal.details.retryAfterSeconds) reply.header('retry-after', refusal.details.retryAfterSeconds);
   return reply
     .code(refusal.statusCode)
