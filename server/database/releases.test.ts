@@ -20,7 +20,7 @@ const reshaped = {
 
     remotes: [],
 
-    visitors: [],
+    visitors: ['person_id', 'person_name', 'person_key'],
 
     access_logs: [],
   },

@@ -8,10 +8,17 @@ import { openTestDatabase } from './database.ts';
 
 export const releasesFolder = new URL('releases/', import.meta.url);
 
+/** A function's text depends on the compiler, so only a migration's SQL is hashed. */
+const sqlOf = (steps) =>
+  [steps]
+    .flat()
+    .filter((step) => typeof step === 'string')
+    .join('');
+
 export const migrationHashes = Object.fromEntries(
   Object.keys(migrations)
     .sort()
-    .map((name) => [name, hash('sha256', migrations[name])]),
+    .map((name) => [name, hash('sha256', sqlOf(migrations[name]))]),
 );
 
 export async function rowsOf(db, table) {

@@ -2,6 +2,7 @@ import type { Db } from '../../database/tables.ts';
 import { tellStaff } from '../../realtime/events.ts';
 import { lockUnit } from '../buildings/locks.ts';
 import { localToday, notCreatedBy } from '../buildings/lookups.ts';
+import { voidPassesShownTo } from '../passes/voidPasses.ts';
 import { cancelWhere } from '../reservations/records.ts';
 import { requestRemoval } from '../vehicles/records.ts';
 
@@ -23,6 +24,7 @@ export async function recordDeparture(tx: Db, residentId: string, unitId: string
   await cancelWhere(tx, (row) =>
     row('resident_id', '=', residentId).and('starts_at', '>', now.toISOString()),
   );
+  await voidPassesShownTo(tx, residentId, unitId);
   const cancelled = await tx
     .updateTable('visitors')
     .set({ status: 'cancelled', cancelled_at: now, host_left: true })

@@ -1,5 +1,4 @@
 import type { Feature } from '../../context.ts';
-import { newRecordId } from '../../http/idempotency.ts';
 import { idParams } from '../../http/shapes.ts';
 import { issuePass } from './issue.ts';
 import { redeemPass } from './redeem.ts';
@@ -12,20 +11,18 @@ export const passes: Feature = {
       {
         schema: {
           operationId: 'createPass',
-          summary: 'Make a QR pass for an active visitor',
+          summary:
+            "The resident's QR pass for an active visitor and an area: the same one while it still works",
           params: idParams,
           body: newPass,
           response: { 201: passShape },
         },
       },
-      (request, reply) => {
-        const { params, body, resident } = request;
+      ({ params, body, resident }, reply) => {
         reply.code(201);
-        return issuePass(context, resident, {
-          id: newRecordId(request, body),
-          visitor_id: params.id,
-          area: body.area,
-        });
+        return context.db
+          .transaction()
+          .execute((tx) => issuePass(tx, resident, params.id, body.area, context.clock.now()));
       },
     );
   },

@@ -1,46 +1,60 @@
-import { randomBytes } from 'node:crypto';
-import type { Context, CurrentResident } from '../../context.ts';
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { CurrentResident } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
 import { ApiError, featureOff, invalid } from '../../http/errors.ts';
+import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { visitorInPath } from '../visitors/lookups.ts';
 import { visitorCancelled } from '../visitors/saveVisitor.ts';
 import { entrance, isNamed } from './areas.ts';
 
 const visitorExpired = () =>
   new ApiError(409, 'visitor_expired', {
-    pt: 'A autorização deste visitante expirou. Edite as datas para enviar um QR code.',
-    en: 'This visitor has expired. Edit the dates to send a QR code.',
+    pt: 'A autorização deste visitante expirou. Convide-o de novo para enviar um QR code.',
+    en: 'This visitor has expired. Invite them again to send a QR code.',
   });
 
-export async function issuePass(
-  { db, clock }: Context,
-  resident: CurrentResident,
-  wanted: { id: string; visitor_id: string; area: string | null },
-) {
-  const { id, visitor_id } = wanted;
-  if (!resident.qr_access_enabled) throw featureOff();
-  const visitor = await visitorInPath(db, resident, visitor_id, clock.now());
-  if (visitor.status === 'cancelled') throw visitorCancelled();
-  if (visitor.status === 'expired') throw visitorExpired();
-
-  const commonAreas = await db
+async function areaNamed(tx: Db, condominiumId: string, text: string) {
+  const commonAreas = await tx
     .selectFrom('common_areas')
     .select(['id', 'name'])
-    .where('condominium_id', '=', resident.condominium_id)
+    .where('condominium_id', '=', condominiumId)
     .execute();
-  const area = [entrance, ...commonAreas].find((known) => isNamed(known, wanted.area ?? entrance.name));
+  const area = [entrance, ...commonAreas].find((known) => isNamed(known, text));
   if (!area) throw invalid({ area: { pt: 'Área desconhecida.', en: 'Unknown area.' } });
+  return area;
+}
 
-  // Hexadecimal, because gate readers that act as keyboards garble symbols and letter case.
-  const code = randomBytes(16).toString('hex');
-  await db
-    .insertInto('access_passes')
-    .values({ id, visitor_id, code, area_id: area.id, created_at: clock.now() })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
-  const pass = await db
+/** Gives the resident's own pass for that area while it still works, or else a new one. Call it in a transaction. */
+export async function issuePass(
+  tx: Db,
+  resident: CurrentResident,
+  visitorId: string,
+  areaText: string | null,
+  now: Date,
+) {
+  if (!resident.qr_access_enabled) throw featureOff();
+  // A departure or an edit that voids passes either comes first, or sees this one.
+  await lockResident(tx, resident);
+  await lockUnit(tx, resident.unit_id);
+  const visitor = await visitorInPath(tx, resident, visitorId, now);
+  if (visitor.status === 'cancelled') throw visitorCancelled();
+  if (visitor.status === 'expired') throw visitorExpired();
+  const area = await areaNamed(tx, resident.condominium_id, areaText ?? entrance.name);
+
+  const owner = { visitor_id: visitorId, resident_id: resident.id, area_id: area.id };
+  const working = await tx
     .selectFrom('access_passes')
     .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .where((row) => row.and({ ...owner, void_reason: null, ...(!visitor.recurring && { used_at: null }) }))
+    .orderBy('created_at', 'desc')
+    .executeTakeFirst();
+  const pass =
+    working ??
+    (await tx
+      .insertInto('access_passes')
+      // Hexadecimal, because gate readers that act as keyboards garble symbols and letter case.
+      .values({ ...owner, id: randomUUID(), code: randomBytes(16).toString('hex'), created_at: now })
+      .returningAll()
+      .executeTakeFirstOrThrow());
   return { ...pass, area: area.name, expires_at: visitor.valid_until };
 }

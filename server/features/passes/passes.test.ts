@@ -61,7 +61,8 @@ test("a pass follows its visitor's dates, and a refusal does not use it", async 
   expect(await verdict(code)).toBe('expired');
   expect((await issue()).body.code).toBe('visitor_expired');
   await ok(api.patch(`/visitors/${visitor.id}`, { valid_until: '2026-03-26T18:00' }));
-  expect(await verdict(code)).toBe('valid');
+  expect(await verdict(code)).toBe('expired');
+  expect(await verdict((await ok(issue())).code)).toBe('valid');
 });
 
 test('cancelling the visitor voids the pass', async () => {

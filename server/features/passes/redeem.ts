@@ -25,13 +25,14 @@ export async function redeemPass(
     .innerJoin('visitors', 'visitors.id', 'visitor_id')
     .innerJoin('units', 'units.id', 'visitors.unit_id')
     .leftJoin('common_areas', 'common_areas.id', 'area_id')
-    .select(['access_passes.id', 'visitor_id', 'unit_id', 'valid_from', 'recurring'])
+    .select(['access_passes.id', 'visitor_id', 'unit_id', 'valid_from', 'recurring', 'void_reason'])
     .select(['area_id', 'common_areas.name as area_name', statusAt(now).as('status')])
     .where('code', '=', code.toLowerCase())
     .where('units.condominium_id', '=', condominiumId)
     .executeTakeFirst();
   if (!pass) return refuse('unknown');
   if (pass.status !== 'active') return refuse(pass.status);
+  if (pass.void_reason) return refuse(pass.void_reason);
   if (now < new Date(pass.valid_from)) return refuse('not_yet_valid');
   if (area && !isNamed({ id: pass.area_id, name: pass.area_name ?? entrance.name }, area))
     return refuse('wrong_area');

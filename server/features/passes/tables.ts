@@ -2,11 +2,15 @@ import type { Instant, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
   interface Tables {
-    /** A pass has no dates or status of its own: it follows its visitor's. */
+    /** Until it is voided, a pass follows its visitor's dates and status. */
     access_passes: {
       id: string;
       visitor_id: string;
+      /** The one resident who is shown the code. Null for a pass from release 1.0.0, which did not record it. */
+      resident_id: string | null;
       code: string;
+      /** Set for good. It is the reason that the gate is given. */
+      void_reason: 'cancelled' | 'expired' | null;
       /** A common area, or null for the main entrance. */
       area_id: string | null;
       /** The latest use. */

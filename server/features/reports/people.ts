@@ -5,6 +5,7 @@ import type { Db } from '../../database/tables.ts';
 import { type Paging, readCursor, toPage } from '../../http/paging.ts';
 import { visitorsSeenBy } from '../households/access.ts';
 import { statusAt } from '../visitors/lookups.ts';
+import { visitorIdOf } from '../visitors/people.ts';
 import type { Filter } from './filter.ts';
 import type { PersonRow } from './shapes.ts';
 import { countedVisits, stateCounts } from './visits.ts';
@@ -29,7 +30,7 @@ export function selectPeople(db: Db, filter: Filter) {
       select distinct person_id from visitors
       where unit_id = ${resident.unit_id} and valid_until > ${now} and status <> 'cancelled'
     )
-    select person_id as visitor_id, latest.name, latest.person_key,
+    select latest.id as visitor_id, latest.name, latest.person_key,
       case when welcome.person_id is null then latest.status else 'active' end as status,
       case when visits > 0 then 'came'
         when least(invited.valid_until, ${end}) > ${now} then 'expected' else 'did_not_come' end as attendance,
@@ -37,8 +38,8 @@ export function selectPeople(db: Db, filter: Filter) {
       coalesce(inside_now, 0) as inside_now, coalesce(no_exit, 0) as no_exit, last_arrived_at
     from (came full join invited using (person_id)) left join welcome using (person_id)
     cross join lateral (
-      select name, person_key, ${statusAt(now)} as status from visitors
-      where id = coalesce(came.person_id, invited.person_id) offset 0
+      select id, name, person_key, ${statusAt(now)} as status from visitors
+      where id = ${visitorIdOf(sql`coalesce(came.person_id, invited.person_id)`)} offset 0
     ) as latest
   )`;
   return db.selectFrom(people.as('people')).selectAll().orderBy(order);

@@ -1,16 +1,18 @@
-import { dayOf, searchKey, validityProblem, type visitorSchema } from '@concierge/rules';
-import { sql } from 'kysely';
+import { dayOf, isSamePerson, validityProblem, type visitorSchema } from '@concierge/rules';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { ApiError, invalid, notFound } from '../../http/errors.ts';
-import { tellStaff } from '../../realtime/events.ts';
+import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { raiseAlerts } from '../alerts/raise.ts';
 import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { cannotMove, unitInBody } from '../buildings/lookups.ts';
+import { voidPassesOf } from '../passes/voidPasses.ts';
+import { keepPast } from './history.ts';
 import { selectVisitors } from './lookups.ts';
+import { recordPerson, refreshName } from './people.ts';
 import type { Visitor } from './shapes.ts';
 
 type Fields = z.output<typeof visitorSchema>;
@@ -34,28 +36,11 @@ function toColumns({ name, document, phone, ...given }: Fields, zone: string, no
   return { name, document, phone, recurring, valid_from, valid_until, status };
 }
 
-/** Points every registration of a document at its latest. One loaded after it expired counts as made back then. */
-async function refreshPerson(tx: Db, unitId: string, document: string) {
-  const samePerson = sql<boolean>`unit_id = ${unitId} and document = ${document}`;
-  const latest = await tx
-    .selectFrom('visitors')
-    .select(['id', 'name'])
-    .where(samePerson)
-    .orderBy(sql`least(created_at, valid_until) desc, serial desc`)
-    .limit(1)
-    .executeTakeFirst();
-  if (!latest) return;
-  await tx
-    .updateTable('visitors')
-    .set({ person_id: latest.id, person_name: latest.name, person_key: searchKey(latest.name) })
-    .where(samePerson)
-    .where(sql<boolean>`(person_id, person_name) <> (${latest.id}::uuid, ${latest.name}::text)`)
-    .execute();
-}
-
 async function announce(tx: Db, id: string, now: Date) {
+  const visitor = await oneVisitor(tx, id, now);
   await tellStaff(tx, 'visitors', { id });
-  return oneVisitor(tx, id, now);
+  await tellUnits(tx, ['visitors'], [visitor.unit_id]);
+  return visitor;
 }
 
 /** Tells the unit of a visitor who can now get in. */
@@ -71,16 +56,19 @@ type Origin = { id: string; unit_id: string; created_by: string | null };
 /** Gives the new visitor, or nothing when the id is taken. */
 async function addVisitor(tx: Db, origin: Origin, given: Fields, zone: string, now: Date) {
   await lockUnit(tx, origin.unit_id);
-  const person = { person_id: origin.id, person_name: given.name, person_key: searchKey(given.name) };
+  const columns = toColumns(given, zone, now);
+  if (await tx.selectFrom('visitors').select('id').where('id', '=', origin.id).executeTakeFirst())
+    return undefined;
+  const person_id = await recordPerson(tx, origin.unit_id, given);
   const provided = origin.created_by ? null : jsonb(given);
   const isNew = await tx
     .insertInto('visitors')
-    .values({ ...origin, ...toColumns(given, zone, now), ...person, provided, created_at: now })
+    .values({ ...origin, ...columns, person_id, person_name: '', person_key: '', provided, created_at: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (!isNew) return undefined;
-  await refreshPerson(tx, origin.unit_id, given.document);
+  await refreshName(tx, person_id);
   const visitor = await announce(tx, origin.id, now);
   await alertUnit(tx, visitor, zone, now);
   return visitor;
@@ -121,7 +109,8 @@ export async function putVisitor(
     .where('id', '=', id)
     .execute();
   const after = await changeVisitor(tx, id, Object.fromEntries(changes), now);
-  if (before.status === 'expired') await alertUnit(tx, after, time_zone, now);
+  // An edit into another person has alerted already.
+  if (before.status === 'expired' && isSamePerson(before, after)) await alertUnit(tx, after, time_zone, now);
   return after;
 }
 
@@ -135,17 +124,30 @@ async function lockVisitor(tx: Db, id: string, now: Date) {
   return oneVisitor(tx, id, now);
 }
 
-/** A later `valid_until` makes an expired visitor active again. Call it in a transaction. */
+/**
+ * A later `valid_until` makes an expired visitor active again, but not their codes. An edit into another person voids
+ * the codes and alerts the unit. Call it in a transaction.
+ */
 export async function changeVisitor(tx: Db, id: string, changes: Partial<Fields>, now: Date) {
   const before = await lockVisitor(tx, id, now);
   if (before.status === 'cancelled') throw visitorCancelled();
   const { time_zone } = await unitInBody(tx, before.unit_id);
   const recurring = changes.recurring ?? before.recurring;
   const columns = toColumns({ ...before, ...changes, recurring }, time_zone, now);
-  await tx.updateTable('visitors').set(columns).where('id', '=', id).execute();
-  for (const document of new Set([before.document, columns.document]))
-    await refreshPerson(tx, before.unit_id, document);
-  return announce(tx, id, now);
+  const isSomeoneElse = !isSamePerson(before, columns);
+  const person_id = await recordPerson(tx, before.unit_id, columns);
+  await keepPast(tx, id, { ...columns, person_id }, time_zone, now);
+  await tx
+    .updateTable('visitors')
+    .set({ ...columns, person_id })
+    .where('id', '=', id)
+    .execute();
+  await refreshName(tx, person_id);
+  if (before.status === 'expired') await voidPassesOf(tx, id, 'expired');
+  else if (isSomeoneElse) await voidPassesOf(tx, id, 'cancelled');
+  const after = await announce(tx, id, now);
+  if (isSomeoneElse) await alertUnit(tx, after, time_zone, now);
+  return after;
 }
 
 /** Cancelling is final, and voids the visitor's passes with it. Call it in a transaction. */

@@ -23,12 +23,40 @@ declare module '../../database/tables.ts' {
       cancelled_at: OptionalInstant;
       /** Cancelled by a move-out. */
       host_left: Generated<boolean>;
-      /** The latest registration of this document in this unit, which stands for the person in reports. */
       person_id: string;
       person_name: string;
       /** The `searchKey` of `person_name`. */
       person_key: string;
+      /** Set by an edit whose dates or person hold only from then on. The days before are in `earlier_registrations`. */
+      counts_from: OptionalInstant;
       created_at: Instant;
+    };
+    /** One document and one `identityOf` in one unit, however often registered. */
+    people: {
+      id: Generated<string>;
+      unit_id: string;
+      document: string;
+      identity: string;
+      /** As the person's latest registration has it. */
+      name: string;
+      /** The `searchKey` of `name`. */
+      name_key: string;
+      /** The `searchKey` of every name that the person was ever registered under, so that a search finds all of them. */
+      all_names: string;
+    };
+    /** What a visitor's record said before it got new dates, or was edited into someone else. */
+    earlier_registrations: {
+      serial: Generated<number>;
+      visitor_id: string;
+      unit_id: string;
+      person_id: string;
+      name: string;
+      valid_from: Instant;
+      valid_until: Instant;
+      /** The part of those dates that was already past, which reports go on showing. It may be empty. */
+      counts_from: Instant;
+      counts_until: Instant;
+      replaced_at: Instant;
     };
   }
 }

@@ -62,7 +62,10 @@ test('30 days is the limit unless the visitor is recurring, in edits too', async
 test('an edit keeps the fields that it leaves out, and a blank phone clears it', async () => {
   const { api } = await homeWithGate(server);
   const visitor = await ok(api.post('/visitors', { ...today, phone: '11987654321', recurring: true }));
-  expect(await ok(api.patch(`/visitors/${visitor.id}`, { name: 'Jô' }))).toEqual({ ...visitor, name: 'Jô' });
+  expect(await ok(api.patch(`/visitors/${visitor.id}`, { name: 'João' }))).toEqual({
+    ...visitor,
+    name: 'João',
+  });
   expect((await ok(api.patch(`/visitors/${visitor.id}`, { phone: '' }))).phone).toBeNull();
   expect(await allItems(api, '/alerts')).toHaveLength(1);
 });

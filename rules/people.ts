@@ -1,0 +1,28 @@
+import { searchKey } from './search.ts';
+
+const leadingTitles = /^((dona|seu|srt?a?|dra?|senhora?|doutora?) )+/;
+
+/** Whether a cleaned document is what residents type when they lack the real one: `00000`, `12345` or `NAOSEI`. */
+export const isPlaceholderDocument = (document: string) =>
+  /^(\d)\1+$|^0+\d$|^\D+$/.test(document) || '01234567890 9876543210'.includes(document);
+
+export interface Named {
+  name: string;
+  /** As `documentField` cleans it. */
+  document: string;
+}
+
+/**
+ * The part of a name that tells apart those who share a document: the first name, or with a placeholder the whole name.
+ * Case, accents, punctuation and titles do not count. It is stored, so a change here needs a migration.
+ */
+export function identityOf({ name, document }: Named): string {
+  const key = searchKey(name);
+  const words = key.replaceAll("'", '').split(/[\s.,;:()/-]+/);
+  const whole = words.filter(Boolean).join(' ').replace(leadingTitles, '') || key;
+  return isPlaceholderDocument(document) ? whole : whole.replace(/ .*/, '');
+}
+
+/** Whether two registrations of one unit are the same person. */
+export const isSamePerson = (one: Named, other: Named) =>
+  one.document === other.document && identityOf(one) === identityOf(other);

@@ -1,0 +1,99 @@
+// Finds the registration that a gate event is about.
+import { isPlaceholderDocument, isSamePerson } from '@concierge/rules';
+import { sql } from 'kysely';
+import type { Db } from '../../database/tables.ts';
+import { inSlices } from '../../time/turns.ts';
+
+export interface Registration {
+  visitor_id: string;
+  unit_id: string;
+  person_id: string;
+  name: string;
+}
+
+/** `unknown` means that the event is about nobody who is registered, and not that it is unclear about whom. */
+export type Found = Registration | { problem: string; unknown?: true };
+
+/** A visitor's record as it stands, or as it stood before an edit. */
+interface Holder extends Registration {
+  document: string;
+  valid_from: string;
+  /** Cut short by a cancellation or an edit. */
+  valid_until: string;
+}
+
+const withIds = (db: Db, condominiumId: string, ids: string[]) =>
+  db
+    .selectFrom('visitors')
+    .innerJoin('units', 'units.id', 'visitors.unit_id')
+    .select(['visitors.id as visitor_id', 'unit_id', 'person_id', 'name'])
+    .where('visitors.id', '=', sql<string>`any(${ids}::uuid[])`)
+    .where('units.condominium_id', '=', condominiumId)
+    .execute();
+
+/** The latest first. A registration that was loaded after it had expired counts as made back then. */
+async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
+  const { rows } = await sql<Holder>`
+    select visitor_id, people.unit_id, people.id as person_id, held.name, document, valid_from, valid_until
+    from people
+    join units on units.id = people.unit_id and units.condominium_id = ${condominiumId}
+    cross join lateral (
+      select id as visitor_id, name, valid_from, least(valid_until, cancelled_at) as valid_until,
+        least(created_at, valid_until) as made_at, serial, null::bigint as version
+      from visitors where person_id = people.id
+      union all
+      select visitor_id, earlier.name, earlier.valid_from, least(earlier.valid_until, replaced_at),
+        least(created_at, earlier.valid_until), visitors.serial, earlier.serial
+      from earlier_registrations as earlier join visitors on visitors.id = visitor_id
+      where earlier.person_id = people.id
+    ) as held
+    where document = any(${documents}::text[])
+    order by made_at desc, serial desc, version desc nulls first
+  `.execute(db);
+  return rows;
+}
+
+const differIn = (field: 'unit_id' | 'person_id', holders: Holder[]) =>
+  holders.some((holder) => holder[field] !== holders[0]?.[field]);
+
+function chooseHolder(holders: Holder[], document: string, at: string, name?: string | null): Found {
+  const isPlaceholder = isPlaceholderDocument(document);
+  const named = name ? holders.filter((holder) => isSamePerson(holder, { name, document })) : holders;
+  // A reader may spell a name its own way, so a real document outweighs a name that fits none of its holders.
+  const possible = named.length > 0 || isPlaceholder ? named : holders;
+  const valid = possible.filter(({ valid_from, valid_until }) => valid_from <= at && at < valid_until);
+  const fitting = valid.length > 0 ? valid : possible;
+  const [newest] = fitting;
+  if (!newest) return { problem: 'document: No visitor is registered with this document.', unknown: true };
+  if (isPlaceholder && !name && differIn('person_id', possible))
+    return { problem: 'document: Several people hold this placeholder. Give `person_name` or `visitor_id`.' };
+  if (differIn('unit_id', fitting))
+    return { problem: 'document: This document is registered in several units. Give `unit` or `unit_id`.' };
+  return newest;
+}
+
+/** Looks up all of a batch's visitor ids and cleaned documents at once. */
+export async function findRegistrations(
+  db: Db,
+  condominiumId: string,
+  wanted: { ids: Iterable<string>; documents: Iterable<string> },
+) {
+  const ofId = new Map<string, Registration>();
+  for await (const ids of inSlices([...new Set(wanted.ids)]))
+    for (const row of await withIds(db, condominiumId, ids)) ofId.set(row.visitor_id, row);
+  const holders: Holder[][] = [];
+  for await (const documents of inSlices([...new Set(wanted.documents)]))
+    holders.push(await holdersOf(db, condominiumId, documents));
+  const ofDocument = Map.groupBy(holders.flat(), ({ document }) => document);
+
+  return {
+    byId: (visitorId: string): Found =>
+      ofId.get(visitorId) ?? { problem: 'visitor_id: No such visitor in this condominium.' },
+
+    /** The newest registration that was valid at that time (ISO 8601 in UTC), or else the latest. */
+    byDocument(document: string, at: string, unitId?: string | null, name?: string | null): Found {
+      const inReach = (ofDocument.get(document) ?? []).filter(({ unit_id }) => !unitId || unit_id === unitId);
+      return chooseHolder(inReach, document, at, name);
+    },
+  };
+}

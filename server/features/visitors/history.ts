@@ -1,0 +1,57 @@
+import { dayOf } from '@concierge/rules';
+import { sql } from 'kysely';
+import type { Db } from '../../database/tables.ts';
+import { startOfDay } from '../../time/zones.ts';
+
+/** When each person was free to come: their registrations that are not cancelled, and the past days of earlier ones. */
+export const registrationPeriods = sql<{
+  visitor_id: string;
+  unit_id: string;
+  person_id: string;
+  valid_from: string;
+  valid_until: string;
+}>`(
+  select id as visitor_id, unit_id, person_id, greatest(valid_from, counts_from) as valid_from, valid_until
+  from visitors where status <> 'cancelled' and greatest(valid_from, counts_from) < valid_until
+  union all
+  select visitor_id, unit_id, person_id, counts_from, counts_until
+  from earlier_registrations where counts_from < counts_until
+)`;
+
+interface Edit {
+  person_id: string;
+  valid_from: Date;
+  valid_until: Date;
+}
+
+/** Call it before an edit is stored. Where the edit would rewrite the past, it records the visitor as they stand. */
+export async function keepPast(tx: Db, id: string, edit: Edit, zone: string, now: Date): Promise<void> {
+  const { counts_from, ...before } = await tx
+    .selectFrom('visitors')
+    .select(['id as visitor_id', 'unit_id', 'person_id', 'name', 'valid_from', 'valid_until', 'counts_from'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const hasExpired = new Date(before.valid_until) <= now;
+  const startMoves = edit.valid_from.toISOString() !== before.valid_from;
+  const endMoves = edit.valid_until.toISOString() !== before.valid_until;
+  const endRewritesPast = endMoves && (hasExpired || edit.valid_until <= now);
+  if (edit.person_id === before.person_id && !startMoves && !endRewritesPast) return;
+
+  // Today is not past yet: a date that is corrected a minute after it was typed must leave no "did not come".
+  const today = startOfDay(dayOf(now, zone), zone);
+  await tx
+    .insertInto('earlier_registrations')
+    .values({
+      ...before,
+      counts_from: counts_from && counts_from > before.valid_from ? counts_from : before.valid_from,
+      counts_until: hasExpired ? before.valid_until : today,
+      replaced_at: now,
+    })
+    .execute();
+  // A start that is typed anew is taken at its word. One that is left alone does not claim the days since.
+  await tx
+    .updateTable('visitors')
+    .set({ counts_from: startMoves ? null : today })
+    .where('id', '=', id)
+    .execute();
+}
