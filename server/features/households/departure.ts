@@ -24,7 +24,7 @@ export async function recordDeparture(tx: Db, residentId: string, unitId: string
   await cancelWhere(tx, (row) =>
     row('resident_id', '=', residentId).and('starts_at', '>', now.toISOString()),
   );
-  await voidPassesShownTo(tx, residentId, unitId);
+  await voidPassesShownTo(tx, [{ resident_id: residentId, unit_id: unitId }]);
   const cancelled = await tx
     .updateTable('visitors')
     .set({ status: 'cancelled', cancelled_at: now, host_left: true })

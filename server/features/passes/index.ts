@@ -27,7 +27,7 @@ export const passes: Feature = {
     );
   },
 
-  provider(routes, context) {
+  gate(routes, context) {
     routes.post(
       '/condominiums/:id/passes/validate',
       {

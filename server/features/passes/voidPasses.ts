@@ -1,26 +1,29 @@
+import { sql } from 'kysely';
+import { jsonb } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 
 type Reason = Tables['access_passes']['void_reason'];
 
-const voidPasses = (tx: Db, void_reason: Reason) =>
-  tx.updateTable('access_passes').set({ void_reason }).where('void_reason', 'is', null);
-
-export async function voidPassesOf(tx: Db, visitorId: string, reason: Reason): Promise<void> {
-  await voidPasses(tx, reason).where('visitor_id', '=', visitorId).execute();
+export async function voidPassesOf(tx: Db, visitorId: string, void_reason: Reason): Promise<void> {
+  await tx
+    .updateTable('access_passes')
+    .set({ void_reason })
+    .where('visitor_id', '=', visitorId)
+    .where('void_reason', 'is', null)
+    .execute();
 }
 
 /**
- * Stops every code that a resident who leaves the unit was shown. A pass that names no resident may have been shown to
- * anyone who was on record when it was made.
+ * Stops every code that residents were shown in the units that they leave. A pass that names no resident may have been
+ * shown to anyone who was on record when it was made.
  */
-export async function voidPassesShownTo(tx: Db, residentId: string, unitId: string): Promise<void> {
-  const onRecordSince = tx.selectFrom('residents').select('created_at').where('id', '=', residentId);
-  await voidPasses(tx, 'cancelled')
-    .where('visitor_id', 'in', tx.selectFrom('visitors').select('id').where('unit_id', '=', unitId))
-    .where((row) =>
-      row('resident_id', '=', residentId).or(
-        row('resident_id', 'is', null).and('created_at', '>=', onRecordSince),
-      ),
-    )
-    .execute();
+export async function voidPassesShownTo(tx: Db, leavers: { resident_id: string; unit_id: string }[]) {
+  await sql`
+    update access_passes as pass set void_reason = 'cancelled'
+    from jsonb_to_recordset(${jsonb(leavers)}) as leaver (resident_id uuid, unit_id uuid)
+    join residents on residents.id = leaver.resident_id
+    join visitors on visitors.unit_id = leaver.unit_id
+    where pass.visitor_id = visitors.id and void_reason is null
+      and (pass.resident_id = residents.id or (pass.resident_id is null and pass.created_at >= residents.created_at))
+  `.execute(tx);
 }
