@@ -1,6 +1,8 @@
 import { common, useStrings } from '@concierge/i18n';
+import { space } from '@concierge/theme';
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Card, Column } from './layout';
 import { Overlay } from './overlay';
@@ -18,6 +20,7 @@ export function confirm(question: Question): Promise<boolean> {
 /** Draws the dialog, since `Alert.alert` does nothing in a browser. */
 export function ConfirmHost() {
   const t = useStrings(common);
+  const insets = useSafeAreaInsets();
   const [asked, setAsked] = useState<Asked>();
   useEffect(() => {
     show = setAsked;
@@ -29,7 +32,14 @@ export function ConfirmHost() {
   };
   return (
     <Overlay open title={asked.title} onClose={() => answer(false)}>
-      <Card margin="section" padding="section" gap="section" flexShrink={1}>
+      <Card
+        marginHorizontal="section"
+        marginTop={insets.top + space.section}
+        marginBottom={insets.bottom + space.section}
+        padding="section"
+        gap="section"
+        flexShrink={1}
+      >
         <ScrollView contentContainerStyle={{ gap: 6 }}>
           <Text kind="heading" role="heading" aria-level={2}>
             {asked.title}

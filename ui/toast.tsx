@@ -3,6 +3,7 @@ import { fontFamilies, radius, useColors } from '@concierge/theme';
 import { toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { Alert, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { explainFailure } from './failure';
 
 export const toast = {
@@ -17,11 +18,13 @@ export const toast = {
   },
 };
 
-const aboveFooter = { bottom: 144 };
+/** The height of the tab bar and a form's footer. */
+const barsHeight = 144;
 
 /** Draws toasts in a browser; phones have their own. */
 export function ToastHost() {
   const colors = useColors();
+  const aboveFooter = { bottom: barsHeight + useSafeAreaInsets().bottom };
   return (
     <Toaster
       position="bottom-center"

@@ -1,11 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { underSystemBars } from './systemBars.ts';
 
 /** The themes differ in their colours alone, so the other rules run once. */
 const rulesByScheme = { dark: { runOnly: ['color-contrast', 'link-in-text-block'] }, light: {} };
 
-/** Checks what is on screen with axe, in dark and in light, and allows no serious or critical violation. */
+/**
+ * Checks that nothing on screen lies under the notch or the home bar, and that axe finds no serious or critical
+ * violation, in dark or in light.
+ */
 export async function expectAccessible(page) {
+  await expect.poll(() => underSystemBars(page), 'under the notch or the home bar').toEqual([]);
   for (const [colorScheme, rules] of Object.entries(rulesByScheme)) {
     await page.emulateMedia({ colorScheme });
     // Colours measured in the middle of a fade are wrong, so a failure is measured again.

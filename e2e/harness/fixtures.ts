@@ -2,6 +2,7 @@ import { startTestServer } from '@concierge/server/testing';
 import { test as base, expect } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { addSystemBars } from './systemBars.ts';
 
 const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
@@ -19,6 +20,8 @@ export const test = base.extend({
   ],
 
   baseURL: ({ server }, provide) => provide(server.url),
+
+  page: async ({ page }, provide) => provide(await addSystemBars(page)),
 
   /** Every test fails on an uncaught error or a request to another host, and leaves the clock running. */
   watch: [
@@ -52,7 +55,7 @@ export const test = base.extend({
   /** A page with storage of its own, to pass to `openApp`. */
   secondDevice: async ({ browser }, provide) => {
     const context = await browser.newContext();
-    await provide(await context.newPage());
+    await provide(await addSystemBars(await context.newPage()));
     await context.close();
   },
 

@@ -3,3 +3,4 @@ export { expect } from '@playwright/test';
 export * from './accessibility.ts';
 export * from './fixtures.ts';
 export * from './screen.ts';
+export * from './systemBars.ts';

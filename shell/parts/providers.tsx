@@ -8,6 +8,7 @@ import { ConfirmHost, FeaturesContext, ToastHost } from '@concierge/ui';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Frame } from './frame';
 
 const language = pickLanguage(deviceLanguageTags());
@@ -16,15 +17,18 @@ if (Platform.OS === 'web') document.documentElement.lang = language;
 
 export function Providers({ children }: PropsWithChildren) {
   return (
-    <ThemeRoot>
-      <ClientProvider>
-        <FeaturesContext value={features}>
-          <Frame>{children}</Frame>
-        </FeaturesContext>
-      </ClientProvider>
-      <ConfirmHost />
-      <ToastHost />
-      <StatusBar style="auto" />
-    </ThemeRoot>
+    // In a browser, the router's own provider always reports insets of zero.
+    <SafeAreaProvider>
+      <ThemeRoot>
+        <ClientProvider>
+          <FeaturesContext value={features}>
+            <Frame>{children}</Frame>
+          </FeaturesContext>
+        </ClientProvider>
+        <ConfirmHost />
+        <ToastHost />
+        <StatusBar style="auto" />
+      </ThemeRoot>
+    </SafeAreaProvider>
   );
 }
