@@ -14,3 +14,6 @@ export const panicRetryMs = minuteMs;
 
 /** The least time between two alarms of one resident. */
 export const panicIntervalMs = minuteMs;
+
+/** How long an alarm waits for an operator before the app says to call and the server texts the duty phone. */
+export const panicUnansweredMs = 30_000;

@@ -36,12 +36,13 @@ export type Routes = FastifyInstance<
 export type AddRoutes = (routes: Routes, context: Context) => void | Promise<void>;
 
 /** Runs on its schedule on one server, and on every server as it starts, so running twice must be harmless. */
-export interface Job {
-  name: string;
-  /** In UTC. */
-  cron: string;
-  run(context: Context): Promise<void>;
-}
+export type Job = { name: string; run(context: Context, log: FastifyBaseLogger): Promise<void> } & (
+  | { /** In UTC. */ cron: string }
+  | {
+      /** For what cannot wait a minute. Every server runs it, so it must claim its work in the database. */
+      everyMs: number;
+    }
+);
 
 /**
  * Who may call a route: anyone, any sign-in, a resident of an active condominium, or the provider. A `gate` route takes

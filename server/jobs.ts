@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { type ConstructorOptions, PgBoss } from 'pg-boss';
 import type { Context, Job } from './context.ts';
@@ -12,23 +13,52 @@ const quietly: ConstructorOptions = {
   bamIntervalSeconds: 3_600,
 };
 
-/** Catches up on every job now, then runs each on its schedule, on one of the database's servers. Returns `stop`. */
+/** The scheduler would write a row for each run, so frequent jobs have a plain timer. */
+async function repeat(
+  run: () => Promise<void>,
+  everyMs: number,
+  report: (err: unknown) => void,
+  stopping: AbortSignal,
+) {
+  let failing = false;
+  while (!stopping.aborted) {
+    try {
+      await run();
+      failing = false;
+    } catch (error) {
+      // An outage is logged once, not every second.
+      if (!failing) report(error);
+      failing = true;
+    }
+    await setTimeout(everyMs, undefined, { signal: stopping, ref: false }).catch(() => {});
+  }
+}
+
+/** Catches up on every job now, then runs each on its schedule. Returns `stop`. */
 export async function startJobs(jobs: Job[], database: Database, context: Context, log: FastifyBaseLogger) {
-  const boss = new PgBoss({ ...database.jobStore, ...quietly });
   const report = (err: unknown) => log.error({ err }, 'job failed');
+  const stopping = new AbortController();
+  const repeating = jobs
+    .filter((job) => 'everyMs' in job)
+    .map((job) => repeat(() => job.run(context, log), job.everyMs, report, stopping.signal));
+
+  const boss = new PgBoss({ ...database.jobStore, ...quietly });
   boss.on('error', report);
   await boss.start();
-  for (const job of jobs) {
-    await job.run(context).catch(report);
+  for (const job of jobs.filter((job) => 'cron' in job)) {
+    await job.run(context, log).catch(report);
     await boss.createQueue(job.name, { retryLimit: 5, retryDelay: 30 });
     // A run that fell due while the database was away is made up once it is back.
     await boss.schedule(job.name, job.cron, null, { missed: 'once' });
     await boss.work(job.name, { pollingIntervalSeconds: 5 }, () =>
-      job.run(context).catch((error: unknown) => {
+      job.run(context, log).catch((error: unknown) => {
         report(error);
         throw error;
       }),
     );
   }
-  return () => boss.stop({ timeout: 5_000 });
+  return async () => {
+    stopping.abort();
+    await Promise.all([boss.stop({ timeout: 5_000 }), ...repeating]);
+  };
 }

@@ -40,6 +40,6 @@ export async function startTestServer({ port = 0, ...options } = {}) {
     clock,
     sent,
     logs,
-    runJob: (name) => featureJobs.find((job) => job.name === name).run(server.context),
+    runJob: (name) => featureJobs.find((job) => job.name === name).run(server.context, server.app.log),
   };
 }

@@ -1,11 +1,25 @@
-import { defaultTimeZone, line, nameField, plainText, problem } from '@concierge/rules';
+import {
+  blankable,
+  defaultTimeZone,
+  line,
+  nameField,
+  phoneField,
+  plainText,
+  problem,
+} from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { isTimeZone } from '../../time/zones.ts';
-import { condominiumShape } from './shapes.ts';
+import { condominiumRecordShape, condominiumShape } from './shapes.ts';
+
+/** A Brazilian landline has ten digits, and would lose a text without a word. */
+const mobileField = phoneField.refine(
+  (phone) => !/^\+55\d{10}$/.test(phone),
+  problem({ pt: 'Use um celular, que recebe SMS.', en: 'Use a mobile number, which can receive texts.' }),
+);
 
 const condominiumBody = condominiumShape.omit({ id: true }).extend({
   name: nameField,
@@ -14,6 +28,11 @@ const condominiumBody = condominiumShape.omit({ id: true }).extend({
     (text) => /^\+?([ ().-]*\d){3,15}$/.test(text),
     problem({ pt: 'Use um número de telefone.', en: 'Use a phone number.' }),
   ),
+  duty_phone: blankable(mobileField)
+    .optional()
+    .describe(
+      'The mobile that is texted when no operator answers a panic. Left out, it stays; null removes it',
+    ),
   time_zone: z
     .string()
     .refine(
@@ -33,7 +52,7 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
         summary: 'Create or update a condominium',
         params: idParams,
         body: condominiumBody,
-        response: { 200: condominiumShape },
+        response: { 200: condominiumRecordShape },
       },
     },
     ({ params: { id }, body }) =>
@@ -57,7 +76,7 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
         operationId: 'listCondominiums',
         summary: 'List condominiums',
         querystring: pagingQuery,
-        response: { 200: listOf(condominiumShape) },
+        response: { 200: listOf(condominiumRecordShape) },
       },
     },
     ({ query }) => newestFirst(db.selectFrom('condominiums').selectAll(), ['created_at', 'id'], query),

@@ -14,6 +14,11 @@ export const condominiumShape = z
   })
   .meta({ id: 'Condominium' });
 
+/** As the provider sees it. Residents are not given the duty phone. */
+export const condominiumRecordShape = condominiumShape
+  .extend({ duty_phone: z.string().nullable() })
+  .meta({ id: 'CondominiumRecord' });
+
 export const unitShape = z.object({ id, condominium_id: id, label: z.string() }).meta({ id: 'Unit' });
 
 export const residentShape = z

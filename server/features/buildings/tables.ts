@@ -18,6 +18,7 @@ declare module '../../database/tables.ts' {
       reservations_enabled: boolean;
       qr_access_enabled: boolean;
       concierge_phone: string;
+      duty_phone: string | null;
       plate_rotation_city: boolean;
       time_zone: string;
       created_at: Instant;

@@ -1,10 +1,11 @@
-import { panicIntervalMs, panicStatuses } from '@concierge/rules';
+import { panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
 import type { Insertable } from 'kysely';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
 import { publish, tellStaff } from '../../realtime/events.ts';
 import type { Clock } from '../../time/clock.ts';
+import { reviewSample } from '../reviewer/sampleIds.ts';
 
 type NewPanic = Omit<Insertable<Tables['panic_events']>, 'status' | 'created_at'>;
 
@@ -16,7 +17,8 @@ export const panicsForStaff = (db: Db) =>
     .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
     .selectAll('panic_events')
     .select(['residents.name as resident_name', 'residents.phone as resident_phone'])
-    .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.name as condominium_name']);
+    .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.name as condominium_name'])
+    .where('panic_events.unit_id', '<>', reviewSample.unitId);
 
 export const panicForStaff = (db: Db, id: string) =>
   panicsForStaff(db).where('panic_events.id', '=', id).executeTakeFirstOrThrow(notFound);
@@ -36,10 +38,17 @@ export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
     .executeTakeFirst();
   if (recent) throw tooSoon(Date.parse(recent.created_at) + panicIntervalMs - now.getTime());
 
-  await tellStaff(tx, 'panic-events', alarm);
+  // A store reviewer's alarm reaches nobody.
+  const isReal = alarm.unit_id !== reviewSample.unitId;
+  if (isReal) await tellStaff(tx, 'panic-events', alarm);
   return tx
     .insertInto('panic_events')
-    .values({ ...alarm, status: 'sent', created_at: now })
+    .values({
+      ...alarm,
+      status: 'sent',
+      created_at: now,
+      remind_at: isReal ? new Date(now.getTime() + panicUnansweredMs) : null,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

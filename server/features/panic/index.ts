@@ -8,8 +8,11 @@ import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { advancePanic, panicForStaff, panicsForStaff, raisePanic } from './events.ts';
 import { panicShape, staffPanicShape } from './shapes.ts';
+import { unansweredAlarms } from './unanswered.ts';
 
 export const panic: Feature = {
+  jobs: [unansweredAlarms],
+
   resident(routes, { db, clock }) {
     const alarmsOf = ({ id, unit_id }: CurrentResident) =>
       db.selectFrom('panic_events').selectAll().where('resident_id', '=', id).where('unit_id', '=', unit_id);

@@ -1,4 +1,5 @@
 import type { PanicStatus } from '@concierge/rules';
+import type { Generated } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
@@ -15,6 +16,9 @@ declare module '../../database/tables.ts' {
       created_at: Instant;
       acknowledged_at: OptionalInstant;
       closed_at: OptionalInstant;
+      /** How often the duty phone has been told that nobody answers, and when it is next. */
+      reminders: Generated<number>;
+      remind_at: OptionalInstant;
     };
   }
 }

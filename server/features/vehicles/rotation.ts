@@ -32,7 +32,7 @@ async function announceIn(db: Db, zone: string, now: Date) {
   }
 }
 
-export const plateRotation: Job = {
+export const plateRotation = {
   name: 'plate-rotation',
   // In every zone, 20:00 falls on a quarter hour of UTC.
   cron: '*/15 * * * *',
@@ -40,4 +40,4 @@ export const plateRotation: Job = {
     const zones = await rotationCities(db).select('time_zone').distinct().execute();
     for (const { time_zone } of zones) await announceIn(db, time_zone, clock.now());
   },
-};
+} satisfies Job;
