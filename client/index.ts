@@ -11,6 +11,7 @@ export type { RequestOptions } from './http/request';
 export * from './http/useIdempotencyKey';
 export * from './http/usePhotos';
 export { useFrames } from './live/frames';
+export * from './live/useLiveUpdates';
 export type { AlertPointer } from './push/announce';
 export * from './push/devicePushChannel';
 export type * from './push/pushChannel';

@@ -11,6 +11,7 @@ export type AlertType = (typeof alertTypes)[number];
 
 /** The kinds of record whose changes are announced to the residents who can see them. */
 export type Topic =
+  | 'alerts'
   | 'incidents'
   | 'messages'
   | 'occurrences'
@@ -20,6 +21,9 @@ export type Topic =
   | 'reservations'
   | 'vehicles'
   | 'visitors';
+
+/** For each topic, the API paths whose data it makes stale. A path covers its filters and all that lies under it. */
+export type Follows = Partial<Record<Topic, string[]>>;
 
 /** The frames that the app's socket, opened with a ticket, receives. They carry ids and nothing personal. */
 export type TicketFrame =

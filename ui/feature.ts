@@ -1,4 +1,4 @@
-import type { AlertType, Language } from '@concierge/rules';
+import type { AlertType, Follows, Language } from '@concierge/rules';
 import type { AccentName } from '@concierge/theme';
 import { type ComponentType, createContext, use } from 'react';
 import type { IconDefinition } from './icon';
@@ -18,6 +18,8 @@ export interface Feature {
   accent: AccentName;
   /** For its tile and its alerts. */
   icon: IconDefinition;
+  /** What to fetch again when the server says that something changed. */
+  follows?: Follows;
   home?: {
     /** Beside the title. */
     action?: ComponentType;

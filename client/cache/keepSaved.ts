@@ -5,17 +5,19 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { contractVersion } from '../generated/contractVersion';
+import { ApiError } from '../http/apiError';
 import { accountPath, pathOf, queryClient } from './queryClient';
 import { writeSavedCopy } from './savedCopy';
 
 const isAccount = (query: Query) => pathOf(query) === accountPath;
-const isWorthSaving = ({ state: { data }, meta }: Query) =>
-  data !== undefined && !(data instanceof Blob) && meta?.saved !== false;
+const isGone = (error: unknown) => error instanceof ApiError && error.status === 404;
+const isWorthSaving = ({ state: { data, error }, meta }: Query) =>
+  data !== undefined && !(data instanceof Blob) && meta?.saved !== false && !isGone(error);
 const isResidents = (query: Query) => !isAccount(query);
 
 const changesData = (event: QueryCacheNotifyEvent) =>
   event.type === 'removed' ||
-  (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+  (event.type === 'updated' && ['success', 'setState', 'error'].includes(event.action.type));
 
 /** Long enough for new data to be drawn before it is written, and for answers that come together to be written once. */
 const saveDelayMs = 400;

@@ -1,19 +1,29 @@
 import { dayMs } from '@concierge/rules';
-import { type Query, QueryClient } from '@tanstack/react-query';
-import { ApiError } from '../http/apiError';
+import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import { isWorthRetrying, retryDelayMs } from './retries';
 
 export const accountPath = '/me';
 
+const failuresInARow = new WeakMap<object, number>();
+
 /** Holds the account, and the chosen resident's data and no one else's. */
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (_error, query) => failuresInARow.set(query, (failuresInARow.get(query) ?? 0) + 1),
+    onSuccess: (_data, query) => failuresInARow.delete(query),
+  }),
   // Offline, a request fails at once: nothing spins for ever, and no save is sent later behind the resident's back.
   defaultOptions: {
     queries: {
       networkMode: 'always',
       refetchOnReconnect: true,
       gcTime: 7 * dayMs,
-      retry: (failures, error) =>
-        failures === 0 && error instanceof ApiError && error.status >= 500 && !error.offline,
+      // A failure shows at once, and is tried again for as long as a screen wants the data.
+      retry: false,
+      refetchInterval(query) {
+        const { error } = query.state;
+        return isWorthRetrying(error) && retryDelayMs(failuresInARow.get(query) ?? 1, error);
+      },
     },
     mutations: { networkMode: 'always' },
   },

@@ -9,11 +9,10 @@ import './messageEvent';
 const heartbeatMs = 25_000;
 const pongWaitMs = 8_000;
 
-/** Frames carry only ids, so each one is answered by fetching what it made stale. */
+/** The frames that belong to no feature. `useLiveUpdates` answers the others. */
 function refreshFor({ type }: TicketFrame): void {
-  // An alert tells of a change elsewhere too: a visitor, a package, a battery.
-  if (type === 'ready' || type === 'alert') void refreshLists();
-  if (type === 'alerts_read') void refreshLists('/alerts');
+  // Anything may have changed while no socket was listening.
+  if (type === 'ready') void refreshLists();
   if (type === 'account_changed') void refreshLists(accountPath);
 }
 

@@ -8,5 +8,6 @@ export const entries: Feature = {
   strings,
   accent: 'indigo',
   icon: faDoorOpen,
+  follows: { passages: ['/access-logs'] },
   home: { tile: links.entries },
 };

@@ -9,5 +9,6 @@ export const inbox: Feature = {
   strings,
   accent: 'purple',
   icon: faInbox,
+  follows: { alerts: ['/alerts'] },
   home: { cards: [PermissionBanner, UnreadRow] },
 };

@@ -8,5 +8,6 @@ export const messages: Feature = {
   strings,
   accent: 'indigo',
   icon: faEnvelope,
+  follows: { messages: ['/messages'] },
   alertLinks: { message: links.message },
 };

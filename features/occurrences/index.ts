@@ -8,5 +8,6 @@ export const occurrences: Feature = {
   strings,
   accent: 'pink',
   icon: faCommentDots,
+  follows: { occurrences: ['/occurrences'] },
   home: { tile: links.occurrences },
 };

@@ -8,5 +8,6 @@ export const packages: Feature = {
   strings,
   accent: 'amber',
   icon: faBox,
+  follows: { packages: ['/packages'] },
   alertLinks: { package_arrived: links.package },
 };

@@ -9,6 +9,7 @@ export const remotes: Feature = {
   strings,
   accent: 'amber',
   icon: faBatteryQuarter,
+  follows: { remotes: ['/remotes'] },
   home: { cards: [RemotesHomeCard] },
   alertLinks: { remote_battery_low: links.remote },
 };

@@ -8,5 +8,6 @@ export const reports: Feature = {
   strings,
   accent: 'teal',
   icon: faChartSimple,
+  follows: { passages: ['/visit-records'], visitors: ['/visit-records'], incidents: ['/incident-reports'] },
   home: { tile: links.reports },
 };

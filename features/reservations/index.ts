@@ -8,5 +8,6 @@ export const reservations: Feature = {
   strings,
   accent: 'green',
   icon: faCalendarCheck,
+  follows: { reservations: ['/reservations', '/common-areas'] },
   home: { tile: links.reservations, shownWhen: (condominium) => condominium.reservations_enabled },
 };

@@ -8,6 +8,7 @@ export const vehicles: Feature = {
   strings,
   accent: 'slate',
   icon: faCar,
+  follows: { vehicles: ['/vehicles'] },
   home: { tile: links.vehicles },
   alertLinks: { plate_rotation: links.vehicle },
 };

@@ -8,6 +8,7 @@ export const visitors: Feature = {
   strings,
   accent: 'blue',
   icon: faUserGroup,
+  follows: { visitors: ['/visitors'] },
   home: { tile: links.visitors },
   alertLinks: { visitor_registered: links.visitor },
 };

@@ -1,9 +1,9 @@
-import { useResident } from '@concierge/client';
+import { useLiveUpdates, useResident } from '@concierge/client';
 import { SavedInbox } from '@concierge/features/inbox/components/savedInbox';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
 import { useUnread } from '@concierge/features/inbox/useUnread';
 import { useStrings } from '@concierge/i18n';
-import { Icon, type IconDefinition, TimeZoneContext } from '@concierge/ui';
+import { Icon, type IconDefinition, TimeZoneContext, useFeatures } from '@concierge/ui';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
@@ -57,6 +57,7 @@ const Navigator = memo(function Navigator({ count }: { count: number }) {
 export function TabBar() {
   const { condominium } = useResident();
   const { total } = useUnread();
+  useLiveUpdates(useFeatures());
   useAlertDelivery();
   return (
     <TimeZoneContext value={condominium.time_zone}>

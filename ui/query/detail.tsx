@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Page } from '../screen';
 import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
+import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 interface DetailProps<Data> {
   query: QueryState<Data>;
@@ -12,6 +13,7 @@ interface DetailProps<Data> {
 export function Detail<Data>({ query, children }: DetailProps<Data>) {
   const { data } = useQueryView(query);
   const refreshControl = usePullToRefresh(query.refetch);
+  useRefreshOnReturn(() => query.refetch({ cancelRefetch: false }));
   return (
     <>
       <SavedDataBanner query={query} />

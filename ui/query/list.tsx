@@ -10,6 +10,7 @@ import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
 import { itemsOf, type ListData, type ListRow, listRows } from './listRows';
 import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
+import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 export interface ListQuery<Item> extends QueryState<ListData<Item>> {
   hasNextPage?: boolean;
@@ -31,7 +32,7 @@ interface ListProps<Item> {
   empty: EmptyStateProps;
   /** Names the search whose result this is. When it changes, the list goes back to its top. */
   searchKey?: string;
-  /** Refreshes what the header shows, on a pull. */
+  /** Refreshes what the header shows, on a pull and on a return to the screen. */
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -55,6 +56,7 @@ export function List<Item>({
 }: ListProps<Item>) {
   const { data, offline } = useQueryView(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
+  useRefreshOnReturn(() => Promise.all([query.refetch({ cancelRefetch: false }), onRefresh?.()]));
   const rows = useMemo(() => listRows(itemsOf(data), keyOf, dayOf), [data, keyOf, dayOf]);
   // When another result comes, the rows in sight are drawn first, and those beyond the edges after.
   const replaced = usePainted(rows[0]?.key) !== rows[0]?.key;

@@ -9,6 +9,8 @@ import { Column } from '../layout';
 import { ErrorState, LoadingState } from '../states';
 import { type QueryState, useQueryView } from './queryState';
 
+export { useRefreshOnReturn } from './useRefreshOnReturn';
+
 export function OfflineBanner() {
   return <Banner tone="muted" icon={faWifi} message={useStrings(common)('savedData.offline')} />;
 }

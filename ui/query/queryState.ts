@@ -6,7 +6,7 @@ export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   isPaused?: boolean;
-  refetch: () => Promise<unknown>;
+  refetch: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
 /** The data worth showing, and whether the server is out of reach. */

@@ -1,4 +1,4 @@
-import { useResident } from '@concierge/client';
+import { refreshLists, useResident } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import {
   Banner,
@@ -10,8 +10,8 @@ import {
   useFeatures,
   useMoveInNotice,
   usePullToRefresh,
+  useRefreshOnReturn,
 } from '@concierge/ui';
-import { useQueryClient } from '@tanstack/react-query';
 import { FeatureParts } from '../components/featureParts';
 import { FeatureTile } from '../components/featureTile';
 
@@ -20,8 +20,12 @@ export function HomeScreen() {
   const notice = useMoveInNotice(moved_in_on);
   const features = useFeatures().filter(({ home }) => home?.shownWhen?.(condominium) ?? true);
   const online = useOnline();
-  const queryClient = useQueryClient();
-  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  const cardPaths = features.flatMap(({ home, follows = {} }) =>
+    home?.cards ? Object.values(follows).flat() : [],
+  );
+  const refresh = () => refreshLists('/me', ...cardPaths);
+  const refreshControl = usePullToRefresh(refresh);
+  useRefreshOnReturn(refresh);
   return (
     <Screen
       large

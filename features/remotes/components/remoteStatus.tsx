@@ -1,4 +1,4 @@
-import type { RemoteDetail } from '@concierge/client';
+import type { Remote, RemoteDetail } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { daysBetween } from '@concierge/rules';
 import { BlockRow, Column, Group, Text, useDates, useTextRoom } from '@concierge/ui';
@@ -11,7 +11,7 @@ import { BatteryGauge } from './batteryGauge';
 const silentDays = 7;
 
 /** The level, what it means, what to do about it and, while it is low, when the resident is told. */
-export function RemoteStatus({ remote }: { remote: RemoteDetail }) {
+export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
   const t = useStrings(strings);
   const dates = useDates();
   const { name, tone } = conditionOf(remote);

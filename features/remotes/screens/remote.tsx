@@ -1,4 +1,4 @@
-import { useGetRemote, useResident } from '@concierge/client';
+import { type Remote, type RemoteDetail, useGetRemote, useResident } from '@concierge/client';
 import { batteryChartDays } from '@concierge/rules';
 import { BlockRow, CallConcierge, Detail, Group, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,7 +11,8 @@ import { useRemoteWords } from '../useRemoteWords';
 export function RemoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, nameOf } = useRemoteWords();
-  const query = useGetRemote(id);
+  // Until the detail has been fetched, this is the list's row.
+  const query = useGetRemote<Remote | RemoteDetail>(id);
   const phone = useResident().condominium.concierge_phone;
   const urgent = query.data ? needsBattery(query.data) : !query.isLoading;
   return (
@@ -25,14 +26,14 @@ export function RemoteScreen() {
         {(remote) => (
           <>
             <RemoteStatus remote={remote} />
-            {remote.last_seen && (
+            {'history' in remote && remote.last_seen && (
               <Group title={t('chart.title', { days: batteryChartDays })}>
                 <BlockRow>
                   <BatteryChart history={remote.history} />
                 </BlockRow>
               </Group>
             )}
-            <RemoteFacts remote={remote} />
+            {'history' in remote && <RemoteFacts remote={remote} />}
             {!urgent && <CallConcierge phone={phone} variant="secondary" />}
           </>
         )}

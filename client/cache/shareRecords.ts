@@ -1,0 +1,87 @@
+import { type InfiniteData, type Query, replaceEqualDeep } from '@tanstack/react-query';
+import { isPaged, pathOf, queryClient } from './queryClient';
+
+interface Row {
+  id: string;
+}
+interface Page<Item = Row> {
+  items: Item[];
+}
+
+const cache = queryClient.getQueryCache();
+
+const listsAt = (path: string) => cache.findAll({ predicate: (query) => pathOf(query) === path });
+
+/** The rows that a query holds, on all of its pages. One that is not a list has none. */
+export function rowsOf<Item = Row>(query: Query): Item[] {
+  const { data } = query.state;
+  if (!data) return [];
+  const pages = isPaged(query) ? (data as InfiniteData<Page<Item>>).pages : [data as Partial<Page<Item>>];
+  return pages.flatMap(({ items = [] }) => items);
+}
+
+/** Changes a query's data, and leaves its age and any failure as they are. */
+function rewrite(query: Query, changed: unknown): void {
+  const data = replaceEqualDeep(query.state.data, changed);
+  if (data !== query.state.data) query.setState({ data });
+}
+
+/** Changes each page of a list in the cache. */
+export function rewritePages<Kind>(list: Query, change: (page: Kind) => Kind): void {
+  const { data } = list.state;
+  if (!data) return;
+  const paged = data as InfiniteData<Kind>;
+  rewrite(list, isPaged(list) ? { ...paged, pages: paged.pages.map(change) } : change(data as Kind));
+}
+
+/** Splits `/visitors/ID` into the list's path and the id. */
+function recordAt(query: Query) {
+  const path = pathOf(query);
+  const cut = path.lastIndexOf('/');
+  return { listPath: path.slice(0, cut), id: path.slice(cut + 1) };
+}
+
+function copyRowsToDetails(list: Query): void {
+  const rows = new Map(rowsOf(list).map((row) => [`${pathOf(list)}/${row.id}`, row]));
+  for (const detail of cache.getAll()) {
+    const row = rows.get(pathOf(detail));
+    if (row && detail.state.data) rewrite(detail, { ...detail.state.data, ...row });
+  }
+}
+
+/** Puts a detail's fields in its row, in each list that holds it. */
+export function copyDetailToRows(detail: Query): void {
+  const { listPath, id } = recordAt(detail);
+  const record = detail.state.data as Record<string, unknown> | undefined;
+  if (record?.id !== id) return;
+  const updated = (row: Row) =>
+    Object.fromEntries(Object.keys(row).map((key) => [key, record[key]])) as unknown as Row;
+  for (const list of listsAt(listPath))
+    rewritePages<Page>(list, (page) => ({
+      ...page,
+      items: page.items.map((row) => (row.id === id ? updated(row) : row)),
+    }));
+}
+
+function startFromRow(detail: Query): void {
+  const { listPath, id } = recordAt(detail);
+  for (const list of listsAt(listPath).sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+    const data = rowsOf(list).find((row) => row.id === id);
+    if (data) return detail.setState({ data, dataUpdatedAt: list.state.dataUpdatedAt, status: 'success' });
+  }
+}
+
+/**
+ * Keeps each list, such as `/visitors`, in agreement with its details, such as `/visitors/ID`: the one fetched last
+ * corrects the other, and a detail that was never fetched starts as its row. Returns how to stop.
+ */
+export function shareRecords(): () => void {
+  return cache.subscribe((event) => {
+    const query = event.query as Query;
+    if (event.type === 'added' && query.state.data === undefined) startFromRow(query);
+    if (event.type === 'updated' && event.action.type === 'success') {
+      copyRowsToDetails(query);
+      copyDetailToRows(query);
+    }
+  });
+}
