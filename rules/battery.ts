@@ -23,3 +23,16 @@ export type RemoteCondition = (typeof remoteConditions)[number];
 
 /** How long an alert stays unread before it also goes out by e-mail or SMS. */
 export const batteryMessageDelayMs = 30 * minuteMs;
+
+export const messageChannels = ['email', 'sms'] as const;
+export type MessageChannel = (typeof messageChannels)[number];
+
+/** Where a resident's unread battery alert goes, given the channels that carry them: by e-mail, or else by SMS. */
+export function batteryMessageAddress(
+  { email, phone }: { email: string | null; phone: string | null },
+  channels: readonly MessageChannel[],
+): { channel: MessageChannel; to: string } | undefined {
+  if (email && channels.includes('email')) return { channel: 'email', to: email };
+  if (phone && channels.includes('sms')) return { channel: 'sms', to: phone };
+  return undefined;
+}

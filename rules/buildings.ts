@@ -40,5 +40,6 @@ export const remoteSchema = z.object({
   unit_id: idField,
   serial: serialField,
   label: blankable(line(60)),
+  battery_type: blankable(line(30)).optional().describe('Such as `CR2032`. Left out, it stays as it is'),
   retired: z.boolean().nullish().describe('Left out, it stays as it is'),
 });

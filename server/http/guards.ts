@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { type Expression, sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
+import { lastLanguage, noteLanguage } from '../features/account/lastLanguage.ts';
 import { hasAccess, stayColumns } from '../features/households/access.ts';
 import { invalid, notEnabled, unauthenticated } from './errors.ts';
 import { hashSecret } from './secrets.ts';
@@ -50,6 +51,7 @@ function signInReader(db: Db) {
         .select(['sessions.token_hash', 'residents.id', 'residents.unit_id', ...stayColumns])
         .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
         .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
+        .select(lastLanguage.as('last_language'))
         // The subquery hides the list's length, or PostgreSQL would plan anew for each.
         .where(sql<boolean>`token_hash = any((select ${hashes}::text[])::text[])`)
         .execute();
@@ -62,15 +64,16 @@ function signInReader(db: Db) {
 
 type SignInReader = ReturnType<typeof signInReader>;
 
-async function signIn(request: FastifyRequest, reader: SignInReader) {
+async function signIn(request: FastifyRequest, reader: SignInReader, db: Db) {
   const records = await reader.load(hashSecret(bearerToken(request)));
   if (!records[0]) throw unauthenticated();
   request.session = { id: records[0].session_id, identifier: records[0].identifier };
+  await noteLanguage(db, request, records);
   return records;
 }
 
-async function pickResident(request: FastifyRequest, reader: SignInReader) {
-  const records = await signIn(request, reader);
+async function pickResident(request: FastifyRequest, reader: SignInReader, db: Db) {
+  const records = await signIn(request, reader, db);
   const enabled = records.filter(({ status }) => status === 'active');
   const chosen = request.headers['x-resident-id']?.toString().toLowerCase();
   if (!chosen && records.length > 1 && enabled.length > 0)
@@ -106,8 +109,8 @@ export function createGuards(context: Context): Record<Audience, (request: Fasti
   const reader = signInReader(context.db);
   return {
     anyone: () => {},
-    account: (request) => signIn(request, reader),
-    resident: (request) => pickResident(request, reader),
+    account: (request) => signIn(request, reader, context.db),
+    resident: (request) => pickResident(request, reader, context.db),
     provider: (request) => checkProviderKey(bearerToken(request), context),
     gate: (request) => checkGateKey(request, context),
   };

@@ -1,14 +1,19 @@
-import { type Language, pickLanguage } from '@concierge/rules';
+import { type Language, languages } from '@concierge/rules';
 import type { FastifyRequest } from 'fastify';
 
 const weightOf = (entry: string) => Number(/;\s*q=([\d.]+)/i.exec(entry)?.[1] ?? 1);
 
-/** Residents read Portuguese, and the provider's programs English, unless `Accept-Language` names the other. */
-export function languageOf(request: FastifyRequest): Language {
-  const fallback = request.url.startsWith('/provider') ? 'en' : 'pt';
-  const wanted = (request.headers['accept-language'] ?? '')
+/** The one of our languages that `Accept-Language` prefers, if it names any. */
+export function namedLanguage(request: FastifyRequest): Language | undefined {
+  return (request.headers['accept-language'] ?? '')
+    .toLowerCase()
     .split(',')
     .filter((entry) => weightOf(entry) > 0)
-    .sort((a, b) => weightOf(b) - weightOf(a));
-  return pickLanguage([...wanted, fallback].join());
+    .sort((a, b) => weightOf(b) - weightOf(a))
+    .map((entry) => languages.find((language) => language === /[a-z]+/.exec(entry)?.[0]))
+    .find(Boolean);
 }
+
+/** Residents read Portuguese, and the provider's programs English, unless `Accept-Language` names the other. */
+export const languageOf = (request: FastifyRequest): Language =>
+  namedLanguage(request) ?? (request.url.startsWith('/provider') ? 'en' : 'pt');

@@ -18,15 +18,15 @@ export interface NewAlert<Type extends AlertType> {
 
 /**
  * Puts each alert in the inbox of everyone who lives in its unit today, if the condominium is active, and sends it to
- * their sockets on commit. Call it in the transaction that records the cause. Returns the `ref_id`s that reached someone.
+ * their sockets on commit. Call it in the transaction that records the cause. Returns the alerts that it wrote.
  */
 export async function raiseAlerts<Type extends AlertType>(
   tx: Db,
   type: Type,
   alerts: NewAlert<Type>[],
   now: Date,
-): Promise<Set<string>> {
-  if (alerts.length === 0) return new Set();
+): Promise<{ id: string; ref_id: string }[]> {
+  if (alerts.length === 0) return [];
   const { rows } = await sql<{ id: string; ref_id: string }>`
     insert into alerts (resident_id, unit_id, type, params, ref_id, once_key, created_at)
     select residents.id, units.id, ${type}, given.params, given.ref_id, given.once_key, ${now}
@@ -39,5 +39,5 @@ export async function raiseAlerts<Type extends AlertType>(
     returning id, ref_id`.execute(tx);
   for (let start = 0; start < rows.length; start += idsPerEvent)
     await publish(tx, 'alerts_raised', { ids: rows.slice(start, start + idsPerEvent).map(({ id }) => id) });
-  return new Set(rows.map(({ ref_id }) => ref_id));
+  return rows;
 }

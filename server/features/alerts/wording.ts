@@ -10,7 +10,12 @@ import {
 /** What each type of alert stores. Stored alerts are read for years, so fields are only ever added. */
 export interface AlertParams {
   /** `battery_pct` is null for a receiver that reports only a flag. */
-  remote_battery_low: { serial: string; label: string | null; battery_pct: number | null };
+  remote_battery_low: {
+    serial: string;
+    label: string | null;
+    battery_pct: number | null;
+    battery_type?: string | null;
+  };
   /** The first and last local days of the pass. */
   visitor_registered: { name: string; from: Day; to: Day };
   package_arrived: { carrier: string | null };
@@ -31,17 +36,18 @@ const senders: Record<SenderRole, Wording> = {
 };
 
 const writers: { [Type in AlertType]: (params: AlertParams[Type]) => Words } = {
-  remote_battery_low({ serial, label, battery_pct }) {
+  remote_battery_low({ serial, label, battery_pct, battery_type }) {
     const level: Wording =
       battery_pct === null
         ? { pt: 'está com a bateria fraca', en: 'has a low battery' }
         : { pt: `está com ${battery_pct}% de bateria`, en: `is at ${battery_pct}%` };
     const remote = label ? `“${label}” (${serial})` : serial;
+    const type = battery_type ? ` (${battery_type})` : '';
     return {
       title: { pt: 'Controle com bateria fraca', en: 'Remote battery low' },
       body: {
-        pt: `O controle ${remote} ${level.pt}. Troque a bateria para não ficar do lado de fora.`,
-        en: `The remote ${remote} ${level.en}. Replace the battery so that the gate keeps opening.`,
+        pt: `O controle ${remote} ${level.pt}. Troque a bateria${type} para não ficar do lado de fora.`,
+        en: `The remote ${remote} ${level.en}. Replace the battery${type} so that the gate keeps opening.`,
       },
     };
   },

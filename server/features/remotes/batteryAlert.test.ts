@@ -57,6 +57,11 @@ describe('the threshold', () => {
     expect(items[0].body).toContain('está com 15% de bateria');
   });
 
+  test('15, then 255, stays 15', async () => {
+    await sendEach(15, 255);
+    expect(await state()).toMatchObject({ battery_pct: 15 });
+  });
+
   test('a flag invents no percentage', async () => {
     await sendEach(80, true);
     expect(await state()).toMatchObject({ battery_pct: null, low: true });
@@ -245,6 +250,7 @@ describe('the seven-day limit', () => {
       clock.set(start + day * dayMs);
       await send(reading(level));
       expect(await inbox()).toHaveLength(alerts);
+      expect((await state()).replaced_at === null).toBe(day !== 1);
     }
   });
 
@@ -253,7 +259,17 @@ describe('the seven-day limit', () => {
     expect((await state()).next_reminder_at).toBe('2026-03-17T15:00:00.000Z');
     clock.advance(30 * dayMs);
     expect(await inbox()).toHaveLength(1);
-    expect((await state()).next_reminder_at).toBeNull();
+    expect(await state()).toMatchObject({ next_reminder_at: null, condition: 'low' });
+  });
+
+  test('a remote that was fine turns silent after 14 days, with no alert', async () => {
+    expect(await state()).toMatchObject({ condition: 'unheard' });
+    await send(reading(21));
+    clock.advance(14 * dayMs);
+    expect(await state()).toMatchObject({ condition: 'ok' });
+    clock.advance(20 * dayMs);
+    expect(await state()).toMatchObject({ condition: 'silent', last_seen: new Date(start).toISOString() });
+    expect(await inbox()).toEqual([]);
   });
 
   test('a reading over seven days old is kept, and leaves the limit unused', async () => {
@@ -328,11 +344,26 @@ describe("a remote's screen", () => {
     [[true, false], true],
     [[true, 90], true],
     [[false, 90], false],
+    [[14, 100, 13], false],
+    [[true, false, true], false],
+    [[30, 90, 40], false],
   ])('readings %j show a replaced battery: %s', async (levels, replaced) => {
     await sendEach(...levels);
     const { replaced_at, last_seen, history } = await state();
     expect(replaced_at).toBe(replaced ? last_seen : null);
     expect(history.replacements).toEqual(replaced ? [last_seen] : []);
+  });
+
+  test.each([
+    [7 * dayMs, 40, false],
+    [7 * dayMs, 41, true],
+    [7 * dayMs + 1, 15, true],
+  ])('30, 90 and, %i ms later, %i show a replaced battery: %s', async (later, level, replaced) => {
+    await sendEach(30, 90);
+    const rise = clock.now().toISOString();
+    clock.advance(later);
+    await send(reading(level));
+    expect((await state()).replaced_at).toBe(replaced ? rise : null);
   });
 
   test('the chart holds 90 days, thinned without losing the dip, and older replacements still show', async () => {

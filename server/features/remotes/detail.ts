@@ -1,4 +1,4 @@
-import { batteryChartDays, batteryReminderMs, dayMs, replacementRisePct } from '@concierge/rules';
+import { batteryChartDays, batteryReminderMs, dayMs, relapse, replacementRisePct } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
@@ -11,14 +11,21 @@ const latest = (...instants: (Date | string | number | null)[]) =>
 
 /** A remote's readings since an instant, each marked if it is the first of a new battery. */
 const markedReadings = (remoteId: string, since: string) => sql`
-  select at, battery_pct, low, coalesce(
-    battery_pct - lead(battery_pct) over newest_first >= ${replacementRisePct},
-    lead(low) over newest_first and not low,
-    false
-  ) as replaced
-  from battery_readings
-  where remote_id = ${remoteId} and at >= ${since}
-  window newest_first as (order by at desc)`;
+  select at, battery_pct, low, case when rose then not exists (
+    select from battery_readings as later
+    where later.remote_id = ${remoteId} and later.at > reading.at
+      and later.at <= reading.at + ${relapse.withinMs}::int * interval '1 millisecond'
+      and (later.low or later.battery_pct <= old_pct + ${relapse.marginPct})
+  ) else false end as replaced
+  from (
+    select at, battery_pct, low, lead(battery_pct) over newest_first as old_pct, coalesce(
+      battery_pct - lead(battery_pct) over newest_first >= ${replacementRisePct},
+      lead(low) over newest_first and not low
+    ) as rose
+    from battery_readings
+    where remote_id = ${remoteId} and at >= ${since}
+    window newest_first as (order by at desc)
+  ) as reading`;
 
 export async function describeRemote(
   { db, clock }: Context,

@@ -51,6 +51,24 @@ function applyToModel(remotes, readings, now) {
   return reply;
 }
 
+function conditionOf(state, now) {
+  if (!state) return 'unheard';
+  if (state.low) return 'low';
+  return now - state.at > 14 * dayMs ? 'silent' : 'ok';
+}
+
+const lastReplacement = (history) =>
+  history.findLast((reading, index) => {
+    const old = history[index - 1];
+    if (!old) return false;
+    const bothLevels = (other) => old.pct !== null && other.pct !== null;
+    const rose = bothLevels(reading) ? reading.pct - old.pct >= 25 : old.low && !reading.low;
+    const fellBack = (later) => later.low || (bothLevels(later) && later.pct <= old.pct + 10);
+    return (
+      rose && !history.slice(index + 1).some((later) => later.at - reading.at <= week && fellBack(later))
+    );
+  });
+
 const request = fc.record({
   clockJump: fc.constantFrom(
     0,
@@ -124,7 +142,11 @@ test('random histories, late, early, replayed, batched and with clock jumps, agr
       expect(
         inbox.filter(({ ref_id }) => ref_id === id).map(({ created_at }) => Date.parse(created_at)),
       ).toEqual(alerts);
-      expect(await ok(api.get(`/remotes/${id}`))).toMatchObject({
+      const { replaced_at, ...remote } = await ok(api.get(`/remotes/${id}`));
+      // Readings that count as of one arrival are stored milliseconds apart.
+      expect(Math.ceil(Date.parse(replaced_at) / 1000)).toBe(Math.ceil(lastReplacement(history)?.at / 1000));
+      expect(remote).toMatchObject({
+        condition: conditionOf(history.at(-1), server.clock.now()),
         battery_pct: history.at(-1)?.pct ?? null,
         low: history.at(-1)?.low ?? false,
       });

@@ -1,14 +1,38 @@
+import { type RemoteCondition, silentAfterMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
-import { hasMovedIn, historyStart } from '../households/access.ts';
+import { hasMovedIn, historyStart, livesThereSince } from '../households/access.ts';
+
+/** A remote's name, in a query on `remotes`. One that a resident gave goes when the last of that household leaves. */
+export const remoteLabel = sql<string | null>`case
+  when remotes.resident_label is null then remotes.label
+  when exists (
+    select from residents where residents.unit_id = remotes.unit_id and ${livesThereSince(sql.ref('remotes.named_at'))}
+  ) then remotes.resident_label
+  else remotes.label
+end`;
+
+export const conditionAt = (now: Date) => sql<RemoteCondition>`case
+  when last_seen is null then 'unheard'
+  when low then 'low'
+  when last_seen < ${new Date(now.getTime() - silentAfterMs)} then 'silent'
+  else 'ok'
+end`;
+
+const remoteStates = (db: Db, now: Date) =>
+  db
+    .selectFrom('remotes')
+    .select(['id', 'unit_id', 'serial', 'battery_type', 'retired', 'created_at'])
+    .select(['battery_pct', 'low', 'last_seen', remoteLabel.as('label'), conditionAt(now).as('condition')]);
+
+/** Every remote, as the provider sees it. */
+export const allRemotes = (db: Db, now: Date) => remoteStates(db, now).select('last_alert_at');
 
 /** The remotes that a resident holds, in their present state. An alert to earlier holders is left out. */
 export function remotesOf(db: Db, resident: CurrentResident, now: Date) {
   const heldSince = sql<string>`greatest(${historyStart(resident)}::timestamptz, reassigned_at)`;
-  return db
-    .selectFrom('remotes')
-    .select(['id', 'unit_id', 'serial', 'label', 'battery_pct', 'low', 'last_seen', 'retired', 'created_at'])
+  return remoteStates(db, now)
     .select([
       heldSince.as('held_since'),
       sql<string | null>`case when last_alert_at >= ${heldSince} then last_alert_at end`.as('last_alert_at'),

@@ -1,8 +1,9 @@
-import { batteryReminderMs } from '@concierge/rules';
+import { batteryMessageDelayMs, batteryReminderMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
+import { remoteLabel } from './lookups.ts';
 
 export interface Reading {
   remote_id: string;
@@ -39,16 +40,25 @@ export async function recordReadings(tx: Db, readings: Reading[], now: Date) {
     select (select json_agg(remote_id) from stored) as stored, json_agg(json_build_object(
       'unit_id', unit_id,
       'ref_id', id,
-      'params', json_build_object('serial', serial, 'label', label, 'battery_pct', battery_pct)
+      'params', json_build_object(
+        'serial', serial, 'label', ${remoteLabel}, 'battery_pct', battery_pct, 'battery_type', battery_type
+      )
     )) as due
-    from moved
+    from moved as remotes
     where low and not retired and last_seen >= ${weekAgo} and (last_alert_at is null or last_alert_at <= ${weekAgo})
   `.execute(tx);
 
   // The limit is used up only for remotes whose alert reached somebody.
-  const told = await raiseAlerts(tx, 'remote_battery_low', rows[0]?.due ?? [], now);
-  if (told.size > 0)
-    await sql`update remotes set last_alert_at = ${now} where id = any(${[...told]}::uuid[])`.execute(tx);
+  const raised = await raiseAlerts(tx, 'remote_battery_low', rows[0]?.due ?? [], now);
+  if (raised.length > 0)
+    await sql`
+      with queued as (
+        insert into battery_messages (alert_id, due_at)
+        select unnest(${raised.map(({ id }) => id)}::uuid[]), ${new Date(now.getTime() + batteryMessageDelayMs)}
+      )
+      update remotes set last_alert_at = ${now} where id = any(${raised.map(({ ref_id }) => ref_id)}::uuid[])`.execute(
+      tx,
+    );
 
   const stored = rows[0]?.stored ?? [];
   const heard = new Set(stored);

@@ -1,3 +1,4 @@
+import { remoteConditions } from '@concierge/rules';
 import { z } from 'zod';
 import { id, instant } from '../../http/shapes.ts';
 
@@ -11,8 +12,14 @@ export const remoteShape = z
     id,
     unit_id: id,
     serial: z.string(),
-    label: z.string().nullable(),
+    label: z.string().nullable().describe("The residents' name for it, or else the provider's"),
+    battery_type: z.string().nullable(),
     ...level,
+    condition: z
+      .enum(remoteConditions)
+      .describe(
+        '`silent` when the last reading was not low and is over 14 days old; `unheard` before the first',
+      ),
     last_seen: instant.nullable(),
     last_alert_at: instant.nullable(),
     retired: z.boolean(),

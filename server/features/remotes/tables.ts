@@ -9,7 +9,11 @@ declare module '../../database/tables.ts' {
       unit_id: string;
       serial: string;
       serial_key: string;
+      /** The provider's. `remoteLabel` gives the name to show. */
       label: string | null;
+      resident_label: string | null;
+      named_at: OptionalInstant;
+      battery_type: string | null;
       retired: boolean;
       battery_pct: number | null;
       low: Generated<boolean>;
@@ -20,6 +24,8 @@ declare module '../../database/tables.ts' {
       reassigned_at: OptionalInstant;
       created_at: Instant;
     };
+    /** The alerts that are still to go out by e-mail or SMS, if they stay unread. */
+    battery_messages: { alert_id: string; due_at: Instant; first_tried_at: OptionalInstant };
     battery_readings: {
       remote_id: string;
       /** When it counts: its stamp, or its arrival if it had none or was stamped ahead. */
