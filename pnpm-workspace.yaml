@@ -89,6 +89,7 @@ catalog:
   fastify-type-provider-zod: 7.0.0
   fontkit: 3.1.1
   i18next: 27.2.17
+  ipaddr.js: 2.5.0
   jest: 30.5.2
   jest-expo: 58.0.16
   jsqr: 1.4.0
