@@ -35,7 +35,15 @@ export const commonAreaSchema = z
     ),
   );
 
-export const reservationSchema = z.object({ area_id: idField, starts_at: instantField });
+export const reservationSchema = z.object({
+  area_id: idField,
+  starts_at: instantField,
+  shown_ends_at: instantField
+    .optional()
+    .describe(
+      "The end that the resident was shown. When the area's slots now end otherwise, the reply is 409 `length_changed`",
+    ),
+});
 
 /** A resident may cancel up to and including the instant `cancel_until`. */
 export function canCancel(reservation: { cancel_until: string }, now: number): boolean {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { homeWithGate, ok } from '../../testing/index.ts';
+import { allItems, homeWithGate, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
@@ -105,4 +105,77 @@ test('a double tap makes one pass', async () => {
   const { issue } = await setUp();
   const [first, second] = await Promise.all([1, 2].map(() => ok(issue({}, { 'idempotency-key': 'tap' }))));
   expect(second).toEqual(first);
+});
+
+test('a resident gets their own code for an area again, until it is used up', async () => {
+  const { api, condominium, unit, visitor, issue, verdict } = await setUp();
+  const housemate = await server.addResident(unit, { document: '22233344455' });
+  const hall = await server.addCommonArea(condominium);
+  const code = async (body?) => (await ok(issue(body))).code;
+  const first = await code();
+  expect(await code()).toBe(first);
+  expect(await code({ area: hall.id })).not.toBe(first);
+  expect((await ok(housemate.api.post(`/visitors/${visitor.id}/passes`))).code).not.toBe(first);
+
+  await verdict(first);
+  const second = await code();
+  expect(await verdict(second)).toBe('valid');
+  await ok(api.patch(`/visitors/${visitor.id}`, { recurring: true }));
+  expect([first, second]).toContain(await code());
+});
+
+test('a later end moves the expiry of a code that has not expired', async () => {
+  const { api, visitor, issue, verdict } = await setUp();
+  const { code } = await ok(issue());
+  const { valid_until } = await ok(api.patch(`/visitors/${visitor.id}`, { valid_until: '2026-03-28T18:00' }));
+  server.clock.set('2026-03-27T12:00-03:00');
+  expect(await ok(issue())).toMatchObject({ code, expires_at: valid_until });
+  expect(await verdict(code)).toBe('valid');
+});
+
+test.each([
+  [{ name: 'Pedro' }, 'cancelled', 2],
+  [{ document: '228706419' }, 'cancelled', 2],
+  [{ name: 'Seu JOAO da Silva', phone: '11987654321' }, 'valid', 1],
+])('after the edit %j the code is %s', async (changes, expected, alerts) => {
+  const { api, visitor, issue, verdict } = await setUp();
+  const { code } = await ok(issue());
+  await ok(api.patch(`/visitors/${visitor.id}`, changes));
+  expect(await verdict(code)).toBe(expected);
+  expect(await allItems(api, '/alerts')).toHaveLength(alerts);
+  expect(await verdict((await ok(issue())).code)).toBe('valid');
+});
+
+test("the gate's edit of an expired visitor into another person alerts once", async () => {
+  const { api, visitor } = await setUp();
+  server.clock.set('2026-03-26T12:00-03:00');
+  await visitor.update({ name: 'Pedro', valid_until: '2026-03-27T12:00' });
+  expect(await allItems(api, '/alerts')).toMatchObject([{ body: expect.stringContaining('Pedro') }, {}]);
+});
+
+test.each([
+  ['moves out', async () => ({ moved_out: true })],
+  ['moves upstairs', async (condominium) => ({ unit_id: (await server.addUnit(condominium)).id })],
+])("when one of two residents %s, their code for the other's visitor stops", async (_how, departure) => {
+  const { api, condominium, unit, verdict } = await setUp();
+  const leaver = await server.addResident(unit, { document: '22233344455' });
+  const dates = { valid_from: '2026-03-20T10:00', valid_until: '2026-03-25T18:00' };
+  const { id } = await ok(api.post('/visitors', { name: 'Lúcia', document: '115623840', ...dates }));
+  const [kept, taken] = await Promise.all(
+    [api, leaver.api].map((who) => ok(who.post(`/visitors/${id}/passes`))),
+  );
+  await leaver.update(await departure(condominium));
+  expect([await verdict(taken.code), await verdict(kept.code)]).toEqual(['cancelled', 'valid']);
+});
+
+test('a code asked for at the moment of a move-out does not outlive it', async () => {
+  const { unit, visitor, verdict } = await setUp();
+  const leaver = await server.addResident(unit, { document: '22233344455' });
+  const [reply] = await Promise.all([
+    leaver.api.post(`/visitors/${visitor.id}/passes`),
+    leaver.update({ moved_out: true }),
+  ]);
+  expect(['not_enabled', 'cancelled']).toContain(
+    reply.status === 201 ? await verdict(reply.body.code) : reply.body.code,
+  );
 });

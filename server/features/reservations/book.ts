@@ -3,16 +3,21 @@ import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { ApiError, invalid } from '../../http/errors.ts';
-import { tellStaff } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { lockResident } from '../buildings/locks.ts';
-import { areasOf, oneReservation, reservationsOf } from './records.ts';
+import { announce, areasOf, oneReservation, reservationsOf } from './records.ts';
 import { slotAt } from './slots.ts';
 
 const slotUnavailable = () =>
   new ApiError(409, 'slot_unavailable', {
     pt: 'Horário indisponível. Escolha outro.',
     en: 'Slot unavailable. Choose another time.',
+  });
+
+const lengthChanged = (hours: number) =>
+  new ApiError(409, 'length_changed', {
+    pt: `As reservas desta área agora duram ${hours} h. Confira o horário e confirme de novo.`,
+    en: `Reservations of this area now last ${hours} h. Check the time and confirm again.`,
   });
 
 function limitReached() {
@@ -27,7 +32,7 @@ function limitReached() {
 export async function book(
   tx: Db,
   resident: CurrentResident,
-  { id, area_id, starts_at }: z.output<typeof reservationSchema> & { id: string },
+  { id, area_id, starts_at, shown_ends_at }: z.output<typeof reservationSchema> & { id: string },
   now: Date,
 ) {
   await lockResident(tx, resident);
@@ -40,6 +45,8 @@ export async function book(
     .executeTakeFirstOrThrow(() => invalid({ area_id: { pt: 'Área desconhecida.', en: 'Unknown area.' } }));
   const zone = resident.time_zone;
   const { cancel_until, ...period } = slotAt(area, resolveInstant(starts_at, zone), zone, now);
+  if (shown_ends_at && resolveInstant(shown_ends_at, zone).toISOString() !== period.ends_at)
+    throw lengthChanged(area.slot_hours);
 
   const held = await own
     .where('status', '=', 'confirmed')
@@ -62,6 +69,6 @@ export async function book(
     .onConflict((conflict) => conflict.constraint('reservations_no_overlap').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(slotUnavailable);
-  await tellStaff(tx, 'reservations', { id });
+  await announce(tx, [{ id, condominium_id: resident.condominium_id }]);
   return oneReservation(own, id);
 }

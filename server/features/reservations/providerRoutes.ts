@@ -1,11 +1,12 @@
-import { commonAreaSchema, idField, reservationStatuses } from '@concierge/rules';
+import { commonAreaSchema, idField } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { tellCondominium } from '../../realtime/events.ts';
 import { cannotMove, condominiumInBody, inScope, providerListQuery } from '../buildings/lookups.ts';
 import { allReservations, cancelReservation, oneReservation } from './records.ts';
-import { commonAreaShape, reservationShape } from './shapes.ts';
+import { commonAreaShape, reservationShape, statusQuery } from './shapes.ts';
 
 export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
   routes.put(
@@ -19,20 +20,22 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: commonAreaShape },
       },
     },
-    async ({ params, body }) => {
-      await condominiumInBody(db, body.condominium_id);
-      return db
-        .insertInto('common_areas')
-        .values({ ...body, id: params.id, created_at: clock.now() })
-        .onConflict((conflict) =>
-          conflict
-            .column('id')
-            .doUpdateSet(body)
-            .where('common_areas.condominium_id', '=', body.condominium_id),
-        )
-        .returningAll()
-        .executeTakeFirstOrThrow(() => cannotMove('condominium_id'));
-    },
+    ({ params, body }) =>
+      db.transaction().execute(async (tx) => {
+        await condominiumInBody(tx, body.condominium_id);
+        await tellCondominium(tx, ['reservations'], body.condominium_id);
+        return tx
+          .insertInto('common_areas')
+          .values({ ...body, id: params.id, created_at: clock.now() })
+          .onConflict((conflict) =>
+            conflict
+              .column('id')
+              .doUpdateSet(body)
+              .where('common_areas.condominium_id', '=', body.condominium_id),
+          )
+          .returningAll()
+          .executeTakeFirstOrThrow(() => cannotMove('condominium_id'));
+      }),
   );
 
   routes.get(
@@ -60,10 +63,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       schema: {
         operationId: 'listAllReservations',
         summary: 'List reservations, latest start first',
-        querystring: providerListQuery.extend({
-          area_id: idField.optional(),
-          status: z.enum(reservationStatuses).optional(),
-        }),
+        querystring: providerListQuery.extend({ area_id: idField.optional(), ...statusQuery.shape }),
         response: { 200: listOf(reservationShape) },
       },
     },

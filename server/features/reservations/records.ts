@@ -2,7 +2,7 @@ import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { featureOff, notFound } from '../../http/errors.ts';
-import { tellStaff } from '../../realtime/events.ts';
+import { tellCondominium, tellStaff } from '../../realtime/events.ts';
 
 export function requireReservations(resident: CurrentResident): void {
   if (!resident.reservations_enabled) throw featureOff();
@@ -27,6 +27,13 @@ export const reservationsOf = (db: Db, resident: CurrentResident) =>
 export const oneReservation = (among: ReturnType<typeof allReservations>, id: string) =>
   among.where('reservations.id', '=', id).executeTakeFirstOrThrow(notFound);
 
+/** Tells staff, and every open app in the condominium, since neighbours see the free slots. */
+export async function announce(tx: Db, changed: { id: string; condominium_id: string }[]) {
+  await tellStaff(tx, 'reservations', ...changed);
+  for (const id of new Set(changed.map(({ condominium_id }) => condominium_id)))
+    await tellCondominium(tx, ['reservations'], id);
+}
+
 /** Cancels the confirmed reservations that match, which frees their slots. */
 export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, 'reservations', SqlBool>) {
   const cancelled = await tx
@@ -34,9 +41,16 @@ export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, '
     .set({ status: 'cancelled' })
     .where('status', '=', 'confirmed')
     .where(matches)
-    .returning('id')
+    .returning(({ selectFrom }) => [
+      'id',
+      selectFrom('units')
+        .select('condominium_id')
+        .whereRef('units.id', '=', 'unit_id')
+        .$asScalar()
+        .as('condominium_id'),
+    ])
     .execute();
-  await tellStaff(tx, 'reservations', ...cancelled);
+  await announce(tx, cancelled);
 }
 
 /** Call it in a transaction. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -180,4 +181,23 @@ test('a key that is used again for another slot, or from another unit, books wha
   const next = await server.addUnit(condominium);
   await ana.update({ unit_id: next.id });
   expect(await bookAt('2026-03-14T18:00')).toMatchObject({ unit_id: next.id, status: 'confirmed' });
+});
+
+test("neighbours' open apps hear of a booking, its cancellation and a change to the area", async () => {
+  const { ana, carlos, area, book } = await setUp();
+  const told = await followTopic(server, carlos, 'reservations');
+  const { id } = await ok(book(ana, '2026-03-14T18:00'));
+  await ok(server.provider.patch(`/reservations/${id}`, { status: 'cancelled' }));
+  await area.update({ slot_hours: 2 });
+  await told(3);
+  expect(await allItems(ana.api, '/reservations?status=confirmed')).toEqual([]);
+});
+
+test('a slot whose length changed since it was shown is not booked', async () => {
+  const { ana, area } = await setUp();
+  const book = (shown_ends_at) =>
+    ana.api.post('/reservations', { area_id: area.id, starts_at: '2026-03-14T18:00', shown_ends_at });
+  await area.update({ slot_hours: 2 });
+  expect(await book('2026-03-14T22:00')).toMatchObject({ status: 409, body: { code: 'length_changed' } });
+  expect((await book('2026-03-14T20:00')).status).toBe(201);
 });

@@ -13,7 +13,7 @@ import {
   requireReservations,
   reservationsOf,
 } from './records.ts';
-import { commonAreaShape, reservationShape, slotShape } from './shapes.ts';
+import { commonAreaShape, reservationShape, slotShape, statusQuery } from './shapes.ts';
 import { freeSlots } from './slots.ts';
 
 const pastCutoff = () =>
@@ -63,13 +63,14 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       schema: {
         operationId: 'listReservations',
         summary: "The resident's reservations, latest start first",
-        querystring: pagingQuery,
+        querystring: pagingQuery.extend(statusQuery.shape),
         response: { 200: listOf(reservationShape) },
       },
     },
     ({ query, resident }) => {
       requireReservations(resident);
-      return newestFirst(reservationsOf(db, resident), ['reservations.starts_at', 'reservations.id'], query);
+      const own = reservationsOf(db, resident).where((row) => row.and({ status: query.status }));
+      return newestFirst(own, ['reservations.starts_at', 'reservations.id'], query);
     },
   );
 

@@ -36,3 +36,5 @@ export const reservationShape = slotShape
     created_at: instant,
   })
   .meta({ id: 'Reservation' });
+
+export const statusQuery = z.object({ status: z.enum(reservationStatuses).optional() });

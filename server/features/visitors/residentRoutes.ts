@@ -1,13 +1,16 @@
 import { visitorSchema } from '@concierge/rules';
+import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { newRecordId } from '../../http/idempotency.ts';
 import { listOf, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockResident } from '../buildings/locks.ts';
 import { visitorsSeenBy } from '../households/access.ts';
-import { pageOfVisitors, visitorInPath } from './lookups.ts';
+import { pageOfVisitors, selectVisitors, visitorInPath } from './lookups.ts';
 import { cancelVisitor, changeVisitor, inviteVisitor } from './saveVisitor.ts';
 import { statusQuery, visitorChanges, visitorShape } from './shapes.ts';
+
+const lookupLimit = 200;
 
 export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
   routes.get(
@@ -24,6 +27,27 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       const now = clock.now();
       return pageOfVisitors(db, visitorsSeenBy(resident, now), query, now);
     },
+  );
+
+  // A POST, so that the document stays out of a proxy's log.
+  routes.post(
+    '/visitors/lookup',
+    {
+      schema: {
+        operationId: 'lookUpVisitors',
+        summary: `The unit's visitors with a document: the ${lookupLimit} whose dates end last`,
+        body: visitorSchema.pick({ document: true }),
+        response: { 200: z.object({ items: z.array(visitorShape) }) },
+      },
+    },
+    async ({ body, resident }) => ({
+      items: await selectVisitors(db, clock.now())
+        .where(visitorsSeenBy(resident, clock.now()))
+        .where('document', '=', body.document)
+        .orderBy('valid_until', 'desc')
+        .limit(lookupLimit)
+        .execute(),
+    }),
   );
 
   routes.get(

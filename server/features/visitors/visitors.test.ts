@@ -1,5 +1,6 @@
 import { validityOfDays } from '@concierge/rules';
 import { expect, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, homeWithGate, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -206,4 +207,14 @@ test('a date past the last supported year is refused by its cause', async () => 
     valid_until: '9999-12-31T23:59:59Z',
   });
   expect(body.fields).toEqual({ valid_until: 'Use a year from 1970 to 2199.' });
+});
+
+test("a housemate's open app hears of each new, edited and cancelled visitor", async () => {
+  const { api, unit, addVisitor } = await homeWithGate(server);
+  const told = await followTopic(server, await server.addResident(unit), 'visitors');
+  const { id } = await ok(api.post('/visitors', today));
+  await ok(api.patch(`/visitors/${id}`, { recurring: true }));
+  await ok(server.provider.patch(`/visitors/${id}`, { status: 'cancelled' }));
+  await addVisitor();
+  await told(4);
 });
