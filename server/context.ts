@@ -1,4 +1,4 @@
-import type { Day } from '@concierge/rules';
+import type { Day, MessageChannel } from '@concierge/rules';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -20,6 +20,8 @@ export interface Context {
   clock: Clock;
   events: EventBus;
   senders: Senders;
+  /** The senders that may carry unread battery alerts. */
+  batteryMessages: readonly MessageChannel[];
   heavyWork: HeavyWork;
   providerKey: string;
   backUp: Database['backUp'];

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { messageChannels } from '@concierge/rules';
 import type { Context } from './context.ts';
 import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
@@ -14,6 +15,7 @@ export interface ServerOptions extends HttpOptions {
   database: Database;
   providerKey: string;
   senders: Senders;
+  batteryMessages?: Context['batteryMessages'];
   clock?: Clock;
 }
 
@@ -24,6 +26,7 @@ export async function createServer({
   database,
   providerKey,
   senders,
+  batteryMessages = messageChannels,
   clock = systemClock,
   ...http
 }: ServerOptions) {
@@ -33,6 +36,7 @@ export async function createServer({
     clock,
     events: new EventEmitter(),
     senders,
+    batteryMessages,
     heavyWork: new HeavyWork(),
     providerKey,
     backUp,

@@ -22,7 +22,11 @@ function readSenders(settings: Settings): Senders {
 
 export async function serve(): Promise<void> {
   const settings = readSettings(allSettings);
-  const options = { senders: readSenders(settings), ...readTransport(settings) };
+  const options = {
+    senders: readSenders(settings),
+    batteryMessages: settings.CONCIERGE_BATTERY_MESSAGES,
+    ...readTransport(settings),
+  };
   const { DATABASE_URL: databaseUrl } = settings;
   const database = await (databaseUrl ? connect(databaseUrl) : openFolder(settings.CONCIERGE_DATA_DIR));
   try {

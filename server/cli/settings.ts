@@ -1,3 +1,4 @@
+import { messageChannels } from '@concierge/rules';
 import { z } from 'zod';
 import { StartupError } from '../startupError.ts';
 import { isLoopback } from '../http/loopback.ts';
@@ -37,6 +38,13 @@ export const allSettings = z.object({
     .regex(/^[^@\n]+@[^@\s]+$/, 'use one address, such as Portaria <portaria@example.com>')
     .default('Portaria <portaria@localhost>'),
   CONCIERGE_SMS_URL: confidentialAddress.optional(),
+  CONCIERGE_BATTERY_MESSAGES: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .transform((text) => (text === 'none' ? [] : text.split(/[\s,]+/)))
+    .pipe(z.array(z.enum(messageChannels, 'use email,sms or one of the two, or none')))
+    .default([...messageChannels]),
   CONCIERGE_TLS_CERT: z.string().optional(),
   CONCIERGE_TLS_KEY: z.string().optional(),
   CONCIERGE_TLS_PROXY: z
@@ -64,6 +72,6 @@ export function readSettings<Values>(shape: z.ZodType<Values>): Values {
   const { data, error } = shape.safeParse(
     Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
   );
-  if (error) throw new StartupError(`${error.issues[0]?.path.join()}: ${error.issues[0]?.message}.`);
+  if (error) throw new StartupError(`${error.issues[0]?.path[0]?.toString()}: ${error.issues[0]?.message}.`);
   return data;
 }

@@ -14,6 +14,7 @@ create table battery_messages (
   due_at timestamptz(3) not null,
   first_tried_at timestamptz(3)
 );
+create index on battery_messages (due_at);
 
 create table resident_languages (
   resident_id uuid primary key references residents,

@@ -1,4 +1,5 @@
-import { remoteSchema } from '@concierge/rules';
+import { messageChannels, remoteSchema } from '@concierge/rules';
+import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
@@ -6,6 +7,7 @@ import { idParams } from '../../http/shapes.ts';
 import { tellUnits } from '../../realtime/events.ts';
 import { describeRemote } from './detail.ts';
 import { remotesOf } from './lookups.ts';
+import { channelsInUse } from './messages.ts';
 import { remoteDetailShape, remoteShape } from './shapes.ts';
 
 export const residentRoutes: AddRoutes = (routes, context) => {
@@ -38,6 +40,18 @@ export const residentRoutes: AddRoutes = (routes, context) => {
       },
     },
     ({ params, resident }) => describeRemote(context, resident, params.id),
+  );
+
+  routes.get(
+    '/battery-messages',
+    {
+      schema: {
+        operationId: 'getBatteryMessages',
+        summary: 'How this server sends a battery alert that stays unread',
+        response: { 200: z.object({ channels: z.array(z.enum(messageChannels)) }) },
+      },
+    },
+    () => ({ channels: channelsInUse(context) }),
   );
 
   routes.patch(
