@@ -31,6 +31,9 @@ export const residentSchema = z.object({
   moved_out: z.boolean().nullish().describe('Left out, it stays as it is'),
 });
 
+/** A misspelt field is refused, or a move-out could seem to have been recorded. */
+export const residentChangesSchema = z.strictObject(residentSchema.partial().shape);
+
 export const serialField = line(64, 1, plainText);
 
 /** Serials match whatever their letter case. */

@@ -15,7 +15,14 @@ export * from './width.ts';
 export * from './wording.ts';
 
 // These build schemas. Named exports let the app run them, and zod, on first use; `export *` would do so at its start.
-export { remoteSchema, residentSchema, serialField, serialKey, unitSchema } from './buildings.ts';
+export {
+  remoteSchema,
+  residentChangesSchema,
+  residentSchema,
+  serialField,
+  serialKey,
+  unitSchema,
+} from './buildings.ts';
 export {
   anyDayField,
   blankable,

@@ -14,13 +14,15 @@ import {
 /** Columns that a later migration moves or works out anew. Their feature's `upgrade.test.ts` checks the result. */
 const reshaped = {
   '1.0.0': {
-    residents: [],
+    residents: ['moved_in_on', 'earlier_move_ins', 'moved_out'],
+
+    vehicles: ['left_behind'],
 
     sessions: [],
 
     remotes: [],
 
-    visitors: ['person_id', 'person_name', 'person_key'],
+    visitors: ['host_left', 'person_id', 'person_name', 'person_key'],
 
     access_logs: [],
   },

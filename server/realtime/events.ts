@@ -33,14 +33,16 @@ const channel = 'concierge';
 export async function publish<Name extends keyof Events>(
   tx: Db,
   name: Name,
-  event: Events[Name],
+  ...events: Events[Name][]
 ): Promise<void> {
-  await sql`select pg_notify(${channel}, ${JSON.stringify([name, event])})`.execute(tx);
+  if (events.length === 0) return;
+  const payloads = events.map((event) => JSON.stringify([name, event]));
+  await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(tx);
 }
 
 /** Tells the provider's consoles, on commit, that these records are new or changed. */
 export async function tellStaff(tx: Db, list: StaffList, ...records: { id: string }[]): Promise<void> {
-  for (const { id } of records) await publish(tx, 'staff_list_changed', { list, id });
+  await publish(tx, 'staff_list_changed', ...records.map(({ id }) => ({ list, id })));
 }
 
 /** As many ids as fit in one event. */
