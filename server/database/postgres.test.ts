@@ -4,7 +4,8 @@ import { relayTo } from '../testing/network.ts';
 import { byPhone, prepareServe, startServe } from '../testing/process.ts';
 
 const residentSocket = (server, { token }) => openSocket(`${server.url}/ws?token=${token}`);
-const consoleSocket = (server) => openSocket(`${server.url}/provider/ws?token=${testProviderKey}`);
+const consoleSocket = (server) =>
+  openSocket(`${server.url}/provider/ws`, { authorization: `Bearer ${testProviderKey}` });
 const healthOf = async (server) => (await server.anyone.get('/health')).status;
 const lowReading = ({ serial }, secondsAgo = 0) => [
   { serial, at: new Date(Date.now() - secondsAgo * 1000), battery_pct: 15 },

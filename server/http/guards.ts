@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import { lastLanguage, noteLanguage } from '../features/account/lastLanguage.ts';
@@ -23,15 +23,16 @@ declare module 'fastify' {
   }
 }
 
-/** The `residents` rows that a verified identifier reaches. */
-export const reachedBy = (identifier: string | Expression<string>) =>
-  sql<boolean>`(residents.email = ${identifier} or residents.phone = ${identifier}) and ${hasAccess}`;
+export { holding as reachedBy } from '../features/signIn/people.ts';
 
-/** Sessions joined to the records they reach, a row for each; a session that reaches none has one row of nulls. */
+/** Sessions joined to the records they reach, a row for each. A past record, or having none, gives a row of nulls. */
 export const sessionRecords = (db: Db) =>
   db
     .selectFrom('sessions')
-    .leftJoin('residents', (join) => join.on(reachedBy(sql.ref('sessions.identifier'))))
+    .leftJoin('session_residents', 'session_residents.session_id', 'sessions.id')
+    .leftJoin('residents', (join) =>
+      join.onRef('residents.id', '=', 'session_residents.resident_id').on(hasAccess),
+    )
     .leftJoin('units', 'units.id', 'residents.unit_id')
     .leftJoin('condominiums', 'condominiums.id', 'units.condominium_id')
     .select(['sessions.id as session_id', 'sessions.identifier', 'condominiums.status']);
@@ -48,7 +49,13 @@ function signInReader(db: Db) {
   return new DataLoader(
     async (hashes: readonly string[]) => {
       const rows = await sessionRecords(db)
-        .select(['sessions.token_hash', 'residents.id', 'residents.unit_id', ...stayColumns])
+        .select([
+          'sessions.token_hash',
+          'sessions.shared',
+          'residents.id',
+          'residents.unit_id',
+          ...stayColumns,
+        ])
         .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
         .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
         .select(lastLanguage.as('last_language'))
@@ -76,9 +83,14 @@ async function pickResident(request: FastifyRequest, reader: SignInReader, db: D
   const records = await signIn(request, reader, db);
   const enabled = records.filter(({ status }) => status === 'active');
   const chosen = request.headers['x-resident-id']?.toString().toLowerCase();
-  if (!chosen && records.length > 1 && enabled.length > 0)
+  // Once one of two people has left a shared sign-in, its device must not silently become the other.
+  const mustChoose = records[0]?.shared || records.filter(({ id }) => id).length > 1;
+  if (!chosen && mustChoose && enabled.length > 0)
     throw invalid({
-      'X-Resident-Id': { pt: 'Escolha a unidade.', en: 'This account has several units. Choose one.' },
+      'X-Resident-Id': {
+        pt: 'Escolha a unidade.',
+        en: 'This account has several units or people. Choose one.',
+      },
     });
   const record = enabled.find(({ id }) => !chosen || id === chosen);
   if (!record) throw notEnabled();

@@ -1,38 +1,87 @@
 import { codeCheckSchema, codeRequestSchema, contactKind } from '@concierge/rules';
+import type { FastifyRequest } from 'fastify';
 import type { AddRoutes } from '../../context.ts';
+import { lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { reachedBy, type Session } from '../../http/guards.ts';
+import { invalid } from '../../http/errors.ts';
 import { noContent } from '../../http/shapes.ts';
-import { publish } from '../../realtime/events.ts';
-import { redeemCode, sendCode } from '../signIn/codes.ts';
+import { reviewSample } from '../reviewer/sampleIds.ts';
+import { addressOf } from '../signIn/address.ts';
+import { codeSender, isForeignPhone, refuseUnsent } from '../signIn/codeMessages.ts';
+import { type CodeRequest, issueCode, redeemCode } from '../signIn/codes.ts';
+import { holding, personRecords, samePerson } from '../signIn/people.ts';
+import { tellSignIns } from '../signIn/sessions.ts';
+import { updateSignIns } from '../signIn/updateSignIns.ts';
+import { noteContactChange } from './contactChanges.ts';
 import { changeOwnRecords, lockOwnRecords } from './ownRecords.ts';
 import { accountShape, loadAccount } from './records.ts';
 
+const refusals = {
+  taken: {
+    pt: 'Outra pessoa já entra com este contato. Use outro ou fale com a administração.',
+    en: 'Someone else already signs in with this. Use another, or ask management.',
+  },
+  foreign: {
+    pt: 'Só a administração pode cadastrar um número de fora do Brasil.',
+    en: 'Only management can add a number from outside Brazil.',
+  },
+  sample: {
+    pt: 'A conta de demonstração não pode mudar de e-mail ou telefone.',
+    en: 'The sample account cannot change its e-mail or phone.',
+  },
+};
+
 /** A code confirms a change for the sign-in that asked for it, and can start no sign-in. */
-const purposeOf = (session: Session) => `new contact for ${session.id}`;
+const changeRequest = (request: FastifyRequest, identifier: string): CodeRequest => ({
+  identifier,
+  purpose: `new contact for ${request.session.id}`,
+  address: addressOf(request),
+  asked_by: request.resident.id,
+});
 
-/** Puts a confirmed e-mail or phone on the person's records. Gives the identifier that the sign-in goes on under. */
-async function changeContact(tx: Db, session: Session, residentId: string, confirmed: string) {
+/** The current records that have this e-mail or phone: the resident's own, and other people's. */
+async function holdersOf(db: Db, identifier: string, residentId: string) {
+  const person = await personRecords(db).where('id', '=', residentId).executeTakeFirstOrThrow();
+  const holders = await personRecords(db).where(holding(identifier)).execute();
+  const { own = [], others = [] } = Object.groupBy(holders, (holder) =>
+    samePerson(holder, person) ? 'own' : 'others',
+  );
+  return { own, others };
+}
+
+/** Puts a confirmed e-mail or phone on the person's records. This device stays signed in, as this person alone. */
+async function changeContact(tx: Db, { session, resident }: FastifyRequest, confirmed: string, now: Date) {
   const kind = contactKind(confirmed);
-  const records = await lockOwnRecords(tx, session.identifier, residentId);
-  await changeOwnRecords(tx, records, { [kind]: confirmed });
+  await lockName(tx, `new contact ${confirmed}`);
+  const records = await lockOwnRecords(tx, session.id, resident.id);
+  const changing = records.filter((record) => record[kind] !== confirmed);
+  if (changing.length === 0) return;
+  const holders = await holdersOf(tx, confirmed, resident.id);
+  if (holders.others.length > 0) throw invalid({ identifier: refusals.taken });
 
-  const identifier = contactKind(session.identifier) === kind ? confirmed : session.identifier;
-  await tx.updateTable('sessions').set({ identifier }).where('id', '=', session.id).execute();
-
-  // Whoever else is signed in with the old one does not follow: it may have been lost, or be someone else's too.
-  const replaced = records.flatMap((record) => record[kind] ?? []);
-  for (const old of replaced)
+  await noteContactChange(tx, changing, confirmed, now);
+  await changeOwnRecords(tx, changing, { [kind]: confirmed });
+  if (contactKind(session.identifier) === kind) {
+    const ownIds = records.map(({ id }) => id);
     await tx
-      .deleteFrom('sessions')
-      .where('identifier', '=', old)
-      .where(({ not, exists }) => not(exists(tx.selectFrom('residents').where(reachedBy(old)))))
+      .updateTable('sessions')
+      .set({ identifier: confirmed, shared: false })
+      .where('id', '=', session.id)
       .execute();
-  await publish(tx, 'accounts_changed', { identifiers: [...new Set([confirmed, ...replaced])] });
-  return identifier;
+    await tx
+      .deleteFrom('session_residents')
+      .where('session_id', '=', session.id)
+      .where('resident_id', 'not in', ownIds)
+      .execute();
+    // Its sockets are still known by the old one.
+    await tellSignIns(tx, [session]);
+  }
+  const touched = [...changing, ...holders.own].map((after) => ({ after }));
+  await updateSignIns(tx, touched, now);
 }
 
 export const contactRoutes: AddRoutes = (routes, context) => {
+  const { db, clock } = context;
   routes.post(
     '/me/contact/code',
     {
@@ -44,7 +93,15 @@ export const contactRoutes: AddRoutes = (routes, context) => {
       },
     },
     async (request, reply) => {
-      await sendCode(context, request, { ...request.body, purpose: purposeOf(request.session) });
+      const { body, resident } = request;
+      if (resident.id === reviewSample.residentId) throw invalid({ identifier: refusals.sample });
+      const send = codeSender(context, request, body.identifier);
+      if (isForeignPhone(body.identifier)) {
+        const { own } = await holdersOf(db, body.identifier, resident.id);
+        if (own.length === 0) throw invalid({ identifier: refusals.foreign });
+      }
+      const issued = await issueCode(context, changeRequest(request, body.identifier));
+      if (!(await send(issued))) await refuseUnsent(context, issued);
       return reply.code(204).send(undefined);
     },
   );
@@ -59,12 +116,11 @@ export const contactRoutes: AddRoutes = (routes, context) => {
         response: { 200: accountShape },
       },
     },
-    async ({ body: { identifier, code }, resident, session }) => {
-      await redeemCode(context, { identifier, purpose: purposeOf(session) }, code);
-      const signedInAs = await context.db
-        .transaction()
-        .execute((tx) => changeContact(tx, session, resident.id, identifier));
-      return loadAccount(context.db, signedInAs);
+    async (request) => {
+      const { identifier, code } = request.body;
+      await redeemCode(context, changeRequest(request, identifier), code);
+      await db.transaction().execute((tx) => changeContact(tx, request, identifier, clock.now()));
+      return loadAccount(db, request.session.id);
     },
   );
 };

@@ -41,8 +41,7 @@ export const detailRoutes: AddRoutes = (routes, { db }) => {
           throw invalid({ [kind]: needsCode });
 
       await db.transaction().execute(async (tx) => {
-        if (name)
-          await changeOwnRecords(tx, await lockOwnRecords(tx, session.identifier, resident.id), { name });
+        if (name) await changeOwnRecords(tx, await lockOwnRecords(tx, session.id, resident.id), { name });
         if (!alert_prefs) return;
         await tx
           .updateTable('residents')
@@ -51,7 +50,7 @@ export const detailRoutes: AddRoutes = (routes, { db }) => {
           .execute();
         await tellDevices(tx, resident.id);
       });
-      return loadAccount(db, session.identifier);
+      return loadAccount(db, session.id);
     },
   );
 };

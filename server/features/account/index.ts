@@ -3,9 +3,11 @@ import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { noContent } from '../../http/shapes.ts';
 import { contactRoutes } from './contact.ts';
+import { forgetOldContactChanges } from './contactChanges.ts';
 import { detailRoutes } from './details.ts';
 import { photoRoutes } from './photo.ts';
 import { accountShape, loadAccount } from './records.ts';
+import { signOutOthersRoute, signOutResidentRoute } from './signOut.ts';
 
 export const account: Feature = {
   account(routes, { db }) {
@@ -18,13 +20,14 @@ export const account: Feature = {
           response: { 200: accountShape },
         },
       },
-      ({ session }) => loadAccount(db, session.identifier),
+      ({ session }) => loadAccount(db, session.id),
     );
   },
 
   async resident(routes, context) {
     const { db } = context;
-    for (const addRoutes of [detailRoutes, contactRoutes, photoRoutes]) await addRoutes(routes, context);
+    for (const addRoutes of [detailRoutes, contactRoutes, photoRoutes, signOutOthersRoute])
+      await addRoutes(routes, context);
 
     routes.patch(
       '/me/push-token',
@@ -47,4 +50,8 @@ export const account: Feature = {
       },
     );
   },
+
+  provider: signOutResidentRoute,
+
+  jobs: [{ name: 'forget-old-contact-changes', cron: '35 3 * * *', run: forgetOldContactChanges }],
 };

@@ -1,21 +1,22 @@
 import type { Db } from '../../database/tables.ts';
-import { reachedBy } from '../../http/guards.ts';
+import { notEnabled } from '../../http/errors.ts';
 import { publish, tellStaff } from '../../realtime/events.ts';
 import type { EditableDetails } from '../buildings/tables.ts';
+import { personRecords, reachedBy, samePerson } from '../signIn/people.ts';
 
 /**
- * Locks and gives the records of one person, one for each of their units: those that the sign-in reaches and that hold
- * the same document as the record in use. A family may share an e-mail or a phone, but not a document.
+ * Locks and gives the records of one person, one for each of their units, among those that the sign-in reaches. Refuses
+ * a sign-in that ended, or lost this person, after the guard let it in.
  */
-export const lockOwnRecords = (tx: Db, identifier: string, residentId: string) =>
-  tx
-    .selectFrom('residents')
-    .select(['id', 'email', 'phone', 'photo_url'])
-    .where(reachedBy(identifier))
-    .where('document', '=', tx.selectFrom('residents').select('document').where('id', '=', residentId))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+export async function lockOwnRecords(tx: Db, sessionId: string, residentId: string) {
+  const reached = personRecords(tx).select('photo_url').where(reachedBy(sessionId)).orderBy('id');
+  await reached.forNoKeyUpdate().execute();
+  // Read again, since whoever held the lock may have signed this device out.
+  const records = await reached.execute();
+  const inUse = records.find(({ id }) => id === residentId);
+  if (!inUse) throw notEnabled();
+  return records.filter((record) => samePerson(record, inUse));
+}
 
 export const tellDevices = (tx: Db, residentId: string) =>
   publish(tx, 'resident_frame', { residentId, frame: { type: 'account_changed' } });

@@ -23,13 +23,13 @@ export const photoRoutes: AddRoutes = async (routes, { db, clock, heavyWork }) =
       const { body, resident, session } = request;
       const photos = await cleanPhotos(heavyWork, request, [body.photo], 'photo');
       await db.transaction().execute(async (tx) => {
-        for (const { id, photo_url: replaced } of await lockOwnRecords(tx, session.identifier, resident.id)) {
+        for (const { id, photo_url: replaced } of await lockOwnRecords(tx, session.id, resident.id)) {
           const [photo_url] = await storePhotos(tx, id, photos, clock.now());
           await changeOwnRecords(tx, [{ id }], { photo_url });
           if (replaced) await dropPhoto(tx, replaced);
         }
       });
-      return loadAccount(db, session.identifier);
+      return loadAccount(db, session.id);
     },
   );
 };

@@ -85,7 +85,7 @@ test("the name and photo are the person's, the toggles the unit's, and the docum
     ana.api.patch('/me', { name: ' Ana  Souza ', document: '55555', alert_prefs: { message: false } }),
   );
   await ok(ana.api.put('/me/photo', formOf({ photo: await picture().jpeg().toBuffer() })));
-  const records = await recordsOf(ana.token);
+  const records = await recordsOf(bruno.token);
   const [home, away, his] = [ana, beach, bruno].map(({ id }) => records.find((record) => record.id === id));
   expect(home).toMatchObject({ name: 'Ana Souza', document: ana.document, alert_prefs: { message: false } });
   expect(away).toMatchObject({ name: 'Ana Souza', alert_prefs: { message: true } });

@@ -1,9 +1,9 @@
 import { type AlertType, alertTypes } from '@concierge/rules';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
-import { reachedBy } from '../../http/guards.ts';
 import { id } from '../../http/shapes.ts';
 import { condominiumShape, residentShape } from '../buildings/shapes.ts';
+import { reachedBy } from '../signIn/people.ts';
 
 export const alertPrefsShape = z.object(
   Object.fromEntries(alertTypes.map((type) => [type, z.boolean()])) as Record<AlertType, z.ZodBoolean>,
@@ -18,6 +18,11 @@ export const accountShape = z
         .omit({ moved_out: true })
         .extend({
           auth_user_id: z.string().describe('The e-mail or phone that this sign-in verified'),
+          shared_sign_in: z
+            .boolean()
+            .describe(
+              'The sign-in has reached several people. Ask which one is there, and send `X-Resident-Id`',
+            ),
           push_token: z.string().nullable(),
           alert_prefs: alertPrefsShape,
           unit: z.object({ id, condominium_id: id, label: z.string() }),
@@ -28,15 +33,17 @@ export const accountShape = z
   })
   .meta({ id: 'Account' });
 
-/** The resident records that hold an identifier, with their units and condominiums, enabled or not. */
-export async function loadAccount(db: Db, identifier: string): Promise<z.infer<typeof accountShape>> {
+/** The resident records that a sign-in reaches, with their units and condominiums, enabled or not. */
+export async function loadAccount(db: Db, sessionId: string): Promise<z.infer<typeof accountShape>> {
   const records = await db
     .selectFrom('residents')
     .innerJoin('units', 'units.id', 'residents.unit_id')
     .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+    .innerJoin('sessions', (join) => join.on('sessions.id', '=', sessionId))
     .selectAll('residents')
+    .select(['sessions.identifier as auth_user_id', 'sessions.shared as shared_sign_in'])
     .select(({ fn }) => [fn.toJson('units').as('unit'), fn.toJson('condominiums').as('condominium')])
-    .where(reachedBy(identifier))
+    .where(reachedBy(sessionId))
     .orderBy('condominiums.name')
     .orderBy('units.label')
     .orderBy('residents.name')
@@ -44,7 +51,6 @@ export async function loadAccount(db: Db, identifier: string): Promise<z.infer<t
   return {
     residents: records.map((record) => ({
       ...record,
-      auth_user_id: identifier,
       alert_prefs: { ...allOn, ...record.alert_prefs },
     })),
   };

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { publish } from '../../realtime/events.ts';
 import { recordDeparture } from '../households/departure.ts';
+import { updateSignIns } from '../signIn/updateSignIns.ts';
 import type { EditableDetails } from './tables.ts';
 
 export type GivenResident = z.output<typeof residentSchema> & {
@@ -22,9 +22,6 @@ function moveInDay({ moved_in_on, backdate }: GivenResident, earlier: Day[], oth
   if (!moved_in_on) return otherwise;
   return moved_in_on < otherwise && earlier.includes(moved_in_on) && !backdate ? otherwise : moved_in_on;
 }
-
-/** As many of the longest e-mail addresses as fit in one event. */
-const identifiersPerEvent = 28;
 
 /** Stores the provider's view of residents of one condominium, under `lockRoster`. Returns how many were new or changed. */
 export async function saveResidents(
@@ -83,12 +80,6 @@ export async function saveResidents(
   for (const { before, leaves } of changes)
     if (before && !before.moved_out && leaves) await recordDeparture(tx, before.id, before.unit_id, now);
 
-  const identifiers = changes
-    .flatMap(({ before, after }) => [before?.email, before?.phone, after.email, after.phone])
-    .filter((text) => text != null);
-  for (let start = 0; start < identifiers.length; start += identifiersPerEvent)
-    await publish(tx, 'accounts_changed', {
-      identifiers: identifiers.slice(start, start + identifiersPerEvent),
-    });
+  await updateSignIns(tx, changes, now);
   return changes.length;
 }

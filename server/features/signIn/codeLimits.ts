@@ -1,26 +1,28 @@
 import { dayMs, hourMs, minuteMs } from '@concierge/rules';
+import { sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { tooSoon } from '../../http/errors.ts';
 
-interface Limit {
-  most: number;
-  withinMs: number;
+export const codeLifeMs = 10 * minuteMs;
+export const maxTries = 5;
+/** Enough for a phone that left the Wi-Fi after asking, and too few for a stranger to use up someone's code. */
+export const maxTriesElsewhere = 2;
+
+/** A code can still be guessed for its lifetime after the day in which it was asked for. */
+export const countedForMs = dayMs + codeLifeMs;
+
+export interface Asker {
+  identifier: string;
+  address: string;
+  /** The signed-in resident who wants a new e-mail or phone. */
+  asked_by: string | null;
 }
 
-// Only codes that were never used count, so a whole building can sign in from one Wi-Fi address.
-const perIdentifier: Limit[] = [
-  { most: 5, withinMs: 15 * minuteMs },
-  { most: 20, withinMs: dayMs },
-];
-const perAddress: Limit = { most: 300, withinMs: hourMs };
-const forUnknownIdentifiers: Limit = { most: 60, withinMs: hourMs };
+const codes = (db: Db) => db.selectFrom('one_time_codes').select('created_at');
 
-const unusedCodes = (db: Db) =>
-  db.selectFrom('one_time_codes').select('created_at').where('used', '=', false);
-
-/** How long until the codes are under the limit again; 0 when they are now. */
-async function waitFor(codes: ReturnType<typeof unusedCodes>, { most, withinMs }: Limit, now: Date) {
-  const oldestCounted = await codes
+/** How long until there are fewer than `most` of these codes in the period; 0 when there are now. */
+async function waitFor(counted: ReturnType<typeof codes>, most: number, withinMs: number, now: Date) {
+  const oldestCounted = await counted
     .where('created_at', '>', new Date(now.getTime() - withinMs).toISOString())
     .orderBy('created_at', 'desc')
     .offset(most - 1)
@@ -29,18 +31,30 @@ async function waitFor(codes: ReturnType<typeof unusedCodes>, { most, withinMs }
   return oldestCounted ? Date.parse(oldestCounted.created_at) + withinMs - now.getTime() : 0;
 }
 
-export async function checkCodeLimits(tx: Db, identifier: string, address: string, now: Date): Promise<void> {
-  let waitMs = await waitFor(unusedCodes(tx).where('address', '=', address), perAddress, now);
-  for (const limit of perIdentifier)
-    waitMs = Math.max(
-      waitMs,
-      await waitFor(unusedCodes(tx).where('identifier', '=', identifier), limit, now),
-    );
+/** Refuses a code past any limit. None of them depends on who is a resident. */
+export async function checkCodeLimits(tx: Db, { identifier, address, asked_by }: Asker, now: Date) {
+  // Asking again while the sender is down costs a resident nothing, unless the code was guessed at.
+  const sentOrTried = codes(tx).where(sql<boolean>`(not failed or tries > 0)`);
+  const toIdentifier = sentOrTried.where('identifier', '=', identifier);
+  const fromHere = toIdentifier.where('address', '=', address);
+  const waits = [
+    // Twenty codes of five tries are 100 guesses. One address can take only half of them.
+    await waitFor(toIdentifier, 20, countedForMs, now),
+    await waitFor(fromHere, 10, countedForMs, now),
+    await waitFor(fromHere.where('used', '=', false), 5, 15 * minuteMs, now),
+    // Used codes are left out, so that a whole building can sign in from one Wi-Fi address.
+    await waitFor(codes(tx).where('address', '=', address).where('used', '=', false), 1_000, hourMs, now),
+    asked_by ? await waitFor(sentOrTried.where('asked_by', '=', asked_by), 10, dayMs, now) : 0,
+  ];
+  const waitMs = Math.max(...waits);
   if (waitMs > 0) throw tooSoon(waitMs);
 }
 
-/** Strangers can have only so many messages sent at the provider's cost, whether they use them or not. */
-export async function mayWriteToStranger(tx: Db, now: Date): Promise<boolean> {
-  const codes = tx.selectFrom('one_time_codes').select('created_at').where('known', '=', false);
-  return (await waitFor(codes, forUnknownIdentifiers, now)) === 0;
+/**
+ * Whether the hour's allowance for sign-in codes that no resident used is spent. Counting only those sent to strangers
+ * would let a caller learn from the count who is one.
+ */
+export async function strangersAllowanceSpent(tx: Db, now: Date): Promise<boolean> {
+  const wasted = codes(tx).where(sql<boolean>`asked_by is null and not failed and not (known and used)`);
+  return (await waitFor(wasted, 60, hourMs, now)) > 0;
 }

@@ -1,18 +1,19 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
-import { contactKind, type Language, minuteMs, type Wording } from '@concierge/rules';
-import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
-import { ApiError, invalid } from '../../http/errors.ts';
-import { reachedBy } from '../../http/guards.ts';
-import { languageOf } from '../../http/language.ts';
-import { checkCodeLimits, mayWriteToStranger } from './codeLimits.ts';
+import { invalid } from '../../http/errors.ts';
+import {
+  type Asker,
+  checkCodeLimits,
+  codeLifeMs,
+  maxTries,
+  maxTriesElsewhere,
+  strangersAllowanceSpent,
+} from './codeLimits.ts';
+import { holding } from './people.ts';
 
-const lifeMs = 10 * minuteMs;
-const maxTries = 5;
-
-export interface CodeRequest {
-  identifier: string;
+export interface CodeRequest extends Asker {
   /** A code works only for the purpose it was sent for. */
   purpose: string;
 }
@@ -21,113 +22,74 @@ export interface CodeRequest {
 const hashCode = ({ providerKey }: Context, code: string) =>
   createHmac('sha256', providerKey).update(`one-time code ${code}`).digest('base64url');
 
-const messages: Record<Language, (code: string) => { subject: string; text: string }> = {
-  pt: (code) => ({
-    subject: 'Seu código da portaria',
-    text: `Seu código da portaria é ${code} e vale por 10 minutos. Não o compartilhe.`,
-  }),
-  en: (code) => ({
-    subject: 'Your concierge code',
-    text: `Your concierge code is ${code} and lasts 10 minutes. Do not share it.`,
-  }),
-};
+const randomCode = () => randomInt(1_000_000).toString().padStart(6, '0');
 
-const noChannel: Record<'email' | 'sms', Wording> = {
-  email: {
-    pt: 'Não enviamos códigos por e-mail. Use um telefone.',
-    en: 'Codes are not sent by e-mail. Use a phone.',
-  },
-  sms: {
-    pt: 'Não enviamos códigos por SMS. Use um e-mail.',
-    en: 'Codes are not sent by SMS. Use an e-mail.',
-  },
-};
-
-/** Sends a new code, which replaces earlier ones for the same purpose. The answer does not tell who is a resident. */
-export async function sendCode(
-  context: Context,
-  request: FastifyRequest,
-  { identifier, purpose }: CodeRequest,
-) {
-  const channel = contactKind(identifier) === 'email' ? 'email' : 'sms';
-  const send = context.senders[channel];
-  if (!send) throw invalid({ identifier: noChannel[channel] });
-
-  const id = randomUUID();
-  const code = randomInt(1_000_000).toString().padStart(6, '0');
-  const deliver = await context.db.transaction().execute(async (tx) => {
-    await lockName(tx, 'one-time codes');
+/** Records a new code, which replaces the ones that this address asked for before. It is not sent yet. */
+export function issueCode(context: Context, request: CodeRequest, code = randomCode()) {
+  const { identifier, asked_by } = request;
+  return context.db.transaction().execute(async (tx) => {
+    if (asked_by) await lockName(tx, `codes asked by ${asked_by}`);
+    await lockName(tx, `codes to ${identifier}`);
     const now = context.clock.now();
-    await checkCodeLimits(tx, identifier, request.ip, now);
-    const holder = await tx
-      .selectFrom('residents')
-      .select('id')
-      .where(reachedBy(identifier))
-      .executeTakeFirst();
-    const known = Boolean(holder ?? request.resident);
-    const allowed = known || (await mayWriteToStranger(tx, now));
-    await tx
+    await checkCodeLimits(tx, request, now);
+    const allowanceSpent = await strangersAllowanceSpent(tx, now);
+    const holder = tx.selectFrom('residents').select('id').where(holding(identifier));
+    const { id, known } = await tx
       .insertInto('one_time_codes')
-      .values({
-        id,
-        identifier,
-        purpose,
+      .values(({ exists }) => ({
+        ...request,
+        id: randomUUID(),
         code_hash: hashCode(context, code),
-        address: request.ip,
-        known,
+        known: asked_by ? true : exists(holder).$castTo<boolean>(),
         created_at: now,
-      })
-      .execute();
-    return allowed;
+      }))
+      .returning(['id', 'known'])
+      .executeTakeFirstOrThrow();
+    return { id, identifier, code, known, allowanceSpent };
   });
-  if (!deliver) return;
-
-  try {
-    await send({ to: identifier, ...messages[languageOf(request)](code) });
-  } catch (err) {
-    request.log.error({ err, channel }, 'a code could not be sent');
-    await context.db.deleteFrom('one_time_codes').where('id', '=', id).execute();
-    throw new ApiError(503, 'code_not_sent', {
-      pt: 'Não foi possível enviar o código. Tente de novo em instantes.',
-      en: 'The code could not be sent. Try again in a moment.',
-    });
-  }
 }
 
-/** Uses up the code, or one of its tries. Call it outside a transaction, whose rollback would give the try back. */
+export type IssuedCode = Awaited<ReturnType<typeof issueCode>>;
+
+/**
+ * Uses up a code, or one of its tries. The guess is tried on the newest code of each address that asked for one, since
+ * all of them reach the same inbox.
+ */
 export async function redeemCode(
   context: Context,
-  { identifier, purpose }: CodeRequest,
+  { identifier, purpose, address }: CodeRequest,
   code: string,
 ): Promise<void> {
   const { db, clock } = context;
   const newest = db
     .selectFrom('one_time_codes')
-    .select('id')
-    .where('identifier', '=', identifier)
-    .where('purpose', '=', purpose)
-    .orderBy('serial', 'desc')
-    .limit(1);
-  const tried = await db
-    .updateTable('one_time_codes')
-    .set((eb) => ({
-      tries: eb('tries', '+', 1),
-      used: eb('code_hash', '=', hashCode(context, code)).$castTo<boolean>(),
-    }))
-    .where('id', '=', newest)
-    .where('used', '=', false)
-    .where('tries', '<', maxTries)
-    .where('created_at', '>', new Date(clock.now().getTime() - lifeMs).toISOString())
-    .returning(['used', 'tries'])
-    .executeTakeFirst();
-  if (tried?.used) return;
+    .select(({ fn }) => fn.max('serial').as('serial'))
+    .where((row) => row.and({ identifier, purpose, failed: false }))
+    .where('created_at', '>', new Date(clock.now().getTime() - codeLifeMs).toISOString())
+    .groupBy('address');
+  const hasTries = sql<boolean>`tries < ${maxTries} and (address = ${address} or tries_elsewhere < ${maxTriesElsewhere})`;
+  const tried = await db.transaction().execute(async (tx) => {
+    await lockName(tx, `codes to ${identifier}`);
+    return tx
+      .updateTable('one_time_codes')
+      .set({
+        tries: sql`tries + 1`,
+        tries_elsewhere: sql`tries_elsewhere + (address <> ${address})::int`,
+        used: sql`code_hash = ${hashCode(context, code)}`,
+      })
+      .where((row) => row.and({ identifier, used: false }))
+      .where('serial', 'in', newest)
+      .where(hasTries)
+      .returning(['used', sql<boolean>`${hasTries}`.as('hasTries')])
+      .execute();
+  });
+  if (tried.some(({ used }) => used)) return;
   throw invalid({
-    code:
-      tried && tried.tries < maxTries
-        ? { pt: 'Código incorreto. Confira e tente de novo.', en: 'Wrong code. Check it and try again.' }
-        : {
-            pt: 'Este código não vale mais. Peça um novo.',
-            en: 'This code no longer works. Ask for a new one.',
-          },
+    code: tried.some((row) => row.hasTries)
+      ? { pt: 'Código incorreto. Confira e tente de novo.', en: 'Wrong code. Check it and try again.' }
+      : {
+          pt: 'Este código não vale mais. Peça um novo.',
+          en: 'This code no longer works. Ask for a new one.',
+        },
   });
 }

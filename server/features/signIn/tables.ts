@@ -9,13 +9,29 @@ declare module '../../database/tables.ts' {
       identifier: string;
       purpose: string;
       code_hash: string;
+      /** Who asked for it, as `addressOf` gives them. */
       address: string;
-      /** Whether a resident held the identifier when the code was asked for. */
+      /** Whether a resident held the identifier, or asked for the code. */
       known: boolean;
+      /** The resident who asked for it, to confirm a new e-mail or phone. */
+      asked_by: string | null;
       tries: Generated<number>;
+      /** The tries that came from another address than the one that asked. */
+      tries_elsewhere: Generated<number>;
       used: Generated<boolean>;
+      /** The sender did not take it, and the caller was told so. */
+      failed: Generated<boolean>;
       created_at: Instant;
     };
-    sessions: { id: string; token_hash: string; identifier: string; created_at: Instant };
+    sessions: {
+      id: string;
+      token_hash: string;
+      identifier: string;
+      /** It has reached more than one person, so each request must say whom it acts as. */
+      shared: Generated<boolean>;
+      created_at: Instant;
+    };
+    /** The records that a sign-in belongs to, past ones included. One that has none is waiting for its first. */
+    session_residents: { session_id: string; resident_id: string };
   }
 }

@@ -2,6 +2,7 @@ import type { Language, TicketFrame } from '@concierge/rules';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
+import PQueue from 'p-queue';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { type Session, sessionRecords } from '../../http/guards.ts';
@@ -21,20 +22,20 @@ export interface Client {
   language: Language;
 }
 
-interface Reachable {
-  email: string | null;
-  phone: string | null;
+interface SignInRow {
+  session_id: string;
+  identifier: string;
 }
 
 /**
- * This server's resident sockets, by the identifier that each signed in with. Who holds an identifier is read from the
+ * This server's resident sockets, by the identifier that each signed in with. Whom a sign-in reaches is read from the
  * database at each delivery, so nothing reaches someone who has just lost access.
  */
 export class Hub {
   readonly #clients = new Map<string, Set<Client>>();
   readonly #db: Db;
   readonly #log: FastifyBaseLogger;
-  #queue: Promise<void> = Promise.resolve();
+  readonly #deliveries = new PQueue({ concurrency: 1 });
 
   constructor({ db, events }: Context, log: FastifyBaseLogger) {
     this.#db = db;
@@ -69,20 +70,18 @@ export class Hub {
   /** Keeps frames in the order of their events. If one cannot be delivered, clients reconnect and fetch what is new. */
   #inTurn(deliver: () => Promise<void>): void {
     if (this.#clients.size === 0) return;
-    this.#queue = this.#queue.then(deliver).catch((err: unknown) => {
+    this.#deliveries.add(deliver).catch((err: unknown) => {
       this.#log.error({ err }, 'an event could not be delivered');
       this.#askAllToReconnect();
     });
   }
 
-  #clientsOf(identifiers: (string | null)[]): Client[] {
-    return [...new Set(identifiers)].flatMap((identifier) => [
-      ...(this.#clients.get(identifier ?? '') ?? []),
-    ]);
+  #clientsOf(identifiers: string[]): Client[] {
+    return [...new Set(identifiers)].flatMap((identifier) => [...(this.#clients.get(identifier) ?? [])]);
   }
 
-  #devicesOf({ email, phone }: Reachable): Client[] {
-    return this.#clientsOf([email, phone]);
+  #devicesOf({ session_id, identifier }: SignInRow): Client[] {
+    return this.#clientsOf([identifier]).filter(({ session }) => session.id === session_id);
   }
 
   #send({ socket, byTicket }: Client, frame: TicketFrame): void {
@@ -100,26 +99,30 @@ export class Hub {
   }
 
   #askAllToReconnect(): void {
+    this.#deliveries.clear();
     for (const client of this.#clientsOf([...this.#clients.keys()]))
       this.#dismiss(client, closeCodes.restart);
   }
 
-  #residents() {
+  /** A row for each sign-in of each current resident. */
+  #signIns() {
     return this.#db
       .selectFrom('residents')
       .innerJoin('units', 'units.id', 'residents.unit_id')
-      .select(['residents.email', 'residents.phone'])
+      .innerJoin('session_residents', 'session_residents.resident_id', 'residents.id')
+      .innerJoin('sessions', 'sessions.id', 'session_residents.session_id')
+      .select(['session_residents.session_id', 'sessions.identifier'])
       .where(hasAccess);
   }
 
-  #enabledResidents() {
-    return this.#residents()
+  #enabledSignIns() {
+    return this.#signIns()
       .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
       .where('condominiums.status', '=', 'active');
   }
 
   async #deliverAlerts(ids: string[]) {
-    const alerts = await this.#enabledResidents()
+    const alerts = await this.#enabledSignIns()
       .innerJoin('alerts', 'alerts.resident_id', 'residents.id')
       .selectAll('alerts')
       .where(sql<boolean>`alerts.id = any(${ids}::uuid[])`)
@@ -136,30 +139,30 @@ export class Hub {
   }
 
   async #deliverChange({ topics, viewers }: Events['records_changed']) {
-    const residents = await this.#enabledResidents()
-      .select('residents.id')
+    const signIns = await this.#enabledSignIns()
+      .select('session_residents.resident_id')
       .where(
         'unitIds' in viewers
           ? sql<boolean>`units.id = any(${viewers.unitIds}::uuid[])`
           : sql<boolean>`units.condominium_id = ${viewers.condominiumId}`,
       )
       .execute();
-    for (const resident of residents)
-      for (const client of this.#devicesOf(resident))
-        this.#send(client, { type: 'changed', resident_id: resident.id, topics });
+    for (const signIn of signIns)
+      for (const client of this.#devicesOf(signIn))
+        this.#send(client, { type: 'changed', resident_id: signIn.resident_id, topics });
   }
 
   async #deliverFrame(residentId: string, frame: TicketFrame) {
-    const resident = await this.#enabledResidents().where('residents.id', '=', residentId).executeTakeFirst();
-    for (const client of resident ? this.#devicesOf(resident) : []) this.#send(client, frame);
+    const signIns = await this.#enabledSignIns().where('residents.id', '=', residentId).execute();
+    for (const client of signIns.flatMap((signIn) => this.#devicesOf(signIn))) this.#send(client, frame);
   }
 
   async #condominiumChanged(id: string) {
-    const residents = await this.#residents().where('units.condominium_id', '=', id).execute();
-    await this.#accountsChanged(residents.flatMap(({ email, phone }) => [email, phone]));
+    const signIns = await this.#signIns().where('units.condominium_id', '=', id).execute();
+    await this.#accountsChanged(signIns.map(({ identifier }) => identifier));
   }
 
-  async #accountsChanged(identifiers: (string | null)[]) {
+  async #accountsChanged(identifiers: string[]) {
     const clients = this.#clientsOf(identifiers);
     for (const client of clients) this.#send(client, { type: 'account_changed' });
     if (clients.length > 0) await this.#dismissUnwelcome(clients);

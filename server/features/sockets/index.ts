@@ -1,31 +1,20 @@
-import { minuteMs } from '@concierge/rules';
 import { z } from 'zod';
 import type { Context, Feature } from '../../context.ts';
 import { notEnabled, notFound, unauthenticated } from '../../http/errors.ts';
 import { sessionRecords } from '../../http/guards.ts';
 import { languageOf } from '../../http/language.ts';
-import { hashSecret, newSecret } from '../../http/secrets.ts';
+import { hashSecret } from '../../http/secrets.ts';
 import { Hub } from './hub.ts';
-
-const ticketLifeMs = minuteMs;
-
-/** Not a character of sign-in tokens, so the two cannot be confused. */
-const ticketPrefix = 'ticket.';
+import { isTicket, issueTicket, redeemTicket, ticketReply } from './tickets.ts';
 
 /** The session behind a sign-in token, or behind a ticket, which this uses up. */
-async function admit({ db, clock }: Context, secret: string) {
-  let records = sessionRecords(db);
-  if (secret.startsWith(ticketPrefix)) {
-    const ticket = await db
-      .deleteFrom('socket_tickets')
-      .where('ticket_hash', '=', hashSecret(secret))
-      .where('expires_at', '>', clock.now().toISOString())
-      .returning('session_id')
-      .executeTakeFirstOrThrow(unauthenticated);
-    records = records.where('sessions.id', '=', ticket.session_id);
-  } else records = records.where('sessions.token_hash', '=', hashSecret(secret));
-
-  const reached = await records.execute();
+async function admit(context: Context, secret: string) {
+  const records = sessionRecords(context.db);
+  const reached = await (
+    isTicket(secret)
+      ? records.where('sessions.id', '=', await redeemTicket(context, secret, 'resident'))
+      : records.where('sessions.token_hash', '=', hashSecret(secret))
+  ).execute();
   if (!reached[0]) throw unauthenticated();
   if (!reached.some(({ status }) => status === 'active')) throw notEnabled();
   return { id: reached[0].session_id, identifier: reached[0].identifier };
@@ -45,31 +34,23 @@ export const sockets: Feature = {
         throw notFound();
       },
       wsHandler(socket, request) {
-        const byTicket = request.query.token.startsWith(ticketPrefix);
+        const byTicket = isTicket(request.query.token);
         hub.add({ socket, session: request.session, byTicket, language: languageOf(request) });
       },
     });
   },
 
-  account(routes, { db, clock }) {
+  account(routes, context) {
     routes.post(
       '/ws-tickets',
       {
         schema: {
           operationId: 'createSocketTicket',
           summary: 'A ticket that opens `/ws?token=` once, within a minute, for frames that carry ids only',
-          response: { 200: z.object({ ticket: z.string() }) },
+          response: ticketReply,
         },
       },
-      async ({ session }) => {
-        const ticket = ticketPrefix + newSecret();
-        const expires_at = new Date(clock.now().getTime() + ticketLifeMs);
-        await db
-          .insertInto('socket_tickets')
-          .values({ ticket_hash: hashSecret(ticket), session_id: session.id, expires_at })
-          .execute();
-        return { ticket };
-      },
+      ({ session }) => issueTicket(context, session.id),
     );
   },
 

@@ -2,6 +2,7 @@ import type { Instant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
   interface Tables {
-    socket_tickets: { ticket_hash: string; session_id: string; expires_at: Instant };
+    /** A console's ticket has no session. */
+    socket_tickets: { ticket_hash: string; session_id: string | null; expires_at: Instant };
   }
 }

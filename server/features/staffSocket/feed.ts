@@ -1,5 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
+import PQueue from 'p-queue';
 import type { Context } from '../../context.ts';
 import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
 import type { Events } from '../../realtime/events.ts';
@@ -15,10 +16,10 @@ const panicFrame = (row: unknown) => ({ type: 'panic', panic: staffPanicShape.pa
 export function feedConsole(socket: WebSocket, { db, events }: Context, log: FastifyBaseLogger): void {
   const askToReconnect = () => socket.close(closeCodes.restart);
 
-  let queue = Promise.resolve();
+  const queue = new PQueue({ concurrency: 1 });
   const inTurn = (load: () => Promise<object[]>) => {
-    queue = queue
-      .then(async () => {
+    queue
+      .add(async () => {
         // Waiting on each frame keeps a long list of open alarms from being taken for a stalled console.
         for (const frame of await load()) await new Promise((sent) => sendFrame(socket, frame, sent));
       })
@@ -34,7 +35,10 @@ export function feedConsole(socket: WebSocket, { db, events }: Context, log: Fas
     ]);
 
   events.on('staff_list_changed', tell).on('gap', askToReconnect);
-  socket.on('close', () => events.off('staff_list_changed', tell).off('gap', askToReconnect));
+  socket.on('close', () => {
+    events.off('staff_list_changed', tell).off('gap', askToReconnect);
+    queue.clear();
+  });
   keepAlive(socket);
 
   inTurn(async () => {

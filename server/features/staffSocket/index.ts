@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { bearerToken, checkProviderKey } from '../../http/guards.ts';
+import { issueTicket, redeemTicket, ticketReply } from '../sockets/tickets.ts';
 import { feedConsole } from './feed.ts';
 
 export const staffSocket: Feature = {
@@ -14,12 +15,29 @@ export const staffSocket: Feature = {
       url: '/provider/ws',
       schema: { hide: true, querystring: z.object({ token: z.string().default('') }) },
       async preHandler(request) {
-        checkProviderKey(bearerToken(request) || request.query.token, context);
+        const key = bearerToken(request);
+        // Proxies log addresses, so the query takes a ticket and never the key.
+        if (key) checkProviderKey(key, context);
+        else await redeemTicket(context, request.query.token, 'console');
       },
       handler() {
         throw notFound();
       },
       wsHandler: (socket) => feedConsole(socket, context, routes.log),
     });
+  },
+
+  provider(routes, context) {
+    routes.post(
+      '/ws-tickets',
+      {
+        schema: {
+          operationId: 'createConsoleTicket',
+          summary: 'A ticket that opens `/provider/ws?token=` once, within a minute',
+          response: ticketReply,
+        },
+      },
+      () => issueTicket(context, null),
+    );
   },
 };

@@ -23,14 +23,30 @@ async function openConsole() {
   };
 }
 
-test("only the provider's key opens it, in the header or the query", async () => {
+const newTicket = async (api) => (await ok(api.post('/ws-tickets'))).ticket;
+
+test("the provider's key opens it in the header, and never in the query", async () => {
   const { resident } = await server.addHome();
   for (const token of ['', 'wrong', resident.token]) {
     await expect(openSocket(`${url}?token=${token}`)).rejects.toThrow('401');
     await expect(openSocket(url, { authorization: `Bearer ${token}` })).rejects.toThrow('401');
   }
-  const { frames } = await openSocket(`${url}?token=${testProviderKey}`);
+  await expect(openSocket(`${url}?token=${testProviderKey}`)).rejects.toThrow('401');
+});
+
+test("a console's ticket opens it once, within a minute, and nothing else", async () => {
+  const { api } = await server.addHome();
+  const [ticket, late] = [await newTicket(server.provider), await newTicket(server.provider)];
+  await expect(openSocket(`${url}?token=${await newTicket(api)}`)).rejects.toThrow('401');
+  await expect(openSocket(`${server.url}/ws?token=${ticket}`)).rejects.toThrow('401');
+  expect((await server.callerFor(ticket).get('/provider/residents')).status).toBe(401);
+
+  const { frames, socket } = await openSocket(`${url}?token=${ticket}`);
   await expect.poll(() => frames).toContainEqual({ type: 'ready' });
+  socket.close();
+  await expect(openSocket(`${url}?token=${ticket}`)).rejects.toThrow('401');
+  server.clock.advance(60_000);
+  await expect(openSocket(`${url}?token=${late}`)).rejects.toThrow('401');
 });
 
 test('every console hears of an alarm, whole, and of each move', async () => {

@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { AddRoutes } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
+import { notFound } from '../../http/errors.ts';
+import { idParams } from '../../http/shapes.ts';
+import { personRecords, samePerson } from '../signIn/people.ts';
+import { endSignIns } from '../signIn/sessions.ts';
+import { undoContactChanges } from './contactChanges.ts';
+import { lockOwnRecords } from './ownRecords.ts';
+
+const signedOut = z.object({ signed_out: z.number().int().describe('How many sign-ins ended') });
+
+export const signOutOthersRoute: AddRoutes = (routes, { db }) => {
+  routes.post(
+    '/me/sign-out-others',
+    {
+      schema: {
+        operationId: 'signOutOtherDevices',
+        summary: 'End every other sign-in that reaches this person',
+        response: { 200: signedOut },
+      },
+    },
+    ({ session, resident }) =>
+      db.transaction().execute(async (tx) => {
+        const records = await lockOwnRecords(tx, session.id, resident.id);
+        return { signed_out: await endSignIns(tx, records, session.id) };
+      }),
+  );
+};
+
+/** Every record of the person who has this one, in any condominium, past ones included. */
+async function lockPerson(tx: Db, residentId: string) {
+  const person = await personRecords(tx).where('id', '=', residentId).executeTakeFirstOrThrow(notFound);
+  const withDocument = await personRecords(tx).where('document', '=', person.document).execute();
+  const ids = withDocument.filter((record) => samePerson(record, person)).map(({ id }) => id);
+  return personRecords(tx)
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Voids the codes that these records' contacts were sent or asked for, which also clears their limits. */
+function forgetCodes(tx: Db, records: { id: string }[]) {
+  const ids = sql`${records.map(({ id }) => id)}::uuid[]`;
+  return sql`
+    delete from one_time_codes
+    where asked_by = any(${ids})
+      or identifier = any(array(select unnest(array[email, phone]) from residents where id = any(${ids})))`.execute(
+    tx,
+  );
+}
+
+export const signOutResidentRoute: AddRoutes = (routes, { db, clock }) => {
+  routes.post(
+    '/residents/:id/sign-out',
+    {
+      schema: {
+        operationId: 'signOutResident',
+        summary: "End all of this person's sign-ins, in every unit, and clear their code limits",
+        params: idParams,
+        // A misspelt field must not leave a stranger's number on the record.
+        body: z.strictObject({
+          restore_contacts: z
+            .boolean()
+            .nullish()
+            .describe('Also undo the changes of e-mail and phone made in the app in the last 30 days'),
+        }),
+        response: {
+          200: signedOut.extend({ email: z.string().nullable(), phone: z.string().nullable() }),
+        },
+      },
+    },
+    ({ params, body }) =>
+      db.transaction().execute(async (tx) => {
+        const records = await lockPerson(tx, params.id);
+        const signed_out = await endSignIns(tx, records);
+        if (body.restore_contacts)
+          for (const record of records) await undoContactChanges(tx, record, clock.now());
+        await forgetCodes(tx, records);
+        const contacts = await tx
+          .selectFrom('residents')
+          .select(['email', 'phone'])
+          .where('id', '=', params.id)
+          .executeTakeFirstOrThrow();
+        return { signed_out, ...contacts };
+      }),
+  );
+};

@@ -1,0 +1,29 @@
+import { isPlaceholderDocument, isSamePerson, type Named } from '@concierge/rules';
+import { type Expression, sql } from 'kysely';
+import type { Db } from '../../database/tables.ts';
+import { hasAccess } from '../households/access.ts';
+
+/** Keeps the current `residents` who have this e-mail or phone. A new sign-in with it would reach them. */
+export const holding = (identifier: string | Expression<string>) =>
+  sql<boolean>`(residents.email = ${identifier} or residents.phone = ${identifier}) and ${hasAccess}`;
+
+/** Keeps the current `residents` that a sign-in belongs to. */
+export const reachedBy = (sessionId: string) =>
+  sql<boolean>`residents.id in (select resident_id from session_residents where session_id = ${sessionId}) and ${hasAccess}`;
+
+/** Resident records with what tells whose they are. The name is the provider's, since residents can edit their own. */
+export const personRecords = (db: Db) =>
+  db
+    .selectFrom('residents')
+    .select(['residents.id', 'residents.document', 'residents.email', 'residents.phone'])
+    .select(sql<string>`coalesce(residents.provided ->> 'name', residents.name)`.as('name'))
+    .select(hasAccess.as('current'));
+
+export type PersonRecord = Awaited<ReturnType<ReturnType<typeof personRecords>['execute']>>[number];
+
+/** A family may share an e-mail or a phone, but not a document, unless it is a placeholder such as `00000`. */
+export const samePerson = (one: Named, other: Named) =>
+  isPlaceholderDocument(one.document) ? isSamePerson(one, other) : one.document === other.document;
+
+export const severalPeople = (records: Named[]) =>
+  records.some((record) => !samePerson(record, records[0] ?? record));

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { Db } from '../../database/tables.ts';
+import { notEnabled } from '../../http/errors.ts';
+import { hashSecret, newSecret } from '../../http/secrets.ts';
+import { publish } from '../../realtime/events.ts';
+import { holding, personRecords, severalPeople } from './people.ts';
+
+/** As many of the longest e-mail addresses as fit in one event. */
+const identifiersPerEvent = 28;
+
+/** Has the devices of these sign-ins fetch their account again, and closes the sockets of those that lost access. */
+export async function tellSignIns(tx: Db, sessions: { identifier: string }[]): Promise<void> {
+  const identifiers = [...new Set(sessions.map(({ identifier }) => identifier))];
+  for (let start = 0; start < identifiers.length; start += identifiersPerEvent)
+    await publish(tx, 'accounts_changed', {
+      identifiers: identifiers.slice(start, start + identifiersPerEvent),
+    });
+}
+
+/** Starts a sign-in for whoever holds a verified e-mail or phone now, or for that one record alone. Gives its token. */
+export function startSignIn(db: Db, identifier: string, now: Date, onlyRecordId?: string): Promise<string> {
+  return db.transaction().execute(async (tx) => {
+    // The lock makes a change of this contact either come first, or find this sign-in and end it.
+    const records = await personRecords(tx)
+      .where(holding(identifier))
+      .$if(onlyRecordId !== undefined, (query) => query.where('id', '=', onlyRecordId ?? ''))
+      .orderBy('id')
+      .forShare()
+      .execute();
+    if (onlyRecordId && records.length === 0) throw notEnabled();
+    const [id, token] = [randomUUID(), newSecret()];
+    const shared = severalPeople(records);
+    await tx
+      .insertInto('sessions')
+      .values({ id, token_hash: hashSecret(token), identifier, shared, created_at: now })
+      .execute();
+    if (records.length > 0)
+      await tx
+        .insertInto('session_residents')
+        .values(records.map((record) => ({ session_id: id, resident_id: record.id })))
+        .execute();
+    return token;
+  });
+}
+
+/** Ends for good the sign-ins that belong to any of these records, and says how many. */
+export async function endSignIns(tx: Db, records: { id: string }[], exceptSessionId?: string) {
+  const theirs = tx
+    .selectFrom('session_residents')
+    .select('session_id')
+    .where(sql<boolean>`resident_id = any(${records.map(({ id }) => id)}::uuid[])`);
+  const inLockOrder = tx
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', 'in', theirs)
+    .where('id', 'is distinct from', exceptSessionId ?? null)
+    .orderBy('id')
+    .forUpdate();
+  const ended = await tx
+    .deleteFrom('sessions')
+    .where('id', 'in', inLockOrder)
+    .returning('identifier')
+    .execute();
+  await tellSignIns(tx, ended);
+  return ended.length;
+}

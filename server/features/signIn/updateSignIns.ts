@@ -1,0 +1,101 @@
+import { dayMs, type Named, searchKey } from '@concierge/rules';
+import { sql } from 'kysely';
+import { jsonb } from '../../database/sqlParts.ts';
+import type { Db } from '../../database/tables.ts';
+import { type PersonRecord, personRecords, samePerson, severalPeople } from './people.ts';
+import { tellSignIns } from './sessions.ts';
+
+/** How long a sign-in that reached nobody may wait for the provider to add its resident. */
+export const waitForRecordMs = 30 * dayMs;
+
+export interface RecordChange {
+  before?: Named & { provided: { name?: string } };
+  after: { id: string };
+}
+
+interface SignIn {
+  identifier: string;
+  created_at: string;
+}
+
+const contactsOf = ({ email, phone }: PersonRecord) => [email, phone].filter((text) => text !== null);
+
+/** One of name and document may be corrected. When both change, the record has been given to someone else. */
+const changedHands = ({ before }: RecordChange, record: PersonRecord) =>
+  before !== undefined &&
+  before.document !== record.document &&
+  searchKey(before.provided.name ?? before.name) !== searchKey(record.name);
+
+/** The records that a sign-in belongs to after a change, given those it had and the changed ones with its identifier. */
+function recordsAfter(signIn: SignIn, had: PersonRecord[], holders: PersonRecord[], lostIds: Set<string>) {
+  const holds = (record: PersonRecord) => contactsOf(record).includes(signIn.identifier);
+  const own = had.filter(({ id }) => !lostIds.has(id));
+  // The whole person goes, or putting the old number back would return that unit as a "later" one.
+  const replaced = own.filter((record) => record.current && !holds(record));
+  const kept = own.filter((record) => holds(record) && !replaced.some((gone) => samePerson(gone, record)));
+  const laterUnits = holders.filter(
+    (holder) => !kept.some(({ id }) => id === holder.id) && kept.some((record) => samePerson(record, holder)),
+  );
+  return [...kept, ...laterUnits];
+}
+
+/**
+ * Keeps sign-ins with their people, and tells their devices. Call it in the transaction that has just written these
+ * resident records. A sign-in gains its people's new units, loses a person whose e-mail or phone was replaced, and ends
+ * when it has nobody left.
+ */
+export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date): Promise<void> {
+  const changeOf = new Map(changes.map((change) => [change.after.id, change]));
+  const ids = [...changeOf.keys()];
+  const changed = await personRecords(tx)
+    .where(sql<boolean>`residents.id = any(${ids}::uuid[])`)
+    .execute();
+  const signIns = await tx
+    .selectFrom('sessions')
+    .select(['id', 'identifier', 'shared', 'created_at'])
+    .where(
+      sql<boolean>`id in (
+        select session_id from session_residents where resident_id = any(${ids}::uuid[])
+        union select id from sessions where identifier = any(${changed.flatMap(contactsOf)}::text[])
+      )`,
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (signIns.length === 0) return;
+
+  const linked = await personRecords(tx)
+    .innerJoin('session_residents', 'resident_id', 'residents.id')
+    .select('session_id')
+    .where(sql<boolean>`session_id = any(${signIns.map(({ id }) => id)}::uuid[])`)
+    .execute();
+  const recordsOf = Map.groupBy(linked, ({ session_id }) => session_id);
+  const current = changed.filter((record) => record.current);
+  const [byEmail, byPhone] = [
+    Map.groupBy(current, ({ email }) => email),
+    Map.groupBy(current, ({ phone }) => phone),
+  ];
+  const lostIds = new Set(
+    changed.filter((record) => changedHands(changeOf.get(record.id)!, record)).map(({ id }) => id),
+  );
+
+  const updates = signIns.flatMap((signIn) => {
+    const had = recordsOf.get(signIn.id) ?? [];
+    const holders = byEmail.get(signIn.identifier) ?? byPhone.get(signIn.identifier) ?? [];
+    const stillWaiting = now.getTime() - Date.parse(signIn.created_at) <= waitForRecordMs;
+    if (had.length === 0 && stillWaiting && holders.length === 0) return [];
+    const records = had.length === 0 && stillWaiting ? holders : recordsAfter(signIn, had, holders, lostIds);
+    const shared = signIn.shared || severalPeople(records);
+    return { id: signIn.id, shared, resident_ids: records.map(({ id }) => id) };
+  });
+
+  const wanted = sql`jsonb_to_recordset(${jsonb(updates)}) as wanted (id uuid, shared boolean, resident_ids uuid[])`;
+  for (const statement of [
+    sql`delete from sessions using ${wanted} where sessions.id = wanted.id and resident_ids = '{}'`,
+    sql`delete from session_residents using ${wanted} where session_id = wanted.id and resident_id <> all(resident_ids)`,
+    sql`insert into session_residents select id, unnest(resident_ids) from ${wanted} on conflict do nothing`,
+    sql`update sessions set shared = true from ${wanted} where sessions.id = wanted.id and wanted.shared > sessions.shared`,
+  ])
+    await statement.execute(tx);
+  await tellSignIns(tx, signIns);
+}
