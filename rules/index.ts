@@ -77,6 +77,7 @@ export {
   maxVisitorDays,
   validityOfDays,
   validityProblem,
+  visitorFormEndingFromToday,
   visitorFormSchema,
   visitorSchema,
   type VisitorStatus,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Day, dayMs } from './calendar.ts';
+import { type Day, dayMs, dayOf } from './calendar.ts';
 import { blankable, dayField, documentField, instantField, nameField, phoneField } from './fields.ts';
 import { problem, type Wording } from './wording.ts';
 
@@ -55,6 +55,19 @@ export const visitorFormSchema = visitorSchema
     );
     if (wrong) context.addIssue({ code: 'custom', ...problem(wrong, 'valid_until') });
   });
+
+/**
+ * The form's rules, with a last day that has not passed by the time of each check: a form may be left open past
+ * midnight. The last day that an edited visitor already has may stay.
+ */
+export const visitorFormEndingFromToday = (zone: string, storedLastDay?: Day) =>
+  visitorFormSchema.refine(
+    ({ valid_until }) => valid_until === storedLastDay || valid_until >= dayOf(Date.now(), zone),
+    problem(
+      { pt: 'Este dia já passou. Escolha outro.', en: 'This day has passed. Pick another.' },
+      'valid_until',
+    ),
+  );
 
 /** The `area` of a pass that is not for a common area. */
 export const mainEntrance = 'main_entrance';

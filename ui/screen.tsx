@@ -1,12 +1,12 @@
 import { space, useColors } from '@concierge/theme';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 import { Column } from './layout';
 
 /** A scrolling page with the page's margins, whose children are sections. */
-export function Page(props: Pick<ScrollViewProps, 'children' | 'refreshControl'>) {
+export function Page(props: Pick<ComponentProps<typeof ScrollView>, 'children' | 'refreshControl' | 'ref'>) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

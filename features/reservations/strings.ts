@@ -8,10 +8,16 @@ export const strings = defineStrings('reservations', {
     empty: { title: 'No reservations yet', body: 'Pick a common area, a date and a free time.' },
     field: { status: 'Status', date: 'Date', time: 'Time' },
     status: { confirmed: 'Confirmed', ended: 'Ended', cancelled: 'Cancelled' },
+    off: { title: 'Reservations are off', body: 'Your condominium does not take reservations in the app.' },
+    limit: {
+      rule: 'You can hold up to {{most}} future reservations at a time.',
+      reached:
+        'You already hold {{most}} future reservations. To book another, cancel one or wait until it begins.',
+      see: 'See them',
+    },
     areas: {
       title: 'Choose an area',
       hours: '{{length}} h slots, from {{opens}}:00 to {{closes}}:00',
-      limit: 'You can hold up to {{most}} future reservations at a time.',
       empty: { title: 'No common areas', body: 'Management has not listed any area to book yet.' },
       unknown: 'This area is not available',
     },
@@ -41,10 +47,16 @@ export const strings = defineStrings('reservations', {
     empty: { title: 'Nenhuma reserva ainda', body: 'Escolha uma área comum, a data e um horário livre.' },
     field: { status: 'Situação', date: 'Data', time: 'Horário' },
     status: { confirmed: 'Confirmada', ended: 'Encerrada', cancelled: 'Cancelada' },
+    off: { title: 'Reservas desativadas', body: 'Seu condomínio não aceita reservas pelo app.' },
+    limit: {
+      rule: 'Você pode ter até {{most}} reservas futuras ao mesmo tempo.',
+      reached:
+        'Você já tem {{most}} reservas futuras. Para fazer outra, cancele uma ou espere que ela comece.',
+      see: 'Ver',
+    },
     areas: {
       title: 'Escolha a área',
       hours: 'Períodos de {{length}} h, das {{opens}}:00 às {{closes}}:00',
-      limit: 'Você pode ter até {{most}} reservas futuras ao mesmo tempo.',
       empty: { title: 'Nenhuma área comum', body: 'A administração ainda não cadastrou áreas para reserva.' },
       unknown: 'Esta área não está disponível',
     },

@@ -1,10 +1,13 @@
 import type { CommonArea } from '@concierge/client';
 import { addDays, type Day } from '@concierge/rules';
-import { Calendar, Card, Screen, SubmitButton, Text, useLargeText } from '@concierge/ui';
-import { useState } from 'react';
+import { Calendar, Card, Page, Screen, SubmitButton, Text, useLargeText } from '@concierge/ui';
+import { type ComponentRef, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { useAtLimit } from '../useAtLimit';
 import { useBooking } from '../useBooking';
 import { useReservationWords } from '../useReservationWords';
 import { FreeSlots } from './freeSlots';
+import { LimitReached } from './limitReached';
 import { SlotSummary } from './slotSummary';
 
 export function BookingForm({ area }: { area: CommonArea }) {
@@ -15,6 +18,10 @@ export function BookingForm({ area }: { area: CommonArea }) {
     setDay(picked);
     choose(undefined);
   };
+  const atLimit = useAtLimit();
+  const page = useRef<ComponentRef<typeof ScrollView>>(null);
+  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
+    page.current?.scrollTo({ y: nativeEvent.layout.y });
   // Large text in the footer would leave no room to choose another slot.
   const largeText = useLargeText();
   const summary = slot && <SlotSummary slot={slot} />;
@@ -25,23 +32,33 @@ export function BookingForm({ area }: { area: CommonArea }) {
     </>
   );
   return (
-    <Screen title={area.name} subtitle={t('slots.length', { length: area.slot_hours })} footer={footer}>
-      <Card paddingVertical="tight">
-        <Calendar
-          selected={day}
-          min={dates.today}
-          max={addDays(dates.today, area.max_days_ahead)}
-          onPick={pickDay}
-        />
-      </Card>
-      {day ? (
-        <FreeSlots areaId={area.id} day={day} chosen={slot} onChoose={choose} />
-      ) : (
-        <Text color="muted" textAlign="center">
-          {t('slots.pickDay')}
-        </Text>
-      )}
-      {largeText && summary}
+    <Screen
+      title={area.name}
+      subtitle={t('slots.length', { length: area.slot_hours })}
+      scroll={false}
+      footer={footer}
+    >
+      <Page ref={page}>
+        {atLimit && <LimitReached />}
+        <Card paddingVertical="tight">
+          <Calendar
+            selected={day}
+            min={dates.today}
+            max={addDays(dates.today, area.max_days_ahead)}
+            onPick={pickDay}
+          />
+        </Card>
+        {day ? (
+          <View key={day} onLayout={bringIntoView}>
+            <FreeSlots areaId={area.id} day={day} chosen={slot} onChoose={choose} />
+          </View>
+        ) : (
+          <Text color="muted" textAlign="center">
+            {t('slots.pickDay')}
+          </Text>
+        )}
+        {largeText && summary}
+      </Page>
     </Screen>
   );
 }

@@ -3,10 +3,11 @@ import { Detail, EmptyState, Screen } from '@concierge/ui';
 import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import { useLocalSearchParams } from 'expo-router';
 import { BookingForm } from '../components/bookingForm';
+import { whileReservationsOn } from '../components/whileReservationsOn';
 import { strings } from '../strings';
 import { useAreas } from '../useAreas';
 
-export function BookAreaScreen() {
+function BookArea() {
   const { areaId } = useLocalSearchParams<{ areaId: string }>();
   const t = useStrings(strings);
   const query = useAreas();
@@ -18,3 +19,5 @@ export function BookAreaScreen() {
     </Screen>
   );
 }
+
+export const BookAreaScreen = whileReservationsOn(BookArea);

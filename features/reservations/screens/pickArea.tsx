@@ -3,12 +3,16 @@ import { links, maxFutureReservations } from '@concierge/rules';
 import { AgendaCard, List, Screen, Text } from '@concierge/ui';
 import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import { router } from 'expo-router';
+import { LimitReached } from '../components/limitReached';
+import { whileReservationsOn } from '../components/whileReservationsOn';
 import { strings } from '../strings';
 import { useAreas } from '../useAreas';
+import { useAtLimit } from '../useAtLimit';
 
-export function PickAreaScreen() {
+function PickArea() {
   const t = useStrings(strings);
   const query = useAreas();
+  const atLimit = useAtLimit();
   return (
     <Screen title={t('areas.title')} subtitle={t('add')} scroll={false}>
       <List
@@ -22,14 +26,19 @@ export function PickAreaScreen() {
           />
         )}
         empty={{ icon: faCalendarXmark, title: t('areas.empty.title'), body: t('areas.empty.body') }}
-        footer={
-          !!query.data?.length && (
+        header={
+          !!query.data?.length &&
+          (atLimit ? (
+            <LimitReached />
+          ) : (
             <Text kind="detail" paddingHorizontal="tight">
-              {t('areas.limit', { most: maxFutureReservations })}
+              {t('limit.rule', { most: maxFutureReservations })}
             </Text>
-          )
+          ))
         }
       />
     </Screen>
   );
 }
+
+export const PickAreaScreen = whileReservationsOn(PickArea);

@@ -3,9 +3,10 @@ import { useStrings } from '@concierge/i18n';
 import { Detail, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { ReservationFacts } from '../components/reservationFacts';
+import { whileReservationsOn } from '../components/whileReservationsOn';
 import { strings } from '../strings';
 
-export function ReservationScreen() {
+function OneReservation() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
   const query = useGetReservation(id);
@@ -15,3 +16,5 @@ export function ReservationScreen() {
     </Screen>
   );
 }
+
+export const ReservationScreen = whileReservationsOn(OneReservation);

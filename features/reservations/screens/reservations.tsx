@@ -3,9 +3,10 @@ import { links } from '@concierge/rules';
 import { AddButton, AgendaCard, List, Screen, useAddAction, useNow } from '@concierge/ui';
 import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
 import { router } from 'expo-router';
+import { whileReservationsOn } from '../components/whileReservationsOn';
 import { useReservationWords } from '../useReservationWords';
 
-export function ReservationsScreen() {
+function Reservations() {
   const { t, dates, hoursOf, statusOf } = useReservationWords();
   const query = useListReservationsInfinite();
   const add = useAddAction(t('add'), links.newReservation);
@@ -29,3 +30,5 @@ export function ReservationsScreen() {
     </Screen>
   );
 }
+
+export const ReservationsScreen = whileReservationsOn(Reservations);

@@ -1,17 +1,23 @@
 import { cancelVisitor, type Visitor } from '@concierge/client';
-import { useStrings } from '@concierge/i18n';
 import { ConfirmButton } from '@concierge/ui';
 import { refreshVisitors } from '../refreshVisitors';
-import { strings } from '../strings';
+import { useVisitorWords } from '../useVisitorWords';
 
-export function CancelVisitor({ visitor: { id, name } }: { visitor: Visitor }) {
-  const t = useStrings(strings);
+export function CancelVisitor({
+  visitor: { id, name },
+  otherPass,
+}: {
+  visitor: Visitor;
+  otherPass?: Visitor;
+}) {
+  const { t, periodOf } = useVisitorWords();
+  const caveat = otherPass ? `\n\n${t('otherPass.another', { name, period: periodOf(otherPass) })}` : '';
   return (
     <ConfirmButton
       label={t('cancel.action')}
       question={{
         title: t('cancel.title', { name }),
-        body: t('cancel.body'),
+        body: t('cancel.body') + caveat,
         action: t('cancel.action'),
         dismiss: t('cancel.keep'),
       }}

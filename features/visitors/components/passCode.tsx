@@ -1,6 +1,6 @@
-import type { Visitor } from '@concierge/client';
+import type { AccessPass, Visitor } from '@concierge/client';
 import { shareFile } from '@concierge/device';
-import { Banner, Button, Column, explainFailure, LoadingState, Text } from '@concierge/ui';
+import { Banner, Button, Column, explainFailure, LoadingState, Text, useDates } from '@concierge/ui';
 import { faShareFromSquare } from '@fortawesome/free-solid-svg-icons/faShareFromSquare';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
@@ -17,7 +17,8 @@ const quietZone = (4 * side) / 29;
 const pictureSize = Platform.select({ web: { width: 3 * side, height: 3 * side } });
 
 /** The code, black on white in either theme, and the button that shares it. Until it comes, a space of its size. */
-export function PassCode({ visitor, code }: { visitor: Visitor; code?: string }) {
+export function PassCode({ visitor, pass }: { visitor: Visitor; pass?: AccessPass }) {
+  const { today, dayOf } = useDates();
   const { t, periodOf } = useVisitorWords();
   const drawing = useRef<Svg>(null);
   const share = useMutation({
@@ -29,8 +30,9 @@ export function PassCode({ visitor, code }: { visitor: Visitor; code?: string })
   });
   return (
     <>
-      <Column alignItems="center" gap="tight">
+      <Column gap="tight">
         <Column
+          alignSelf="center"
           width={side}
           height={side}
           marginBottom="gap"
@@ -38,10 +40,10 @@ export function PassCode({ visitor, code }: { visitor: Visitor; code?: string })
           overflow="hidden"
           justifyContent="center"
         >
-          {code ? (
+          {pass ? (
             <Column accessible role="img" aria-label={t('qr.picture', { name: visitor.name })}>
               <QRCode
-                value={code}
+                value={pass.code}
                 size={side}
                 quietZone={quietZone}
                 getRef={(svg) => (drawing.current = svg)}
@@ -51,18 +53,19 @@ export function PassCode({ visitor, code }: { visitor: Visitor; code?: string })
             <LoadingState small />
           )}
         </Column>
-        <Text kind="title" textAlign="center">
+        <Text kind="title" textAlign="center" numberOfLines={3}>
           {visitor.name}
         </Text>
         <Text kind="detail" textAlign="center">
           {periodOf(visitor)} · {t(visitor.recurring ? 'qr.daily' : 'qr.once')}
         </Text>
       </Column>
+      {pass?.used_at && dayOf(pass.used_at) === today && <Banner message={t('qr.usedToday')} />}
       {share.error && <Banner tone="danger" message={explainFailure(share.error)} />}
       <Button
         icon={faShareFromSquare}
         label={t('qr.share')}
-        disabled={!code}
+        disabled={!pass}
         busy={share.isPending}
         onPress={share.mutate}
       />

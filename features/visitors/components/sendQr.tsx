@@ -1,4 +1,4 @@
-import { createPass, useIdempotencyKey, useListCommonAreas, type Visitor } from '@concierge/client';
+import { createPass, useListCommonAreas, type Visitor } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { mainEntrance } from '@concierge/rules';
@@ -9,24 +9,19 @@ import { useState } from 'react';
 import { strings } from '../strings';
 import { PassCode } from './passCode';
 
-/** Makes a pass for the main entrance, and another for each area that is then picked. */
+/** Shows the resident's pass for the main entrance, or for the area that is then picked. */
 export function SendQr({ visitor }: { visitor: Visitor }) {
   const t = useStrings(strings);
   const online = useOnline();
   const [open, setOpen] = useState(false);
   const areas = useListCommonAreas({ limit: 200 }).data?.items ?? [];
-  const { idempotencyKey, renewKey } = useIdempotencyKey();
   const pass = useMutation({
-    mutationFn: (area: string) => createPass(visitor.id, { area }, { idempotencyKey }),
+    mutationFn: (area: string) => createPass(visitor.id, { area }),
   });
 
   const show = () => {
     setOpen(true);
     pass.mutate(mainEntrance);
-  };
-  const close = () => {
-    setOpen(false);
-    renewKey();
   };
   const options = [
     { value: mainEntrance, label: t('qr.mainEntrance') },
@@ -38,7 +33,7 @@ export function SendQr({ visitor }: { visitor: Visitor }) {
   return (
     <>
       <Button icon={faQrcode} label={t('qr.send')} disabled={!online} onPress={show} />
-      <Sheet holdsPicker title={t('qr.title')} open={open} onClose={close}>
+      <Sheet holdsPicker title={t('qr.title')} open={open} onClose={() => setOpen(false)}>
         {areas.length > 0 && (
           <FieldFrame label={t('qr.area')}>
             <Select
@@ -52,7 +47,7 @@ export function SendQr({ visitor }: { visitor: Visitor }) {
         {pass.error ? (
           <Banner tone="danger" message={explainFailure(pass.error)} />
         ) : (
-          <PassCode visitor={visitor} code={pass.data?.code} />
+          <PassCode visitor={visitor} pass={pass.data} />
         )}
       </Sheet>
     </>

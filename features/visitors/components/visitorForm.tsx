@@ -1,21 +1,40 @@
+import type { Visitor } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { type Day, maxVisitorDays, visitorFormSchema } from '@concierge/rules';
+import {
+  type Day,
+  formatPhone,
+  maxVisitorDays,
+  visitorFormEndingFromToday,
+  type visitorFormSchema,
+} from '@concierge/rules';
 import { DateField, Screen, SubmitButton, TextField, ToggleField, useDates, useForm } from '@concierge/ui';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { strings } from '../strings';
+import { PersonNotices } from './personNotices';
+
+/** The fields other than the dates, as the form holds them: a visitor's, or blank. */
+export const detailsOf = (visitor?: Visitor) => ({
+  name: visitor?.name ?? '',
+  document: visitor?.document ?? '',
+  phone: visitor?.phone ? formatPhone(visitor.phone) : '',
+  recurring: visitor?.recurring ?? false,
+});
 
 interface VisitorFormProps {
   title: string;
+  /** Left out for a new visitor. */
+  edited?: Visitor;
   defaultValues: z.input<typeof visitorFormSchema>;
   onSubmit: (values: z.output<typeof visitorFormSchema>) => Promise<void>;
 }
 
-export function VisitorForm({ title, defaultValues, onSubmit }: VisitorFormProps) {
+export function VisitorForm({ title, edited, defaultValues, onSubmit }: VisitorFormProps) {
   const t = useStrings(strings);
-  const { today } = useDates();
-  const form = useForm({ schema: visitorFormSchema, defaultValues, onSubmit });
+  const { today, timeZone } = useDates();
+  const schema = visitorFormEndingFromToday(timeZone, edited && defaultValues.valid_until);
+  const form = useForm({ schema, defaultValues, onSubmit });
   const { control, trigger, getValues, setValue } = form;
 
   // One rule spans these three fields, and its error shows under the last day.
@@ -23,7 +42,8 @@ export function VisitorForm({ title, defaultValues, onSubmit }: VisitorFormProps
     control,
     name: ['valid_from', 'valid_until', 'recurring'],
   });
-  useEffect(() => void trigger('valid_until'), [firstDay, lastDay, recurring, trigger]);
+  useEffect(() => void trigger('valid_until'), [firstDay, lastDay, recurring, today, trigger]);
+  const [name, document] = useWatch({ control, name: ['name', 'document'] });
 
   const pushLastDay = (first: Day) => {
     if (getValues('valid_until') < first) setValue('valid_until', first);
@@ -41,6 +61,7 @@ export function VisitorForm({ title, defaultValues, onSubmit }: VisitorFormProps
         autoComplete="off"
         autoCorrect={false}
       />
+      <PersonNotices typed={{ name, document }} edited={edited} />
       <TextField
         control={control}
         name="phone"

@@ -1,8 +1,8 @@
 import { useGetVisitor, useUpdateVisitor } from '@concierge/client';
-import { formatPhone, validityOfDays } from '@concierge/rules';
+import { validityOfDays } from '@concierge/rules';
 import { goBack, QueryFallback, Screen, toast } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
-import { VisitorForm } from '../components/visitorForm';
+import { detailsOf, VisitorForm } from '../components/visitorForm';
 import { refreshVisitors } from '../refreshVisitors';
 import { useVisitorWords } from '../useVisitorWords';
 
@@ -18,18 +18,15 @@ export function EditVisitorScreen() {
       </Screen>
     );
 
-  const { name, document, phone, recurring } = query.data;
   const { first, last } = daysOf(query.data);
   return (
     <VisitorForm
       title={t('edit')}
+      edited={query.data}
       defaultValues={{
-        name,
-        document,
-        phone: phone ? formatPhone(phone) : '',
+        ...detailsOf(query.data),
         valid_from: first,
         valid_until: last,
-        recurring,
       }}
       onSubmit={async ({ valid_from, valid_until, ...details }) => {
         // A day that was left alone keeps the hour that the concierge may have set.

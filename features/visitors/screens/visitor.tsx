@@ -1,15 +1,17 @@
-import { useGetVisitor, useResident } from '@concierge/client';
+import { useGetVisitor, useResident, type Visitor } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
-import { links } from '@concierge/rules';
-import { Detail, Group, IconButton, LinkRow, Screen } from '@concierge/ui';
+import { identityOf, links } from '@concierge/rules';
+import { Button, Detail, Group, IconButton, LinkRow, Screen, useAddAction } from '@concierge/ui';
 import { faChartColumn } from '@fortawesome/free-solid-svg-icons/faChartColumn';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { router, useLocalSearchParams } from 'expo-router';
 import { CancelVisitor } from '../components/cancelVisitor';
+import { OtherPass } from '../components/otherPass';
 import { SendQr } from '../components/sendQr';
 import { VisitorFacts } from '../components/visitorFacts';
 import { strings } from '../strings';
+import { useHolders } from '../useHolders';
 
 export function VisitorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -18,6 +20,14 @@ export function VisitorScreen() {
   const { condominium } = useResident();
   const query = useGetVisitor(id);
   const { data } = query;
+  const { pass: otherPass } = useHolders(data, id);
+  const inviteAgain = useAddAction(t('inviteAgain'), `${links.newVisitor}?again=${id}`);
+  const mainAction = (visitor: Visitor) => {
+    if (visitor.status !== 'active') return <Button {...inviteAgain} />;
+    // An edit into another person voids the code on show, so the key closes its sheet.
+    const person = `${visitor.document} ${identityOf(visitor)}`;
+    return condominium.qr_access_enabled && <SendQr key={person} visitor={visitor} />;
+  };
   return (
     <Screen
       title={data?.name ?? t('one')}
@@ -33,11 +43,12 @@ export function VisitorScreen() {
           />
         )
       }
-      footer={data?.status === 'active' && condominium.qr_access_enabled && <SendQr visitor={data} />}
+      footer={data && mainAction(data)}
     >
       <Detail query={query}>
         {(visitor) => (
           <>
+            {otherPass && <OtherPass pass={otherPass} wording="another" />}
             <VisitorFacts visitor={visitor} />
             <Group>
               <LinkRow
@@ -46,7 +57,7 @@ export function VisitorScreen() {
                 onPress={() => router.push(links.visitorReport(id))}
               />
             </Group>
-            {visitor.status === 'active' && <CancelVisitor visitor={visitor} />}
+            {visitor.status === 'active' && <CancelVisitor visitor={visitor} otherPass={otherPass} />}
           </>
         )}
       </Detail>
