@@ -1,4 +1,4 @@
-import type { Day, MessageChannel } from '@concierge/rules';
+import type { MessageChannel } from '@concierge/rules';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -64,7 +64,7 @@ export interface CurrentResident {
   unit_id: string;
   unit_label: string;
   /** For features/households/access.ts, which says what the resident may see. */
-  moved_in_on: Day;
+  history_from: string;
   condominium_id: string;
   time_zone: string;
   reservations_enabled: boolean;

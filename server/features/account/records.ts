@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
 import { id } from '../../http/shapes.ts';
 import { condominiumShape, residentShape } from '../buildings/shapes.ts';
+import { residentRecords } from '../households/records.ts';
 import { reachedBy } from '../signIn/people.ts';
 
 export const alertPrefsShape = z.object(
@@ -35,12 +36,10 @@ export const accountShape = z
 
 /** The resident records that a sign-in reaches, with their units and condominiums, enabled or not. */
 export async function loadAccount(db: Db, sessionId: string): Promise<z.infer<typeof accountShape>> {
-  const records = await db
-    .selectFrom('residents')
+  const records = await residentRecords(db)
     .innerJoin('units', 'units.id', 'residents.unit_id')
     .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
     .innerJoin('sessions', (join) => join.on('sessions.id', '=', sessionId))
-    .selectAll('residents')
     .select(['sessions.identifier as auth_user_id', 'sessions.shared as shared_sign_in'])
     .select(({ fn }) => [fn.toJson('units').as('unit'), fn.toJson('condominiums').as('condominium')])
     .where(reachedBy(sessionId))

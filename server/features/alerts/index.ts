@@ -9,16 +9,13 @@ import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams, noContent, queryFlag } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
-import { historyStart } from '../households/access.ts';
+import { alertsSeenBy } from '../households/access.ts';
 import { alertShape } from './shapes.ts';
 import { wordAlert } from './wording.ts';
 
-const addressedTo = (resident: CurrentResident) =>
-  sql<boolean>`resident_id = ${resident.id} and unit_id = ${resident.unit_id} and created_at >= ${historyStart(resident)}`;
-
 export const alerts: Feature = {
   resident(routes, { db, clock }) {
-    const inboxOf = (resident: CurrentResident) => db.selectFrom('alerts').where(addressedTo(resident));
+    const inboxOf = (resident: CurrentResident) => db.selectFrom('alerts').where(alertsSeenBy(resident));
 
     const findAlert = (resident: CurrentResident, id: string) =>
       inboxOf(resident).selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
@@ -28,7 +25,7 @@ export const alerts: Feature = {
         const { numUpdatedRows } = await tx
           .updateTable('alerts')
           .set({ read_at: clock.now() })
-          .where(addressedTo(resident))
+          .where(alertsSeenBy(resident))
           .where('read_at', 'is', null)
           .where(which)
           .executeTakeFirstOrThrow();

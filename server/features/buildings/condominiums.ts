@@ -13,6 +13,8 @@ import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { isTimeZone } from '../../time/zones.ts';
+import { followTimeZone } from '../households/records.ts';
+import { lockRoster } from './locks.ts';
 import { condominiumRecordShape, condominiumShape } from './shapes.ts';
 
 /** A Brazilian landline has ten digits, and would lose a text without a word. */
@@ -58,7 +60,13 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
     ({ params: { id }, body }) =>
       db.transaction().execute(async (tx) => {
         await publish(tx, 'condominium_changed', { id });
-        return tx
+        await lockRoster(tx, id);
+        const before = await tx
+          .selectFrom('condominiums')
+          .select('time_zone')
+          .where('id', '=', id)
+          .executeTakeFirst();
+        const saved = await tx
           .insertInto('condominiums')
           .values({ ...body, id, time_zone: body.time_zone ?? defaultTimeZone, created_at: clock.now() })
           .onConflict((conflict) =>
@@ -66,6 +74,8 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
           )
           .returningAll()
           .executeTakeFirstOrThrow();
+        if (before && before.time_zone !== saved.time_zone) await followTimeZone(tx, id);
+        return saved;
       }),
   );
 

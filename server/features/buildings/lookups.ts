@@ -1,4 +1,4 @@
-import { type Day, idField } from '@concierge/rules';
+import { idField } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
@@ -17,14 +17,6 @@ export function inScope(unitColumn: string, { condominium_id, unit_id }: z.outpu
   const inCondominium = sql`${unit} in (select id from units where condominium_id = ${condominium_id})`;
   return sql<boolean>`${condominium_id ? inCondominium : sql`true`} and ${unit_id ? sql`${unit} = ${unit_id}` : sql`true`}`;
 }
-
-/** The local day, in a query that joins `condominiums`. */
-export const localToday = (now: Date) =>
-  sql<Day>`(${now}::timestamptz at time zone condominiums.time_zone)::date`;
-
-/** Keeps the visitors or vehicles that none of these residents registered. */
-export const notCreatedBy = (residentIds: string[]) =>
-  sql<boolean>`(created_by = any(${residentIds}::uuid[])) is not true`;
 
 const findCondominium = (db: Db, id: string) =>
   db.selectFrom('condominiums').selectAll().where('id', '=', id).executeTakeFirst();

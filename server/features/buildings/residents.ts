@@ -1,12 +1,38 @@
-import { residentSchema } from '@concierge/rules';
+import { residentChangesSchema, residentSchema } from '@concierge/rules';
+import { sql } from 'kysely';
 import type { AddRoutes } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
+import { matchesPerson, personSearchField } from '../../http/personSearch.ts';
 import { idParams } from '../../http/shapes.ts';
-import { lockRoster } from './locks.ts';
+import { residentRecords } from '../households/records.ts';
+import { lockProvidedResident, lockRoster } from './locks.ts';
 import { inScope, providerListQuery, unitInBody } from './lookups.ts';
-import { saveResidents } from './saveResidents.ts';
+import { editableDetails, type GivenResident, saveResidents } from './saveResidents.ts';
 import { residentShape } from './shapes.ts';
+
+const oneResident = (db: Db, id: string) =>
+  residentRecords(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+async function lockRosterOf(tx: Db, unitId: string) {
+  const unit = await unitInBody(tx, unitId);
+  await lockRoster(tx, unit.condominium_id);
+  return unit;
+}
+
+async function saveResident(tx: Db, given: GivenResident, timeZone: string, now: Date) {
+  await saveResidents(tx, [given], timeZone, now);
+  return oneResident(tx, given.id);
+}
+
+const searched = {
+  // As `searchKey` does. Residents are few enough to need no stored key.
+  nameKey: sql`lower(regexp_replace(normalize(translate(name, ${"'‘’´`"}, ''), nfkd), '[\u0300-\u036f]', '', 'g'))`,
+  document: sql.ref('document'),
+  phone: sql.ref('phone'),
+  email: sql.ref('email'),
+};
 
 export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
   routes.put(
@@ -22,10 +48,34 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     ({ params: { id }, body }) =>
       db.transaction().execute(async (tx) => {
-        const unit = await unitInBody(tx, body.unit_id);
-        await lockRoster(tx, unit.condominium_id);
-        await saveResidents(tx, [{ ...body, id }], unit.time_zone, clock.now());
-        return tx.selectFrom('residents').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+        await lockProvidedResident(tx, id);
+        const { time_zone } = await lockRosterOf(tx, body.unit_id);
+        return saveResident(tx, { ...body, id }, time_zone, clock.now());
+      }),
+  );
+
+  routes.patch(
+    '/residents/:id',
+    {
+      schema: {
+        operationId: 'updateResident',
+        summary:
+          "Change only the fields that are sent; a name, e-mail or phone replaces the resident's own edit",
+        params: idParams,
+        body: residentChangesSchema,
+        response: { 200: residentShape },
+      },
+    },
+    ({ params: { id }, body }) =>
+      db.transaction().execute(async (tx) => {
+        await lockProvidedResident(tx, id);
+        const before = await oneResident(tx, id);
+        const { id: unit_id, time_zone } = await lockRosterOf(tx, body.unit_id ?? before.unit_id);
+        // Read again, since an import may have run while this waited for the roster.
+        const { provided, document } = await oneResident(tx, id);
+        const overrides = editableDetails.filter((name) => body[name] !== undefined);
+        const given = { ...provided, document, ...body, id, unit_id, overrides };
+        return saveResident(tx, given, time_zone, clock.now());
       }),
   );
 
@@ -34,17 +84,16 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     {
       schema: {
         operationId: 'listResidents',
-        summary: 'List residents, past ones included',
-        querystring: providerListQuery,
+        summary: 'List or find residents, past ones included',
+        querystring: providerListQuery.extend({ q: personSearchField }),
         response: { 200: listOf(residentShape) },
       },
     },
-    ({ query }) =>
-      newestFirst(
-        db.selectFrom('residents').selectAll().where(inScope('unit_id', query)),
-        ['created_at', 'id'],
-        query,
-      ),
+    ({ query }) => {
+      let listed = residentRecords(db).where(inScope('unit_id', query));
+      if (query.q) listed = listed.where(matchesPerson(searched, query.q));
+      return newestFirst(listed, ['created_at', 'id'], query);
+    },
   );
 
   routes.get(
@@ -57,7 +106,6 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: residentShape },
       },
     },
-    ({ params }) =>
-      db.selectFrom('residents').selectAll().where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
+    ({ params }) => oneResident(db, params.id),
   );
 };

@@ -1,6 +1,6 @@
-import type { AlertType, Day } from '@concierge/rules';
+import type { AlertType } from '@concierge/rules';
 import type { ColumnType } from 'kysely';
-import type { Instant, Json } from '../../database/tables.ts';
+import type { Instant, Json, OptionalInstant } from '../../database/tables.ts';
 
 /** The details that both the provider and the resident can change. */
 export interface EditableDetails {
@@ -34,10 +34,8 @@ declare module '../../database/tables.ts' {
       push_token: string | null;
       /** A type that is missing is on. */
       alert_prefs: ColumnType<Partial<Record<AlertType, boolean>>, never, string>;
-      moved_in_on: Day;
-      /** The `moved_in_on` of this person's earlier stays. */
-      earlier_move_ins: Json<Day[]>;
-      moved_out: boolean;
+      /** Where the history of their open stay starts, and null with none. features/households keeps and reads it. */
+      history_from: OptionalInstant;
       created_at: Instant;
     };
   }

@@ -1,30 +1,25 @@
-// Who lives where, and what each of them may see. Features ask here, and never read a resident's dates themselves.
-import type { Day } from '@concierge/rules';
+// Who lives where, and what each of them may see. Features ask here, and never read stays themselves.
+import { type Day, dayOf } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { type DateRange, type dateRangeQuery, resolveRange } from '../../http/dateRange.ts';
-import { startOfDay } from '../../time/zones.ts';
 
 /** Keeps the `residents` who have not left. Someone whose move-in is still to come can already sign in. */
-export const hasAccess = sql<boolean>`not residents.moved_out`;
+export const hasAccess = sql<boolean>`(residents.history_from is not null)`;
 
 /** Keeps the `residents` who live in their unit now and may see what happened there at an instant, which is not ahead. */
 export const livesThereSince = (instant: Date | Expression<unknown>) =>
-  sql<boolean>`${hasAccess} and residents.moved_in_on <= (
-    select (${instant}::timestamptz at time zone time_zone)::date
-    from units join condominiums on condominiums.id = units.condominium_id where units.id = residents.unit_id
-  )`;
+  sql<boolean>`residents.history_from <= ${instant}`;
 
 /** What a query on `residents` selects for the functions below. */
-export const stayColumns = ['residents.moved_in_on'] as const;
+export const stayColumns = ['residents.history_from'] as const;
 
 /** The instant from which a resident may see the unit's past. */
-export const historyStart = ({ moved_in_on, time_zone }: CurrentResident) =>
-  startOfDay(moved_in_on, time_zone);
+export const historyStart = (resident: CurrentResident) => new Date(resident.history_from);
 
 /** The local day of `historyStart`, for telling people where their history begins. */
-export const firstDay = (resident: CurrentResident): Day => resident.moved_in_on;
+export const firstDay = (resident: CurrentResident): Day => dayOf(resident.history_from, resident.time_zone);
 
 /** Until then a resident can sign in, and sees nothing of the unit but what they registered themselves. */
 export const hasMovedIn = (resident: CurrentResident, now: Date) => historyStart(resident) <= now;
@@ -40,7 +35,20 @@ export function visibleRange(
   return range.start < since ? { ...range, start: since } : range;
 }
 
-/** Keeps the unit's `visitors` who can still get in, and the past ones of the resident's own time there. */
+/** Whether one of these resident records was in the household that a visitor or vehicle left with. */
+function leftWith(table: 'visitors' | 'vehicles', residentIds: Expression<unknown>) {
+  const row = sql.table(table);
+  return sql<boolean>`exists (
+    select from stays where stays.resident_id = any(${residentIds}) and stays.unit_id = ${row}.unit_id
+      and stays.left_at between ${row}.created_at and ${row}.household_left_at
+  )`;
+}
+
+/** What left with a household is hidden from all but its own members, who see it again if their move is undone. */
+const ofOwnHousehold = (table: 'visitors' | 'vehicles', resident: CurrentResident) =>
+  sql`(${sql.table(table)}.household_left_at is null or ${leftWith(table, sql`array[${resident.id}::uuid]`)})`;
+
+/** Keeps the unit's `visitors` who can still get in, and the past ones of the resident's own time and household. */
 export function visitorsSeenBy(resident: CurrentResident, now: Date) {
   const inUnit = sql`visitors.unit_id = ${resident.unit_id}`;
   if (!hasMovedIn(resident, now)) return sql<boolean>`${inUnit} and visitors.created_by = ${resident.id}`;
@@ -48,14 +56,50 @@ export function visitorsSeenBy(resident: CurrentResident, now: Date) {
   return sql<boolean>`${inUnit} and (
     (visitors.status <> 'cancelled' and visitors.valid_until > ${now})
     or visitors.created_by = ${resident.id}
-    or least(visitors.valid_until, visitors.cancelled_at - interval '24 hours' * visitors.host_left::int) > ${since}
-    or (select max(arrived_at) from visits where visits.visitor_id = visitors.id) >= ${since}
+    or (${ofOwnHousehold('visitors', resident)} and (
+      least(visitors.valid_until, visitors.cancelled_at) > ${since}
+      or (select max(arrived_at) from visits where visits.visitor_id = visitors.id) >= ${since}
+    ))
   )`;
 }
 
 /** Keeps the `vehicles` that the resident registered in the unit, and those of their household in their own time there. */
 export const vehiclesSeenBy = (resident: CurrentResident, now: Date) =>
   sql<boolean>`vehicles.unit_id = ${resident.unit_id} and (vehicles.created_by = ${resident.id} or (
-    ${hasMovedIn(resident, now)} and not vehicles.left_behind
+    ${hasMovedIn(resident, now)} and ${ofOwnHousehold('vehicles', resident)}
     and (vehicles.status = 'active' or vehicles.removal_requested_at >= ${historyStart(resident)})
   ))`;
+
+/** Keeps the `alerts` that the resident got in their present stay, and can still open. */
+export const alertsSeenBy = (resident: CurrentResident) =>
+  sql<boolean>`alerts.resident_id = ${resident.id} and alerts.unit_id = ${resident.unit_id}
+    and alerts.created_at >= ${historyStart(resident)} and not alerts.withdrawn`;
+
+const firstName = (table: string) => sql`lower(split_part(${sql.table(table)}.name, ' ', 1))`;
+
+/**
+ * The ids of this record and of the same person's past ones in the condominium, as a move through a roster leaves them.
+ * A document alone proves little, since offices type placeholders.
+ */
+const ownRecordIds = (resident: CurrentResident) =>
+  sql<string[]>`(${resident.id}::uuid || array(
+    select past.id from residents as own
+    join residents as past on past.document = own.document and past.history_from is null
+      and (past.email = own.email or past.phone = own.phone) and ${firstName('past')} = ${firstName('own')}
+    join units on units.id = past.unit_id and units.condominium_id = ${resident.condominium_id}
+    where own.id = ${resident.id}
+  ))`;
+
+/** Keeps the `occurrences` that this person opened in this condominium, from whichever unit. */
+export const occurrencesSeenBy = (resident: CurrentResident) =>
+  sql<boolean>`occurrences.resident_id = any(${ownRecordIds(resident)})
+    and (select condominium_id from units where units.id = occurrences.unit_id) = ${resident.condominium_id}`;
+
+/** Keeps the `photos` that this person sent. */
+export const photosSeenBy = (resident: CurrentResident) =>
+  sql<boolean>`photos.resident_id = any(${ownRecordIds(resident)})`;
+
+/** Keeps the `vehicles` that this person left in another unit of the condominium, and may bring to their present one. */
+export const vehiclesLeftBy = (resident: CurrentResident) =>
+  sql<boolean>`vehicles.condominium_id = ${resident.condominium_id} and vehicles.unit_id <> ${resident.unit_id}
+    and (vehicles.created_by = any(${ownRecordIds(resident)}) or ${leftWith('vehicles', ownRecordIds(resident))})`;

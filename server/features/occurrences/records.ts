@@ -7,6 +7,7 @@ import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
 import { tellStaff } from '../../realtime/events.ts';
 import { lockResident } from '../buildings/locks.ts';
+import { occurrencesSeenBy } from '../households/access.ts';
 import { type CleanPhoto, storePhotos } from '../photos/store.ts';
 
 export const allOccurrences = (db: Db) =>
@@ -16,7 +17,7 @@ export const allOccurrences = (db: Db) =>
     .select(sql<string | null>`replies -> -1 ->> 'body'`.as('reply'));
 
 export const occurrencesOf = (db: Db, resident: CurrentResident) =>
-  allOccurrences(db).where('resident_id', '=', resident.id).where('unit_id', '=', resident.unit_id);
+  allOccurrences(db).where(occurrencesSeenBy(resident));
 
 export const oneOccurrence = (among: ReturnType<typeof allOccurrences>, id: string) =>
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);

@@ -4,6 +4,7 @@ import type { Feature } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { idParams } from '../../http/shapes.ts';
+import { photosSeenBy } from '../households/access.ts';
 
 const response = {
   200: {
@@ -33,7 +34,7 @@ export const photos: Feature = {
         },
       },
       ({ params, resident }, reply) =>
-        sendPhoto(reply, photoById(db, params.id).where('resident_id', '=', resident.id)),
+        sendPhoto(reply, photoById(db, params.id).where(photosSeenBy(resident))),
     );
   },
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { type Day, dayOf, serialKey } from '@concierge/rules';
+import { type Day, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { reachedBy } from '../../http/guards.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { saveResidents } from '../buildings/saveResidents.ts';
+import { residentRecords } from '../households/records.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
 import { unitKey } from './cells.ts';
 import type { Roster } from './readRoster.ts';
@@ -44,19 +45,8 @@ async function loadUnits(tx: Db, { units }: Roster, { condominiumId, now }: Targ
 }
 
 async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
-  const stored = await tx
-    .selectFrom('residents')
+  const stored = await residentRecords(tx)
     .innerJoin('units', 'units.id', 'residents.unit_id')
-    .select([
-      'residents.id',
-      'unit_id',
-      'document',
-      'provided',
-      'moved_out',
-      'moved_in_on',
-      'earlier_move_ins',
-      'residents.created_at',
-    ])
     .where('condominium_id', '=', target.condominiumId)
     .orderBy('moved_out', 'desc')
     .execute();
@@ -66,15 +56,6 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     before: known.get(unitIdOf(row.unit) + row.document),
   }));
 
-  // A date meant for this month's newcomers must not replace the dates that everyone else was given.
-  const hasOwnDate = (resident?: (typeof stored)[number]) =>
-    resident && resident.moved_in_on !== dayOf(resident.created_at, target.timeZone);
-
-  // Someone listed under a new unit gets a new record, and their row may still hold the date of the old one.
-  const byDocument = Map.groupBy(stored, ({ document }) => document);
-  const otherMoveIns = (document: string) =>
-    (byDocument.get(document) ?? []).flatMap((stay) => [stay.moved_in_on, ...stay.earlier_move_ins]);
-
   // A blank cell, or a column that this file lacks, takes nothing away.
   const given = rows.map(({ before, unit, name, document, email, phone, moved_in_on }) => ({
     id: before?.id ?? randomUUID(),
@@ -83,10 +64,12 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     document,
     email: email ?? before?.provided.email ?? null,
     phone: phone ?? before?.provided.phone ?? null,
-    moved_in_on: moved_in_on ?? (hasOwnDate(before) ? undefined : target.movedInOn),
-    earlier_move_ins: before?.earlier_move_ins ?? otherMoveIns(document),
+    moved_in_on,
+    default_moved_in_on: target.movedInOn,
+    imported: true,
   }));
-  const written = await saveResidents(tx, given, target.timeZone, target.now);
+  const saved = await saveResidents(tx, given, target.timeZone, target.now);
+  const written = saved.filter(({ changed }) => changed).length;
 
   const added = rows.filter(({ before }) => !before);
   const listed = new Set(given.map(({ id }) => id));
@@ -94,11 +77,7 @@ async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (
     counts: tally(rows.length, added.length, written),
     undated: target.movedInOn ? [] : added.filter(({ moved_in_on }) => !moved_in_on),
     unreachable: rows.filter((_, index) => !given[index]?.email && !given[index]?.phone),
-    misdated: rows.filter(({ before }, index) =>
-      given[index]?.earlier_move_ins.some(
-        (day) => day === given[index]?.moved_in_on && day !== before?.moved_in_on,
-      ),
-    ),
+    misdated: rows.filter((_, index) => saved[index]?.refused_date === 'earlier_stay'),
     movedOut: rows.filter(({ before }) => before?.moved_out),
     unlisted: rows.length && stored.filter(({ id, moved_out }) => !moved_out && !listed.has(id)).length,
   };

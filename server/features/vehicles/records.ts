@@ -1,13 +1,13 @@
-import { plateKey, type vehicleSchema, type VehicleStatus } from '@concierge/rules';
+import { plateKey, type vehicleSchema, type VehicleStatus, type Wording } from '@concierge/rules';
 import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { lockName, violates } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
-import { tellStaff } from '../../realtime/events.ts';
+import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { lockResident } from '../buildings/locks.ts';
-import { vehiclesSeenBy } from '../households/access.ts';
+import { vehiclesLeftBy, vehiclesSeenBy } from '../households/access.ts';
 
 type Details = z.output<typeof vehicleSchema>;
 
@@ -19,13 +19,24 @@ export const vehiclesOf = (db: Db, resident: CurrentResident, now: Date) =>
 export const oneVehicle = (among: ReturnType<typeof allVehicles>, id: string) =>
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const duplicatePlate = (wording: Wording) =>
+  new ApiError(409, 'duplicate_plate', wording, { fields: { plate: wording } });
+
 function refuseDuplicate(error: unknown): never {
   if (!violates(error, 'vehicles_plate_unique')) throw error;
-  const wording = {
+  throw duplicatePlate({
     pt: 'Esta placa já está cadastrada no condomínio.',
     en: 'This plate is already registered in the condominium.',
-  };
-  throw new ApiError(409, 'duplicate_plate', wording, { fields: { plate: wording } });
+  });
+}
+
+async function announce(tx: Db, vehicles: { id: string; unit_id: string }[]) {
+  await tellStaff(tx, 'vehicles', ...vehicles);
+  await tellUnits(
+    tx,
+    ['vehicles'],
+    vehicles.map(({ unit_id }) => unit_id),
+  );
 }
 
 const notActive = () =>
@@ -40,28 +51,47 @@ async function lockPlates(tx: Db, resident: CurrentResident) {
   await lockName(tx, `plates ${resident.condominium_id}`);
 }
 
-/** Call it in a transaction. A repeat under the same id gives the first vehicle. */
+/**
+ * Call it in a transaction. Someone who has moved within the condominium brings their own vehicle along by adding it.
+ * A repeat under the same id gives the first vehicle.
+ */
 export async function addVehicle(tx: Db, resident: CurrentResident, id: string, given: Details, now: Date) {
   const { condominium_id, unit_id } = resident;
+  const plate_key = plateKey(given.plate);
   await lockPlates(tx, resident);
-  const added = await tx
-    .insertInto('vehicles')
-    .values({
-      ...given,
-      plate_key: plateKey(given.plate),
-      id,
-      condominium_id,
-      unit_id,
-      status: 'active',
-      created_at: now,
-      created_by: resident.id,
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .execute()
-    .catch(refuseDuplicate);
-  await tellStaff(tx, 'vehicles', ...added);
-  return oneVehicle(allVehicles(tx), id);
+  const repeated = await allVehicles(tx)
+    .where((row) => row.and({ unit_id }).and(row.or({ id, moved_by_request: id })))
+    .executeTakeFirst();
+  if (repeated) return repeated;
+
+  const withPlate = allVehicles(tx).where((row) => row.and({ condominium_id, plate_key }));
+  const leaving = withPlate.where('status', '=', 'removal_requested').where(vehiclesSeenBy(resident, now));
+  if (await leaving.executeTakeFirst())
+    throw duplicatePlate({
+      pt: 'Este veículo está aguardando remoção. Para mantê-lo, fale com a portaria.',
+      en: 'This vehicle is waiting to be removed. To keep it, talk to the concierge.',
+    });
+
+  const columns = { ...given, plate_key, unit_id, status: 'active' as const, created_by: resident.id };
+  const own = await withPlate
+    .where('status', '<>', 'removed')
+    .where(vehiclesLeftBy(resident))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  const write = own
+    ? tx
+        .updateTable('vehicles')
+        .set({ ...columns, removal_requested_at: null, household_left_at: null, moved_by_request: id })
+        .where('id', '=', own.id)
+        .returningAll()
+    : tx
+        .insertInto('vehicles')
+        .values({ ...columns, id, condominium_id, created_at: now })
+        .returningAll();
+  const vehicle = await write.executeTakeFirstOrThrow().catch(refuseDuplicate);
+  await announce(tx, [vehicle]);
+  if (own) await tellUnits(tx, ['vehicles'], [own.unit_id]);
+  return vehicle;
 }
 
 /** Call it in a transaction. */
@@ -81,7 +111,7 @@ export async function editVehicle(
     .returningAll()
     .executeTakeFirstOrThrow(notActive)
     .catch(refuseDuplicate);
-  await tellStaff(tx, 'vehicles', vehicle);
+  await announce(tx, [vehicle]);
   return vehicle;
 }
 
@@ -97,20 +127,17 @@ export async function moveVehicles(
     .set({
       status,
       ...(status === 'active'
-        ? { removal_requested_at: null, left_behind: false }
+        ? { removal_requested_at: null, household_left_at: null }
         : { removal_requested_at: sql`coalesce(removal_requested_at, ${now})` }),
     })
     .where('status', '<>', status)
     .where(matches)
-    .returning('id')
+    .returning(['id', 'unit_id'])
     .execute()
     .catch(refuseDuplicate);
-  await tellStaff(tx, 'vehicles', ...moved);
+  await announce(tx, moved);
 }
 
-/** Asks the operator to remove those of a unit's active vehicles that match. */
-export const requestRemoval = (
-  tx: Db,
-  which: { unit_id: string; id?: string; left_behind?: true },
-  now: Date,
-) => moveVehicles(tx, (row) => row.and({ ...which, status: 'active' }), 'removal_requested', now);
+/** Asks the operator to remove a vehicle, if it is active. */
+export const requestRemoval = (tx: Db, which: { id: string; unit_id: string }, now: Date) =>
+  moveVehicles(tx, (row) => row.and({ ...which, status: 'active' }), 'removal_requested', now);

@@ -1,5 +1,4 @@
 import type { VehicleStatus, VehicleType } from '@concierge/rules';
-import type { Generated } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
@@ -19,8 +18,10 @@ declare module '../../database/tables.ts' {
       removal_requested_at: OptionalInstant;
       created_at: Instant;
       created_by: string | null;
-      /** The household that it belonged to has left the unit. */
-      left_behind: Generated<boolean>;
+      /** When the household that it belonged to left the unit. */
+      household_left_at: OptionalInstant;
+      /** The id that it would have got as a new vehicle, from the request that moved it here from another unit. */
+      moved_by_request: string | null;
     };
   }
 }

@@ -21,8 +21,8 @@ declare module '../../database/tables.ts' {
       /** Up to an hour behind the clock. Read it through `statusAt`. */
       status: VisitorStatus;
       cancelled_at: OptionalInstant;
-      /** Cancelled by a move-out. */
-      host_left: Generated<boolean>;
+      /** When the household that it belonged to left the unit. */
+      household_left_at: OptionalInstant;
       person_id: string;
       person_name: string;
       /** The `searchKey` of `person_name`. */

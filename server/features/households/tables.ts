@@ -1,0 +1,26 @@
+import type { Day } from '@concierge/rules';
+import type { Generated } from 'kysely';
+import type { Instant, OptionalInstant } from '../../database/tables.ts';
+
+declare module '../../database/tables.ts' {
+  interface Tables {
+    /** One resident's time in one unit. A resident has at least one, and only the latest can be open. */
+    stays: {
+      /** Grows in the order of recording. */
+      id: Generated<number>;
+      resident_id: string;
+      /** Null for a past stay from release 1.0.0, which kept only its first day. */
+      unit_id: string | null;
+      moved_in_on: Day;
+      /** False while `moved_in_on` is only the day the resident was added, which a roster's default may replace. */
+      date_given: boolean;
+      /** It came from a roster. */
+      imported: boolean;
+      added_at: Instant;
+      /** When the departure was recorded. */
+      left_at: OptionalInstant;
+      /** The whole household left with this departure. */
+      handover: boolean;
+    };
+  }
+}
