@@ -23,8 +23,6 @@ declare module 'fastify' {
   }
 }
 
-export { holding as reachedBy } from '../features/signIn/people.ts';
-
 /** Sessions joined to the records they reach, a row for each. A past record, or having none, gives a row of nulls. */
 export const sessionRecords = (db: Db) =>
   db

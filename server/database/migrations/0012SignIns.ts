@@ -18,7 +18,7 @@ create index on session_residents (resident_id);
 insert into session_residents
 select session_id, resident_id from (
   select sessions.id as session_id, residents.id as resident_id,
-    rank() over (partition by sessions.id order by residents.moved_out) as place
+    rank() over (partition by sessions.id order by residents.history_from is null) as place
   from sessions join residents on residents.email = sessions.identifier or residents.phone = sessions.identifier
 ) as holders where place = 1;
 update sessions set shared = true where id in (

@@ -77,7 +77,10 @@ describe('a household that leaves', () => {
     expect(await column(api, '/visitors', 'name')).toEqual(['Movers', 'Plumber']);
     expect(await column(api, '/vehicles', 'plate')).toEqual(['NEW1234']);
     expect(await column(api, '/access-logs', 'person_name')).toEqual(['Cleaner']);
-    for (const path of [...[cleaner, nurse, oldGuest].map(({ id }) => `/visitors/${id}`), `/vehicles/${car.id}`])
+    for (const path of [
+      ...[cleaner, nurse, oldGuest].map(({ id }) => `/visitors/${id}`),
+      `/vehicles/${car.id}`,
+    ])
       expect((await api.get(path)).status, path).toBe(404);
     const inbox = await ok(api.get('/alerts'));
     expect(inbox.unread_count).toBe(2);
@@ -95,10 +98,14 @@ describe('a household that leaves', () => {
     await invite(resident, 'Late guest');
     await ok(server.addVehicle(partner, { plate: 'OLD5678' }));
     await moveOut(resident);
-    expect(await activeIn(unit)).toEqual({ visitors: ['Nurse', 'Old guest'], plates: ['OLD1233', 'OLD5678'] });
+    expect(await activeIn(unit)).toEqual({
+      visitors: ['Nurse', 'Old guest'],
+      plates: ['OLD1233', 'OLD5678'],
+    });
     await moveOut(partner);
     expect(await activeIn(unit)).toEqual({ visitors: [], plates: [] });
-    for (const list of ['/visitors', '/vehicles', '/alerts']) expect(await allItems(newcomer.api, list)).toEqual([]);
+    for (const list of ['/visitors', '/vehicles', '/alerts'])
+      expect(await allItems(newcomer.api, list)).toEqual([]);
   });
 
   test('cannot be let in again by new dates from the gate', async () => {
@@ -123,7 +130,9 @@ describe('a household that leaves', () => {
     const { unit, resident } = await settledHome();
     const leavers = [resident, await addPerson(unit, 'Bruno', '2015-01-01')];
     const units = [(await server.addHome()).unit, (await server.addHome()).unit];
-    await Promise.all(leavers.map(({ id }, n) => ok(provider.patch(`/residents/${id}`, { unit_id: units[n].id }))));
+    await Promise.all(
+      leavers.map(({ id }, n) => ok(provider.patch(`/residents/${id}`, { unit_id: units[n].id }))),
+    );
     expect(await activeIn(unit)).toEqual({ visitors: [], plates: [] });
   });
 });
@@ -172,15 +181,21 @@ describe('a handover within one day', () => {
       expect.soft(text, path).toContain('Afternoon');
       expect.soft(text, path).not.toContain('Morning');
     }
-    expect(await ok(api.get(`/visit-records/summary?${day}`))).toMatchObject({ visits: 1, history_from: '2026-03-23' });
-    expect((await ok(api.get(`/remotes/${remote.id}`))).history.readings).toMatchObject([{ battery_pct: 60 }]);
+    expect(await ok(api.get(`/visit-records/summary?${day}`))).toMatchObject({
+      visits: 1,
+      history_from: '2026-03-23',
+    });
+    expect((await ok(api.get(`/remotes/${remote.id}`))).history.readings).toMatchObject([
+      { battery_pct: 60 },
+    ]);
     expect(JSON.stringify(await allItems(api, '/alerts'))).not.toContain('Morning');
   });
 
   test("alerts nobody of the morning's package, and takes back an alert that came too soon", async () => {
     const { unit, resident } = await homeWithGate(server);
     const { api } = await addPerson(unit, 'Nina', null);
-    const logMorningPackage = () => server.put('packages', { unit_id: unit.id, received_at: '2026-03-20T08:00' });
+    const logMorningPackage = () =>
+      server.put('packages', { unit_id: unit.id, received_at: '2026-03-20T08:00' });
     await logMorningPackage();
     expect(await allItems(api, '/alerts')).toHaveLength(1);
     await moveOut(resident);
@@ -203,10 +218,16 @@ describe('one of two residents who leaves', () => {
     const { unit, resident, scan, codes, cleaner } = await settledHome();
     const partner = await addPerson(unit, 'Bruno', since);
     const teacher = await invite(partner, 'Teacher');
-    const [shownToLeaver, shownToPartner] = [await codeFor(resident, teacher), await codeFor(partner, teacher)];
+    const [shownToLeaver, shownToPartner] = [
+      await codeFor(resident, teacher),
+      await codeFor(partner, teacher),
+    ];
     await moveOut(resident);
 
-    expect(await activeIn(unit)).toEqual({ visitors: ['Nurse', 'Old guest', 'Teacher'], plates: ['OLD1233'] });
+    expect(await activeIn(unit)).toEqual({
+      visitors: ['Nurse', 'Old guest', 'Teacher'],
+      plates: ['OLD1233'],
+    });
     for (const code of [...codes, shownToLeaver]) expect(await scan(code)).toMatchObject({ valid: false });
     expect(await scan(shownToPartner)).toMatchObject({ valid: true });
     expect(await ok(partner.api.get(`/visitors/${cleaner.id}`))).toMatchObject({ status: 'cancelled' });
@@ -246,7 +267,11 @@ test("a departure closes the leaver's socket, and tells the open apps of those w
 test('loading old records raises no alerts', async () => {
   const { condominium, unit, api, addVisitor } = await homeWithGate(server);
   await addVisitor({ valid_until: '2026-03-19T00:00' });
-  await server.put('packages', { unit_id: unit.id, received_at: '2026-03-18T10:00', picked_up_at: '2026-03-18T19:00' });
+  await server.put('packages', {
+    unit_id: unit.id,
+    received_at: '2026-03-18T10:00',
+    picked_up_at: '2026-03-18T19:00',
+  });
   const message = { sender_role: 'manager', subject: 'Água', body: 'Sem água.', sent_at: '2026-03-13T11:00' };
   await server.put('messages', { condominium_id: condominium.id, ...message });
   expect(await allItems(api, '/alerts')).toEqual([]);

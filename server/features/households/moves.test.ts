@@ -7,7 +7,12 @@ const { provider } = server;
 
 const photo = await picture(40, 40).jpeg().toBuffer();
 const complain = (api) =>
-  ok(api.post('/occurrences', formOf({ type: 'complaint', subject: 'Vazamento', body: 'Há água na vaga.', photos: [photo] })));
+  ok(
+    api.post(
+      '/occurrences',
+      formOf({ type: 'complaint', subject: 'Vazamento', body: 'Há água na vaga.', photos: [photo] }),
+    ),
+  );
 const car = { plate: 'ABC1C34', make: 'Fiat', model: 'Argo', color: 'Prata', type: 'car' };
 const patch = ({ id }, changes) => ok(provider.patch(`/residents/${id}`, changes));
 const load = ({ id }, rows, options?) =>
@@ -52,7 +57,7 @@ describe.each([
     expect((await api.post('/vehicles', car)).body.code).toBe('duplicate_plate');
   });
 
-  test("cannot take the car of the partner who stays", async () => {
+  test('cannot take the car of the partner who stays', async () => {
     const { api } = await moved(async ({ unit }) =>
       ok((await server.addResident(unit, { document: '22233344455' })).api.post('/vehicles', car)),
     );

@@ -23,7 +23,10 @@ function addHouseholds({ units, residents, visitors, vehicles }) {
   addResident('rui', shared, '2028-06-01', { earlier_move_ins: ['2012-02-02'] });
   addResident('ivo', fresh, '2030-03-10');
 
-  for (const [serial, [unit_id, host]] of [[handedOver, 'olga'], [shared, 'lia']].entries())
+  for (const [serial, [unit_id, host]] of [
+    [handedOver, 'olga'],
+    [shared, 'lia'],
+  ].entries())
     visitors.push({
       ...visitors[0],
       ...{ id: randomUUID(), serial: 900 + serial, unit_id, created_by: ids[host], name: `Guest of ${host}` },
@@ -31,7 +34,13 @@ function addHouseholds({ units, residents, visitors, vehicles }) {
     });
   vehicles.push({
     ...vehicles[0],
-    ...{ id: randomUUID(), unit_id: handedOver, created_by: ids.olga, plate: 'OLD1A23', plate_key: 'OLD1A23' },
+    ...{
+      id: randomUUID(),
+      unit_id: handedOver,
+      created_by: ids.olga,
+      plate: 'OLD1A23',
+      plate_key: 'OLD1A23',
+    },
     ...{ status: 'removal_requested', removal_requested_at: noon, left_behind: true },
   });
 }
@@ -44,7 +53,11 @@ const signIn = async (name) => server.callerFor(await server.signIn(`${name}@exa
 
 test('1.0.0: residents keep their dates and their move-outs', async () => {
   const stored = (name) => ok(provider.get(`/residents/${ids[name]}`));
-  expect(await stored('olga')).toMatchObject({ unit_id: handedOver, moved_in_on: '2020-01-01', moved_out: true });
+  expect(await stored('olga')).toMatchObject({
+    unit_id: handedOver,
+    moved_in_on: '2020-01-01',
+    moved_out: true,
+  });
   expect(await stored('rui')).toMatchObject({ unit_id: shared, moved_in_on: '2028-06-01', moved_out: false });
   expect((await ok((await signIn('rui')).get('/visit-records/summary'))).history_from).toBe('2028-06-01');
 });

@@ -3,11 +3,11 @@ import { type Day, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { reachedBy } from '../../http/guards.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { saveResidents } from '../buildings/saveResidents.ts';
 import { residentRecords } from '../households/records.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
+import { holding } from '../signIn/people.ts';
 import { unitKey } from './cells.ts';
 import type { Roster } from './readRoster.ts';
 
@@ -113,7 +113,7 @@ async function sharedIdentifiers(tx: Db, condominiumId: string) {
     select identifier,
       string_agg(distinct label || case when condominium_id = ${condominiumId} then '' else ' (' || condominiums.name || ')' end, ', ') as units
     from repeated
-    cross join lateral (select unit_id from residents where ${reachedBy(sql.ref('identifier'))} offset 0) as residents
+    cross join lateral (select unit_id from residents where ${holding(sql.ref('identifier'))} offset 0) as residents
     join units on units.id = residents.unit_id
     join condominiums on condominiums.id = units.condominium_id
     group by identifier
