@@ -47,6 +47,8 @@ export function explainIssue(issue: z.core.$ZodIssue): Wording {
       if (issue.origin !== 'string') return { pt: `O máximo é ${most}.`, en: `The maximum is ${most}.` };
       return { pt: `Use no máximo ${most} caracteres.`, en: `Use at most ${most} characters.` };
     }
+    case 'unrecognized_keys':
+      return { pt: 'Este campo não existe.', en: 'There is no such field.' };
     default:
       return unreadable;
   }
@@ -55,6 +57,10 @@ export function explainIssue(issue: z.core.$ZodIssue): Wording {
 /** The first problem of each field, keyed by the field's path. */
 export function explainFields(issues: readonly z.core.$ZodIssue[]): Record<string, Wording> {
   const fields: Record<string, Wording> = {};
-  for (const issue of issues) fields[issue.path.join('.') || 'body'] ??= explainIssue(issue);
+  for (const issue of issues) {
+    const paths =
+      issue.code === 'unrecognized_keys' ? issue.keys.map((key) => [...issue.path, key]) : [issue.path];
+    for (const path of paths) fields[path.join('.') || 'body'] ??= explainIssue(issue);
+  }
   return fields;
 }

@@ -5,10 +5,11 @@ export const nameSearchField = line(120, 0)
   .optional()
   .describe('Words of a name, in any case, with or without accents');
 
-/** Whether a name, stored as its `searchKey`, holds every word that was typed. */
+/** Whether a name, stored as its `searchKey`, holds every word that was typed. Apostrophes do not count. */
 export function hasWords(key: Expression<unknown>, typed: string) {
   const patterns = searchKey(typed)
+    .replaceAll("'", '')
     .split(' ')
     .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql<boolean>`${key} like all (${patterns}::text[])`;
+  return sql<boolean>`replace(${key}, '''', '') like all (${patterns}::text[])`;
 }

@@ -36,6 +36,7 @@ describe('PATCH', () => {
   test('refuses a misspelt field, a bad value, an unknown unit and an unknown resident', async () => {
     const { before, patch } = await resident();
     for (const changes of [
+      { move_out: true },
       { moved_out: 'yes' },
       { name: null },
       { unit_id: randomUUID() },
@@ -70,7 +71,7 @@ describe('the search for a resident', async () => {
     );
 
   test.each([
-    ...['joao', 'ÁVILA joão', 'davila', ' JD@Example.com ', 'jd@'],
+    ...['joao', 'ÁVILA joão', 'davila', "d'avila", ' JD@Example.com ', 'jd@'],
     ...['012.345.678-90', '01234567890', '1234567890'],
     ...['(55) 99876-5432', '+55 55 99876 5432', '55 9876-5432', '99876-5432', '5432'],
   ])('finds a past resident by %j', async (q) => expect(await found(q)).toEqual([joao.name]));
