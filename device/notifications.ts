@@ -1,5 +1,5 @@
 import * as System from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { NotificationPermission, Notifications } from './types';
 
 const channelId = 'alerts';
@@ -13,8 +13,18 @@ System.setNotificationHandler({
   }),
 });
 
+/** Android still reports the permission as granted when the resident blocks the channel. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await System.getNotificationChannelAsync(channelId);
+  return channel?.importance === System.AndroidImportance.NONE;
+}
+
 /** On Android `granted` can stay true while notifications are switched off; the status covers both. */
-function permissionOf({ status }: System.NotificationPermissionsStatus): NotificationPermission {
+async function permissionOf({
+  status,
+}: System.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (await isChannelBlocked()) return 'denied';
   return status === 'undetermined' ? 'unasked' : status;
 }
 

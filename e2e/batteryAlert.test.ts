@@ -99,6 +99,74 @@ test('flag-only and never-heard remotes show no percentage', async ({
   await expect(page.getByRole('main')).toContainText('Last seenNever');
 });
 
+test('Home and an open remote follow the gate: 15%, 100%, then 10%', async ({
+  page,
+  secondDevice,
+  server,
+  home,
+  openApp,
+  report,
+}) => {
+  const remote = await server.addRemote(home.unit, { label: 'Car', battery_type: 'CR2032' });
+  await openLive(page, () => openApp(home.resident));
+  await openLive(secondDevice, () => openApp(home.resident, links.remote(remote.id), secondDevice));
+  const detail = secondDevice.getByRole('main');
+  for (const [level, onHome, inDetail] of [
+    [15, 'Car: 15%A remote needs a new battery', '15%Battery low'],
+    [100, '1 remote · battery OK', '100%Battery OK'],
+    [10, 'Car: 10%A remote needs a new battery', '10%Battery low'],
+  ]) {
+    await report(remote, level);
+    await expect(button(page, 'Gate remotes')).toContainText(onHome);
+    await expect(detail).toContainText(inDetail);
+  }
+  await expect(detail).toContainText('Battery typeCR2032');
+  await expect(detail).toContainText('Battery replacedNot recorded');
+  await expect(alerts(page)).toContainText('Replace the battery (CR2032)');
+
+  await tab(page, 'Profile').click();
+  await expect(page.getByRole('switch', { name: /^Low remote battery/ })).toContainText(
+    `If unread for 30 minutes, also e-mailed to ${home.resident.email}`,
+  );
+});
+
+test('a silent remote is never called good, not even by a copy saved before it fell silent', async ({
+  page,
+  server,
+  home,
+  openApp,
+  network,
+  report,
+}) => {
+  const now = Date.parse('2026-03-11T15:00:00Z');
+  for (const [label, daysAgo, level] of [
+    ['Spare', 34, 21],
+    ['Car', 10, 80],
+  ]) {
+    server.clock.set(now - daysAgo * dayMs);
+    await report(await server.addRemote(home.unit, { label }), level);
+  }
+  server.clock.set(now);
+  await page.clock.setSystemTime(now);
+  await openApp(home.resident);
+  await expect(button(page, 'Gate remotes')).toContainText(
+    'Spare: No signal since 5 FebPress it at the gate',
+  );
+  await button(page, 'Gate remotes').click();
+  await expect(button(page, /^Spare/)).toContainText('Last reading: 21%No signal since 5 Feb');
+  await expect(button(page, /^Car/)).toContainText('Battery OK · 80%');
+  await button(page, /^Spare/).click();
+  await expect(page.getByRole('main')).toContainText('No signal since 5 FebPress it at the gate');
+  await expectAccessible(page);
+
+  await expectSaved(page, '"/remotes"');
+  await network.cut();
+  await page.clock.setSystemTime(now + 5 * dayMs);
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Gate remotes')).toContainText('Car: No signal since 1 Mar');
+});
+
 test('alerts raised while cut off arrive on reconnecting, with no gap and no double', async ({
   page,
   home,

@@ -21,9 +21,13 @@ export const strings = defineStrings('profile', {
     },
     notifications: {
       title: 'Notify me about',
-      note: 'A type that is off makes no notification. Its alerts still reach your inbox.',
+      note: 'A type that is off makes no notification or message. Its alerts still reach your inbox.',
       visitor_registered: 'New visitors',
       remote_battery_low: 'Low remote battery',
+      unread: {
+        email: 'If unread for {{minutes}} minutes, also e-mailed to {{to}}',
+        sms: 'If unread for {{minutes}} minutes, also texted to {{to}}',
+      },
       package_arrived: 'Packages',
       plate_rotation: 'Plate rotation',
       message: 'Messages',
@@ -53,7 +57,11 @@ export const strings = defineStrings('profile', {
     },
     notifications: {
       title: 'Quero ser notificado sobre',
-      note: 'Um tipo desligado não gera notificação, mas continua aparecendo em Avisos.',
+      note: 'Um tipo desligado não gera notificação nem mensagem, mas continua aparecendo em Avisos.',
+      unread: {
+        email: 'Se não for lido em {{minutes}} minutos, vai também por e-mail para {{to}}',
+        sms: 'Se não for lido em {{minutes}} minutos, vai também por SMS para {{to}}',
+      },
       visitor_registered: 'Novos visitantes',
       remote_battery_low: 'Bateria fraca do controle',
       package_arrived: 'Encomendas',

@@ -1,4 +1,4 @@
-import { dayMs } from '@concierge/rules';
+import { silentAfterMs } from '@concierge/rules';
 
 export interface Reading {
   at: string;
@@ -19,9 +19,6 @@ export interface Point {
   y: number;
   reading: Reading;
 }
-
-/** The line stops across a longer silence, since nothing is known of it. */
-const longestGapMs = 14 * dayMs;
 
 /** Where everything on the battery chart goes, in points from its top left corner. */
 export function layOutChart(history: History, width: number) {
@@ -49,7 +46,8 @@ export function layOutChart(history: History, width: number) {
   for (const point of points.filter(({ reading }) => reading.battery_pct !== null)) {
     const run = runs.at(-1);
     const last = run?.at(-1);
-    if (run && last && Date.parse(point.reading.at) - Date.parse(last.reading.at) <= longestGapMs)
+    // The line stops across a long silence, since nothing is known of it.
+    if (run && last && Date.parse(point.reading.at) - Date.parse(last.reading.at) <= silentAfterMs)
       run.push(point);
     else runs.push([point]);
   }

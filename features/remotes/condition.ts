@@ -1,23 +1,38 @@
 import type { Remote } from '@concierge/client';
+import { silentAfterMs } from '@concierge/rules';
 import type { ColorName, Tone } from '@concierge/theme';
-import type { IconDefinition } from '@concierge/ui';
+import { type IconDefinition, useNow } from '@concierge/ui';
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBatteryFull } from '@fortawesome/free-solid-svg-icons/faBatteryFull';
 import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQuarter';
 import { faQuestion } from '@fortawesome/free-solid-svg-icons/faQuestion';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 
 const conditions = {
   low: { name: 'low', tone: 'warning', paint: 'battery', icon: faBatteryQuarter },
+  silent: { name: 'silent', tone: 'warning', paint: 'muted', icon: faTriangleExclamation },
   ok: { name: 'ok', tone: 'good', paint: 'good', icon: faBatteryFull },
   unheard: { name: 'unheard', tone: 'muted', paint: 'muted', icon: faQuestion },
   retired: { name: 'retired', tone: 'muted', paint: 'muted', icon: faBan },
 } as const satisfies Record<string, { name: string; tone: Tone; paint: ColorName; icon: IconDefinition }>;
 
-/** How a remote is doing, and what says so: `tone` colours its words and icon, `paint` its gauge. */
-export function conditionOf({ retired, last_seen, low }: Remote) {
+function conditionOf({ retired, condition, last_seen }: Remote, now: number) {
   if (retired) return conditions.retired;
-  if (!last_seen) return conditions.unheard;
-  return low ? conditions.low : conditions.ok;
+  // A copy saved for offline use can be weeks old.
+  const fellSilent = condition === 'ok' && now - Date.parse(last_seen ?? '') > silentAfterMs;
+  return conditions[fellSilent ? 'silent' : condition];
 }
 
-export const needsBattery = (remote: Remote) => conditionOf(remote).name === 'low';
+/**
+ * Tells how a remote is doing, and what says so: `tone` colours its words and icon, `paint` its gauge, and `pct` is the
+ * level to show. A silent remote has none, since its last may be far off by now.
+ */
+export function useConditionOf() {
+  const now = useNow();
+  return (remote: Remote) => {
+    const condition = conditionOf(remote, now);
+    return { ...condition, pct: condition.name === 'silent' ? null : remote.battery_pct };
+  };
+}
+
+export const needsBattery = ({ low, retired }: Remote) => low && !retired;

@@ -9,6 +9,7 @@ export function resetPhone() {
     /** What the system reports, and what the resident answers when asked. */
     permission: 'undetermined',
     answer: 'granted',
+    channelBlocked: false,
     /** Every notification ever shown, and those still in the tray. */
     notified: [],
     tray: [],

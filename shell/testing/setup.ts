@@ -55,7 +55,8 @@ jest.mock('expo-notifications', () => {
     canAskAgain: mockPhone.permission === 'undetermined',
   });
   return {
-    AndroidImportance: {},
+    AndroidImportance: { NONE: 2, HIGH: 6 },
+    getNotificationChannelAsync: async () => ({ importance: mockPhone.channelBlocked ? 2 : 6 }),
     setNotificationHandler() {},
     setNotificationChannelAsync: async () => {},
     getPermissionsAsync: permission,

@@ -1,12 +1,11 @@
 import type { Remote } from '@concierge/client';
-import { useStrings } from '@concierge/i18n';
 import { lowBatteryPct } from '@concierge/rules';
 import { useColors } from '@concierge/theme';
 import { Column, Icon, Text } from '@concierge/ui';
 import { StyleSheet } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { conditionOf } from '../condition';
-import { strings } from '../strings';
+import { useConditionOf } from '../condition';
+import { useRemoteWords } from '../useRemoteWords';
 
 const size = 116;
 const stroke = 11;
@@ -25,17 +24,16 @@ function arcTo(pct: number): string {
 
 /** A dial notched at the limit. Without a percentage it stays empty, and holds the condition's icon. */
 export function BatteryGauge({ remote }: { remote: Remote }) {
-  const t = useStrings(strings);
+  const { t, stateOf } = useRemoteWords();
   const colors = useColors();
-  const { name, tone, paint, icon } = conditionOf(remote);
-  const pct = remote.battery_pct;
+  const { tone, paint, icon, pct } = useConditionOf()(remote);
   const arc = { fill: 'none', strokeWidth: stroke, strokeLinecap: 'round' } as const;
   const [inner, outer] = [onDial(lowBatteryPct, ring - stroke), onDial(lowBatteryPct, ring + stroke)];
   return (
     <Column
       accessible
       role="img"
-      aria-label={`${t('gauge')}: ${pct === null ? t(`state.${name}`) : `${pct}%`}`}
+      aria-label={`${t('gauge')}: ${pct === null ? stateOf(remote) : `${pct}%`}`}
       width={size}
       height={size}
       marginBottom={-12}

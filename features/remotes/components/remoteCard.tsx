@@ -2,18 +2,18 @@ import type { Remote } from '@concierge/client';
 import { links } from '@concierge/rules';
 import { AgendaCard, Column, IconBadge, Row, StatusWord } from '@concierge/ui';
 import { router } from 'expo-router';
-import { conditionOf } from '../condition';
+import { useConditionOf } from '../condition';
 import { useRemoteWords } from '../useRemoteWords';
 
 export function RemoteCard({ remote }: { remote: Remote }) {
-  const { t, when, nameOf } = useRemoteWords();
-  const { name, tone, paint, icon } = conditionOf(remote);
-  const { battery_pct: pct, last_seen } = remote;
-  const state = t(`state.${name}`);
+  const { t, when, nameOf, levelOf, stateOf } = useRemoteWords();
+  const { name, tone, paint, icon, pct } = useConditionOf()(remote);
+  const state = stateOf(remote);
+  const seen = remote.last_seen ? t('seen', { when: when(remote.last_seen) }) : undefined;
   return (
     <AgendaCard
       title={nameOf(remote)}
-      detail={last_seen ? t('seen', { when: when(last_seen) }) : undefined}
+      detail={name === 'silent' ? t('lastLevel', { level: levelOf(remote) }) : seen}
       leading={<IconBadge icon={icon} tone={tone} />}
       onPress={() => router.push(links.remote(remote.id))}
     >

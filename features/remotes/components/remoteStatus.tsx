@@ -1,20 +1,19 @@
 import type { Remote, RemoteDetail } from '@concierge/client';
-import { useStrings } from '@concierge/i18n';
 import { daysBetween } from '@concierge/rules';
-import { BlockRow, Column, Group, Text, useDates, useTextRoom } from '@concierge/ui';
-import { conditionOf } from '../condition';
-import { strings } from '../strings';
+import { BlockRow, Column, Group, Text, useDates, useTextRoom, ValueRow } from '@concierge/ui';
+import { useConditionOf } from '../condition';
 import { useAlertRows } from '../useAlertRows';
+import { useRemoteWords } from '../useRemoteWords';
 import { BatteryGauge } from './batteryGauge';
 
 /** After this long without a reading, the level on show may be out of date. */
-const silentDays = 7;
+const staleAfterDays = 7;
 
 /** The level, what it means, what to do about it and, while it is low, when the resident is told. */
 export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
-  const t = useStrings(strings);
+  const { t, levelOf, stateOf } = useRemoteWords();
   const dates = useDates();
-  const { name, tone } = conditionOf(remote);
+  const { name, tone } = useConditionOf()(remote);
   const stacked = useTextRoom() < 350;
   const textAlign = stacked ? 'center' : 'left';
   const alertRows = useAlertRows(remote);
@@ -22,7 +21,7 @@ export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
   const silence = remote.last_seen ? daysBetween(dates.dayOf(remote.last_seen), dates.today) : 0;
   const notes = [
     heard && remote.battery_pct === null && t('advice.flagOnly'),
-    heard && silence > silentDays && t('advice.silent', { count: silence }),
+    heard && silence > staleAfterDays && t('advice.stale', { count: silence }),
   ];
   return (
     <Group note={notes.filter(Boolean).join(' ')}>
@@ -35,7 +34,7 @@ export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
           <BatteryGauge remote={remote} />
           <Column flexShrink={1} gap="tight">
             <Text kind="heading" color={tone} textAlign={textAlign} maxFontSizeMultiplier={1.7}>
-              {t(`state.${name}`)}
+              {stateOf(remote)}
             </Text>
             <Text kind="detail" textAlign={textAlign}>
               {t(`advice.${name}`)}
@@ -43,6 +42,8 @@ export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
           </Column>
         </Column>
       </BlockRow>
+      {name === 'silent' && <ValueRow label={t('facts.lastLevel')} value={levelOf(remote)} />}
+      {!!remote.battery_type && <ValueRow label={t('facts.batteryType')} value={remote.battery_type} />}
       {name === 'low' && alertRows}
     </Group>
   );
