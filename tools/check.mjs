@@ -11,6 +11,7 @@ const generated = [{ name: 'generated', folder: '.', command: 'node tools/genera
 /** Each of these keeps about one core busy, so they run side by side. */
 const light = [
   { name: 'lint', folder: '.', command: 'eslint --max-warnings 0 .' },
+  { name: 'lint-rules', folder: 'tools', command: 'node --test eslint.test.mjs' },
   { name: 'types', folder: '.', command: 'tsc -p . && tsc -p server && tsc -p bench' },
   { name: 'install', folder: 'tools', command: 'node --test install.test.mjs' },
   { name: 'prebuild', folder: 'tools', command: 'node --no-warnings --test prebuild.test.mjs' },

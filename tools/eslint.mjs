@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
+import { hermesRules } from './hermes.mjs';
 
 /** Each package, and the packages of ours that it may import. */
 const layers = {
@@ -54,6 +55,8 @@ export default [
       'import/export': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // Without `disableScc` the rule first maps every library's imports, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
   {
@@ -61,6 +64,11 @@ export default [
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   { files: ['**/*.mjs'], languageOptions: { ecmaVersion: 'latest' } },
+  {
+    files: Object.keys(layers).flatMap((name) => (name === 'server' ? [] : `${name}/**/*.{ts,tsx}`)),
+    ignores: ['**/*.test.*', '**/*.web.*', 'shell/{testing,plugins}/**'],
+    rules: hermesRules,
+  },
   { files: ['e2e/harness/**'], rules: { 'no-empty-pattern': 'off' } },
   ...Object.entries(layers).map(([name, allowed]) => ({
     files: [`${name}/**`],
