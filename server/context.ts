@@ -24,6 +24,10 @@ export interface Context {
   batteryMessages: readonly MessageChannel[];
   heavyWork: HeavyWork;
   providerKey: string;
+  /** The provider's privacy policy, for the web app to link to. */
+  privacyUrl?: string;
+  /** A store reviewer's sign-in, which reaches only a sample condominium. */
+  reviewer?: { identifier: string; code: string };
   backUp: Database['backUp'];
 }
 

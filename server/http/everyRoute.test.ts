@@ -27,12 +27,12 @@ const shared = async (path, id) =>
   path.startsWith('/incident-reports') ||
   (path.startsWith('/messages') && (await ana.get(`/messages/${id}`)).body.unit_id === null);
 
-test('only health and sign-in are open to anyone', () => {
+test('only health, the privacy policy and sign-in are open to anyone', () => {
   expect(
     ofAudience('anyone')
       .map(([name]) => name)
       .sort(),
-  ).toEqual(['GET /health', 'POST /auth/code', 'POST /auth/verify']);
+  ).toEqual(['GET /health', 'GET /privacy-policy', 'POST /auth/code', 'POST /auth/verify']);
   expect(
     ofAudience('account')
       .map(([name]) => name)

@@ -10,6 +10,20 @@ import { accountShape, loadAccount } from './records.ts';
 import { signOutOthersRoute, signOutResidentRoute } from './signOut.ts';
 
 export const account: Feature = {
+  anyone(routes, context) {
+    routes.get(
+      '/privacy-policy',
+      {
+        schema: {
+          operationId: 'getPrivacyPolicy',
+          summary: "The address of the provider's privacy policy, when one is set",
+          response: { 200: z.object({ url: z.string().nullable() }) },
+        },
+      },
+      () => ({ url: context.privacyUrl ?? null }),
+    );
+  },
+
   account(routes, { db }) {
     routes.get(
       '/me',
