@@ -73,6 +73,7 @@ catalog:
   expo-image: 58.0.19
   expo-image-manipulator: 58.0.16
   expo-image-picker: 58.0.10
+  expo-keep-awake: 58.0.4
   expo-linking: 58.0.18
   expo-localization: 58.0.5
   expo-location: 58.0.24

@@ -4,6 +4,7 @@ export * from './connection';
 export * from './dial';
 export * from './foreground';
 export * from './haptics';
+export * from './keepAwake';
 export * from './language';
 export * from './location';
 export * from './notifications';

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { onBackground } from './foreground';
+import { type Fix, watchFixes } from './locationFixes';
 
 export interface Place {
   lat: number;
@@ -21,26 +22,40 @@ export const locationPermission = () => permissionOf(Location.getForegroundPermi
 /** Shows the system's question, for use while the app is open only. */
 export const askForLocation = () => permissionOf(Location.requestForegroundPermissionsAsync());
 
-/** The best position that can be had in the time given. It never asks the resident anything, and never fails. */
-export function findPlace(waitMs: number): Promise<Place | undefined> {
-  return new Promise((resolve) => {
-    let best: Location.LocationObject | null = null;
-    const finish = () => {
+export interface PlaceTracker {
+  /** The newest fix, or else a recent position that the phone already had. */
+  latest(): Place | undefined;
+  /** Waits this long at most for a first fix. */
+  waitForFix(waitMs: number): Promise<void>;
+  stop(): void;
+}
+
+/** Follows the phone's position until it is stopped. It never asks the resident anything, and never fails. */
+export function trackPlace(): PlaceTracker {
+  let best: Fix | undefined;
+  let endWait: () => void;
+  const fixedOrFailed = new Promise<void>((resolve) => (endWait = resolve));
+
+  async function watch() {
+    if ((await locationPermission()) !== 'granted') return endWait();
+    best = (await Location.getLastKnownPositionAsync({ maxAge: recentMs }))?.coords;
+    return watchFixes((fix) => {
+      best = fix;
+      endWait();
+    });
+  }
+  const watching = watch().catch(() => endWait());
+
+  return {
+    latest: () => best && { lat: best.latitude, lng: best.longitude },
+    async waitForFix(waitMs) {
+      const timer = setTimeout(endWait, waitMs);
+      // A phone that is locked and pocketed would otherwise hold the alarm until it is opened again.
+      const stopListening = onBackground(endWait);
+      await fixedOrFailed;
       clearTimeout(timer);
-      stopWatching();
-      resolve(best ? { lat: best.coords.latitude, lng: best.coords.longitude } : undefined);
-    };
-    const timer = setTimeout(finish, waitMs);
-    // A phone that is locked and pocketed would otherwise hold the alarm until it is opened again.
-    const stopWatching = onBackground(finish);
-    const look = async () => {
-      if ((await locationPermission()) !== 'granted') return;
-      best = await Location.getLastKnownPositionAsync({ maxAge: recentMs });
-      best = await Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.High,
-        mayShowUserSettingsDialog: false,
-      });
-    };
-    look().then(finish, finish);
-  });
+      stopListening();
+    },
+    stop: () => void watching.then((subscription) => subscription?.remove()),
+  };
 }

@@ -1,8 +1,9 @@
-import { links } from '@concierge/rules';
+import { hourMs, links } from '@concierge/rules';
 import { allItems } from '@concierge/server/testing';
 import { button, expect, expectAccessible, expectSaved, ok, shown, test } from './harness/index.ts';
 
 const sent = 'Alert sent, operator notified';
+const unanswered = 'No operator has answered';
 const noConnection = 'No connection; call the concierge';
 const dialButton = (page) => button(page, 'Call the concierge');
 const alarmsOf = ({ api }) => allItems(api, '/panic');
@@ -56,7 +57,7 @@ test('acceptance 8: offline, holding Panic shows "call the concierge" and the di
   });
 });
 
-test('an alarm carries the place, follows the operator live, and is found again after a restart', async ({
+test('an alarm carries the place, says when nobody answers, follows the operator live, and outlives a restart', async ({
   page,
   context,
   server,
@@ -74,8 +75,13 @@ test('an alarm carries the place, follows the operator live, and is found again 
   const [alarm] = await alarmsOf(home);
   expect(alarm).toMatchObject({ lat: -23.5614, lng: -46.6559 });
 
+  await page.clock.fastForward(30_000);
+  await expect(shown(page, unanswered)).toBeVisible();
+  await expect(shown(page, sent)).toHaveCount(0);
+  await expectAccessible(page);
+
   await page.reload();
-  await expect(shown(page, sent)).toBeVisible();
+  await expect(shown(page, unanswered)).toBeVisible();
   await advance(server, alarm, 'acknowledged');
   await expect(shown(page, 'The operator has seen your alert')).toBeVisible();
   await expect(dialButton(page)).toHaveCount(0);
@@ -113,12 +119,36 @@ test('a receiver that never answers does not hold the alarm back, and holding is
   openApp,
 }) => {
   await context.grantPermissions(['geolocation']);
-  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await page.addInitScript(() => (navigator.geolocation.watchPosition = () => {}));
   await openApp(home.resident, links.panic);
   await button(page, 'Send without holding').press('Enter');
   await button(page, 'Send alert').click();
   await expect(shown(page, sent)).toBeVisible();
   expect(await alarmsOf(home)).toMatchObject([{ lat: null }]);
+});
+
+test('a late fix goes with a retry, and a suspension during retries says "not sent" with the dial button', async ({
+  page,
+  context,
+  home,
+  openApp,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await page.route(isAlarmCall, (route) => route.abort());
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect(shown(page, noConnection)).toBeVisible();
+  const placed = page.waitForRequest((request) => request.postData()?.includes('"lat":-23.5614'));
+  await context.setGeolocation({ latitude: -23.5614, longitude: -46.6559 });
+  await placed;
+
+  await home.condominium.update({ status: 'suspended' });
+  await page.unroute(isAlarmCall);
+  await expect(shown(page, 'not enabled')).toBeVisible();
+  await expect(shown(page, 'Alert not sent')).toBeVisible();
+  await expect(shown(page, home.condominium.concierge_phone)).toBeVisible();
+  await expect(dialButton(page)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a lost reply gives neither a second alarm nor a wait', async ({ page, home, openApp }) => {
@@ -136,7 +166,8 @@ test('a second alarm within a minute shows the wait, beside the dial button', as
   home,
   openApp,
 }) => {
-  server.clock.advance(0);
+  // The server's clock is ahead, so that the first alarm is new to the page however long it takes to load.
+  server.clock.advance(hourMs);
   await ok(home.api.post('/panic'));
   server.clock.advance(18_000);
   await openApp(home.resident, links.panic);
@@ -148,9 +179,26 @@ test('a second alarm within a minute shows the wait, beside the dial button', as
   server.clock.advance(42_000);
   await page.clock.fastForward(42_000);
   await expect(shown(page, 'You can send another now')).toBeVisible();
+  await expect(shown(page, unanswered)).toBeVisible();
   await hold(page);
   await expect(shown(page, sent)).toBeVisible();
-  expect(await alarmsOf(home)).toHaveLength(2);
+  const alarms = await alarmsOf(home);
+  expect(alarms).toHaveLength(2);
+
+  await test.step('the acknowledgement takes the place of the wait', async () => {
+    await hold(page);
+    await expect(shown(page, 'You have just sent an alert')).toBeVisible();
+    await advance(server, alarms[0], 'acknowledged');
+    await expect(shown(page, 'The operator has seen your alert')).toBeVisible();
+    await expect(shown(page, 'You have just sent an alert')).toHaveCount(0);
+  });
+
+  await test.step('Home lets go of an alarm that is never closed', async () => {
+    await button(page, 'Back').click();
+    await expect(button(page, /^Panic/)).toContainText('The operator has seen your alert');
+    await page.clock.fastForward(8 * hourMs);
+    await expect(button(page, /^Panic/)).toContainText('Call the operator for help');
+  });
 });
 
 test('after 60 seconds of failure it says that the alarm was not sent, also after a restart', async ({

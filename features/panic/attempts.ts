@@ -9,7 +9,8 @@ export interface Press {
 }
 
 export type Progress =
-  | { phase: 'sending' | 'retrying' | 'failed' }
+  | { phase: 'sending' | 'retrying' }
+  | { phase: 'failed'; /** The account may no longer raise alarms. */ refused?: boolean }
   | { phase: 'limited'; until: number }
   | { phase: 'stored'; event: PanicEvent };
 

@@ -1,7 +1,8 @@
-import { type ApiError, refreshLists, sendPanic } from '@concierge/client';
-import { findPlace, type Place, randomId } from '@concierge/device';
+import { type ApiError, refreshLists, type ResidentRecord, sendPanic } from '@concierge/client';
+import { keepAwake, type Place, type PlaceTracker, randomId, trackPlace } from '@concierge/device';
 import { minuteMs, panicLocationWaitMs, panicRetryMs } from '@concierge/rules';
 import { attemptOf, isUnderWay, type Press, type Progress, savedPress, setAttempt } from './attempts';
+import { offerToCall } from './offerToCall';
 
 const pauseMs = 2_000;
 const replyWaitMs = 8_000;
@@ -22,20 +23,25 @@ async function tryOnce(
   } catch (error) {
     const { code, retryAfter = 0 } = error as ApiError;
     if (code === 'rate_limited') return { phase: 'limited', until: Date.now() + retryAfter * 1000 };
-    if (code === 'unauthenticated' || code === 'not_enabled') return { phase: 'failed' };
+    if (code === 'unauthenticated' || code === 'not_enabled') return { phase: 'failed', refused: true };
   }
   return { phase: leftMs() > 0 ? 'retrying' : 'failed' };
 }
 
-async function deliver(residentId: string, press: Press): Promise<void> {
-  setAttempt(residentId, { ...press, phase: 'sending' });
-  const place = await findPlace(panicLocationWaitMs);
+async function keepTrying(
+  { id: residentId, condominium }: ResidentRecord,
+  press: Press,
+  place: PlaceTracker,
+): Promise<void> {
   for (let overdue = false; ;) {
-    const progress = overdue ? ({ phase: 'failed' } as const) : await tryOnce(residentId, press, place);
+    const progress: Progress = overdue
+      ? { phase: 'failed' }
+      : await tryOnce(residentId, press, place.latest());
     // The list of alarms may have shown meanwhile that an earlier try was stored.
     const current = attemptOf(residentId);
     if (current?.key !== press.key || !isUnderWay(current.phase)) return;
     setAttempt(residentId, { ...press, ...progress });
+    if (progress.phase === 'failed' && progress.refused) void offerToCall(condominium.concierge_phone);
     if (progress.phase !== 'retrying') return void refreshLists('/panic');
     await new Promise((resume) => setTimeout(resume, pauseMs));
     // The pause lasts for as long as the app is off the screen, and an alarm must not go out long after its minute.
@@ -43,24 +49,37 @@ async function deliver(residentId: string, press: Press): Promise<void> {
   }
 }
 
+async function deliver(resident: ResidentRecord, press: Press): Promise<void> {
+  setAttempt(resident.id, { ...press, phase: 'sending' });
+  const letSleep = keepAwake(`panic ${press.key}`);
+  const place = trackPlace();
+  try {
+    await place.waitForFix(panicLocationWaitMs);
+    await keepTrying(resident, press, place);
+  } finally {
+    place.stop();
+    letSleep();
+  }
+}
+
 /** Sends an alarm, and keeps trying for a minute. */
-export async function raiseAlarm(residentId: string): Promise<void> {
-  const before = attemptOf(residentId);
+export async function raiseAlarm(resident: ResidentRecord): Promise<void> {
+  const before = attemptOf(resident.id);
   if (isUnderWay(before?.phase)) return;
   const pressedAt = Date.now();
   // What looked like a failure may have been stored, with only its replies lost.
   const repeats = before?.phase === 'failed' && pressedAt - before.pressedAt < sameEmergencyMs;
-  await deliver(residentId, { key: repeats ? before.key : randomId(), pressedAt });
+  await deliver(resident, { key: repeats ? before.key : randomId(), pressedAt });
 
   // If that one was stored and is already closed, nobody has heard this press.
-  const after = attemptOf(residentId);
-  if (repeats && after?.phase === 'stored' && after.event.status === 'closed') await raiseAlarm(residentId);
+  const after = attemptOf(resident.id);
+  if (repeats && after?.phase === 'stored' && after.event.status === 'closed') await raiseAlarm(resident);
 }
 
 /** Takes up an alarm that closing the app interrupted, or reports it as not sent when its minute is over. */
-export async function resumeAlarm(residentId: string): Promise<void> {
-  const press = await savedPress(residentId);
-  if (!press || attemptOf(residentId)) return;
-  if (Date.now() < press.pressedAt + panicRetryMs) await deliver(residentId, press);
-  else setAttempt(residentId, { ...press, phase: 'failed' });
+export async function resumeAlarm(resident: ResidentRecord): Promise<void> {
+  const press = await savedPress(resident.id);
+  if (!press || attemptOf(resident.id)) return;
+  if (Date.now() < press.pressedAt + panicRetryMs) await deliver(resident, press);
+  else setAttempt(resident.id, { ...press, phase: 'failed' });
 }

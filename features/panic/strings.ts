@@ -28,6 +28,11 @@ export const strings = defineStrings('panic', {
     },
     failed: { title: 'Alert not sent', body: 'The app has stopped trying. Call the concierge now.' },
     sent: { title: 'Alert sent, operator notified', body: 'Waiting for the operator to answer.' },
+    unanswered: {
+      title: 'No operator has answered',
+      body: 'Your alert was sent, but nobody has taken it yet. Call the concierge now.',
+    },
+    refused: 'The app can no longer send alerts for this unit. Call the concierge now: {{phone}}.',
     acknowledged: { title: 'The operator has seen your alert', body: 'Keep your phone close by.' },
     closed: { title: 'Alert closed', body: 'The operator has closed this alert.' },
     limited: {
@@ -64,6 +69,11 @@ export const strings = defineStrings('panic', {
     },
     failed: { title: 'Alerta não enviado', body: 'O app parou de tentar. Ligue agora para a portaria.' },
     sent: { title: 'Alerta enviado, operador notificado', body: 'Aguardando a resposta do operador.' },
+    unanswered: {
+      title: 'Nenhum operador respondeu',
+      body: 'Seu alerta foi enviado, mas ninguém atendeu ainda. Ligue agora para a portaria.',
+    },
+    refused: 'O app não pode mais enviar alertas por esta unidade. Ligue agora para a portaria: {{phone}}.',
     acknowledged: { title: 'O operador viu seu alerta', body: 'Mantenha o celular por perto.' },
     closed: { title: 'Alerta encerrado', body: 'O operador encerrou este alerta.' },
     limited: {

@@ -1,41 +1,67 @@
 import { type PanicEvent, refreshLists, useFrames, useListPanics, useResident } from '@concierge/client';
-import { minuteMs, type PanicStatus } from '@concierge/rules';
+import { hourMs, minuteMs, type PanicStatus } from '@concierge/rules';
+import { useNow } from '@concierge/ui';
 import { useEffect } from 'react';
-import { setAttempt, useAttempts } from './attempts';
+import { type Attempt, setAttempt, useAttempts } from './attempts';
 import { resumeAlarm } from './delivery';
+import { useUnanswered } from './useUnanswered';
 
-export type Stage = 'sending' | 'retrying' | 'failed' | 'limited' | PanicStatus;
+export type Stage = 'sending' | 'retrying' | 'failed' | 'limited' | 'unanswered' | PanicStatus;
 
 export interface Alarm {
   /** Undefined when there is nothing to tell. */
   stage?: Stage;
   /** What the server holds, when the stage is about it. */
   event?: PanicEvent;
-  /** When a `limited` resident may send another. */
+  /** When a resident who pressed again too soon may send another. */
   until?: number;
 }
 
-const closedShownMs = 5 * minuteMs;
+/** How long an alarm stays on screen after its last step. Operators do not always close one. */
+const shownForMs: Record<PanicStatus, number> = {
+  sent: 6 * hourMs,
+  acknowledged: 6 * hourMs,
+  closed: 5 * minuteMs,
+};
+
+/** A waiting alarm is also asked about, since a dead socket would hide the operator's answer. */
+const askAgainMs = 10_000;
+
+/** When an alarm took its last step. On a phone whose clock runs ahead, its own alarm is no older than its press. */
+function lastStepAt(event: PanicEvent, attempt: Attempt | undefined): number {
+  const pressedAt = attempt?.key === event.idempotency_key ? attempt.pressedAt : 0;
+  return Math.max(pressedAt, Date.parse(event.closed_at ?? event.acknowledged_at ?? event.created_at));
+}
 
 /** Where the resident's alarm stands: this phone's attempt until the server has it, and the server's word from then on. */
 export function useAlarm(): Alarm {
-  const { id } = useResident();
-  const attempt = useAttempts((attempts) => attempts[id]);
-  const { data, dataUpdatedAt } = useListPanics({ limit: 5 });
+  const resident = useResident();
+  const attempt = useAttempts((attempts) => attempts[resident.id]);
+  const { data, refetch } = useListPanics({ limit: 5 });
+  const now = useNow();
   useFrames(({ type }) => type === 'panic_status' && void refreshLists('/panic'));
-  useEffect(() => void resumeAlarm(id), [id]);
+  useEffect(() => void resumeAlarm(resident), [resident]);
 
   // Finding the attempt in the list settles it, though every reply to it was lost.
   const listed = attempt && data?.items.find((event) => event.idempotency_key === attempt.key);
   useEffect(() => {
-    if (listed && attempt.phase !== 'stored') setAttempt(id, { ...attempt, phase: 'stored', event: listed });
-  }, [id, attempt, listed]);
+    if (listed && attempt.phase !== 'stored')
+      setAttempt(resident.id, { ...attempt, phase: 'stored', event: listed });
+  }, [resident.id, attempt, listed]);
+
+  const latest = attempt?.phase === 'stored' && !listed ? attempt.event : data?.items[0];
+  const event = latest && now - lastStepAt(latest, attempt) < shownForMs[latest.status] ? latest : undefined;
+  const waiting = event?.status === 'sent';
+  const unanswered = useUnanswered(waiting ? lastStepAt(event, attempt) : undefined);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setInterval(() => void refetch({ cancelRefetch: false }), askAgainMs);
+    return () => clearInterval(timer);
+  }, [waiting, refetch]);
 
   if (attempt && attempt.phase !== 'stored' && attempt.phase !== 'limited') return { stage: attempt.phase };
-  const latest = attempt?.phase === 'stored' && !listed ? attempt.event : data?.items[0];
-  const over = latest?.closed_at && dataUpdatedAt - Date.parse(latest.closed_at) > closedShownMs;
-  const event = over ? undefined : latest;
-  return attempt?.phase === 'limited'
-    ? { stage: 'limited', event, until: attempt.until }
-    : { stage: event?.status, event };
+  const stage = unanswered ? 'unanswered' : event?.status;
+  if (attempt?.phase !== 'limited') return { stage, event };
+  // What became of the first alarm matters more than that the second was too soon.
+  return { stage: !stage || stage === 'sent' ? 'limited' : stage, event, until: attempt.until };
 }

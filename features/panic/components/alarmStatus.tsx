@@ -31,14 +31,15 @@ const looks: Record<Stage, { icon: IconDefinition; tone: Tone }> = {
   failed: { icon: faTriangleExclamation, tone: 'danger' },
   limited: { icon: faClock, tone: 'warning' },
   sent: { icon: faCheck, tone: 'good' },
+  unanswered: { icon: faTriangleExclamation, tone: 'danger' },
   acknowledged: { icon: faHeadset, tone: 'good' },
   closed: { icon: faCheck, tone: 'muted' },
 };
 
 const stamps = { sent: 'created_at', acknowledged: 'acknowledged_at', closed: 'closed_at' } as const;
 
-/** What is happening to the alarm, over the time of each step that it has reached. */
-export function AlarmStatus({ stage, event, until = 0 }: Alarm & { stage: Stage }) {
+/** What is happening to the alarm, the call to make until an operator has it, and the time of each step. */
+export function AlarmStatus({ stage, event, until }: Alarm & { stage: Stage }) {
   const t = useStrings(strings);
   const dates = useDates();
   const title = t(`${stage}.title`);
@@ -52,9 +53,12 @@ export function AlarmStatus({ stage, event, until = 0 }: Alarm & { stage: Stage 
           <Text kind="heading" role="alert" maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
-          <Text color="muted">
-            {stage === 'limited' ? <Wait key={until} until={until} /> : t(`${stage}.body`)}
-          </Text>
+          {stage !== 'limited' && <Text color="muted">{t(`${stage}.body`)}</Text>}
+          {until !== undefined && (
+            <Text color="muted">
+              <Wait key={until} until={until} />
+            </Text>
+          )}
         </MediaRow>
       </BlockRow>
       {isUnderWay(stage) && <LoadingState small />}

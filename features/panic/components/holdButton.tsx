@@ -1,6 +1,6 @@
-import { findPlace, haptics } from '@concierge/device';
+import { haptics, trackPlace } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
-import { panicHoldMs } from '@concierge/rules';
+import { panicHoldMs, panicLocationWaitMs } from '@concierge/rules';
 import { useColors } from '@concierge/theme';
 import { Column, Icon, Text, Touchable } from '@concierge/ui';
 import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
@@ -51,7 +51,7 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
         onPressIn={() => {
           press();
           // The hold gives the receiver a head start.
-          void findPlace(panicHoldMs);
+          setTimeout(trackPlace().stop, panicHoldMs + panicLocationWaitMs);
         }}
         onPressOut={release}
         // A shaking hand must not end the hold, nor a browser's long-press menu, which this handler keeps shut.

@@ -8,10 +8,10 @@ import { HoldButton } from './holdButton';
 /** The two ways to confirm an alarm: by holding, or by answering a question. */
 export function Trigger({ again }: { again: boolean }) {
   const t = useStrings(strings);
-  const { id, unit } = useResident();
-  const send = () => void raiseAlarm(id);
+  const resident = useResident();
+  const send = () => void raiseAlarm(resident);
   const ask = async () => {
-    const body = t('ask.body', { unit: unit.label });
+    const body = t('ask.body', { unit: resident.unit.label });
     if (await confirm({ title: t('ask.title'), body, action: t('ask.action'), destructive: true })) send();
   };
   return (

@@ -1,5 +1,5 @@
 import { panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
-import type { Insertable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
@@ -23,13 +23,28 @@ export const panicsForStaff = (db: Db) =>
 export const panicForStaff = (db: Db, id: string) =>
   panicsForStaff(db).where('panic_events.id', '=', id).executeTakeFirstOrThrow(notFound);
 
+/** A store reviewer's alarm reaches nobody. */
+const isReal = ({ unit_id }: { unit_id: string }) => unit_id !== reviewSample.unitId;
+
+/** The first try may have been stored before the phone had a fix, with only its reply lost. */
+async function updatePlace(tx: Db, stored: Selectable<Tables['panic_events']>, { lat, lng }: NewPanic) {
+  if (lat === undefined || (lat === stored.lat && lng === stored.lng)) return stored;
+  if (isReal(stored)) await tellStaff(tx, 'panic-events', stored);
+  return tx
+    .updateTable('panic_events')
+    .set({ lat, lng })
+    .where('id', '=', stored.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
 /** Stores an alarm, or finds the one that this id already made. Only stored alarms count towards the limit. */
 export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
   await lockName(tx, `panic ${alarm.resident_id}`);
   const now = clock.now();
   const earlier = tx.selectFrom('panic_events').selectAll().where('resident_id', '=', alarm.resident_id);
   const same = await earlier.where('id', '=', alarm.id).executeTakeFirst();
-  if (same) return same;
+  if (same) return same.status === 'closed' ? same : updatePlace(tx, same, alarm);
 
   const recent = await earlier
     .where('created_at', '>', new Date(now.getTime() - panicIntervalMs).toISOString())
@@ -38,16 +53,14 @@ export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
     .executeTakeFirst();
   if (recent) throw tooSoon(Date.parse(recent.created_at) + panicIntervalMs - now.getTime());
 
-  // A store reviewer's alarm reaches nobody.
-  const isReal = alarm.unit_id !== reviewSample.unitId;
-  if (isReal) await tellStaff(tx, 'panic-events', alarm);
+  if (isReal(alarm)) await tellStaff(tx, 'panic-events', alarm);
   return tx
     .insertInto('panic_events')
     .values({
       ...alarm,
       status: 'sent',
       created_at: now,
-      remind_at: isReal ? new Date(now.getTime() + panicUnansweredMs) : null,
+      remind_at: isReal(alarm) ? new Date(now.getTime() + panicUnansweredMs) : null,
     })
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -10,6 +10,9 @@ import { advancePanic, panicForStaff, panicsForStaff, raisePanic } from './event
 import { panicShape, staffPanicShape } from './shapes.ts';
 import { unansweredAlarms } from './unanswered.ts';
 
+/** A longer key is stored cut, since no header may keep an alarm from going. */
+const maxKeyLength = 255;
+
 export const panic: Feature = {
   jobs: [unansweredAlarms],
 
@@ -35,7 +38,7 @@ export const panic: Feature = {
           id: newRecordId(request, {}),
           resident_id: request.resident.id,
           unit_id: request.resident.unit_id,
-          idempotency_key: request.headers['idempotency-key']?.toString(),
+          idempotency_key: request.headers['idempotency-key']?.toString().slice(0, maxKeyLength),
         };
         const stored = await db.transaction().execute((tx) => raisePanic(tx, alarm, clock));
         return reply.code(201).send(stored);

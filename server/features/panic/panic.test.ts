@@ -1,7 +1,7 @@
 import { hourMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { allItems, ok, openSocket } from '../../testing/index.ts';
+import { allItems, ok, openSocket, testProviderKey } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
@@ -67,6 +67,17 @@ test('a retry gets the first alarm as it now stands, however late', async () => 
   server.clock.advance(hourMs);
   expect(await ok(press(api, 'one'))).toMatchObject({ id: first.id, status: 'acknowledged' });
   expect(await allItems(api, '/panic')).toMatchObject([{ idempotency_key: 'one' }]);
+});
+
+test('a retry brings the latest place to the consoles, and one without a place erases none', async () => {
+  const { api } = await server.addHome();
+  const { frames } = await openSocket(`${server.url}/provider/ws`, {
+    authorization: `Bearer ${testProviderKey}`,
+  });
+  const { id } = await ok(press(api, 'one'));
+  await ok(press(api, 'one', place));
+  expect(await ok(press(api, 'one'))).toMatchObject({ id, ...place });
+  await expect.poll(() => frames.findLast(({ panic }) => panic?.id === id)?.panic).toMatchObject(place);
 });
 
 test.each([

@@ -1,0 +1,16 @@
+import { dial } from '@concierge/device';
+import { common, currentLanguage } from '@concierge/i18n';
+import { confirm, toast } from '@concierge/ui';
+import { strings } from './strings';
+
+/** Says that an alarm was refused. It is a dialog, since a suspension or a sign-out takes the Panic screen away. */
+export async function offerToCall(phone: string): Promise<void> {
+  const [t, shared] = [strings[currentLanguage()], common[currentLanguage()]];
+  const calls = await confirm({
+    title: t('failed.title'),
+    body: t('refused', { phone }),
+    action: shared('callConcierge'),
+    dismiss: shared('close'),
+  });
+  if (calls && !(await dial(phone))) toast.notice(shared('conciergePhone', { phone }));
+}
