@@ -5,18 +5,25 @@ import { problem } from './wording.ts';
 
 const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
+/** No language stacks this many accents on a letter, and normalising a long run of them takes quadratic time. */
+const stackedAccents = /\p{M}{31}/u;
+
 /** The base of what identifies something, such as a document, a plate or a serial. */
 export const plainText = z.string().overwrite(plainWidth);
 
 const checkedText = (base: z.ZodString, min: number, max: number) =>
   base
     .trim()
-    .normalize('NFC')
+    .overwrite((typed) => (stackedAccents.test(typed) ? typed : typed.normalize('NFC')))
     .min(min)
     .max(max)
     .refine(
       (typed) => !controlCharacters.test(typed),
       problem({ pt: 'Remova os caracteres de controle.', en: 'Remove the control characters.' }),
+    )
+    .refine(
+      (typed) => !stackedAccents.test(typed),
+      problem({ pt: 'Há acentos demais em uma letra.', en: 'One letter has too many accents.' }),
     );
 
 /** Trimmed text that may run over several lines. A line break counts as one character, though forms send two. */

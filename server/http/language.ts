@@ -7,7 +7,7 @@ const weightOf = (entry: string) => Number(/;\s*q=([\d.]+)/i.exec(entry)?.[1] ??
 export function namedLanguage(request: FastifyRequest): Language | undefined {
   return (request.headers['accept-language'] ?? '')
     .toLowerCase()
-    .split(',')
+    .split(',', 20)
     .filter((entry) => weightOf(entry) > 0)
     .sort((a, b) => weightOf(b) - weightOf(a))
     .map((entry) => languages.find((language) => language === /[a-z]+/.exec(entry)?.[0]))

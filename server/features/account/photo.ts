@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { cleanPhotos, dropPhoto, storePhotos } from '../photos/store.ts';
+import { cleanPhotos } from '../photos/clean.ts';
+import { dropPhoto, storePhotos } from '../photos/store.ts';
 import { acceptPhotos, photoField } from '../photos/upload.ts';
 import { changeOwnRecords, lockOwnRecords } from './ownRecords.ts';
 import { accountShape, loadAccount } from './records.ts';
 
-export const photoRoutes: AddRoutes = async (routes, { db, clock, heavyWork }) => {
+export const photoRoutes: AddRoutes = async (routes, context) => {
+  const { db, clock, heavyWork } = context;
   await acceptPhotos(routes, 'photo', 1);
   routes.put(
     '/me/photo',
@@ -21,7 +23,7 @@ export const photoRoutes: AddRoutes = async (routes, { db, clock, heavyWork }) =
     },
     async (request) => {
       const { body, resident, session } = request;
-      const photos = await cleanPhotos(heavyWork, request, [body.photo], 'photo');
+      const photos = await cleanPhotos(context, request, [body.photo], 'photo');
       await db.transaction().execute(async (tx) => {
         for (const { id, photo_url: replaced } of await lockOwnRecords(tx, session.id, resident.id)) {
           const [photo_url] = await storePhotos(tx, id, photos, clock.now());

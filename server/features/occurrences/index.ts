@@ -10,13 +10,14 @@ import { newRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
-import { cleanPhotos } from '../photos/store.ts';
+import { cleanPhotos } from '../photos/clean.ts';
 import { acceptPhotos, photosField } from '../photos/upload.ts';
 import { allOccurrences, handleOccurrence, occurrencesOf, oneOccurrence, openOccurrence } from './records.ts';
 import { occurrenceShape } from './shapes.ts';
 
 export const occurrences: Feature = {
-  async resident(routes, { db, clock, heavyWork }) {
+  async resident(routes, context) {
+    const { db, clock, heavyWork } = context;
     await acceptPhotos(routes, 'photos', maxOccurrencePhotos);
 
     routes.get(
@@ -59,12 +60,12 @@ export const occurrences: Feature = {
       },
       async (request, reply) => {
         const { body, resident } = request;
-        const draft = {
-          ...body,
-          id: newRecordId(request, body),
-          photos: await cleanPhotos(heavyWork, request, body.photos, 'photos'),
-        };
+        const id = newRecordId(request, body);
         reply.code(201);
+        // A retry needs no decoding, and must succeed even if the first try used up the day's photos.
+        const earlier = await occurrencesOf(db, resident).where('id', '=', id).executeTakeFirst();
+        if (earlier) return earlier;
+        const draft = { ...body, id, photos: await cleanPhotos(context, request, body.photos, 'photos') };
         return db.transaction().execute((tx) => openOccurrence(tx, resident, draft, clock.now()));
       },
     );

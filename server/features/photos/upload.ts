@@ -5,6 +5,9 @@ import { z } from 'zod';
 import type { Routes } from '../../context.ts';
 import { invalid, tooLarge } from '../../http/errors.ts';
 
+/** A form holds no more, and a longer list in JSON is not worth checking. */
+const maxFields = 20;
+
 export const photoField = z
   .custom<Buffer>(Buffer.isBuffer, problem({ pt: 'Anexe uma foto.', en: 'Attach a photo as a file.' }))
   .meta({ type: 'string', format: 'binary' })
@@ -12,7 +15,7 @@ export const photoField = z
 
 /** A form field that is repeated once for each photo, or left out. */
 export const photosField = z
-  .preprocess((given) => [given].flat(), z.array(photoField))
+  .preprocess((given) => [given].flat().slice(0, maxFields), z.array(photoField))
   .meta({ type: 'array', items: { type: 'string', format: 'binary' } })
   .default([]);
 
@@ -23,7 +26,7 @@ export const photosField = z
 export async function acceptPhotos(routes: Routes, field: string, most: number): Promise<void> {
   await routes.register(multipart, {
     attachFieldsToBody: 'keyValues',
-    limits: { files: most, fileSize: maxPhotoBytes, fields: 20, fieldSize: 64 * 1024 },
+    limits: { files: most, fileSize: maxPhotoBytes, fields: maxFields, fieldSize: 64 * 1024 },
   });
   routes.setErrorHandler<FastifyError>((error) => {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE')
