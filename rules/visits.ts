@@ -1,8 +1,10 @@
 import { dayMs, hourMs, minuteMs } from './calendar.ts';
 import type { Wording } from './wording.ts';
 
-/** A second entry this soon after a visit began is the entrance's inner gate. */
+/** A second entry, or a second exit, this soon after the first is the entrance's other gate. */
 export const secondGateMs = 10 * minuteMs;
+/** Of opposite reads this close together, one may be a face reader catching someone who goes the other way. */
+export const strayReadMs = 15_000;
 /** An exit later than this closes nothing. */
 export const longestStayMs = 30 * dayMs;
 /** An open visit this old lost its exit, and a closed one longer than this may be two missed events. */
@@ -19,7 +21,7 @@ export type AccessMethod = (typeof accessMethods)[number];
 export const visitStates = ['left', 'inside', 'no_exit'] as const;
 export type VisitState = (typeof visitStates)[number];
 
-export const attendances = ['came', 'expected', 'did_not_come'] as const;
+export const attendances = ['came', 'expected', 'did_not_come', 'no_exit'] as const;
 export type Attendance = (typeof attendances)[number];
 
 export const directionNames: Record<Direction, Wording> = {
@@ -45,6 +47,8 @@ export const attendanceNames: Record<Attendance, Wording> = {
   came: { pt: 'Veio', en: 'Came' },
   expected: { pt: 'Visita esperada', en: 'Expected' },
   did_not_come: { pt: 'Não veio', en: 'Did not come' },
+  no_exit: visitStateNames.no_exit,
 };
 
 export const longStayName: Wording = { pt: 'Mais de 24 h', en: 'Over 24 h' };
+export * from './visitNotes.ts';

@@ -3,6 +3,7 @@ import { messageChannels } from '@concierge/rules';
 import type { Context } from './context.ts';
 import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
+import { deriveAfterUpgrade } from './features/gate/deriveVisits.ts';
 import * as features from './features/index.ts';
 import type { Senders } from './senders.ts';
 import { buildApp, type HttpOptions } from './http/app.ts';
@@ -45,6 +46,7 @@ export async function createServer({
     ? [...featureJobs, { name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep }]
     : featureJobs;
   await migrate(db);
+  await deriveAfterUpgrade(db);
   await relayEvents(database, context.events);
   const app = await buildApp(context, http);
   let stopJobs: (() => Promise<void>) | undefined;

@@ -24,9 +24,12 @@ const reshaped = {
 
     visitors: ['host_left', 'person_id', 'person_name', 'person_key'],
 
-    access_logs: [],
+    access_logs: ['person_name', 'person_key'],
   },
 };
+
+/** Derived from other tables, and made anew by a later migration. */
+const derivedAgain = { '1.0.0': ['visits'] };
 
 describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')))(
   'release %s',
@@ -45,6 +48,7 @@ describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')
       const server = await startTestServer({ database: await openReleasedDatabase(version) });
       onTestFinished(server.close);
       for (const [table, rows] of Object.entries(tables)) {
+        if (derivedAgain[version]?.includes(table)) continue;
         const moved = reshaped[version]?.[table] ?? [];
         const kept = (row) =>
           Object.fromEntries(Object.entries(row).filter(([name]) => !moved.includes(name)));

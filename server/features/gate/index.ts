@@ -1,48 +1,63 @@
-import { directions } from '@concierge/rules';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import { batchBodyLimit, batchReply, batchRows } from '../../http/batch.ts';
-import { dateRangeQuery, withinRange } from '../../http/dateRange.ts';
-import { hasWords, nameSearchField } from '../../http/nameSearch.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { batchBodyLimit, batchRows } from '../../http/batch.ts';
+import { listOf } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
-import { visibleRange } from '../households/access.ts';
 import { ingestEvents } from './ingest.ts';
-import { accessLogShape, eventRow } from './shapes.ts';
-
-/** A visitor's events go by the visitor's latest name. */
-const ofPerson = (column: 'person_name' | 'person_key') =>
-  sql<string>`coalesce(${sql.ref(column)}, (select ${sql.ref(column)} from visitors where id = visitor_id))`;
+import { pageForProvider, pageForResident } from './listPassages.ts';
+import {
+  accessLogShape,
+  eventRow,
+  eventsReply,
+  passagesQuery,
+  providerAccessLogShape,
+  providerPassagesQuery,
+} from './shapes.ts';
+import { voidPassage } from './storePassages.ts';
 
 export const gate: Feature = {
-  resident(routes, { db, clock }) {
+  resident(routes, context) {
     routes.get(
       '/access-logs',
       {
         schema: {
           operationId: 'listAccessLogs',
           summary: "The unit's entries and exits",
-          querystring: pagingQuery.extend({
-            ...dateRangeQuery.shape,
-            person: nameSearchField,
-            direction: z.enum(directions).optional(),
-          }),
+          querystring: passagesQuery,
           response: { 200: listOf(accessLogShape) },
         },
       },
-      ({ query, resident }) => {
-        const range = visibleRange(query, resident, clock.now());
-        let logs = db
-          .selectFrom('access_logs')
-          .select(['id', 'unit_id', 'visitor_id', 'direction', 'gate', 'method', 'at'])
-          .select(ofPerson('person_name').as('person_name'))
-          .where('unit_id', '=', resident.unit_id)
-          .where(withinRange('at', range, query.cursor));
-        if (query.direction) logs = logs.where('direction', '=', query.direction);
-        if (query.person) logs = logs.where(hasWords(ofPerson('person_key'), query.person));
-        return newestFirst(logs, ['at', 'id'], query);
+      ({ query, resident }) => pageForResident(context, resident, query),
+    );
+  },
+
+  provider(routes, context) {
+    const { db, clock } = context;
+
+    routes.get(
+      '/access-logs',
+      {
+        schema: {
+          operationId: 'listAllAccessLogs',
+          summary: 'List the passages of a unit or a condominium, voided ones included',
+          querystring: providerPassagesQuery,
+          response: { 200: listOf(providerAccessLogShape) },
+        },
       },
+      ({ query }) => pageForProvider(context, query),
+    );
+
+    routes.delete(
+      '/access-logs/:id',
+      {
+        schema: {
+          operationId: 'voidAccessLog',
+          summary: "Void a wrong passage: it is kept, and leaves residents' lists and visits",
+          params: idParams,
+          response: { 200: providerAccessLogShape },
+        },
+      },
+      ({ params }) => db.transaction().execute((tx) => voidPassage(tx, params.id, clock.now())),
     );
   },
 
@@ -56,7 +71,7 @@ export const gate: Feature = {
           summary: 'Report entries and exits, in any order; safe to send again',
           params: idParams,
           body: z.object({ events: batchRows(eventRow) }),
-          response: { 200: batchReply },
+          response: { 200: eventsReply },
         },
       },
       ({ params, body }) => ingestEvents(context, params.id, body.events),

@@ -3,33 +3,47 @@ import type { Instant, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
   interface Tables {
+    /** Passages. Only `voided_at` ever changes. */
     access_logs: {
-      /** Derived from the condominium and the gate's own id for the event. */
+      /** Derived from the event as the gate sent it. */
       id: string;
       unit_id: string;
+      /** A visitor's passage has both of these, and any other has neither. */
       visitor_id: string | null;
-      /** Null for a visitor, who goes by their latest name. */
-      person_name: string | null;
-      person_key: string | null;
+      person_id: string | null;
+      remote_id: string | null;
+      /** The visitor's name at the time, the remote's, or the one that the gate gave. */
+      person_name: string;
+      /** The `searchKey` of `person_name`. */
+      person_key: string;
       direction: Direction;
       gate: string;
       method: AccessMethod;
       at: Instant;
+      voided_at: OptionalInstant;
     };
-    /** Derived from `access_logs`, and written only by `pairAround`. */
+    /** Derived from `access_logs`, and written only by deriveVisits.ts. */
     visits: {
-      /** The id of the entry that began it. */
+      /** The id, registration and name are those of the entry that began it. */
       id: string;
       unit_id: string;
       visitor_id: string;
+      person_id: string;
+      visitor_name: string;
       arrived_at: Instant;
       left_at: OptionalInstant;
-      /** The visitor has a later visit. */
+      /** The person has a later visit. Kept up only for a visit that may still be `inside`. */
       followed: boolean;
+      /** See `Stay.afterExit`. */
+      after_exit: boolean;
       arrival_gate: string;
       arrival_method: AccessMethod;
       departure_gate: string | null;
       departure_method: AccessMethod | null;
     };
+    /** Exits that closed no visit. Derived like `visits`. */
+    lone_exits: { person_id: string; unit_id: string; at: Instant };
+    /** Filled by a migration after which visits must be derived again. */
+    people_to_pair: { person_id: string };
   }
 }

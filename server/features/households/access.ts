@@ -58,7 +58,10 @@ export function visitorsSeenBy(resident: CurrentResident, now: Date) {
     or visitors.created_by = ${resident.id}
     or (${ofOwnHousehold('visitors', resident)} and (
       least(visitors.valid_until, visitors.cancelled_at) > ${since}
-      or (select max(arrived_at) from visits where visits.visitor_id = visitors.id) >= ${since}
+      or exists (
+        select from visits
+        where visits.person_id = visitors.person_id and arrived_at >= ${since} and visitor_id = visitors.id offset 0
+      )
     ))
   )`;
 }

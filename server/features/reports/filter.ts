@@ -1,58 +1,78 @@
+import type { Day } from '@concierge/rules';
 import { type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
 import type { DateRange } from '../../http/dateRange.ts';
 import { notFound } from '../../http/errors.ts';
 import { hasWords } from '../../http/nameSearch.ts';
-import { firstDay, visibleRange, visitorsSeenBy } from '../households/access.ts';
+import { startOfDay } from '../../time/zones.ts';
+import { historyStart, visibleRange, visitorsSeenBy } from '../households/access.ts';
+import { registrationPeriods } from '../visitors/history.ts';
+import { personIdOf } from '../visitors/people.ts';
 import type { filterQuery } from './shapes.ts';
+
+type Query = z.output<typeof filterQuery>;
 
 /** What one report is about. The list, the totals, the visitor report and the exports all start from it. */
 export interface Filter extends DateRange {
   resident: CurrentResident;
   now: Date;
+  /** The first day that was asked for, before the resident's history cut the range. */
+  askedFrom?: Day;
   cutByHistory: boolean;
-  /** The person's name, or the words searched for. */
-  narrowedTo: string[];
-  /** A condition on `visitors`. */
+  person?: { id: string; name: string };
+  search?: string;
+  /** A condition on `person_id`. It keeps all of a person's rows or none, so no total holds part of someone. */
   people: RawBuilder<boolean>;
+}
+
+/** Someone whose only registration was edited into another person is still known by their passages. */
+function findPerson(db: Db, resident: CurrentResident, visitorId: string, now: Date) {
+  return db
+    .selectFrom('people')
+    .select(['id', 'name'])
+    .where('id', '=', personIdOf(visitorId))
+    .where('unit_id', '=', resident.unit_id)
+    .where(
+      sql<boolean>`(
+        exists (
+          select from visitors where ${visitorsSeenBy(resident, now)} and (person_id = people.id or id = any(array(
+            select visitor_id from ${registrationPeriods} as period
+            where period.person_id = people.id and period.valid_until > ${historyStart(resident)}
+          ))) offset 0
+        ) or exists (
+          select from access_logs
+          where person_id = people.id and voided_at is null and at >= ${historyStart(resident)} offset 0
+        )
+      )`,
+    )
+    .executeTakeFirstOrThrow(notFound);
 }
 
 export async function readFilter(
   { db, clock }: Context,
   resident: CurrentResident,
-  query: z.output<typeof filterQuery>,
+  query: Query,
 ): Promise<Filter> {
   const now = clock.now();
   const range = visibleRange(query, resident, now);
+  const person = query.visitor_id ? await findPerson(db, resident, query.visitor_id, now) : undefined;
   const conditions = [sql`true`];
-  const narrowedTo = [];
-  if (query.visitor_id) {
-    const { document, person_name } = await db
-      .selectFrom('visitors')
-      .select(['document', 'person_name'])
-      .where(
-        'document',
-        '=',
-        sql<string>`(select document from visitors where id = ${query.visitor_id} and unit_id = ${resident.unit_id})`,
-      )
-      .where(visitorsSeenBy(resident, now))
-      .limit(1)
-      .executeTakeFirstOrThrow(notFound);
-    conditions.push(sql`visitors.document = ${document}`);
-    narrowedTo.push(person_name);
-  }
-  if (query.q) {
-    conditions.push(hasWords(sql.ref('visitors.person_key'), query.q));
-    narrowedTo.push(`“${query.q}”`);
-  }
-  const cutByHistory = query.from !== undefined && query.from < firstDay(resident);
+  if (person) conditions.push(sql`person_id = ${person.id}`);
+  if (query.q)
+    conditions.push(sql`person_id in (
+      select id from people where unit_id = ${resident.unit_id} and ${hasWords(sql.ref('all_names'), query.q)}
+    )`);
+  const askedStart = query.from && startOfDay(query.from, resident.time_zone);
   return {
     ...range,
     resident,
     now,
-    cutByHistory,
-    narrowedTo,
+    askedFrom: query.from,
+    cutByHistory: range.from > range.to || (!!askedStart && askedStart < historyStart(resident)),
+    person,
+    search: query.q || undefined,
     people: sql`${sql.join(conditions, sql` and `)}`,
   };
 }

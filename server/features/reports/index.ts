@@ -7,7 +7,8 @@ import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';
 import { pageOfPeople } from './people.ts';
 import { exportQuery, filterQuery, personShape, summaryShape, visitShape } from './shapes.ts';
-import { selectListedVisits, summarize } from './visits.ts';
+import { summarize } from './summary.ts';
+import { selectListedVisits } from './visits.ts';
 
 const pagedFilterQuery = filterQuery.extend(pagingQuery.shape);
 const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };

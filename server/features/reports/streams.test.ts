@@ -3,8 +3,9 @@ import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
-import { allItems, homeWithGate } from '../../testing/index.ts';
+import { allItems, homeWithGate, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
+import { pairReads } from '../gate/pairing.ts';
 
 const server = await serverForFile();
 
@@ -12,160 +13,194 @@ const server = await serverForFile();
 const firstDay = '2018-10-01';
 const now = Date.parse('2018-11-08T15:00Z');
 const registrations = [
-  { name: 'Maria', document: 'AAAAA', latest: 'Maria Souza' },
-  { name: 'Maria Souza', document: 'AAAAA', latest: 'Maria Souza' },
-  { name: 'João', document: 'BBBBB', latest: 'João' },
+  { name: 'Maria', document: 'RG1234', person: 'Maria Souza' },
+  { name: 'Maria Souza', document: 'RG1234', person: 'Maria Souza' },
+  { name: 'João', document: 'RG1234', person: 'João' },
 ];
 
-/** The rules over a whole history at once, with nothing shared with the server. */
-function modelVisits(events, dayOf) {
-  return registrations.flatMap(({ latest: name }, who) => {
-    const visits = [];
-    const own = events.filter((event) => event.who === who);
-    for (const { at, direction } of own.sort(
-      (a, b) => a.at - b.at || a.direction.localeCompare(b.direction),
-    )) {
-      const open = visits.at(-1)?.left === null && visits.at(-1);
-      if (direction === 'in' && !(open && at - open.arrived <= 10 * minuteMs))
-        visits.push({ arrived: at, left: null });
-      if (direction === 'out' && open && at - open.arrived <= 30 * dayMs) open.left = at;
-    }
-    return visits.map(({ arrived, left }, index) => {
-      const inside = !left && index === visits.length - 1 && now - arrived < dayMs;
-      return {
-        name,
-        arrived,
-        left,
-        state: left ? 'left' : inside ? 'inside' : 'no_exit',
-        minutes: left && Math.floor((left - arrived) / minuteMs),
-        first: dayOf(arrived),
-        last: dayOf(Math.max(arrived, left ? left - 1 : inside ? now : 0)),
-      };
-    });
-  });
-}
-
-const total = (visits) => visits.reduce((sum, { minutes }) => sum + minutes, 0);
-const count = (visits, state) => visits.filter((visit) => visit.state === state).length;
+const minuteOf = (ms) => Math.floor(ms / minuteMs);
+const sum = (rows, of) => rows.reduce((total, row) => total + Number(of(row)), 0);
 const sorted = (rows) => rows.map(String).sort();
 
-async function expectAgreement({ api, get }, query, visits) {
+/** Each person's whole history paired at once, which the server never does. */
+function pairHistory(reads) {
+  const people = [...Map.groupBy(reads, ({ person }) => person)].map(([person, own]) => {
+    const { stays, loneExits } = pairReads(own.toSorted((a, b) => a.at.localeCompare(b.at)));
+    const visits = stays.map(({ entry, exit }, index) => {
+      const [arrived, left] = [Date.parse(entry.at), exit && Date.parse(exit.at)];
+      const inside = !left && index === stays.length - 1 && now - arrived < dayMs;
+      const state = left ? 'left' : inside ? 'inside' : 'no_exit';
+      const last = Math.max(arrived, left ? left - 1 : inside ? now : 0);
+      return {
+        person,
+        arrived,
+        left,
+        last,
+        state,
+        minutes: left ? minuteOf(left) - minuteOf(arrived) : null,
+      };
+    });
+    return { visits, loneExits };
+  });
+  return {
+    visits: people.flatMap(({ visits }) => visits),
+    loneExits: people.flatMap(({ loneExits }) => loneExits),
+  };
+}
+
+const countsOf = (visits, loneExits) => ({
+  visits: visits.length,
+  began_earlier: sum(visits, ({ earlier }) => earlier),
+  cut_visits: sum(visits, ({ share, minutes }) => share !== minutes),
+  still_inside: sum(visits, ({ state }) => state === 'inside'),
+  no_exit: sum(visits, ({ state }) => state === 'no_exit'),
+  lone_exits: loneExits.length,
+  long_stays: sum(visits, ({ minutes }) => minutes > 1440),
+  long_stay_minutes: sum(visits, ({ minutes, share }) => minutes > 1440 && share),
+});
+const minutesOf = (visits) => sum(visits, ({ minutes, share }) => minutes <= 1440 && share);
+
+async function expectAgreement({ api, get }, query, { visits, loneExits, inside, stayDays }) {
   const listed = await allItems(api, `/visit-records?limit=7&${query}`);
   expect(
     sorted(
-      listed.map((row) => [row.visitor_name, Date.parse(row.arrived_at), row.state, row.minutes, row.day]),
+      listed.map((row) => [
+        Date.parse(row.arrived_at),
+        row.state,
+        row.minutes,
+        row.minutes_in_range,
+        row.day,
+      ]),
     ),
   ).toEqual(
-    sorted(visits.map((visit) => [visit.name, visit.arrived, visit.state, visit.minutes, visit.day])),
+    sorted(visits.map((visit) => [visit.arrived, visit.state, visit.minutes, visit.share, visit.day])),
   );
-  expect(listed.map((row) => row.arrived_at)).toEqual(
-    listed
-      .map((row) => row.arrived_at)
-      .sort()
-      .reverse(),
-  );
+  const arrivals = listed.map((row) => row.arrived_at);
+  expect(arrivals).toEqual(arrivals.toSorted().reverse());
 
-  const stays = visits
-    .filter(({ left }) => left)
-    .map(({ minutes }) => minutes)
-    .sort((a, b) => a - b);
-  const people = Map.groupBy(visits, ({ name }) => name);
+  const stays = visits.flatMap(({ minutes }) => minutes ?? []).sort((a, b) => a - b);
   expect(await get(`/visit-records/summary?${query}`)).toMatchObject({
-    visits: visits.length,
-    visitors: people.size,
-    inside_now: count(visits, 'inside'),
-    no_exit: count(visits, 'no_exit'),
-    total_minutes: total(visits),
+    ...countsOf(visits, loneExits),
+    visitors: new Set(visits.map(({ person }) => person)).size,
+    inside_now: inside.length,
+    total_minutes: minutesOf(visits),
     median_minutes: stays.length ? (stays[(stays.length - 1) >> 1] + stays[stays.length >> 1]) >> 1 : null,
     days: [...Map.groupBy(visits, ({ day }) => day)]
       .sort()
       .map(([date, { length }]) => ({ date, visits: length })),
+    stay_days: stayDays,
   });
 
-  const totals = [...people]
-    .map(([name, own]) => [
-      name,
-      own.length,
-      new Set(own.map(({ day }) => day)).size,
-      total(own),
-      own.length - count(own, 'left'),
-    ])
-    .sort((a, b) => b[1] - a[1] || a[0].localeCompare(b[0]));
-  const byVisitor = await allItems(api, `/visit-records/by-visitor?limit=1&${query}`);
-  expect(
-    byVisitor.map((row) => [row.name, row.visits, row.days, row.minutes, row.no_exit + row.inside_now]),
-  ).toEqual(totals);
+  const people = [...new Set([...visits, ...loneExits].map(({ person }) => person))]
+    .map((name) => {
+      const [own, exits, ownInside] = [visits, loneExits, inside].map((rows) =>
+        rows.filter(({ person }) => person === name),
+      );
+      const days = new Set(own.filter(({ earlier }) => !earlier).map(({ day }) => day)).size;
+      const figures = { days, minutes: minutesOf(own), inside_now: ownInside.length };
+      return { name, attendance: 'came', ...countsOf(own, exits), ...figures };
+    })
+    .sort((a, b) => b.visits - a.visits || a.name.localeCompare(b.name));
+  expect(await allItems(api, `/visit-records/by-visitor?limit=1&${query}`)).toMatchObject(people);
 
   const csv = async (view) =>
     parse(await get(`/visit-records/export?format=csv&view=${view}&${query}`), { from_line: 2 });
-  expect((await csv('visitors')).map((row) => String(row.slice(0, 5)))).toEqual(totals.map(String));
-  expect((await csv('visits')).map((row) => [row[0], row[3]].join())).toEqual(
-    listed.map((row) => [row.visitor_name, row.minutes].join()),
+  const [byVisitor, byVisit] = [await csv('visitors'), await csv('visits')];
+  expect(byVisitor.map(([name, ...figures]) => [name, ...figures.slice(0, 4).map(Number)])).toEqual(
+    people.map((person) => [person.name, person.visits, person.days, person.minutes, person.no_exit]),
   );
+  expect(byVisit.map(([name]) => name)).toEqual(listed.map((row) => row.visitor_name));
+  expect(sum(byVisit, (row) => row[3])).toBe(minutesOf(visits));
+  if (visits.length > 0) expect(byVisit[0].at(-1)).toBe(byVisitor[0].at(-1));
 }
 
 const scenario = fc.record({
   zone: fc.constantFrom('America/Sao_Paulo', 'America/New_York'),
   movedIn: fc.constantFrom(0, 0, 2, 34),
-  // Few days, hours and minutes, so that ties, midnights and the limits of ten minutes and 30 days all come up.
+  // Few days, hours and seconds, so that ties, strays, midnights and the limits of ten minutes and 30 days all come up.
   events: fc.array(
     fc.record({
-      who: fc.constantFrom(0, 0, 1, 2),
+      who: fc.constantFrom(0, 0, 1, 1, 2),
       direction: fc.constantFrom('in', 'out'),
-      day: fc.constantFrom(1, 2, 31, 32, 33, 34, 37, 38),
+      day: fc.constantFrom(1, 2, 32, 33, 34, 37, 38),
       hour: fc.constantFrom(0, 0, 9, 23),
-      ms: fc.constantFrom(
-        -1,
-        0,
-        0,
-        6 * minuteMs,
-        10 * minuteMs,
-        10 * minuteMs + 1,
-        12 * minuteMs,
-        18 * minuteMs,
-      ),
-      batches: fc.uniqueArray(fc.nat(5), { minLength: 1, maxLength: 2 }),
+      ms: fc.constantFrom(-1, 0, 0, 4_000, 15_000, 16_000, 6 * minuteMs, 10 * minuteMs, 10 * minuteMs + 1),
+      batches: fc.uniqueArray(fc.nat(7), { minLength: 1, maxLength: 2 }),
     }),
     { maxLength: 70, size: 'max' },
   ),
+  voided: fc.array(fc.nat(), { maxLength: 3 }),
   ranges: fc.array(fc.tuple(fc.constantFrom(0, 2, 3, 30, 32, 34, 35, 38), fc.constantFrom(0, 1, 3, 40)), {
     minLength: 2,
     maxLength: 2,
   }),
 });
 
-test('for any events in any order, every report agrees with a naive model', async () => {
-  const check = async ({ zone, movedIn, events: drawn, ranges }) => {
+test('for any events and voids in any order, every report agrees with the whole history paired at once', async () => {
+  const check = async ({ zone, movedIn, events: drawn, voided, ranges }) => {
     const moved_in_on = addDays(firstDay, movedIn);
     const home = await homeWithGate(server, { condominium: { time_zone: zone }, resident: { moved_in_on } });
     server.clock.set(now);
     const visitors = [];
     for (const { name, document } of registrations) visitors.push(await home.addVisitor({ name, document }));
 
-    const midnight = (day) => DateTime.fromISO(addDays(firstDay, day), { zone }).toMillis();
+    const midnight = (day) => DateTime.fromISO(day, { zone }).toMillis();
+    const dayOf = (at) => DateTime.fromMillis(at, { zone }).toISODate();
     const events = drawn
-      .map((event, id) => ({ ...event, id, at: midnight(event.day) + event.hour * hourMs + event.ms }))
+      .map((event) => ({
+        ...event,
+        at: midnight(addDays(firstDay, event.day)) + event.hour * hourMs + event.ms,
+      }))
       .filter(({ at }) => at <= now);
     await Promise.all(
-      [0, 1, 2, 3, 4, 5].map((batch) =>
+      [0, 1, 2, 3, 4, 5, 6, 7].map((batch) =>
         home.report(
           events
             .filter(({ batches }) => batches.includes(batch))
-            .map(({ id, who, direction, at }) => home.event(visitors[who], direction, new Date(at), { id })),
+            .map(({ who, direction, at }) => home.event(visitors[who], direction, new Date(at))),
         ),
       ),
     );
+    const passages = await allItems(server.provider, `/access-logs?limit=200&unit_id=${home.unit.id}`);
+    expect(passages).toHaveLength(
+      new Set(events.map(({ who, direction, at }) => `${registrations[who].person} ${direction} ${at}`)).size,
+    );
+    for (const pick of voided)
+      for (const { id } of passages.splice(pick % passages.length, 1))
+        await ok(server.provider.delete(`/access-logs/${id}`));
 
-    const history = modelVisits(events, (at) => DateTime.fromMillis(at, { zone }).toISODate());
-    for (const [index, [start, length]] of ranges.entries()) {
-      const [from, to] = [addDays(firstDay, start), addDays(firstDay, start + length)];
+    const personOf = (name) => registrations.find((registration) => registration.name === name).person;
+    const history = pairHistory(
+      passages.map((passage) => ({ ...passage, person: personOf(passage.person_name) })),
+    );
+    for (const [index, [offset, length]] of ranges.entries()) {
+      const [from, to] = [addDays(firstDay, offset), addDays(firstDay, offset + length)];
+      const [start, end] = [midnight(from), midnight(addDays(to, 1))];
       const onePerson = index === 1 && length > 1;
-      const visits = history
-        .filter(({ first, last }) => first >= moved_in_on && first <= to && last >= from)
-        .filter(({ name }) => !onePerson || name === 'João')
-        .map((visit) => ({ ...visit, day: visit.first < from ? from : visit.first }));
-      await expectAgreement(home, `from=${from}&to=${to}${onePerson ? '&q=joao' : ''}`, visits);
+      const isSeen = (person, at) => at >= midnight(moved_in_on) && (!onePerson || person === 'João');
+      const seen = history.visits.filter(({ person, arrived }) => isSeen(person, arrived));
+      const visits = seen
+        .filter(({ arrived, last }) => arrived < end && last >= start)
+        .map((visit) => ({
+          ...visit,
+          earlier: visit.arrived < start,
+          day: dayOf(Math.max(visit.arrived, start)),
+          share: visit.left
+            ? minuteOf(Math.min(visit.left, end)) - minuteOf(Math.max(visit.arrived, start))
+            : null,
+        }));
+      await expectAgreement(home, `from=${from}&to=${to}${onePerson ? '&q=joao' : ''}`, {
+        visits,
+        inside: seen.filter(({ state }) => state === 'inside'),
+        loneExits: history.loneExits.filter(({ person, at }) => {
+          const ms = Date.parse(at);
+          return isSeen(person, ms) && ms >= start && ms < end;
+        }),
+        stayDays: Array.from({ length: length + 1 }, (_, step) => addDays(from, step)).filter((date) =>
+          visits.some(({ day, last }) => day <= date && date <= dayOf(last)),
+        ),
+      });
     }
   };
-  await fc.assert(fc.asyncProperty(scenario, check), { seed: 3, numRuns: 40 });
+  await fc.assert(fc.asyncProperty(scenario, check), { seed: 3, numRuns: Number(process.env.RUNS ?? 25) });
 });

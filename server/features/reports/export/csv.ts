@@ -1,12 +1,26 @@
 import type { Language } from '@concierge/rules';
 import { stringify } from 'csv-stringify/sync';
 import { inSlices } from '../../../time/turns.ts';
+import type { Heading } from './heading.ts';
 import type { Table } from './table.ts';
+import { speaker } from './wording.ts';
 
 /** What Excel expects between columns, where the language is spoken. */
 const delimiters: Record<Language, string> = { pt: ';', en: ',' };
 
-export async function* writeCsv<Row>({ rows, csv }: Table<Row>, language: Language): AsyncGenerator<string> {
+/** Lines above or under the table would spoil sorting and sums, so the PDF's heading goes into one cell at its side. */
+function aboutColumn<Row>([firstRow]: Row[], { period, figures, notes }: Heading, language: Language) {
+  const about = [period, ...figures.map(({ label, value }) => `${label}: ${value}`), ...notes].join(' · ');
+  return { title: speaker(language)('about'), value: (row: Row) => (row === firstRow ? about : null) };
+}
+
+export async function* writeCsv<Row>(
+  table: Table<Row>,
+  heading: Heading,
+  language: Language,
+): AsyncGenerator<string> {
+  const { rows } = table;
+  const csv = [...table.csv, aboutColumn(rows, heading, language)];
   // Text holding either delimiter is quoted, so that no part of a name becomes a cell in the other language's Excel.
   const options = {
     delimiter: delimiters[language],

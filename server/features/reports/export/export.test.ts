@@ -12,8 +12,8 @@ const pagesOf = async (file) => (await extractText(new Uint8Array(file))).text;
 /** Ten-minute visits, half an hour apart, written directly since ingest has tests of its own. */
 const addVisits = (visitor, count) =>
   sql`insert into visits
-    select gen_random_uuid(), ${visitor.unit_id}::uuid, ${visitor.id}::uuid, at, at + interval '10 minutes', true, 'A', 'qr', 'A', 'qr'
-    from generate_series(1, ${count}::int) as step, lateral (select '2026-03-20Z'::timestamptz - step * interval '30 minutes' as at) as time`.execute(
+    select gen_random_uuid(), unit_id, id, person_id, name, at, at + interval '10 minutes', true, false, 'A', 'qr', 'A', 'qr'
+    from (select * from visitors where id = ${visitor.id}) as visitor, generate_series(1, ${count}::int) as step, lateral (select '2026-03-20Z'::timestamptz - step * interval '30 minutes' as at) as time`.execute(
     server.db,
   );
 
@@ -25,14 +25,16 @@ test('the CSV suits Excel in each language, and names stay text', async () => {
   expect(headers.get('content-disposition')).toBe('attachment; filename="visitas_2026-03-01_2026-03-20.csv"');
   expect(body.toString().split('\r\n')).toEqual([
     expect.stringMatching(/^\ufeffVisitante;Chegada;Saída;Minutos;/),
-    "'=1+1;2026-03-10 22:30;2026-03-11 22:31;1441;Saiu;Portaria social;QR code;Portaria social;QR code;Mais de 24 h",
-    '"Zé; ""Gás"",=2";2026-03-09 10:00;;;Sem saída registrada;Portaria social;QR code;;;',
+    expect.stringContaining(
+      "'=1+1;2026-03-10 22:30;2026-03-11 22:31;;Saiu;Portaria social;QR code;Portaria social;QR code;Mais de 24 h;1441;1441;",
+    ),
+    '"Zé; ""Gás"",=2";2026-03-09 10:00;;;Sem saída registrada;Portaria social;QR code;;;;;;',
     '',
   ]);
   expect(parse(await get('/visit-records/export?view=visitors'), { bom: true, columns: true })).toMatchObject(
     [
-      { Visitor: "'=1+1", Visits: '1', Minutes: '1441' },
-      { Visitor: 'Zé; "Gás",=2', 'Visits without an exit': '1' },
+      { Visitor: "'=1+1", Visits: '1', Minutes: '', 'Minutes in stays over 24 h': '1441' },
+      { Visitor: 'Zé; "Gás",=2', Minutes: '', 'Visits without an exit': '1' },
     ],
   );
 });

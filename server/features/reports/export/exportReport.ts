@@ -7,11 +7,13 @@ import { condominiumInPath } from '../../buildings/lookups.ts';
 import type { Filter } from '../filter.ts';
 import { selectPeople } from '../people.ts';
 import type { exportQuery } from '../shapes.ts';
+import { summarize } from '../summary.ts';
 import { selectExportedVisits } from '../visits.ts';
 import { writeCsv } from './csv.ts';
-import { describeReport } from './heading.ts';
+import { describeReport, namedDays } from './heading.ts';
+import { peopleTable } from './peopleTable.ts';
 import type { Table } from './table.ts';
-import { peopleTable, visitsTable } from './views.ts';
+import { visitsTable } from './visitsTable.ts';
 import { speaker } from './wording.ts';
 
 const tooManyRows = () =>
@@ -40,22 +42,18 @@ export async function exportReport(
   const say = speaker(language);
 
   async function toFile<Row>(table: Table<Row>) {
-    const name = `${say(view).toLowerCase()}_${filter.from}_${filter.to}.${format}`;
-    if (format === 'csv')
-      return {
-        name,
-        type: 'text/csv; charset=utf-8',
-        content: await collect(writeCsv(table, language), signal),
-      };
+    const name = `${[say(view).toLowerCase(), ...namedDays(filter)].join('_')}.${format}`;
+    const summary = { ...(await summarize(db, filter)), ...table.totals };
     const condominium = await condominiumInPath(db, filter.resident.condominium_id);
-    const heading = describeReport(say(`${view}Title`), condominium.name, filter, table.totals, language);
+    const heading = describeReport(say(`${view}Title`), condominium.name, filter, summary, language);
+    if (format === 'csv') {
+      const content = await collect(writeCsv(table, heading, language), signal);
+      return { name, type: 'text/csv; charset=utf-8', content };
+    }
     // Loaded on first use, which keeps start-up short.
     const { writePdf } = await import('./pdf.ts');
-    return {
-      name,
-      type: 'application/pdf',
-      content: await collect(writePdf(table, heading, language, signal), signal),
-    };
+    const content = await collect(writePdf(table, heading, language, signal), signal);
+    return { name, type: 'application/pdf', content };
   }
 
   const limits = { maxRows: maxExportRows, refusal: tooManyRows, signal };

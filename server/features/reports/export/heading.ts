@@ -1,38 +1,67 @@
-import { formatDay, formatInstant, formatMinutes, type Language, visitStateNames } from '@concierge/rules';
-import { firstDay } from '../../households/access.ts';
+import {
+  beganEarlierNote,
+  type Day,
+  formatDay,
+  formatInstant,
+  formatMinutes,
+  hasTimedVisits,
+  type Language,
+  nameOnlyNote,
+  totalNotes,
+} from '@concierge/rules';
 import type { Filter } from '../filter.ts';
-import type { Totals } from './table.ts';
+import type { Summary } from '../shapes.ts';
 import { speaker } from './wording.ts';
 
-/** Everything that the PDF says around its table. */
+/** The first and last day that a file is named for. A range wholly before the move-in keeps the days that were asked. */
+export function namedDays({ from, to, askedFrom }: Filter): Day[] {
+  if (from <= to) return [from, to];
+  return askedFrom ? [askedFrom, to] : [to];
+}
+
+function periodOf(filter: Filter, language: Language) {
+  const days = namedDays(filter).map((day) => formatDay(day, language));
+  return days.length === 1 ? speaker(language)('until', ...days) : [...new Set(days)].join(' – ');
+}
+
+/** More than this many would push the table off the first page. The figure above them has the count. */
+const mostNamedInside = 30;
+
+/** Everything that a file says around its table: the figures and notes of the screen. */
 export function describeReport(
   title: string,
   condominium: string,
   filter: Filter,
-  totals: Totals,
+  summary: Summary,
   language: Language,
 ) {
-  const { resident, from, to, now, narrowedTo, cutByHistory } = filter;
+  const { resident, now, person, search } = filter;
   const say = speaker(language);
-  const withoutExit = totals.insideNow + totals.noExit;
-  const days = from < to ? [from, to] : [to];
+  const when = (instant: string) => formatInstant(instant, resident.time_zone, language);
+  const lengthOf = (minutes: number | null) => (minutes === null ? '–' : formatMinutes(minutes));
+  const narrowedTo = [person?.name, search && `“${search}”`].filter(Boolean);
+  const inside = summary.inside.map(({ name, arrived_at }) => say('since', name, when(arrived_at)));
+  if (inside.length > mostNamedInside) inside.splice(mostNamedInside, Infinity, '…');
   return {
     title,
     place: `${condominium} · ${resident.unit_label}`,
-    period: days.map((day) => formatDay(day, language)).join(' – '),
+    period: periodOf(filter, language),
     figures: [
-      { label: say('visits'), value: String(totals.visits) },
-      { label: say('visitors'), value: String(totals.visitors) },
-      { label: say('totalTime'), value: totals.visits > withoutExit ? formatMinutes(totals.minutes) : '–' },
-      { label: visitStateNames.inside[language], value: String(totals.insideNow) },
+      { label: say('visits'), value: String(summary.visits) },
+      { label: say('visitors'), value: String(summary.visitors) },
+      { label: say('totalTime'), value: lengthOf(hasTimedVisits(summary) ? summary.total_minutes : null) },
+      { label: say('typicalStay'), value: lengthOf(summary.median_minutes) },
+      { label: say('insideNow'), value: String(summary.inside_now) },
     ],
     notes: [
       narrowedTo.length > 0 && say('only', narrowedTo.join(', ')),
-      cutByHistory && say('cut', formatDay(firstDay(resident), language)),
-      withoutExit > 0 && say('totalLeavesOut', withoutExit),
-      totals.hasLongStay && say('longStays'),
+      summary.cut_by_history && say('cut', formatDay(summary.history_from, language)),
+      summary.began_earlier > 0 && beganEarlierNote(summary.began_earlier, language),
+      ...totalNotes(summary, language),
+      summary.name_only > 0 && nameOnlyNote(summary.name_only, language),
+      inside.length > 0 && `${say('insideNow')}: ${inside.join('; ')}.`,
     ].filter((note) => typeof note === 'string'),
-    issued: `${say('issued', formatInstant(now.toISOString(), resident.time_zone, language))} (${resident.time_zone})`,
+    issued: `${say('issued', when(now.toISOString()))} (${resident.time_zone})`,
   };
 }
 

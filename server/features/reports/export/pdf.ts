@@ -2,13 +2,13 @@ import type { Language } from '@concierge/rules';
 import { giveWay, inSlices } from '../../../time/turns.ts';
 import type { Heading } from './heading.ts';
 import { colors, drawFooter, drawHeading, frame, openPdf, type Pdf, pen } from './pdfPage.ts';
-import type { PdfColumn, Table } from './table.ts';
+import type { Table } from './table.ts';
 import { speaker } from './wording.ts';
 
 const [textSize, detailSize, padding, gutter, headHeight] = [9, 7, 5, 8, 20];
 
 /** Lays the columns across the page, and measures and draws their rows. */
-function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {
+function tableOn<Row>(pdf: Pdf, { pdf: columns, note }: Table<Row>) {
   let edge = frame.left;
   const boxes = columns.map((column) => {
     const x = column.align ? edge + gutter : edge;
@@ -36,6 +36,9 @@ function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {
       .lineWidth(thickness)
       .stroke(color);
 
+  const noteHeight = (text: string) =>
+    text ? pdf.font('regular', detailSize).heightOfString(text, { width: frame.width }) : 0;
+
   return {
     measure(row: Row): number {
       const heights = boxes.map((box) => {
@@ -45,7 +48,7 @@ function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {
         pdf.font('regular', detailSize);
         return detail ? height + heightOf(detail, box) : height;
       });
-      return Math.max(...heights) + 2 * padding;
+      return Math.max(...heights) + noteHeight(note(row)) + 2 * padding;
     },
 
     drawHead(y: number): void {
@@ -63,6 +66,11 @@ function tableOn<Row>(pdf: Pdf, columns: PdfColumn<Row>[]) {
         pen(pdf, 'regular', detailSize, 'muted');
         write(detail, box, below);
       }
+      const noted = note(row);
+      if (noted) {
+        const top = y + height - padding - noteHeight(noted);
+        pen(pdf, 'regular', detailSize, 'warning').text(noted, frame.left, top, { width: frame.width });
+      }
       rule(y + height, colors.hairline, 0.5);
     },
   };
@@ -78,7 +86,7 @@ export async function* writePdf<Row>(
   const say = speaker(language);
   const pdf = openPdf(heading, language);
   await giveWay();
-  const { measure, drawHead, drawRow } = tableOn(pdf, table.pdf);
+  const { measure, drawHead, drawRow } = tableOn(pdf, table);
 
   let page = { top: drawHeading(pdf, heading), lines: [] as { row: Row; y: number; height: number }[] };
   const pages = [page];

@@ -1,3 +1,6 @@
+import { wallClock } from '@concierge/rules';
+import type { Summary } from '../shapes.ts';
+
 /** A cell of the PDF: its text, perhaps with a small second line. */
 export interface Cell {
   text: string;
@@ -18,22 +21,23 @@ export interface CsvColumn<Row> {
   value(row: Row): string | number | null;
 }
 
-export interface Totals {
-  visits: number;
-  visitors: number;
-  minutes: number;
-  insideNow: number;
-  noExit: number;
-  hasLongStay?: boolean;
-}
-
-/** One view of the report, ready for either format. The totals come from the rows, so the two cannot disagree. */
+/** One view of the report, ready for either format. */
 export interface Table<Row> {
   rows: Row[];
-  totals: Totals;
+  /** Added up from the rows, so that the two agree even when an event arrives while the file is being made. */
+  totals: Partial<Summary>;
   pdf: PdfColumn<Row>[];
+  /** A small line under a row of the PDF, across the page. */
+  note(row: Row): string;
   csv: CsvColumn<Row>[];
 }
 
 export const sum = <Row>(rows: Row[], of: (row: Row) => number | boolean | null) =>
   rows.reduce((total, row) => total + Number(of(row)), 0);
+
+/** A local time that spreadsheets read as one in every locale. */
+export function sheetTime(instant: string | null, zone: string) {
+  if (!instant) return null;
+  const { day, time } = wallClock(instant, zone);
+  return `${day} ${time}`;
+}

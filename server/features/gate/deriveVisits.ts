@@ -1,0 +1,174 @@
+// Keeps `visits` and `lone_exits` equal to what `pairReads` makes of each person's whole history.
+import { dayMs, secondGateMs } from '@concierge/rules';
+import { type Selectable, sql } from 'kysely';
+import { jsonb } from '../../database/sqlParts.ts';
+import type { Db, Tables } from '../../database/tables.ts';
+import { pairReads } from './pairing.ts';
+
+type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+/** A passage that was stored or voided. */
+export interface Change {
+  person_id: string;
+  at: string;
+}
+
+/** The time from one changed passage of a person to another. */
+interface Span {
+  person_id: string;
+  first: string;
+  last: string;
+}
+
+type Passage = Pick<Row<'access_logs'>, 'id' | 'unit_id' | 'person_name' | 'direction' | 'gate' | 'method'> &
+  Change & {
+    visitor_id: string;
+    stretch: number;
+    /** A visit begins right after the stretch that this passage is in. */
+    followed: boolean;
+  };
+
+/**
+ * Changes to one unit's passages take turns, so that each sees all of the one before. The locks go in one order, so
+ * none deadlock.
+ */
+export async function lockPassages(tx: Db, rows: { unit_id: string }[]): Promise<void> {
+  const unitIds = [...new Set(rows.map(({ unit_id }) => unit_id))];
+  await sql`select from units where id = any(${unitIds}::uuid[]) order by id for no key update`.execute(tx);
+}
+
+const secondGate = sql`${sql.lit(`${secondGateMs} milliseconds`)}::interval`;
+
+/** Nothing earlier bears on a lone exit or on a plain entry, so pairing can start afresh at the last of either. */
+const stretchStart = sql`coalesce(greatest(
+  (select arrived_at from visits where person_id = span.person_id and arrived_at < span.first and not after_exit
+   order by arrived_at desc limit 1),
+  (select at from lone_exits where person_id = span.person_id and at < span.first order by at desc limit 1)
+), '-infinity')`;
+
+/** How far to look for the end of a stretch. Finding none is safe: it then runs to the person's last passage. */
+const lookAheadPassages = 50;
+
+/** An entry with nothing in the ten minutes up to it begins a visit whatever came earlier, so the change ends there. */
+const stretchEnd = sql`coalesce((
+  select at from (
+    select id, at, direction from access_logs
+    where person_id = span.person_id and voided_at is null and at > span.last + ${secondGate}
+    order by at limit ${sql.lit(lookAheadPassages)}
+  ) as entry
+  where direction = 'in' and not exists (
+    select from access_logs
+    where person_id = span.person_id and voided_at is null and at between entry.at - ${secondGate} and entry.at
+      and id <> entry.id
+    offset 0
+  )
+  order by at limit 1
+), 'infinity')`;
+
+/** Deletes what was derived in the stretches of history that the spans can affect, and gives their passages. */
+async function clearStretches(tx: Db, spans: Span[]): Promise<Passage[]> {
+  // `offset 0` keeps each lookup an index probe, also where the planner has no statistics.
+  const clear = (table: string, time: string) => sql`
+    delete from ${sql.table(table)} where ctid = any(array(
+      select derived.ctid from stretches, lateral (
+        select ctid from ${sql.table(table)}
+        where person_id = stretches.person_id and ${sql.ref(time)} >= since and ${sql.ref(time)} < until offset 0
+      ) as derived
+    ))`;
+  const { rows } = await sql<Passage>`
+    with stretches as (
+      select row_number() over () as stretch, person_id, lower(times) as since, upper(times) as until
+      from (
+        select span.person_id, unnest(range_agg(tstzrange(${stretchStart}, ${stretchEnd}))) as times
+        from jsonb_to_recordset(${jsonb(spans)}) as span (person_id uuid, first timestamptz, last timestamptz)
+        group by span.person_id
+      ) as merged
+    ), old_visits as (${clear('visits', 'arrived_at')}), old_lone_exits as (${clear('lone_exits', 'at')})
+    select passage.*, stretch, isfinite(until) as followed
+    from stretches, lateral (
+      select id, unit_id, visitor_id, person_id, person_name, at, direction, gate, method from access_logs
+      where person_id = stretches.person_id and voided_at is null and at >= since and at < until offset 0
+    ) as passage
+    order by stretch, at, id`.execute(tx);
+  return rows;
+}
+
+function deriveRows(passages: Passage[]) {
+  const { stays, loneExits } = pairReads(passages);
+  const visits = stays.map(({ entry, exit, afterExit }, index): Row<'visits'> => ({
+    id: entry.id,
+    unit_id: entry.unit_id,
+    visitor_id: entry.visitor_id,
+    person_id: entry.person_id,
+    visitor_name: entry.person_name,
+    arrived_at: entry.at,
+    left_at: exit?.at ?? null,
+    followed: entry.followed || index < stays.length - 1,
+    after_exit: afterExit,
+    arrival_gate: entry.gate,
+    arrival_method: entry.method,
+    departure_gate: exit?.gate ?? null,
+    departure_method: exit?.method ?? null,
+  }));
+  return { visits, loneExits };
+}
+
+async function insertAll(tx: Db, table: keyof Tables, rows: object[]) {
+  const into = sql.table(table);
+  if (rows.length > 0)
+    await sql`insert into ${into} select * from jsonb_populate_recordset(null::${into}, ${jsonb(rows)})`.execute(
+      tx,
+    );
+}
+
+async function deriveSpans(tx: Db, spans: Span[]) {
+  if (spans.length === 0) return;
+  const stretches = Map.groupBy(await clearStretches(tx, spans), ({ stretch }) => stretch);
+  const derived = [...stretches.values()].map(deriveRows);
+  const [visits, loneExits] = [
+    derived.flatMap((rows) => rows.visits),
+    derived.flatMap((rows) => rows.loneExits),
+  ];
+  await insertAll(tx, 'visits', visits);
+  await insertAll(tx, 'lone_exits', loneExits);
+}
+
+/**
+ * Derives visits again around changes, given sorted by person and time. Only the stretch next to each can differ, so
+ * the work does not grow with history. Call it holding `lockPassages`.
+ */
+export function deriveAround(tx: Db, changes: Change[]): Promise<void> {
+  const spans: Span[] = [];
+  for (const { person_id, at } of changes) {
+    const span = spans.at(-1);
+    if (span?.person_id === person_id && Date.parse(at) - Date.parse(span.last) <= dayMs) span.last = at;
+    else spans.push({ person_id, first: at, last: at });
+  }
+  return deriveSpans(tx, spans);
+}
+
+const peoplePerCommit = 50;
+
+/**
+ * Derives the whole history of the people whom a migration listed in `people_to_pair`. It runs after all migrations
+ * and before the server listens, so it always meets today's schema. A start that is cut short carries on at the next.
+ */
+export async function deriveAfterUpgrade(db: Db): Promise<void> {
+  const deriveSome = async (tx: Db) => {
+    const { rows: people } = await sql<{ person_id: string; unit_id: string }>`
+      delete from people_to_pair where person_id = any(array(
+        select person_id from people_to_pair order by person_id limit ${sql.lit(peoplePerCommit)} for update
+      )) returning person_id, (select unit_id from people where id = person_id)`.execute(tx);
+    if (people.length === 0) return false;
+    await lockPassages(tx, people);
+    const allTime = { first: '-infinity', last: 'infinity' };
+    await deriveSpans(
+      tx,
+      people.map(({ person_id }) => ({ person_id, ...allTime })),
+    );
+    return true;
+  };
+  let derived = false;
+  while (await db.transaction().execute(deriveSome)) derived = true;
+  if (derived) await sql`analyze access_logs, visits, lone_exits`.execute(db);
+}

@@ -1,0 +1,119 @@
+// Turns the terms that a gate knows (a document, a serial, a unit's label) into a unit and a person.
+import { documentField, searchKey, serialKey } from '@concierge/rules';
+import { sql } from 'kysely';
+import type { Db } from '../../database/tables.ts';
+import { remoteLabel } from '../remotes/lookups.ts';
+import { unitKey } from '../roster/cells.ts';
+import { findRegistrations } from '../visitors/atGate.ts';
+import type { GateEvent } from './shapes.ts';
+
+/** Who passed, and for which unit. */
+export interface Passer {
+  unit_id: string;
+  visitor_id: string | null;
+  person_id: string | null;
+  remote_id: string | null;
+  person_name: string;
+}
+
+interface Problem {
+  problem: string;
+}
+
+const nobody = { visitor_id: null, person_id: null, remote_id: null };
+
+const given = (events: GateEvent[], field: 'unit_id' | 'unit' | 'visitor_id' | 'document' | 'serial') =>
+  [...new Set(events.map((event) => event[field]))].filter((value) => value !== null);
+
+/** One that no form would take stays as it came, and finds nobody. */
+const cleanDocument = (text: string) => documentField.safeParse(text).data ?? text;
+
+/** Gives a function that finds the unit that an event names, which is null when it names none. */
+async function findUnits(db: Db, condominiumId: string, events: GateEvent[]) {
+  const [ids, usesLabels] = [given(events, 'unit_id'), given(events, 'unit').length > 0];
+  const all = db.selectFrom('units').select(['id', 'label']).where('condominium_id', '=', condominiumId);
+  const wanted = usesLabels ? all : all.where(sql<boolean>`id = any(${ids}::uuid[])`);
+  const units = usesLabels || ids.length > 0 ? await wanted.execute() : [];
+  const known = new Set(units.map(({ id }) => id));
+  const labelled = Map.groupBy(usesLabels ? units : [], ({ label }) => unitKey(label));
+
+  return ({ unit_id, unit }: GateEvent): { id: string | null } | Problem => {
+    if (unit_id)
+      return known.has(unit_id) ? { id: unit_id } : { problem: 'unit_id: No such unit in this condominium.' };
+    if (!unit) return { id: null };
+    const [first, second] = labelled.get(unitKey(unit)) ?? [];
+    if (second) return { problem: 'unit: Several units have this label. Give `unit_id`.' };
+    return first ?? { problem: 'unit: No unit has this label in this condominium.' };
+  };
+}
+
+async function findRemotes(db: Db, condominiumId: string, serials: string[]) {
+  const query = db
+    .selectFrom('remotes')
+    .select(['id', 'unit_id', 'serial', 'serial_key', 'reassigned_at', remoteLabel.as('label')])
+    .where('condominium_id', '=', condominiumId)
+    .where(sql<boolean>`serial_key = any(${serials.map(serialKey)}::text[])`);
+  const remotes = serials.length > 0 ? await query.execute() : [];
+  return new Map(remotes.map((remote) => [remote.serial_key, remote]));
+}
+
+/** Who and where as the event words them. No later registration or edit changes it, so it recognises a replay. */
+function wording({ visitor_id, document, serial, person_name }: GateEvent, unitId: string | null) {
+  if (visitor_id) return [visitor_id];
+  if (serial && !document) return [serialKey(serial)];
+  return [unitId, document && cleanDocument(document), person_name && searchKey(person_name)];
+}
+
+/**
+ * Looks up everything that a batch mentions, and gives a function that identifies each of its events. The first of
+ * `visitor_id`, `document`, `serial` and `person_name` that is known decides who passed.
+ */
+export async function identifierFor(db: Db, condominiumId: string, events: GateEvent[]) {
+  const unitOf = await findUnits(db, condominiumId, events);
+  const remotes = await findRemotes(db, condominiumId, given(events, 'serial'));
+  const registrations = await findRegistrations(db, condominiumId, {
+    ids: given(events, 'visitor_id'),
+    documents: given(events, 'document').map(cleanDocument),
+  });
+
+  function asVisitor({ visitor_id, document, person_name, at }: GateEvent, unitId: string | null) {
+    if (visitor_id) return registrations.byId(visitor_id);
+    return document ? registrations.byDocument(cleanDocument(document), at, unitId, person_name) : undefined;
+  }
+
+  function asRemote(
+    { serial, person_name, at }: GateEvent,
+    unitId: string | null,
+  ): Passer | Problem | undefined {
+    const remote = serial && remotes.get(serialKey(serial));
+    if (!remote) return undefined;
+    // A press from before the remote changed hands is not the new holders' to see, nor their label the old ones'.
+    const unit_id = remote.reassigned_at && at < remote.reassigned_at ? unitId : remote.unit_id;
+    if (!unit_id)
+      return { problem: 'unit: This remote was in another unit at that time. Give `unit` or `unit_id`.' };
+    const label = unit_id === remote.unit_id ? remote.label : null;
+    return { ...nobody, unit_id, remote_id: remote.id, person_name: person_name ?? label ?? remote.serial };
+  }
+
+  function whoPassed(event: GateEvent, unitId: string | null): Passer | Problem {
+    const visitor = asVisitor(event, unitId);
+    if (visitor && !('problem' in visitor)) {
+      const { unit_id, visitor_id, person_id, name } = visitor;
+      return { ...nobody, unit_id, visitor_id, person_id, person_name: name };
+    }
+    if (visitor && !visitor.unknown) return visitor;
+    const remote = asRemote(event, unitId);
+    if (remote) return remote;
+    const { person_name } = event;
+    if (!person_name) return visitor ?? { problem: 'serial: No remote has this serial in this condominium.' };
+    if (!unitId) return { problem: 'unit: Give `unit` or `unit_id` for someone who is known by name alone.' };
+    return { ...nobody, unit_id: unitId, person_name };
+  }
+
+  return (event: GateEvent) => {
+    const unit = unitOf(event);
+    return 'problem' in unit
+      ? { who: unit }
+      : { who: whoPassed(event, unit.id), wording: wording(event, unit.id) };
+  };
+}

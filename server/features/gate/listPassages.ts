@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { Context, CurrentResident } from '../../context.ts';
+import type { Db } from '../../database/tables.ts';
+import { type DateRange, resolveRange, withinRange } from '../../http/dateRange.ts';
+import { hasWords } from '../../http/nameSearch.ts';
+import { newestFirst } from '../../http/paging.ts';
+import { condominiumInBody, inScope, unitInBody } from '../buildings/lookups.ts';
+import { visibleRange } from '../households/access.ts';
+import { personIdOf } from '../visitors/people.ts';
+import type { PassagesQuery, providerPassagesQuery } from './shapes.ts';
+
+/** Keeps the `access_logs` of people whom an operator recorded with no registration. They make no visit. */
+export const byNameAlone = sql<boolean>`person_id is null and remote_id is null and method = 'operator'`;
+
+function matchingPassages(db: Db, range: DateRange, query: PassagesQuery) {
+  let passages = db
+    .selectFrom('access_logs')
+    .select(['id', 'unit_id', 'visitor_id', 'remote_id', 'person_name', 'direction', 'gate', 'method', 'at'])
+    .where(withinRange('at', range, query.cursor));
+  if (query.direction) passages = passages.where('direction', '=', query.direction);
+  if (query.person) passages = passages.where(hasWords(sql.ref('person_key'), query.person));
+  if (query.visitor_id) passages = passages.where('person_id', '=', personIdOf(query.visitor_id));
+  if (query.name_only) passages = passages.where(byNameAlone);
+  return passages;
+}
+
+export function pageForResident({ db, clock }: Context, resident: CurrentResident, query: PassagesQuery) {
+  const passages = matchingPassages(db, visibleRange(query, resident, clock.now()), query)
+    .where('unit_id', '=', resident.unit_id)
+    .where('voided_at', 'is', null);
+  return newestFirst(passages, ['at', 'id'], query);
+}
+
+export async function pageForProvider({ db, clock }: Context, query: z.output<typeof providerPassagesQuery>) {
+  const { time_zone } = await (query.unit_id
+    ? unitInBody(db, query.unit_id)
+    : condominiumInBody(db, query.condominium_id ?? ''));
+  const passages = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
+    .select('voided_at')
+    .where(inScope('unit_id', query));
+  return newestFirst(passages, ['at', 'id'], query);
+}
