@@ -13,7 +13,7 @@ import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { isTimeZone } from '../../time/zones.ts';
-import { followTimeZone } from '../households/records.ts';
+import { followTimeZone } from '../households/stays.ts';
 import { lockRoster } from './locks.ts';
 import { condominiumRecordShape, condominiumShape } from './shapes.ts';
 

@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { type AskedStay, recordStays, type SavedStay } from '../households/stays.ts';
+import type { AskedStay, StayOutcome } from '../households/planStays.ts';
+import { carryOutStays, prepareStays } from '../households/stays.ts';
 import { updateSignIns } from '../signIn/updateSignIns.ts';
 import { lockHouseholds } from './locks.ts';
 import type { EditableDetails } from './tables.ts';
@@ -23,11 +24,12 @@ export async function saveResidents(
   residents: GivenResident[],
   timeZone: string,
   now: Date,
-): Promise<SavedStay[]> {
+): Promise<StayOutcome[]> {
   const stored = await lockHouseholds(tx, residents)
     .select(['id', 'unit_id', 'document', 'name', 'email', 'phone', 'provided'])
     .execute();
   const storedById = new Map(stored.map((resident) => [resident.id, resident]));
+  const plan = await prepareStays(tx, residents, stored, timeZone, now);
 
   const records = residents.map(({ id, unit_id, document, name, email, phone, overrides }) => {
     const before = storedById.get(id);
@@ -39,19 +41,22 @@ export async function saveResidents(
     const after = { id, unit_id, document, ...details, provided };
     return { before, after, edited: !isDeepStrictEqual(before, after) };
   });
-  const edits = records.filter(({ edited }) => edited).map(({ after }) => after);
+  // A new record takes its history start here, which spares a large import a second write of every row.
+  const edits = records.flatMap(({ after, edited }) =>
+    edited ? { ...after, history_from: plan.historyStarts.get(after.id) } : [],
+  );
   await sql`
-    insert into residents (id, unit_id, document, name, email, phone, provided, created_at)
-    select id, unit_id, document, name, email, phone, provided, ${now}
+    insert into residents (id, unit_id, document, name, email, phone, provided, history_from, created_at)
+    select id, unit_id, document, name, email, phone, provided, history_from, ${now}
     from jsonb_populate_recordset(null::residents, ${jsonb(edits)})
     on conflict (id) do update set (unit_id, document, name, email, phone, provided) =
       (excluded.unit_id, excluded.document, excluded.name, excluded.email, excluded.phone, excluded.provided)
   `.execute(tx);
+  await carryOutStays(tx, plan, now);
 
-  const stays = await recordStays(tx, residents, timeZone, now);
-  const changes = records.filter(({ edited }, index) => edited || stays[index]?.changed);
+  const changes = records.filter(({ edited }, index) => edited || plan.outcomes[index]?.changed);
   await updateSignIns(tx, changes, now);
 
   const changedIds = new Set(changes.map(({ after }) => after.id));
-  return stays.map((stay) => ({ ...stay, changed: changedIds.has(stay.id) }));
+  return plan.outcomes.map((outcome) => ({ ...outcome, changed: changedIds.has(outcome.id) }));
 }

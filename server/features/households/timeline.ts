@@ -7,10 +7,13 @@ import { startOfDay } from '../../time/zones.ts';
 /** A stay with the time zone of its unit. One that is not stored yet has no id. */
 export type Stay = Omit<Selectable<Tables['stays']>, 'id'> & { id?: number; time_zone: string };
 
+/** Every open stay has a unit. */
+export type UnitStay = Stay & { unit_id: string };
+
 /** Offices record a move-out up to this long after the next household has arrived. */
 export const lateRecordingDays = 60;
 
-export const isOpen = (stay: Stay): stay is Stay & { unit_id: string } => stay.left_at === null;
+export const isOpen = (stay: Stay): stay is UnitStay => stay.left_at === null;
 
 const dayStartOf = ({ moved_in_on, time_zone }: Stay) => startOfDay(moved_in_on, time_zone).toISOString();
 
@@ -18,14 +21,13 @@ const isOnFirstDay = (stay: Stay, instant: string) =>
   instant >= dayStartOf(stay) && dayOf(instant, stay.time_zone) === stay.moved_in_on;
 
 /** A resident arrives at the start of their first day, or when they were added if that was on the same day. */
-export const arrivalOf = (stay: Stay) =>
-  isOnFirstDay(stay, stay.added_at) ? stay.added_at : dayStartOf(stay);
+const arrivalOf = (stay: Stay) => (isOnFirstDay(stay, stay.added_at) ? stay.added_at : dayStartOf(stay));
 
 /**
  * A history starts with the first day, unless the unit changed hands on it. Then it starts at the arrival, or at the
  * departure for someone whose hour of arrival is not known.
  */
-export function historyStartOf(stay: Stay, unitStays: Stay[]): string {
+function historyStartOf(stay: Stay, unitStays: Stay[]): string {
   const dayStart = dayStartOf(stay);
   const handovers = unitStays
     .filter((other) => other.handover && other.resident_id !== stay.resident_id)
@@ -35,6 +37,10 @@ export function historyStartOf(stay: Stay, unitStays: Stay[]): string {
   const thatDay = handovers.filter((instant) => isOnFirstDay(stay, instant));
   return thatDay.sort().at(-1) ?? dayStart;
 }
+
+/** Each present resident of a unit, with the instant from which they may see its past. */
+export const historyStarts = (unitStays: Stay[]) =>
+  unitStays.filter(isOpen).map((stay) => [stay.resident_id, historyStartOf(stay, unitStays)] as const);
 
 /** A household has left a unit. What the next one already has there is kept. */
 export interface Handover {
@@ -48,7 +54,7 @@ export interface Handover {
  * Whether the leavers of a unit were its household: everyone who remains came after them and lately, or is yet to come.
  * People who are added in the same call, such as the next tenants in a roster, were not there to remain.
  */
-export function findHandover(leavers: Stay[], unitStays: Stay[], now: Date) {
+export function findHandover(leavers: Stay[], unitStays: Stay[], now: Date): Handover | undefined {
   const [leaver] = leavers.toSorted(
     (one, other) => Date.parse(arrivalOf(one)) - Date.parse(arrivalOf(other)),
   );
@@ -65,5 +71,5 @@ export function findHandover(leavers: Stay[], unitStays: Stay[], now: Date) {
     (stay) => arrived_at && arrivalOf(stay) >= arrived_at && !leavers.includes(stay),
   );
   const newcomer_ids = newcomers.map(({ resident_id }) => resident_id);
-  return { unit_id: leaver.unit_id, newcomer_ids, arrived_at } satisfies Handover;
+  return { unit_id: leaver.unit_id, newcomer_ids, arrived_at };
 }
