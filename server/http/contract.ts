@@ -10,7 +10,12 @@ import type { Audience } from '../context.ts';
 import { invalidIssues, notFound } from './errors.ts';
 
 const errorReply = z
-  .object({ code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+    record_id: z.string().optional().describe('With `already_saved`: the record that this `Draft-Id` made'),
+  })
   .meta({ id: 'Refusal' });
 
 const security: Record<Audience, Record<string, string[]>[]> = {

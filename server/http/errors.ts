@@ -7,6 +7,8 @@ import { languageOf } from './language.ts';
 interface Details {
   fields?: Record<string, Wording>;
   retryAfterSeconds?: number;
+  /** The record that an earlier try made. */
+  recordId?: string;
 }
 
 /** A refusal, answered as `{code, message, fields?}` in the caller's language. */
@@ -30,6 +32,7 @@ export class ApiError extends Error {
       code: this.code,
       message: this.wording[language],
       fields: fields && Object.fromEntries(fields.map(([name, wording]) => [name, wording[language]])),
+      record_id: this.details.recordId,
     };
   }
 }

@@ -6,7 +6,7 @@ import {
 } from '@concierge/rules';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import { newRecordId } from '../../http/idempotency.ts';
+import { claimRecordId, newRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
@@ -66,7 +66,10 @@ export const occurrences: Feature = {
         const earlier = await occurrencesOf(db, resident).where('id', '=', id).executeTakeFirst();
         if (earlier) return earlier;
         const draft = { ...body, id, photos: await cleanPhotos(context, request, body.photos, 'photos') };
-        return db.transaction().execute((tx) => openOccurrence(tx, resident, draft, clock.now()));
+        return db.transaction().execute(async (tx) => {
+          await claimRecordId(tx, request, body);
+          return openOccurrence(tx, resident, draft, clock.now());
+        });
       },
     );
   },

@@ -2,6 +2,7 @@ import { maxPhotoBytes } from '@concierge/rules';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, ok } from '../../testing/index.ts';
 import { formOf, picture } from '../../testing/photos.ts';
 import { serverForFile } from '../../testing/suite.ts';
@@ -129,4 +130,13 @@ test('an occurrence and its photos are hidden even from a housemate', async () =
   expect(await allItems(housemate.api, '/occurrences')).toEqual([]);
   for (const path of [`/occurrences/${id}`, photos[0]])
     expect((await housemate.api.get(path)).status).toBe(404);
+});
+
+test('an open app hears when staff answer, and not when they repeat themselves', async () => {
+  const home = await server.addHome();
+  const told = await followTopic(server, home, 'occurrences');
+  const { id } = await ok(send(home.api, {}));
+  for (const changes of [{ reply: 'Já vamos ver.' }, { reply: 'Já vamos ver.' }, { status: 'in_progress' }])
+    await ok(server.provider.patch(`/occurrences/${id}`, changes));
+  await told(3);
 });

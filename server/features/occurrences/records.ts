@@ -5,7 +5,7 @@ import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
-import { tellStaff } from '../../realtime/events.ts';
+import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { lockResident } from '../buildings/locks.ts';
 import { occurrencesSeenBy } from '../households/access.ts';
 import { type CleanPhoto, storePhotos } from '../photos/store.ts';
@@ -23,8 +23,10 @@ export const oneOccurrence = (among: ReturnType<typeof allOccurrences>, id: stri
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 async function announce(tx: Db, id: string) {
-  await tellStaff(tx, 'occurrences', { id });
-  return oneOccurrence(allOccurrences(tx), id);
+  const occurrence = await oneOccurrence(allOccurrences(tx), id);
+  await tellStaff(tx, 'occurrences', occurrence);
+  await tellUnits(tx, ['occurrences'], [occurrence.unit_id]);
+  return occurrence;
 }
 
 type Draft = z.output<typeof occurrenceSchema> & { id: string; photos: CleanPhoto[] };

@@ -2,7 +2,7 @@ import { canCancel, dayField, reservationSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
-import { newRecordId } from '../../http/idempotency.ts';
+import { claimRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { book } from './book.ts';
@@ -101,10 +101,13 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       },
     },
     (request, reply) => {
-      requireReservations(request.resident);
-      const wanted = { ...request.body, id: newRecordId(request, request.body) };
+      const { body, resident } = request;
+      requireReservations(resident);
       reply.code(201);
-      return db.transaction().execute((tx) => book(tx, request.resident, wanted, clock.now()));
+      return db.transaction().execute(async (tx) => {
+        const id = await claimRecordId(tx, request, body);
+        return book(tx, resident, { ...body, id }, clock.now());
+      });
     },
   );
 

@@ -1,6 +1,6 @@
 import { vehicleSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
-import { newRecordId } from '../../http/idempotency.ts';
+import { claimRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { addVehicle, allVehicles, editVehicle, oneVehicle, requestRemoval, vehiclesOf } from './records.ts';
@@ -51,9 +51,10 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     (request, reply) => {
       const { resident, body } = request;
       reply.code(201);
-      return db
-        .transaction()
-        .execute((tx) => addVehicle(tx, resident, newRecordId(request, body), body, clock.now()));
+      return db.transaction().execute(async (tx) => {
+        const id = await claimRecordId(tx, request, body);
+        return addVehicle(tx, resident, id, body, clock.now());
+      });
     },
   );
 

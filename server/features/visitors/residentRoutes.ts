@@ -1,7 +1,7 @@
 import { visitorSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { newRecordId } from '../../http/idempotency.ts';
+import { claimRecordId } from '../../http/idempotency.ts';
 import { listOf, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockResident } from '../buildings/locks.ts';
@@ -75,9 +75,11 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     (request, reply) => {
       const { body, resident } = request;
-      const id = newRecordId(request, body);
       reply.code(201);
-      return db.transaction().execute((tx) => inviteVisitor(tx, resident, id, body, clock.now()));
+      return db.transaction().execute(async (tx) => {
+        const id = await claimRecordId(tx, request, body);
+        return inviteVisitor(tx, resident, id, body, clock.now());
+      });
     },
   );
 
