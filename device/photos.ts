@@ -1,55 +1,46 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { formFile } from './formFile';
+import { Platform } from 'react-native';
+import type { ChosenFile } from './types';
 
-export type PhotoSource = 'camera' | 'gallery';
-
-export interface PickedPhoto {
-  /** For a preview. */
-  uri: string;
-  /** For a request's form. */
-  file: Blob;
-}
-
-interface PickOptions {
-  /** The longest side, in pixels. */
-  side: number;
-  most?: number;
-}
-
-/** Undefined when the camera is denied, or the device has none. */
-async function takePhoto() {
-  const { granted } = await requestCameraPermissionsAsync();
-  return granted ? launchCameraAsync({ mediaTypes: ['images'] }).catch(() => undefined) : undefined;
-}
+export * from './choosePhotos';
+export * from './formFile';
 
 /** The server reads no HEIC, and a camera's file is often over its limit. */
-async function toSmallJpeg(original: string, side: number): Promise<PickedPhoto> {
-  const context = ImageManipulator.manipulate(original, { maxWidth: side, maxHeight: side });
-  const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+async function shrink({ uri, mimeType = '' }: ChosenFile, side: number): Promise<string> {
+  // A JPEG turns what was transparent black. A browser can paint white under it; a phone leaves that to the server.
+  const mayBeTransparent = !/jpeg|hei[cf]/.test(mimeType);
+  const inBrowser = Platform.OS === 'web';
+  const context = ImageManipulator.manipulate(uri, { maxWidth: side, maxHeight: side });
+  let image = await context.renderAsync();
+  if (mayBeTransparent && inBrowser) {
+    const { width, height } = image;
+    image.release();
+    image = await context.extent({ width, height, backgroundColor: 'white' }).renderAsync();
+  }
+  const format = mayBeTransparent && !inBrowser ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: 0.85 });
   context.release();
   image.release();
-  return { uri, file: await formFile(uri) };
+  return saved.uri;
 }
 
-/**
- * Asks for photos, from the gallery when the camera cannot be used. Gives none when the resident cancels, and fails
- * when a file is not a picture that this device can read.
- */
-export async function pickPhotos(
-  source: PhotoSource,
-  { side, most = 1 }: PickOptions,
-): Promise<PickedPhoto[]> {
-  const { assets } =
-    (source === 'camera' ? await takePhoto() : undefined) ??
-    (await launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: most > 1,
-      selectionLimit: most,
-    }));
-  const photos = [];
-  // One at a time, since each fills a lot of memory. A browser ignores the selection limit.
-  for (const { uri } of assets?.slice(0, most) ?? []) photos.push(await toSmallJpeg(uri, side));
-  return photos;
+interface PrepareOptions {
+  /** The longest side, in pixels. */
+  side: number;
+  most: number;
+}
+
+/** Gives the URIs of small copies of up to `most` files, and how many files were no picture that this device reads. */
+export async function preparePhotos(files: ChosenFile[], { side, most }: PrepareOptions) {
+  const uris: string[] = [];
+  let unreadable = 0;
+  // One at a time, since each fills a lot of memory. A browser's picker has no limit of its own.
+  for (const file of files) {
+    if (uris.length === most) break;
+    await shrink(file, side).then(
+      (uri) => uris.push(uri),
+      () => unreadable++,
+    );
+  }
+  return { uris, unreadable };
 }

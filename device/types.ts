@@ -4,6 +4,14 @@ export interface SharedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export type PhotoSource = 'camera' | 'gallery';
+
+/** A file as the camera or the gallery gives it. */
+export interface ChosenFile {
+  uri: string;
+  mimeType?: string;
+}
+
 /** `unavailable` is a browser, where the app shows its own notice instead. */
 export type NotificationPermission = 'granted' | 'denied' | 'unasked' | 'unavailable';
 

@@ -1,8 +1,11 @@
+import { common, useStrings } from '@concierge/i18n';
 import type { Tone } from '@concierge/theme';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { IconButton } from './button';
 import { Icon, type IconDefinition } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -14,9 +17,11 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconDefinition;
   action?: { label: string; onPress: () => void };
+  onClose?: () => void;
 }
 
-export function Banner({ message, tone = 'accent', icon, action }: BannerProps) {
+export function Banner({ message, tone = 'accent', icon, action, onClose }: BannerProps) {
+  const t = useStrings(common);
   const grave = tone === 'danger' || tone === 'warning';
   const largeText = useLargeText();
   useEffect(() => {
@@ -29,11 +34,12 @@ export function Banner({ message, tone = 'accent', icon, action }: BannerProps) 
       aria-live="polite"
       columnGap={10}
       flexWrap={largeText ? 'wrap' : 'nowrap'}
-      paddingHorizontal="inner"
+      paddingLeft="inner"
+      paddingRight={onClose ? 0 : 'inner'}
       borderRadius="control"
       backgroundColor={`${tone}Tint`}
     >
-      {!largeText && (
+      {!largeText && !onClose && (
         <Icon icon={icon ?? (grave ? faCircleExclamation : faCircleInfo)} size={16} color={tone} />
       )}
       <Text kind="detail" color="text" flexGrow={1} paddingVertical="inner">
@@ -46,6 +52,7 @@ export function Banner({ message, tone = 'accent', icon, action }: BannerProps) 
           </Text>
         </Touchable>
       )}
+      {onClose && <IconButton bare icon={faXmark} color="muted" label={t('close')} onPress={onClose} />}
     </Row>
   );
 }

@@ -7,16 +7,28 @@ export interface Failure {
   message?: string;
   offline?: boolean;
   fields?: Record<string, string>;
+  recordId?: string;
 }
 
 export function asFailure(error: unknown): Failure {
   return typeof error === 'object' && error !== null ? error : {};
 }
 
-/** A sentence for the resident. The server words its own refusals, in the reader's language. */
+/** An error to throw from a form's save, which shows beside that field, or over the button when the form has none such. */
+export const fieldFailure = (name: string, message: string) =>
+  Object.assign(new Error(message), { fields: { [name]: message } });
+
+/** The server said no, so nothing was saved. After any other failure, the request may have gone through. */
+export function isRefusal(error: unknown): boolean {
+  const { status = 0 } = asFailure(error);
+  return status >= 400 && status < 500;
+}
+
+/** A sentence for the resident. The server words its own reasons, in the reader's language; a proxy does not. */
 export function explainFailure(error: unknown): string {
   const t = common[currentLanguage()];
-  const { offline, status, code, message } = asFailure(error);
+  const { offline, status, code, message, fields = {} } = asFailure(error);
   if (offline) return t('failure.offline');
-  return status && status < 500 && code !== 'unexpected' && message ? message : t('failure.unknown');
+  const serversReason = status && code !== 'unexpected' ? message : undefined;
+  return Object.values(fields)[0] ?? serversReason ?? t('failure.unknown');
 }

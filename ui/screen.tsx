@@ -2,6 +2,7 @@ import { space, useColors } from '@concierge/theme';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FailedSaves } from './form/failedSaves';
 import { Header, type HeaderProps } from './header';
 import { Column } from './layout';
 
@@ -28,16 +29,19 @@ interface ScreenProps extends Partial<HeaderProps>, PropsWithChildren {
   scroll?: boolean;
   /** Stays at the bottom, above the keyboard: the screen's main button. */
   footer?: ReactNode;
+  /** Keeps messages from elsewhere in the app off this screen. */
+  undisturbed?: boolean;
 }
 
 /** The frame of every screen. Without a title it has no header. */
-export function Screen({ title, scroll = true, footer, children, ...header }: ScreenProps) {
+export function Screen({ title, scroll = true, footer, undisturbed, children, ...header }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const colors = useColors();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <Column flex={1} minHeight={0} paddingTop={insets.top} role="main">
         {title !== undefined && <Header title={title} {...header} />}
+        {title !== undefined && !undisturbed && <FailedSaves />}
         {scroll ? <Page>{children}</Page> : children}
         {footer && (
           <Column

@@ -1,6 +1,6 @@
 import { common, currentLanguage } from '@concierge/i18n';
 import { fontFamilies, radius, useColors } from '@concierge/theme';
-import { toast as show } from 'burnt';
+import { dismissAllAlerts, toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { Alert, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,10 @@ export const toast = {
     const title = explainFailure(error);
     if (Platform.OS === 'web') show({ title, preset: 'error', duration: 5 });
     else Alert.alert(common[currentLanguage()]('failure.notDone'), title);
+  },
+  /** A phone's own toast cannot be withdrawn, and is gone within seconds. */
+  clear() {
+    if (Platform.OS === 'web') void dismissAllAlerts();
   },
 };
 

@@ -4,6 +4,7 @@ interface ErrorBody {
   code?: string;
   message?: string;
   fields?: Record<string, string>;
+  record_id?: string;
 }
 
 /** Reads the server's error, which arrives as bytes on a download and as a page from a proxy in between. */
@@ -25,6 +26,8 @@ export class ApiError extends Error {
   readonly code: string;
   /** A 422's messages by field name, in the reader's language. */
   readonly fields: Record<string, string>;
+  /** With `already_saved`: the record that an earlier try of the draft made. */
+  readonly recordId: string | undefined;
   /** A 429's wait, in seconds. */
   readonly retryAfter: number | undefined;
   /** The server could not be reached. The request may still have arrived. */
@@ -38,6 +41,7 @@ export class ApiError extends Error {
     this.offline = status === 0 || (!body.code && [502, 503, 504].includes(status));
     this.code = body.code ?? (this.offline ? 'offline' : 'unexpected');
     this.fields = body.fields ?? {};
+    this.recordId = body.record_id;
     this.retryAfter = Number(response?.headers['retry-after']) || undefined;
   }
 }

@@ -13,6 +13,8 @@ export interface RequestOptions {
   token?: string;
   /** Lets the server recognise a retry. See `useIdempotencyKey`. */
   idempotencyKey?: string;
+  /** From `useSaveForm`: the server makes one record at most for it, even if the content changes between tries. */
+  draftId?: string;
   /** In milliseconds. */
   timeout?: number;
 }
@@ -39,6 +41,7 @@ export async function send<T>(config: AxiosRequestConfig, options: RequestOption
         'X-Resident-Id': residentId ?? undefined,
         'Accept-Language': pickLanguage(deviceLanguageTags()),
         'Idempotency-Key': options.idempotencyKey,
+        'Draft-Id': options.draftId,
       },
     });
     reportReachable(true);

@@ -13,10 +13,10 @@ async function fetchPhoto(url: string, signal: AbortSignal): Promise<string> {
 }
 
 /**
- * A `uri` for `Photo` for each of the server's photo paths, undefined until it has come. Photos need the sign-in, so
- * they travel like any other request, and are kept in memory only.
+ * For each of the server's photo paths, what to spread on `Photo`: its `uri` once it has come, or `retry` when it failed.
+ * Photos need the sign-in, so they travel like any other request, and are kept in memory only.
  */
-export function usePhotos(paths: readonly string[]): (string | undefined)[] {
+export function usePhotos(paths: readonly string[]): { uri?: string; retry?: () => void }[] {
   return useQueries({
     queries: paths.map((path): UseQueryOptions<string> => ({
       queryKey: ['photo', path],
@@ -26,5 +26,5 @@ export function usePhotos(paths: readonly string[]): (string | undefined)[] {
       gcTime: 10 * minuteMs,
       meta: { saved: false },
     })),
-  }).map(({ data }) => data);
+  }).map(({ data, isError, refetch }) => (isError ? { retry: () => void refetch() } : { uri: data }));
 }

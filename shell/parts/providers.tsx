@@ -10,10 +10,12 @@ import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Frame } from './frame';
+import { clearMessagesAtSignOut } from './signOut';
 
 const language = pickLanguage(deviceLanguageTags());
 setLanguage(language);
 if (Platform.OS === 'web') document.documentElement.lang = language;
+clearMessagesAtSignOut();
 
 export function Providers({ children }: PropsWithChildren) {
   return (

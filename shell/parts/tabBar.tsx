@@ -3,7 +3,14 @@ import { SavedInbox } from '@concierge/features/inbox/components/savedInbox';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
 import { useUnread } from '@concierge/features/inbox/useUnread';
 import { useStrings } from '@concierge/i18n';
-import { Icon, type IconDefinition, TimeZoneContext, useFeatures } from '@concierge/ui';
+import {
+  Icon,
+  type IconDefinition,
+  ResidentIdContext,
+  TimeZoneContext,
+  useFeatures,
+  useReturnToPhoto,
+} from '@concierge/ui';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
@@ -55,13 +62,16 @@ const Navigator = memo(function Navigator({ count }: { count: number }) {
 });
 
 export function TabBar() {
-  const { condominium } = useResident();
+  const { id, condominium } = useResident();
   const { total } = useUnread();
   useLiveUpdates(useFeatures());
   useAlertDelivery();
+  useReturnToPhoto(id);
   return (
     <TimeZoneContext value={condominium.time_zone}>
-      <Navigator count={total} />
+      <ResidentIdContext value={id}>
+        <Navigator count={total} />
+      </ResidentIdContext>
       <SavedInbox />
     </TimeZoneContext>
   );

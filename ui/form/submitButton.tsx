@@ -5,27 +5,45 @@ import { Banner } from '../banner';
 import { Button } from '../button';
 import { Column } from '../layout';
 
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+export interface FormNotice {
+  message: string;
+  action: Action;
+  /** Take the place of the main button. */
+  choices?: Action[];
+}
+
 interface SubmitButtonProps {
-  form: { submit: () => void; busy: boolean; failure?: string };
+  form: { submit: () => void; busy: boolean; failure?: string; notice?: FormNotice };
   /** "Save" by default. */
   label?: string;
   disabled?: boolean;
 }
 
-/** A form's main button, under the reason that the last save failed. Offline it is disabled, and says why. */
+/** A form's main button, under its notice or the reason that the last save failed. Offline it is disabled, and says why. */
 export function SubmitButton({ form, label, disabled }: SubmitButtonProps) {
   const t = useStrings(common);
   const online = useOnline();
+  const { submit, busy, failure, notice } = form;
+  const buttons = notice?.choices ?? [{ label: label ?? t('save'), onPress: submit }];
   return (
     <Column gap="gap">
       {!online && <Banner tone="muted" icon={faWifi} message={t('offline.action')} />}
-      {online && !!form.failure && <Banner tone="danger" message={form.failure} />}
-      <Button
-        label={label ?? t('save')}
-        onPress={form.submit}
-        busy={form.busy}
-        disabled={disabled || !online}
-      />
+      {online && !!failure && <Banner tone="danger" message={failure} />}
+      {online && !failure && notice && <Banner message={notice.message} action={notice.action} />}
+      {buttons.map((button, index) => (
+        <Button
+          key={index}
+          {...button}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          busy={busy && index === 0}
+          disabled={disabled || !online || (busy && index > 0)}
+        />
+      ))}
     </Column>
   );
 }

@@ -1,94 +1,111 @@
-import { common, currentLanguage, useStrings } from '@concierge/i18n';
+import { currentLanguage } from '@concierge/i18n';
 import { explainFields } from '@concierge/rules';
 import { toNestErrors } from '@hookform/resolvers';
-import { usePreventRemove } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
   type Path,
   type Resolver,
   useForm as useHookForm,
+  type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { confirm } from '../confirm';
 import { asFailure, explainFailure } from '../failure';
+import { editsIn, fieldsIn } from './edits';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** Words each issue as the server would, in the reader's language. */
+export function messagesByField({ issues }: z.ZodError): Record<string, string> {
+  const wordings = Object.entries(explainFields(issues));
+  return Object.fromEntries(wordings.map(([name, wording]) => [name, wording[currentLanguage()]]));
+}
+
 function resolverOf<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
 ): Resolver<Input, unknown, Output> {
   return (values, _context, options) => {
     const result = schema.safeParse(values, { reportInput: true });
     if (result.success) return { values: result.data, errors: {} };
-    const errors = Object.entries(explainFields(result.error.issues)).map(([name, wording]) => [
+    const errors = Object.entries(messagesByField(result.error)).map(([name, message]) => [
       name,
-      { type: 'rule', message: wording[currentLanguage()] },
+      { type: 'rule', message },
     ]);
     return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
   };
 }
 
-/** Asks before the screen is left, while `unsaved` holds. */
-function useLeaveGuard(unsaved: boolean): void {
-  const t = useStrings(common);
-  const [discarded, setDiscarded] = useState(false);
-  usePreventRemove(unsaved && !discarded, async ({ repeat }) => {
-    const agreed = await confirm({
-      title: t('discard.title'),
-      body: t('discard.body'),
-      action: t('discard.action'),
-      dismiss: t('discard.keep'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    setDiscarded(true);
-    repeat();
-  });
+/** Gives each field that the resident has left alone the value that the record has now. A save is let finish first. */
+function useFollowRecord<Input extends FieldValues, Output>(
+  { getValues, setValue, resetDefaultValues, formState }: UseFormReturn<Input, unknown, Output>,
+  record: DefaultValues<Input>,
+) {
+  const { defaultValues, isSubmitting } = formState;
+  const followed = useRef(record);
+  useEffect(() => {
+    if (isSubmitting || Object.keys(editsIn(record, followed.current)).length === 0) return;
+    followed.current = record;
+    const edits = editsIn(getValues(), defaultValues);
+    for (const [name, value] of Object.entries(record))
+      if (!(name in edits)) setValue(name as Path<Input>, value);
+    resetDefaultValues(record);
+  }, [record, defaultValues, isSubmitting, getValues, setValue, resetDefaultValues]);
 }
 
-interface FormOptions<Input extends FieldValues, Output> {
+export interface FormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
+  /** What the form starts with. When these change, the fields that were left alone follow. */
   defaultValues: NoInfer<DefaultValues<Input>>;
-  /** Saves the parsed values, and may then navigate. Whatever it throws is shown in the form. */
-  onSubmit: (values: NoInfer<Output>) => Promise<unknown>;
+  /** Takes the parsed values, and those of them that the resident changed. Whatever it throws is shown in the form. */
+  onSubmit: (values: NoInfer<Output>, edit: { changes: Partial<NoInfer<Output>> }) => Promise<unknown>;
   /** Whether to ask before changes are lost; true by default. */
   guard?: boolean;
 }
 
-/** react-hook-form's `useForm`, plus `submit`, `busy` and the `failure` that belongs to no field. */
-export function useForm<Input extends FieldValues, Output>(options: FormOptions<Input, Output>) {
+/**
+ * react-hook-form's `useForm`, plus `submit`, `busy` and the `failure` that belongs to no field. A form that can be
+ * left while it saves takes `useSaveForm`.
+ */
+export function useForm<Input extends FieldValues, Output extends object>(
+  options: FormOptions<Input, Output>,
+) {
   const { schema, defaultValues, onSubmit, guard = true } = options;
   const form = useHookForm<Input, unknown, Output>({ defaultValues, resolver: resolverOf(schema) });
   const [failure, setFailure] = useState<string>();
   const running = useRef(false);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, defaultValues: base } = form.formState;
   useLeaveGuard(guard && isDirty && !isSubmitting);
+  useFollowRecord(form, defaultValues);
 
-  const save = async (values: Output) => {
-    try {
-      await onSubmit(values);
-      form.reset(form.getValues());
-    } catch (error) {
-      const refused = Object.entries(asFailure(error).fields ?? {}).filter(
-        ([name]) => name in form.getValues(),
-      );
-      refused.forEach(([name, message], index) =>
-        form.setError(name as Path<Input>, { type: 'server', message }, { shouldFocus: index === 0 }),
-      );
-      if (refused.length === 0) setFailure(explainFailure(error));
-    }
+  const edits = () => editsIn(form.getValues(), base);
+
+  const showFailure = (error: unknown) => {
+    const refused = Object.entries(asFailure(error).fields ?? {}).filter(
+      ([name]) => name in form.getValues(),
+    );
+    refused.forEach(([name, message], index) =>
+      form.setError(name as Path<Input>, { type: 'server', message }, { shouldFocus: index === 0 }),
+    );
+    if (refused.length === 0) setFailure(explainFailure(error));
   };
 
-  const submit = async () => {
+  /** Checks the fields, then does the work with the form busy. */
+  const run = async (work: (values: Output) => Promise<unknown>) => {
     // A second tap can land before the button has been drawn as busy.
     if (running.current) return;
     running.current = true;
     setFailure(undefined);
     await form
-      .handleSubmit(save)()
+      .handleSubmit((values) => work(values).catch(showFailure))()
       .finally(() => (running.current = false));
   };
 
-  return { ...form, submit, busy: isSubmitting, failure };
+  const submit = () =>
+    run(async (values) => {
+      const typed = { ...form.getValues() };
+      await onSubmit(values, { changes: fieldsIn(values, edits()) });
+      form.resetDefaultValues(typed);
+    });
+
+  return { ...form, edits, run, submit, busy: isSubmitting, failure };
 }

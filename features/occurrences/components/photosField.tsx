@@ -1,14 +1,14 @@
 import { useStrings } from '@concierge/i18n';
-import { maxOccurrencePhotos as most } from '@concierge/rules';
+import { links, maxOccurrencePhotos as most } from '@concierge/rules';
 import { Column, FieldFrame, Icon, Photo, PhotoButtons, Row, Touchable } from '@concierge/ui';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useController, type UseFormReturn } from 'react-hook-form';
-import type { Draft } from '../draft';
+import { useController } from 'react-hook-form';
 import { strings } from '../strings';
+import type { useOccurrenceForm } from '../useOccurrenceForm';
 
 const corner = { position: 'absolute', top: 0, right: 0, alignItems: 'center' } as const;
 
-export function PhotosField({ form }: { form: Pick<UseFormReturn<Draft>, 'control' | 'getValues'> }) {
+export function PhotosField({ form }: { form: ReturnType<typeof useOccurrenceForm> }) {
   const t = useStrings(strings);
   const { field, fieldState } = useController({ control: form.control, name: 'photos' });
   const photos = field.value;
@@ -20,7 +20,7 @@ export function PhotosField({ form }: { form: Pick<UseFormReturn<Draft>, 'contro
     >
       {photos.length > 0 && (
         <Row gap="gap" flexWrap="wrap">
-          {photos.map(({ uri }, index) => (
+          {photos.map((uri, index) => (
             <Column key={index}>
               <Photo uri={uri} size={104} label={t('photos.one', { number: index + 1 })} />
               <Touchable
@@ -36,13 +36,17 @@ export function PhotosField({ form }: { form: Pick<UseFormReturn<Draft>, 'contro
           ))}
         </Row>
       )}
-      {photos.length < most && (
-        <PhotoButtons
-          most={most - photos.length}
-          // Shrinking photos takes a while, and the draft may change meanwhile.
-          onPick={(picked) => field.onChange([...form.getValues('photos'), ...picked].slice(0, most))}
-        />
-      )}
+      <PhotoButtons
+        link={links.newOccurrence}
+        form={form}
+        most={most - photos.length}
+        // Shrinking photos takes a while, and the draft may change meanwhile.
+        onPick={(picked) =>
+          form.setValue('photos', [...form.getValues('photos'), ...picked].slice(0, most), {
+            shouldDirty: true,
+          })
+        }
+      />
     </FieldFrame>
   );
 }

@@ -3,10 +3,16 @@ import { useStrings } from '@concierge/i18n';
 import { Photo } from '@concierge/ui';
 import { strings } from '../strings';
 
-/** Thumbnails of the given `size`, or else each photo whole. */
+/** Each photo whole, or thumbnails of the given `size`. Those lie on a card that is a button, so they offer no retry. */
 export function SentPhotos({ paths, size }: { paths: string[]; size?: number }) {
   const t = useStrings(strings);
-  return usePhotos(paths).map((uri, index) => (
-    <Photo key={paths[index]} uri={uri} size={size} label={t('photos.one', { number: index + 1 })} />
+  return usePhotos(paths).map(({ uri, retry }, index) => (
+    <Photo
+      key={paths[index]}
+      uri={uri}
+      retry={size ? undefined : retry}
+      size={size}
+      label={t('photos.one', { number: index + 1 })}
+    />
   ));
 }

@@ -1,24 +1,13 @@
-import { createOccurrence, refreshLists, useIdempotencyKey } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { occurrenceTypes } from '@concierge/rules';
-import { goBack, PickerField, Screen, SubmitButton, TextField, toast, useForm } from '@concierge/ui';
+import { PickerField, Screen, SubmitButton, TextField } from '@concierge/ui';
 import { PhotosField } from '../components/photosField';
-import { draftSchema } from '../draft';
 import { strings } from '../strings';
+import { useOccurrenceForm } from '../useOccurrenceForm';
 
 export function NewOccurrenceScreen() {
   const t = useStrings(strings);
-  const { idempotencyKey } = useIdempotencyKey();
-  const form = useForm({
-    schema: draftSchema,
-    defaultValues: { type: 'suggestion', subject: '', body: '', photos: [] },
-    onSubmit: async (draft) => {
-      await createOccurrence({ ...draft, photos: draft.photos.map(({ file }) => file) }, { idempotencyKey });
-      void refreshLists('/occurrences');
-      toast.done(t('sent'));
-      goBack();
-    },
-  });
+  const form = useOccurrenceForm();
   const { control } = form;
   return (
     <Screen title={t('add')} footer={<SubmitButton form={form} label={t('send')} />}>

@@ -17,6 +17,7 @@ export function PanicScreen() {
   const unanswered = stage && stage !== 'acknowledged' && stage !== 'closed';
   return (
     <Screen
+      undisturbed
       title={t('title')}
       subtitle={`${unit.label} · ${condominium.name}`}
       footer={

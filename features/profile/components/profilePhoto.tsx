@@ -1,6 +1,7 @@
 import { refreshLists, usePhotos, useResident, useSetMyPhoto } from '@concierge/client';
-import { useOnline } from '@concierge/device';
+import { formFile, useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
 import { Card, LoadingState, MediaRow, Photo, PhotoButtons, Text, toast } from '@concierge/ui';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { strings } from '../strings';
@@ -10,13 +11,17 @@ export function ProfilePhoto() {
   const t = useStrings(strings);
   const online = useOnline();
   const { name, unit, condominium, photo_url } = useResident();
-  const [uri] = usePhotos(photo_url ? [photo_url] : []);
+  const [photo] = usePhotos(photo_url ? [photo_url] : []);
   const upload = useSetMyPhoto({
     mutation: {
       onSuccess: () => refreshLists('/me').then(() => toast.done(t('photo.saved'))),
       onError: toast.failed,
     },
   });
+  const save = async ([uri]: string[]) => {
+    const file = uri && (await formFile(uri));
+    if (file) upload.mutate({ data: { photo: file } });
+  };
   return (
     <Card gap="margin">
       <MediaRow
@@ -24,7 +29,7 @@ export function ProfilePhoto() {
           <Photo
             round
             size={72}
-            uri={uri}
+            {...photo}
             icon={faUser}
             label={t(photo_url ? 'photo.yours' : 'photo.none')}
           />
@@ -38,9 +43,7 @@ export function ProfilePhoto() {
       {upload.isPending ? (
         <LoadingState small />
       ) : (
-        online && (
-          <PhotoButtons onPick={([photo]) => photo && upload.mutate({ data: { photo: photo.file } })} />
-        )
+        online && <PhotoButtons link={links.profile} onPick={save} />
       )}
     </Card>
   );

@@ -1,0 +1,30 @@
+/** Hands the next write to this path to `handle`, and leaves reads and later writes alone. */
+async function onNextWrite(page, path, handle) {
+  let handled = false;
+  await page.route(
+    (url) => url.pathname === path,
+    (route) => {
+      if (handled || route.request().method() === 'GET') return route.fallback();
+      handled = true;
+      return handle(route);
+    },
+  );
+}
+
+/** The next write to this path reaches the server, and a proxy's error comes back in place of its reply. */
+export const loseNextReply = (page, path) =>
+  onNextWrite(page, path, async (route) => {
+    await route.fetch();
+    await route.fulfill({ status: 500 });
+  });
+
+/** The next write to this path waits, until the test lets it `pass()` or makes it `fail(body)` with a 503. */
+export async function holdNextWrite(page, path) {
+  const { promise: held, resolve } = Promise.withResolvers();
+  await onNextWrite(page, path, resolve);
+  return {
+    pass: async () => (await held).fallback(),
+    fail: async (json = { code: 'unavailable', message: 'The service is unavailable.' }) =>
+      (await held).fulfill({ status: 503, json }),
+  };
+}

@@ -1,0 +1,33 @@
+import { common, useStrings } from '@concierge/i18n';
+import { router, useIsFocused } from 'expo-router';
+import { use } from 'react';
+import { Banner } from '../banner';
+import { asFailure, explainFailure } from '../failure';
+import { Column } from '../layout';
+import { dismissFailedSave, draftKey, type FailedSave, ResidentIdContext, useFailedSaves } from './drafts';
+
+function FailedSaveBanner({ save }: { save: FailedSave }) {
+  const t = useStrings(common);
+  const isChosenUnit = save.residentId === use(ResidentIdContext);
+  const { title, link, error } = save;
+  if (!useIsFocused()) return null;
+  const message = asFailure(error).recordId
+    ? `${title}: ${t('draft.alreadySaved')}`
+    : t('draft.failed', { title, reason: explainFailure(error) });
+  return (
+    <Column paddingHorizontal="margin" paddingBottom="gap">
+      <Banner
+        tone="danger"
+        message={message}
+        action={isChosenUnit ? { label: t('draft.open'), onPress: () => router.navigate(link) } : undefined}
+        onClose={() => dismissFailedSave(draftKey(save))}
+      />
+    </Column>
+  );
+}
+
+/** Tells of a save that failed after its form was left. A toast is too brief for that, and a dialog would block Panic. */
+export function FailedSaves() {
+  const latest = useFailedSaves((failures) => failures.at(-1));
+  return latest ? <FailedSaveBanner save={latest} /> : null;
+}
