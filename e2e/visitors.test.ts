@@ -191,3 +191,79 @@ test('offline, the saved list and its visitors show, and nothing can be changed'
   for (const action of ['Edit visitor', 'Send QR', 'Cancel pass'])
     await expect(button(page, action)).toBeDisabled();
 });
+
+test('a known document warns of its holder, or offers the pass that the person has', async ({
+  page,
+  home,
+  visitor,
+  openApp,
+}) => {
+  await openApp(home.resident, links.newVisitor);
+  await field(page, 'Name').fill('Pedro');
+  await field(page, 'Document').fill(visitor.document.toLowerCase());
+  await expect(shown(page, 'This document is registered to João Pereira')).toBeVisible();
+  await field(page, 'Name').fill('Seu Joao');
+  await expect(shown(page, 'João Pereira already has a pass: Today – 22 Mar')).toBeVisible();
+  await expect(shown(page, 'This document is registered')).toBeHidden();
+  await expectAccessible(page);
+  await button(page, 'Open pass').click();
+  await expect(page.getByRole('heading', { name: 'João Pereira' })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Save').click();
+
+  await expect(shown(page, 'Another pass still lets João Pereira in')).toBeVisible();
+  await button(page, 'Cancel pass').click();
+  const question = page.getByRole('dialog', { name: /^Cancel the pass/ });
+  await expect(question).toContainText('Another pass still lets Seu Joao in: Today – 22 Mar');
+  await question.getByRole('button', { name: 'Cancel pass' }).click();
+  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+
+  await button(page, 'Open pass').click();
+  await button(page, 'Edit visitor').click();
+  await field(page, 'Name').fill('Pedro');
+  await expect(shown(page, 'Saving makes this another person')).toBeVisible();
+});
+
+test('Invite again opens a filled form, which does not save yesterday when left open past midnight', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const past = await home.addVisitor({ phone: '11987654321', recurring: false });
+  await openApp(home.resident, links.visitor(past.id));
+  await button(page, 'Invite again').click();
+  await expect(field(page, 'Phone')).toHaveValue('(11) 98765-4321');
+  await expect(button(page, 'Valid until: 20 March 2026')).toBeVisible();
+
+  server.clock.set('2026-03-21T00:00:05-03:00');
+  await page.clock.setSystemTime(server.clock.now());
+  await button(page, 'Save').click();
+  await expect(shown(page, 'This day has passed')).toBeVisible();
+  await pickDay(page, 'Valid from', 'Saturday, 21 March');
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Active$/)).toBeVisible();
+  expect(await allItems(home.api, '/visitors')).toMatchObject([
+    { name: past.name, document: past.document, valid_from: '2026-03-21T03:00:00.000Z' },
+    { id: past.id, status: 'expired' },
+  ]);
+});
+
+test('a long name stays inside the QR sheet, which shows the same code each time', async ({
+  page,
+  home,
+  visitor,
+  openApp,
+}) => {
+  const { name } = await visitor.update({ name: `João ${'Albuquerque'.repeat(10)}` });
+  await openApp(home.resident, links.visitor(visitor.id));
+  await button(page, 'Send QR').click();
+  const code = await drawnCode(page);
+  await expect(page.getByRole('dialog').getByText(name)).toBeInViewport({ ratio: 1 });
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  await button(page, 'Send QR').click();
+  expect(await drawnCode(page)).toBe(code);
+
+  await visitor.update({ name: 'Pedro' });
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
