@@ -32,7 +32,7 @@ create table earlier_registrations (
 create index on earlier_registrations (person_id);
 create index on earlier_registrations (unit_id, counts_until);
 
-alter table visitors add column counts_from timestamptz(3);
+alter table visitors add column counts_from timestamptz(3), drop column person_name, drop column person_key;
 
 alter table access_passes
   add column resident_id uuid references residents,
@@ -66,7 +66,7 @@ insert into people (unit_id, document, identity, name, name_key, all_names)
   from visitors join spellings using (document, name)
   group by unit_id, document, identity;
 analyze people;
-update visitors set person_id = people.id, person_name = people.name, person_key = people.name_key
+update visitors set person_id = people.id
   from spellings join people using (document, identity)
   where (visitors.unit_id, visitors.document, visitors.name) = (people.unit_id, spellings.document, spellings.name);
 alter table visitors add foreign key (person_id) references people;

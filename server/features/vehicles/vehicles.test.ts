@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -122,4 +123,17 @@ test('when the last resident leaves, removal is requested, and the next one sees
   expect(await status()).toBe('removal_requested');
   const newcomer = await server.addResident(unit, { moved_in_on: '2026-03-11' });
   expect(await allItems(newcomer.api, '/vehicles')).toEqual([]);
+});
+
+test("the unit's open apps hear of each change, and a plate that awaits removal says so there alone", async () => {
+  const { api, condominium, unit, resident } = await server.addHome();
+  const told = await followTopic(server, await server.addResident(unit), 'vehicles');
+  const { id } = await ok(server.addVehicle(resident));
+  await ok(api.patch(`/vehicles/${id}`, { color: 'Azul' }));
+  await ok(api.delete(`/vehicles/${id}`));
+  const neighbour = await server.addResident(await server.addUnit(condominium), { document: '22233344455' });
+  expect((await server.addVehicle(resident)).body.fields.plate).toMatch(/waiting to be removed/);
+  expect((await server.addVehicle(neighbour)).body.fields.plate).toMatch(/already registered/);
+  await ok(server.provider.patch(`/vehicles/${id}`, { status: 'removed' }));
+  await told(4);
 });

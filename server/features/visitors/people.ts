@@ -46,9 +46,4 @@ export async function refreshName(tx: Db, personId: string): Promise<void> {
     .set({ name, name_key: searchKey(name) })
     .where('id', '=', personId)
     .execute();
-  await tx
-    .updateTable('visitors')
-    .set({ person_name: name, person_key: searchKey(name) })
-    .where('person_id', '=', personId)
-    .execute();
 }

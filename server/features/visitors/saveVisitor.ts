@@ -63,7 +63,7 @@ async function addVisitor(tx: Db, origin: Origin, given: Fields, zone: string, n
   const provided = origin.created_by ? null : jsonb(given);
   const isNew = await tx
     .insertInto('visitors')
-    .values({ ...origin, ...columns, person_id, person_name: '', person_key: '', provided, created_at: now })
+    .values({ ...origin, ...columns, person_id, provided, created_at: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

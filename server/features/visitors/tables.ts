@@ -24,9 +24,6 @@ declare module '../../database/tables.ts' {
       /** When the household that it belonged to left the unit. */
       household_left_at: OptionalInstant;
       person_id: string;
-      person_name: string;
-      /** The `searchKey` of `person_name`. */
-      person_key: string;
       /** Set by an edit whose dates or person hold only from then on. The days before are in `earlier_registrations`. */
       counts_from: OptionalInstant;
       created_at: Instant;

@@ -218,3 +218,16 @@ test("a housemate's open app hears of each new, edited and cancelled visitor", a
   await addVisitor();
   await told(4);
 });
+
+test('staff find a visitor by name, phone or document', async () => {
+  const { condominium, addVisitor } = await homeWithGate(server);
+  await addVisitor({ name: "Inês D'Ávila", document: '41.336.852-1', phone: '11987654321' });
+  await addVisitor({ name: 'Rui Lopes' });
+  const found = async (q) => {
+    const query = new URLSearchParams({ condominium_id: condominium.id, q });
+    return (await allItems(server.provider, `/visitors?${query}`)).map(({ name }) => name);
+  };
+  for (const q of ['davila ines', '(11) 98765-4321', '413368521', '41.336.852-1'])
+    expect(await found(q), q).toEqual(["Inês D'Ávila"]);
+  expect(await found('%')).toEqual([]);
+});
