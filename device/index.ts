@@ -9,6 +9,7 @@ export * from './language';
 export * from './location';
 export * from './notifications';
 export * from './photos';
+export * from './privacyUrl';
 export * from './randomId';
 export * from './secureStore';
 export * from './serverUrl';

@@ -5,6 +5,7 @@ import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { deriveAfterUpgrade } from './features/gate/deriveVisits.ts';
 import * as features from './features/index.ts';
+import { setUpReviewer } from './features/reviewer/setUp.ts';
 import type { Senders } from './senders.ts';
 import { buildApp, type HttpOptions } from './http/app.ts';
 import { HeavyWork } from './http/heavyWork.ts';
@@ -12,7 +13,7 @@ import { startJobs } from './jobs.ts';
 import { relayEvents } from './realtime/events.ts';
 import { type Clock, systemClock } from './time/clock.ts';
 
-export interface ServerOptions extends HttpOptions {
+export interface ServerOptions extends HttpOptions, Pick<Context, 'privacyUrl' | 'reviewer'> {
   database: Database;
   providerKey: string;
   senders: Senders;
@@ -28,6 +29,8 @@ export async function createServer({
   providerKey,
   senders,
   batteryMessages = messageChannels,
+  privacyUrl,
+  reviewer,
   clock = systemClock,
   ...http
 }: ServerOptions) {
@@ -40,6 +43,8 @@ export async function createServer({
     batteryMessages,
     heavyWork: new HeavyWork(),
     providerKey,
+    privacyUrl,
+    reviewer,
     backUp,
   };
   const jobs = upkeep
@@ -49,6 +54,7 @@ export async function createServer({
   await deriveAfterUpgrade(db);
   await relayEvents(database, context.events);
   const app = await buildApp(context, http);
+  await setUpReviewer(app, context);
   let stopJobs: (() => Promise<void>) | undefined;
   return {
     app,

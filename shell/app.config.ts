@@ -33,6 +33,7 @@ export default {
     'expo-background-task',
     ...permissionPlugins,
     './plugins/withPinning.ts',
+    './plugins/withPrivacyPolicy.ts',
   ],
-  extra: { apiUrl: process.env.CONCIERGE_URL },
+  extra: { apiUrl: process.env.CONCIERGE_URL, privacyUrl: process.env.CONCIERGE_PRIVACY_URL },
 } satisfies ExpoConfig;

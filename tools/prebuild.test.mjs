@@ -16,7 +16,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
-import { readPinning } from '../shell/plugins/releaseSettings.ts';
+import { checkPrivacyUrl, readPinning } from '../shell/plugins/releaseSettings.ts';
 import { root } from './run.mjs';
 
 const modules = join(root, 'shell/node_modules');
@@ -26,7 +26,11 @@ const { XML } = fromExpo('@expo/config-plugins');
 const plist = createRequire(fromExpo.resolve('@expo/config-plugins'))('@expo/plist').default;
 
 const pins = ['key in use', 'spare key'].map((key) => hash('sha256', key, 'base64'));
-const release = { CONCIERGE_URL: 'https://portaria.example.com:8443', CONCIERGE_PINS: pins.join() };
+const release = {
+  CONCIERGE_URL: 'https://portaria.example.com:8443',
+  CONCIERGE_PINS: pins.join(),
+  CONCIERGE_PRIVACY_URL: 'https://example.com/privacidade',
+};
 
 /** Without the last, Expo asks each package manager for a global image library. */
 const quietExpo = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_IMAGE_UTILS_NO_SHARP: '1' };
@@ -155,7 +159,14 @@ for (const platform of ['android', 'ios'])
     assert.match(output, /CONCIERGE_PINS: a release needs two different pins/);
   });
 
-test('a development build needs no pins, and may reach the local network', () => {
+for (const platform of ['android', 'ios'])
+  test(`${platform} refuses to configure without a privacy policy`, () => {
+    const { status, output } = prebuild({ ...release, CONCIERGE_PRIVACY_URL: '' }, platform);
+    assert.notEqual(status, 0);
+    assert.match(output, /CONCIERGE_PRIVACY_URL: a release needs/);
+  });
+
+test('a development build needs no pins or privacy policy, and may reach the local network', () => {
   const { status, output, read } = prebuild({ CONCIERGE_BUILD: 'development' }, 'ios');
   assert.equal(status, 0, output);
   assert.equal(plist.parse(read('ios/*/Info.plist')).NSAppTransportSecurity.NSAllowsLocalNetworking, true);
@@ -166,6 +177,8 @@ test('each unfit setting is named', () => {
     assert.throws(() => readPinning({ ...release, CONCIERGE_URL }), /^Error: CONCIERGE_URL/);
   for (const CONCIERGE_PINS of [undefined, `${pins[0]},${pins[0]}`, `${pins[0]},${hash('sha256', 'hex')}`])
     assert.throws(() => readPinning({ ...release, CONCIERGE_PINS }), /^Error: CONCIERGE_PINS/);
+  for (const CONCIERGE_PRIVACY_URL of [undefined, 'example.com/privacidade', 'http://example.com'])
+    assert.throws(() => checkPrivacyUrl({ CONCIERGE_PRIVACY_URL }), /^Error: CONCIERGE_PRIVACY_URL/);
   assert.deepEqual(
     readPinning({ ...release, CONCIERGE_PINS: ` sha256/${pins[0]},\n${pins[1]} ` }).pins,
     pins,

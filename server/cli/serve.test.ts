@@ -55,6 +55,13 @@ describe.skipIf(postgresUrl)('start-up', () => {
     ['CONCIERGE_SMTP_URL: write //', () => ({ CONCIERGE_SMTP_URL: 'smtp://ana:hunter2%@127.0.0.1' })],
     ['CONCIERGE_SMS_URL: use https', () => ({ CONCIERGE_SMS_URL: 'http://sms.invalid' })],
     ['CONCIERGE_MAIL_FROM: use one address', () => ({ CONCIERGE_MAIL_FROM: 'Portaria' })],
+    ['CONCIERGE_PRIVACY_URL: use an address', () => ({ CONCIERGE_PRIVACY_URL: 'example.com/privacy' })],
+    ['CONCIERGE_REVIEWER_CODE: use 6 digits', () => ({ CONCIERGE_REVIEWER_CODE: 'hunter2' })],
+    ['CONCIERGE_REVIEWER_IDENTIFIER: use an e-mail', () => ({ CONCIERGE_REVIEWER_IDENTIFIER: 'review' })],
+    [
+      'CONCIERGE_REVIEWER_IDENTIFIER, CONCIERGE_REVIEWER_CODE: set both',
+      () => ({ CONCIERGE_REVIEWER_CODE: '481516' }),
+    ],
     ['HOST: 0.0.0.0 needs TLS', () => ({ HOST: '0.0.0.0' })],
     ['HOST: :: needs TLS', () => ({ HOST: '::' })],
     ['CONCIERGE_TLS_PROXY: list', () => ({ CONCIERGE_TLS_PROXY: 'true' })],

@@ -20,11 +20,22 @@ function readSenders(settings: Settings): Senders {
   };
 }
 
+function readReviewer({
+  CONCIERGE_REVIEWER_IDENTIFIER: identifier,
+  CONCIERGE_REVIEWER_CODE: code,
+}: Settings) {
+  if (identifier && code) return { identifier, code };
+  if (identifier || code)
+    throw new StartupError('CONCIERGE_REVIEWER_IDENTIFIER, CONCIERGE_REVIEWER_CODE: set both, or neither.');
+}
+
 export async function serve(): Promise<void> {
   const settings = readSettings(allSettings);
   const options = {
     senders: readSenders(settings),
     batteryMessages: settings.CONCIERGE_BATTERY_MESSAGES,
+    privacyUrl: settings.CONCIERGE_PRIVACY_URL,
+    reviewer: readReviewer(settings),
     ...readTransport(settings),
   };
   const { DATABASE_URL: databaseUrl } = settings;

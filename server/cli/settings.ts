@@ -1,4 +1,4 @@
-import { messageChannels } from '@concierge/rules';
+import { identifierField, messageChannels } from '@concierge/rules';
 import { z } from 'zod';
 import { StartupError } from '../startupError.ts';
 import { isLoopback } from '../http/loopback.ts';
@@ -45,6 +45,16 @@ export const allSettings = z.object({
     .transform((text) => (text === 'none' ? [] : text.split(/[\s,]+/)))
     .pipe(z.array(z.enum(messageChannels, 'use email,sms or one of the two, or none')))
     .default([...messageChannels]),
+  CONCIERGE_PRIVACY_URL: address(['https']).optional(),
+  CONCIERGE_REVIEWER_IDENTIFIER: z
+    .string()
+    .transform((text) => identifierField.safeParse(text).data)
+    .pipe(z.string('use an e-mail, or a phone with its area code'))
+    .optional(),
+  CONCIERGE_REVIEWER_CODE: z
+    .string()
+    .regex(/^\d{6}$/, 'use 6 digits')
+    .optional(),
   CONCIERGE_TLS_CERT: z.string().optional(),
   CONCIERGE_TLS_KEY: z.string().optional(),
   CONCIERGE_TLS_PROXY: z

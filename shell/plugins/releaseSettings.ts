@@ -24,3 +24,9 @@ export function readPinning({
     throw new Error('CONCIERGE_PINS: a release needs two different pins, of the key in use and of a spare.');
   return { host: url.hostname, pins };
 }
+
+/** Both stores refuse an app that does not link to its privacy policy. */
+export function checkPrivacyUrl({ CONCIERGE_PRIVACY_URL = '' }: Record<string, string | undefined>): void {
+  if (URL.parse(CONCIERGE_PRIVACY_URL)?.protocol !== 'https:')
+    throw new Error('CONCIERGE_PRIVACY_URL: a release needs the https:// address of your privacy policy.');
+}

@@ -1,0 +1,89 @@
+import { dayMs } from '@concierge/rules';
+import { beforeEach, expect, test } from 'vitest';
+import { ok, openSocket, testProviderKey } from '../../testing/index.ts';
+import { newPhone, only, signInTools } from '../../testing/people.ts';
+import { serverForFile } from '../../testing/suite.ts';
+import { reviewSample } from './sampleIds.ts';
+import { setUpReviewer } from './setUp.ts';
+
+const reviewer = { identifier: 'review@example.com', code: '481516' };
+const server = await serverForFile({ reviewer });
+const { addPerson, reached } = signInTools(server);
+const sampleResident = { id: reviewSample.residentId };
+
+// Each test starts two days after the last, so that no limit carries over.
+let day = 0;
+beforeEach(() => server.clock.set(Date.now() + 2 * day++ * dayMs));
+
+const ask = () => server.anyone.post('/auth/code', { identifier: reviewer.identifier });
+const verify = (code = reviewer.code) => server.anyone.post('/auth/verify', { ...reviewer, code });
+const signIn = async () => (await ok(ask().then(() => verify()))).token;
+const restartWith = (settings) =>
+  setUpReviewer(server.app, Object.assign(server.context, { reviewer: settings }));
+
+test('the fixed code opens a sample home with something to see, and nothing is sent', async () => {
+  const api = server.callerFor(await signIn());
+  for (const list of ['/visitors', '/visit-records', '/remotes', '/messages', '/common-areas'])
+    expect((await ok(api.get(list))).items, list).toHaveLength(1);
+  expect((await api.post('/me/contact/code', { identifier: newPhone() })).status).toBe(422);
+  expect(server.sent).toEqual([]);
+});
+
+test('it never reaches a real resident who has the same e-mail', async () => {
+  const { unit } = await addPerson();
+  const before = await signIn();
+  await server.put('residents', {
+    unit_id: unit.id,
+    name: 'Lia',
+    document: 'RG998877',
+    email: reviewer.identifier,
+  });
+  expect([await reached(before), await reached(await signIn())]).toEqual(Array(2).fill(only(sampleResident)));
+});
+
+test('its panic reaches no console, list, log or duty phone', async () => {
+  const { provider } = server;
+  const { items } = await ok(provider.get('/condominiums'));
+  const duty_phone = newPhone();
+  await server.put('condominiums', {
+    ...items.find(({ id }) => id === reviewSample.condominiumId),
+    duty_phone,
+  });
+  const openConsole = async () => {
+    const { frames } = await openSocket(`${server.url}/provider/ws`, {
+      authorization: `Bearer ${testProviderKey}`,
+    });
+    await expect.poll(() => frames).toContainEqual({ type: 'ready' });
+    return frames;
+  };
+  const early = await openConsole();
+  const { id } = await ok(server.callerFor(await signIn()).post('/panic'));
+  const real = await ok((await addPerson()).api.post('/panic'));
+  server.clock.advance(60_000);
+  await server.runJob('unanswered-alarms');
+
+  await expect.poll(() => JSON.stringify(early)).toContain(real.id);
+  for (const told of [early, await openConsole(), await ok(provider.get('/panic-events')), server.logs]) {
+    expect(JSON.stringify(told)).toContain(real.id);
+    expect(JSON.stringify(told)).not.toContain(id);
+  }
+  expect(server.sent.filter(({ to }) => to === duty_phone)).toEqual([]);
+});
+
+test('guesses are limited as for anyone', async () => {
+  expect((await verify()).status).toBe(422);
+  await ask();
+  for (let tries = 0; tries < 5; tries++) await verify('000000');
+  expect((await verify()).status).toBe(422);
+  for (let count = 1; count < 5; count++) await ok(ask());
+  expect((await ask()).status).toBe(429);
+});
+
+test('a restart keeps its sign-ins, and turning it off ends them and the code', async () => {
+  const token = await signIn();
+  await restartWith(reviewer);
+  expect(await reached(token)).toEqual(only(sampleResident));
+  await ask();
+  await restartWith(undefined);
+  expect([await reached(token), (await verify()).status]).toEqual([401, 422]);
+});
