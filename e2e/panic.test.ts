@@ -78,6 +78,10 @@ test('an alarm carries the place, says when nobody answers, follows the operator
   await page.clock.fastForward(30_000);
   await expect(shown(page, unanswered)).toBeVisible();
   await expect(shown(page, sent)).toHaveCount(0);
+  const [call, trigger] = await Promise.all(
+    [dialButton(page), button(page, 'Hold for 3 seconds')].map((each) => each.boundingBox()),
+  );
+  expect(call.y).toBeLessThan(trigger.y);
   await expectAccessible(page);
 
   await page.reload();
@@ -146,7 +150,7 @@ test('a late fix goes with a retry, and a suspension during retries says "not se
   await page.unroute(isAlarmCall);
   await expect(shown(page, 'not enabled')).toBeVisible();
   await expect(shown(page, 'Alert not sent')).toBeVisible();
-  await expect(shown(page, home.condominium.concierge_phone)).toBeVisible();
+  await expect(shown(page, '(11) 3000-0000')).toBeVisible();
   await expect(dialButton(page)).toBeVisible();
   await expectAccessible(page);
 });

@@ -1,5 +1,6 @@
 import { dial } from '@concierge/device';
 import { common, currentLanguage } from '@concierge/i18n';
+import { formatPhone } from '@concierge/rules';
 import { confirm, toast } from '@concierge/ui';
 import { strings } from './strings';
 
@@ -8,7 +9,7 @@ export async function offerToCall(phone: string): Promise<void> {
   const [t, shared] = [strings[currentLanguage()], common[currentLanguage()]];
   const calls = await confirm({
     title: t('failed.title'),
-    body: t('refused', { phone }),
+    body: t('refused', { phone: formatPhone(phone) }),
     action: shared('callConcierge'),
     dismiss: shared('close'),
   });

@@ -1,8 +1,10 @@
+import { useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { panicStatuses } from '@concierge/rules';
 import type { Tone } from '@concierge/theme';
 import {
   BlockRow,
+  CallConcierge,
   Group,
   IconBadge,
   type IconDefinition,
@@ -42,6 +44,8 @@ const stamps = { sent: 'created_at', acknowledged: 'acknowledged_at', closed: 'c
 export function AlarmStatus({ stage, event, until }: Alarm & { stage: Stage }) {
   const t = useStrings(strings);
   const dates = useDates();
+  const { condominium } = useResident();
+  const answered = stage === 'acknowledged' || stage === 'closed';
   const title = t(`${stage}.title`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   const when = (at: string) => (dates.dayOf(at) === dates.today ? dates.time(at) : dates.instant(at));
@@ -60,6 +64,12 @@ export function AlarmStatus({ stage, event, until }: Alarm & { stage: Stage }) {
             </Text>
           )}
         </MediaRow>
+        {(!answered || until !== undefined) && (
+          <CallConcierge
+            phone={condominium.concierge_phone}
+            variant={looks[stage].tone === 'danger' ? 'panic' : 'primary'}
+          />
+        )}
       </BlockRow>
       {isUnderWay(stage) && <LoadingState small />}
       {panicStatuses.map((step) => {

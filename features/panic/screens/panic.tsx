@@ -1,6 +1,6 @@
 import { useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { CallConcierge, Screen } from '@concierge/ui';
+import { Screen } from '@concierge/ui';
 import { useEffect } from 'react';
 import { dismissAttempt, isUnderWay } from '../attempts';
 import { AlarmStatus } from '../components/alarmStatus';
@@ -14,21 +14,8 @@ export function PanicScreen() {
   const { id, unit, condominium } = useResident();
   const { stage, ...alarm } = useAlarm();
   useEffect(() => () => dismissAttempt(id), [id]);
-  const unanswered = stage && stage !== 'acknowledged' && stage !== 'closed';
   return (
-    <Screen
-      undisturbed
-      title={t('title')}
-      subtitle={`${unit.label} · ${condominium.name}`}
-      footer={
-        unanswered && (
-          <CallConcierge
-            phone={condominium.concierge_phone}
-            variant={stage === 'retrying' || stage === 'failed' ? 'panic' : 'primary'}
-          />
-        )
-      }
-    >
+    <Screen undisturbed title={t('title')} subtitle={`${unit.label} · ${condominium.name}`}>
       {stage && <AlarmStatus stage={stage} {...alarm} />}
       {!isUnderWay(stage) && <Trigger again={!!stage} />}
       {!stage && <LocationNote />}
