@@ -1,6 +1,7 @@
 export * from './account/session';
-export { isEnabled, type ResidentRecord } from './account/standing';
+export { isEnabled, isShared, type ResidentRecord } from './account/standing';
 export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
+export * from './account/usePrivacyUrl';
 export { refreshLists } from './cache/queryClient';
 export * from './cache/savedInstead';
 export * from './clientProvider';

@@ -32,6 +32,7 @@ export * from './photo';
 export * from './photoButtons';
 export * from './period/dateFilter';
 export * from './period/usePeriod';
+export * from './privacyLink';
 export * from './query/detail';
 export * from './query/list';
 export * from './query/queryParts';

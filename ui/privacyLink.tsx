@@ -1,0 +1,18 @@
+import { common, useStrings } from '@concierge/i18n';
+import { Linking } from 'react-native';
+import { Text } from './text';
+import { toast } from './toast';
+import { Touchable } from './touchable';
+
+/** Opens the provider's privacy policy in the browser. Draws nothing without one. */
+export function PrivacyLink({ url }: { url: string | undefined }) {
+  const t = useStrings(common);
+  if (!url) return null;
+  return (
+    <Touchable role="link" onPress={() => Linking.openURL(url).catch(toast.failed)}>
+      <Text kind="label" color="accent" textAlign="center" textDecorationLine="underline">
+        {t('privacyPolicy')}
+      </Text>
+    </Touchable>
+  );
+}
