@@ -13,6 +13,9 @@ export const heavyLimits = {
 /** How long an upload or a download may stand still before it is cut. */
 const stalledMs = 30_000;
 
+/** 0 turns it off. The sample data's requests have no connection to cut. */
+const cutWhenStalled = (reply: FastifyReply, ms: number) => reply.raw.socket?.setTimeout?.(ms);
+
 const busy = () =>
   new ApiError(
     429,
@@ -58,7 +61,7 @@ export class HeavyWork {
     account.requests++;
     this.#accounts.set(name, account);
     this.#admitted.set(request, { account, reply, left: leaving.signal });
-    reply.raw.setTimeout(stalledMs);
+    cutWhenStalled(reply, stalledMs);
     reply.raw.once('close', async () => {
       account.requests--;
       this.#admitted.delete(request);
@@ -83,11 +86,11 @@ export class HeavyWork {
       return work(left);
     };
     left.addEventListener('abort', drop);
-    reply.raw.setTimeout(0);
+    cutWhenStalled(reply, 0);
     try {
       return await account.queue.add(() => this.#shared.add(start, options), options);
     } finally {
-      reply.raw.setTimeout(stalledMs);
+      cutWhenStalled(reply, stalledMs);
     }
   }
 }
