@@ -17,4 +17,5 @@ export type { AlertPointer } from './push/announce';
 export * from './push/devicePushChannel';
 export type * from './push/pushChannel';
 export * from './push/queuePushChannel';
+export { readAlert } from './push/readAlert';
 export * from './push/usePush';

@@ -1,5 +1,5 @@
 import { links } from '@concierge/rules';
-import { button, expect, expectAccessible, shown, tab, test } from './harness/index.ts';
+import { button, expect, expectAccessible, ok, shown, tab, test } from './harness/index.ts';
 
 test('a message alert opens the message, and threads are read-only, one for each role', async ({
   page,
@@ -42,27 +42,73 @@ test('a message alert opens the message, and threads are read-only, one for each
   await expect(shown(page, '22:30')).toBeVisible();
 });
 
-test('a package alert opens the package, which later shows as collected', async ({
+test('a corrected message corrects its alert, which is read once its thread is on screen', async ({
   page,
   server,
   home,
   openApp,
 }) => {
-  const parcel = await server.put('packages', {
-    unit_id: home.unit.id,
-    carrier: 'Correios',
-    received_at: '2026-03-10T14:05',
-  });
+  const send = (sender_role, subject) =>
+    server.put('messages', {
+      condominium_id: home.condominium.id,
+      sender_role,
+      subject,
+      body: 'Das 9h às 13h.',
+    });
+  const unread = async () => (await ok(home.api.get('/alerts?unread=true'))).items.map(({ body }) => body);
+  const message = await send('janitor', 'Sem água na terça');
+  await openApp(home.resident, links.inbox);
+  await expect(button(page, /Sem água na terça/)).toBeVisible();
+  await message.update({ subject: 'Sem água na quarta' });
+  await expect(button(page, /Sem água na quarta/)).toBeVisible();
+
+  await send('manager', 'Assembleia');
+  await button(page, /^Messages$/)
+    .first()
+    .click();
+  await button(page, /^Janitor/).click();
+  await expect.poll(unread).toEqual(['Assembleia']);
+
+  // The thread is still mounted, in a tab that the resident has left.
+  await tab(page, 'Home').click();
+  await send('janitor', 'Dedetização');
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 2 unread');
+  await expect(page.getByText('Dedetização', { exact: true })).toHaveCount(2);
+  expect(await unread()).toEqual(['Dedetização', 'Assembleia']);
+  await tab(page, 'Inbox').click();
+  await expect.poll(unread).toEqual(['Assembleia']);
+});
+
+test('a package shows as collected while it is open, and one that was for another unit says so', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const receive = (carrier) =>
+    server.put('packages', { unit_id: home.unit.id, carrier, received_at: '2026-03-10T14:05' });
+  const parcel = await receive('Correios');
   await openApp(home.resident, links.inbox);
   await button(page, /A package arrived/).click();
   await expect(shown(page, 'Waiting at the concierge')).toBeVisible();
   await expect(shown(page, '10 Mar 2026, 14:05')).toBeVisible();
   await expectAccessible(page);
-
   await parcel.update({ picked_up_at: '2026-03-10T19:40' });
-  await button(page, 'All packages').click();
-  await expect(button(page, /Collected/)).toBeVisible();
-  await expectAccessible(page);
-  await button(page, /Collected/).click();
   await expect(shown(page, '10 Mar 2026, 19:40')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /The package \(Correios\) has been collected/)).toBeVisible();
+
+  await button(page, /^Packages$/)
+    .first()
+    .click();
+  await expect(button(page, /Correios.*Collected/)).toBeVisible();
+  const misplaced = await receive('Jadlog');
+  await button(page, /Jadlog.*Waiting/).click();
+  await misplaced.update({ unit_id: (await server.addUnit(home.condominium, { label: 'Casa 7' })).id });
+  await expect(shown(page, 'This package is no longer listed for your unit')).toBeVisible();
+  await expect(button(page, 'Try again')).toHaveCount(0);
+  await expectAccessible(page);
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox');
+  await tab(page, 'Inbox').click();
+  await expect(button(page, /A package arrived/)).toHaveText([/Correios/]);
 });

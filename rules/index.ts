@@ -39,7 +39,14 @@ export {
   plainText,
   supportedDays,
 } from './fields.ts';
-export { messageNewsMs, messageSchema, packageSchema, type SenderRole, senderRoles } from './notices.ts';
+export {
+  incidentSchema,
+  messageNewsMs,
+  messageSchema,
+  packageSchema,
+  type SenderRole,
+  senderRoles,
+} from './notices.ts';
 export {
   maxOccurrencePhotos,
   occurrenceHandlingSchema,
@@ -84,3 +91,4 @@ export {
   visitorStatuses,
   visitorStatusNames,
 } from './visitors.ts';
+export * from './visitNotes.ts';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dayMs } from './calendar.ts';
 import { blankable, idField, instantField, line, paragraph } from './fields.ts';
+import { problem } from './wording.ts';
 
 /** Each role is one thread. */
 export const senderRoles = ['manager', 'janitor', 'doorman'] as const;
@@ -11,13 +12,35 @@ export const messageNewsMs = 7 * dayMs;
 
 const stamp = instantField.nullish().describe('Left out, it stays as it is, or is now for a new record');
 
-export const messageSchema = z.object({
+const unknownField = problem({
+  pt: 'Campo desconhecido. Nada foi enviado, pois chegaria a todas as unidades.',
+  en: 'Unknown field. Nothing was sent, since it would have reached every unit.',
+});
+
+/** What goes to every unit may hold no unknown field, since that may be a misspelt attempt to name one. */
+function notice<Shape extends z.ZodRawShape>(shape: Shape) {
+  return z.looseObject(shape).superRefine((given: Record<string, unknown>, context) => {
+    if ('unit_id' in shape && given.unit_id) return;
+    for (const name of Object.keys(given))
+      if (name !== 'id' && !Object.hasOwn(shape, name))
+        context.addIssue({ ...unknownField, code: 'custom', path: [name] });
+  });
+}
+
+export const messageSchema = notice({
   condominium_id: idField,
   unit_id: idField.nullish().describe('Null or left out for every unit'),
   sender_role: z.enum(senderRoles),
   subject: line(200),
   body: paragraph(10_000),
   sent_at: stamp,
+});
+
+export const incidentSchema = notice({
+  condominium_id: idField,
+  title: line(200),
+  body: paragraph(10_000),
+  occurred_at: instantField,
 });
 
 export const packageSchema = z.object({

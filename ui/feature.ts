@@ -31,6 +31,8 @@ export interface Feature {
     tile?: string;
     shownWhen?: (condominium: CondominiumSwitches) => boolean;
   };
+  /** A list of its own that the inbox leads to. */
+  inboxLink?: string;
   /** The link that each of its alert types opens, given the alert's `ref_id`. */
   alertLinks?: Partial<Record<AlertType, (refId: string) => string>>;
 }

@@ -5,19 +5,19 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { contractVersion } from '../generated/contractVersion';
-import { ApiError } from '../http/apiError';
+import { restoreAlertRecords } from '../push/alertRecords';
+import { resumeReads, showUnsentReads } from '../push/readAlert';
 import { accountPath, pathOf, queryClient } from './queryClient';
 import { writeSavedCopy } from './savedCopy';
 
 const isAccount = (query: Query) => pathOf(query) === accountPath;
-const isGone = (error: unknown) => error instanceof ApiError && error.status === 404;
-const isWorthSaving = ({ state: { data, error }, meta }: Query) =>
-  data !== undefined && !(data instanceof Blob) && meta?.saved !== false && !isGone(error);
+const isWorthSaving = ({ state: { data }, meta }: Query) =>
+  data !== undefined && !(data instanceof Blob) && meta?.saved !== false;
 const isResidents = (query: Query) => !isAccount(query);
 
 const changesData = (event: QueryCacheNotifyEvent) =>
   event.type === 'removed' ||
-  (event.type === 'updated' && ['success', 'setState', 'error'].includes(event.action.type));
+  (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
 
 /** Long enough for new data to be drawn before it is written, and for answers that come together to be written once. */
 const saveDelayMs = 400;
@@ -75,12 +75,22 @@ function keep(key: string, belongs: (query: Query) => boolean) {
   };
 }
 
+/** A resident's saved lists, and on top of them what alerts have brought and the resident has read since. */
+function keepLists(residentId: string) {
+  const lists = keep(`lists.${residentId}`, isResidents);
+  const restored = lists.restored
+    .then(() => restoreAlertRecords(residentId))
+    .catch(() => undefined)
+    .then(() => showUnsentReads());
+  return { ...lists, restored };
+}
+
 /**
  * Keeps the account and the chosen resident's lists on the device, and swaps the lists when the unit changes, until
  * stopped. A query stays out of it with `meta: { saved: false }`.
  */
 export function keepSaved() {
-  const listsOf = (id: string | null) => (id ? keep(`lists.${id}`, isResidents) : undefined);
+  const listsOf = (id: string | null) => (id ? keepLists(id) : undefined);
   const account = keep('account', isAccount);
   let lists = listsOf(useSession.getState().residentId);
 
@@ -92,10 +102,16 @@ export function keepSaved() {
     lists = listsOf(residentId);
   });
 
+  const stopFollowingInbox = queryClient.getQueryCache().subscribe((event) => {
+    const isFetched = event.type === 'updated' && event.action.type === 'success';
+    if (isFetched && pathOf(event.query) === '/alerts') showUnsentReads([event.query]);
+  });
+
   return {
-    restored: Promise.all([account.restored, lists?.restored]),
+    restored: Promise.allSettled([account.restored, lists?.restored, resumeReads()]),
     stop() {
       unsubscribe();
+      stopFollowingInbox();
       account.stop();
       lists?.stop();
     },

@@ -1,5 +1,6 @@
 import { dayMs } from '@concierge/rules';
 import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import { ApiError } from '../http/apiError';
 import { isWorthRetrying, retryDelayMs } from './retries';
 
 export const accountPath = '/me';
@@ -9,7 +10,11 @@ const failuresInARow = new WeakMap<object, number>();
 /** Holds the account, and the chosen resident's data and no one else's. */
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
-    onError: (_error, query) => failuresInARow.set(query, (failuresInARow.get(query) ?? 0) + 1),
+    onError(error, query) {
+      failuresInARow.set(query, (failuresInARow.get(query) ?? 0) + 1);
+      // What the server no longer shows this resident must leave the screen and the saved copy too.
+      if (error instanceof ApiError && error.status === 404) query.setState({ data: undefined });
+    },
     onSuccess: (_data, query) => failuresInARow.delete(query),
   }),
   // Offline, a request fails at once: nothing spins for ever, and no save is sent later behind the resident's back.

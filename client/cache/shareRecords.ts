@@ -10,7 +10,7 @@ interface Page<Item = Row> {
 
 const cache = queryClient.getQueryCache();
 
-const listsAt = (path: string) => cache.findAll({ predicate: (query) => pathOf(query) === path });
+export const listsAt = (path: string) => cache.findAll({ predicate: (query) => pathOf(query) === path });
 
 /** The rows that a query holds, on all of its pages. One that is not a list has none. */
 export function rowsOf<Item = Row>(query: Query): Item[] {
@@ -35,8 +35,7 @@ export function rewritePages<Kind>(list: Query, change: (page: Kind) => Kind): v
 }
 
 /** Splits `/visitors/ID` into the list's path and the id. */
-function recordAt(query: Query) {
-  const path = pathOf(query);
+function recordAt(path: string) {
   const cut = path.lastIndexOf('/');
   return { listPath: path.slice(0, cut), id: path.slice(cut + 1) };
 }
@@ -50,8 +49,8 @@ function copyRowsToDetails(list: Query): void {
 }
 
 /** Puts a detail's fields in its row, in each list that holds it. */
-export function copyDetailToRows(detail: Query): void {
-  const { listPath, id } = recordAt(detail);
+function copyDetailToRows(detail: Query): void {
+  const { listPath, id } = recordAt(pathOf(detail));
   const record = detail.state.data as Record<string, unknown> | undefined;
   if (record?.id !== id) return;
   const updated = (row: Row) =>
@@ -63,12 +62,37 @@ export function copyDetailToRows(detail: Query): void {
     }));
 }
 
+/** A record as the list that was fetched last has it. */
+function newestRow(path: string) {
+  const { listPath, id } = recordAt(path);
+  return listsAt(listPath)
+    .map((list) => ({
+      data: rowsOf(list).find((row) => row.id === id),
+      dataUpdatedAt: list.state.dataUpdatedAt,
+    }))
+    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)
+    .find(({ data }) => data);
+}
+
 function startFromRow(detail: Query): void {
-  const { listPath, id } = recordAt(detail);
-  for (const list of listsAt(listPath).sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    const data = rowsOf(list).find((row) => row.id === id);
-    if (data) return detail.setState({ data, dataUpdatedAt: list.state.dataUpdatedAt, status: 'success' });
-  }
+  const row = newestRow(pathOf(detail));
+  if (row) detail.setState({ ...row, status: 'success' });
+}
+
+export interface FetchedRecord {
+  path: string;
+  data: unknown;
+  fetchedAt: number;
+}
+
+/** Puts a detail that was fetched outside the cache into it. What has been fetched since then stays. */
+export function putRecord({ path, data, fetchedAt }: FetchedRecord): void {
+  if ((queryClient.getQueryState([path])?.dataUpdatedAt ?? 0) > fetchedAt) return;
+  const row = newestRow(path);
+  const isRowNewer = row && row.dataUpdatedAt > fetchedAt;
+  queryClient.setQueryData([path], isRowNewer ? { ...(data as Row), ...row.data } : data, {
+    updatedAt: fetchedAt,
+  });
 }
 
 /**

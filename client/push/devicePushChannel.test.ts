@@ -1,8 +1,10 @@
 import { killApp, openApp, startApp } from '@testing/app';
 import { phone, returnToForeground, runBackgroundTasks, tapNotification } from '@testing/phone';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Axios, AxiosError } from 'axios';
 import { Linking } from 'react-native';
 import { cacheStore } from '@concierge/device';
+import { alertTypes, links } from '@concierge/rules';
 import { endSession } from '../account/session';
 import '../background';
 
@@ -113,4 +115,85 @@ test('with permission denied, alerts stay in the inbox and Home offers the setti
   await act(returnToForeground);
   await waitFor(async () => expect(await pushToken()).toMatch(/^local:/));
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});
+
+test('of each type of alert, a muted one stays quiet and the others notify', async () => {
+  const { condominium, unit, resident, api } = home;
+  await server.addVehicle(resident, { plate: 'ABC1D23' });
+  const raise = {
+    remote_battery_low: () => runLow('Car'),
+    package_arrived: () => server.put('packages', { unit_id: unit.id }),
+    message: () =>
+      server.put('messages', {
+        condominium_id: condominium.id,
+        sender_role: 'manager',
+        subject: 'Hi',
+        body: 'Hello',
+      }),
+    visitor_registered: () =>
+      server.put('visitors', {
+        unit_id: unit.id,
+        name: 'Maria Souza',
+        document: String(server.clock.now().getTime()),
+        valid_from: server.clock.now(),
+        valid_until: new Date(server.clock.now().getTime() + 3_600_000),
+        recurring: false,
+      }),
+    plate_rotation: () => server.runJob('plate-rotation'),
+  };
+  await openAndSettle();
+
+  // Two Mondays at 20:00, the eve of that plate's day. Each type is muted on one of them.
+  const heard = [];
+  for (const [evening, muted] of [
+    ['2099-03-02T20:00-03:00', ['remote_battery_low', 'message']],
+    ['2099-03-09T20:00-03:00', ['package_arrived', 'visitor_registered', 'plate_rotation']],
+  ]) {
+    server.clock.set(evening);
+    const alert_prefs = Object.fromEntries(alertTypes.map((type) => [type, !muted.includes(type)]));
+    await api.patch('/me', { alert_prefs });
+    for (const type of alertTypes) await raise[type]();
+    await runBackgroundTasks();
+    heard.push(...alertTypes.filter((type) => alert_prefs[type]));
+    expect(phone.notified.map(({ content }) => content.data.type).sort()).toEqual(heard.sort());
+  }
+  expect(await screen.findByLabelText('Inbox, 10 unread')).toBeOnTheScreen();
+  expect(phone.toasts).toEqual([]);
+});
+
+test('the notification of a package that was for another unit leaves the tray', async () => {
+  await openAndSettle();
+  const parcel = await server.put('packages', { unit_id: home.unit.id });
+  await waitFor(() => expect(phone.tray).toHaveLength(1));
+  await parcel.update({ unit_id: (await server.addUnit(home.condominium, { label: 'Casa 7' })).id });
+  await waitFor(() => expect(phone.tray).toEqual([]));
+});
+
+test('an alert that came to a closed app opens offline on its level, not on the saved copy', async () => {
+  const { id, serial } = await server.addRemote(home.unit, { label: 'Car' });
+  const report = (battery_pct) => server.reportBattery(home.condominium, [{ serial, battery_pct }]);
+  await report(20);
+  await openApp(home.resident, links.remote(id));
+  await screen.findByText('Battery OK');
+  await waitFor(async () =>
+    expect(await cacheStore.getItem(`lists.${home.resident.id}`)).toContain('"history"'),
+  );
+  await waitFor(() => expect(phone.scheduledTasks.size).toBe(1));
+  await runBackgroundTasks();
+  await killApp();
+
+  await report(12);
+  await runBackgroundTasks();
+  await killApp();
+  const offline = jest.spyOn(Axios.prototype, '_request').mockRejectedValue(new AxiosError('Network Error'));
+  try {
+    tapNotification(phone.notified[0]);
+    await startApp();
+    expect(await screen.findByText(/Showing saved data/)).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/12%/)).not.toEqual([]);
+    expect(screen.queryByText('Battery OK')).toBeNull();
+  } finally {
+    offline.mockRestore();
+  }
+  await waitFor(async () => expect((await home.api.get('/alerts')).body.unread_count).toBe(0));
 });

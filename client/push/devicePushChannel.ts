@@ -1,5 +1,6 @@
 import { backgroundCheck, cacheStore, notifications, onForeground, randomId } from '@concierge/device';
 import { queryClient } from '../cache/queryClient';
+import { isWorthRetrying, retryDelayMs } from '../cache/retries';
 import { getGetMeQueryOptions } from '../generated';
 import { onFrame } from '../live/frames';
 import { checkForAlerts, type CheckOptions } from './newAlerts';
@@ -19,19 +20,31 @@ export function devicePushChannel(channelName: string): PushChannel {
     },
 
     onMessage(listener) {
+      let isListening = true;
+      let retry: ReturnType<typeof setTimeout> | undefined;
       // A check that fails has lost nothing: the next one finds the same alerts.
-      const check = (options?: CheckOptions) => void checkForAlerts(listener, options).catch(() => undefined);
+      const check = (options?: CheckOptions, failures = 0) =>
+        void checkForAlerts(listener, options).catch((error: unknown) => {
+          if (!isListening || !isWorthRetrying(error)) return;
+          clearTimeout(retry);
+          retry = setTimeout(() => check(options, failures + 1), retryDelayMs(failures + 1, error));
+        });
       const checkKnownUnits = () =>
         check({ residents: queryClient.getQueryData(getGetMeQueryOptions().queryKey)?.residents });
       const stops = [
         onForeground(check),
         onFrame((frame) => {
           if (frame.type === 'alert') check({ heardId: frame.alert.id });
-          if (frame.type === 'ready' || frame.type === 'alerts_read') checkKnownUnits();
+          const isRevised = frame.type === 'changed' && frame.topics.includes('alerts');
+          if (isRevised || frame.type === 'ready' || frame.type === 'alerts_read') checkKnownUnits();
         }),
       ];
       checkKnownUnits();
-      return () => stops.forEach((stop) => stop());
+      return () => {
+        isListening = false;
+        clearTimeout(retry);
+        stops.forEach((stop) => stop());
+      };
     },
   };
 }

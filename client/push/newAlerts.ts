@@ -2,34 +2,43 @@ import { cacheStore, notifications } from '@concierge/device';
 import { useSession } from '@concierge/state';
 import { isEnabled, type ResidentRecord } from '../account/standing';
 import { getMe, listAlerts } from '../generated';
+import { saveAlertRecords } from './alertRecords';
 import type { PushedAlert } from './pushChannel';
 
 type Offer = (alert: PushedAlert, residents: ResidentRecord[]) => unknown;
 
+const pageSize = 50;
+
 /**
- * The device remembers the ids on the newest page of each inbox. That page only ever moves forward, so an id that is
- * not remembered is new, whatever any clock says.
+ * The device remembers the ids on the newest page of each inbox, so an id that is not remembered is new, whatever any
+ * clock says. It remembers a page more, since a withdrawn alert brings an older one back onto the first.
  */
 async function checkInbox(residentId: string, offer: (alert: PushedAlert) => unknown, heardId?: string) {
   const { token } = useSession.getState();
   const key = `announced.${residentId}`;
-  const { items } = await listAlerts({ limit: 50 }, { residentId });
+  const { items } = await listAlerts({ limit: pageSize }, { residentId });
   const saved = await cacheStore.getItem(key);
   // What was there before this device first looked is for the inbox alone.
   const known = new Set<string>(saved ? JSON.parse(saved) : items.map(({ id }) => id));
   if (!saved && heardId) known.delete(heardId);
 
   const signedIn = () => useSession.getState().token === token;
+  await saveAlertRecords(
+    residentId,
+    items.filter(({ id, read_at }) => !read_at && !known.has(id)),
+  );
   try {
     for (const alert of [...items].reverse()) {
       if (!alert.read_at && !known.has(alert.id) && signedIn()) await offer(alert);
       known.add(alert.id);
     }
   } finally {
-    const ids = items.map(({ id }) => id).filter((id) => known.has(id));
+    const listed = items.map(({ id }) => id).filter((id) => known.has(id));
+    const ids = [...new Set([...listed, ...known])].slice(0, 2 * pageSize);
     if (signedIn()) await cacheStore.setItem(key, JSON.stringify(ids));
   }
-  await notifications.dismiss(items.filter((alert) => alert.read_at).map(({ id }) => id));
+  const isUnread = (id: string) => items.some((alert) => alert.id === id && !alert.read_at);
+  await notifications.dismiss([...known].filter((id) => !isUnread(id)));
 }
 
 let lastCheck: Promise<unknown> = Promise.resolve();

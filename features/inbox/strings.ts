@@ -4,7 +4,6 @@ export const strings = defineStrings('inbox', {
   en: {
     title: 'Inbox',
     channel: 'Alerts',
-    messages: 'Messages',
     onlyUnread: 'Unread',
     unread_one: '{{count}} unread',
     unread_other: '{{count}} unread',
@@ -34,7 +33,6 @@ export const strings = defineStrings('inbox', {
   pt: {
     title: 'Avisos',
     channel: 'Avisos',
-    messages: 'Mensagens',
     onlyUnread: 'Não lidos',
     unread_one: '{{count}} não lido',
     unread_other: '{{count}} não lidos',

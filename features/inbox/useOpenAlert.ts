@@ -1,9 +1,8 @@
-import { type AlertPointer, markAlertRead, refreshLists, useAccount } from '@concierge/client';
+import { type AlertPointer, readAlert, useAccount } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { useSession } from '@concierge/state';
 import { toast, useFeatures } from '@concierge/ui';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { strings } from './strings';
 
@@ -24,18 +23,10 @@ export function useSwitchUnit() {
 export function useOpenAlert() {
   const features = useFeatures();
   const switchUnit = useSwitchUnit();
-  const markRead = useMutation({
-    mutationFn: ({ id, resident_id }: AlertPointer) =>
-      markAlertRead(id, { read: true }, { residentId: resident_id }),
-    // Marking twice does no harm, so an alert opened offline is marked when the connection returns.
-    networkMode: 'online',
-    retry: 2,
-    onSuccess: () => refreshLists('/alerts'),
-  });
 
   return (alert: AlertPointer & { read_at?: string | null }) => {
     switchUnit(alert.resident_id);
-    if (!alert.read_at) markRead.mutate(alert);
+    if (!alert.read_at) readAlert(alert);
     const linkTo = features.find(({ alertLinks }) => alertLinks?.[alert.type])?.alertLinks?.[alert.type];
     router.navigate(linkTo && alert.ref_id ? linkTo(alert.ref_id) : links.inbox);
   };

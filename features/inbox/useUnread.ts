@@ -17,8 +17,10 @@ export function useUnread() {
     })),
   });
   const units = residents.map((resident, index) => {
-    const { items = [], unread_count = 0 } = results[index]?.data ?? {};
-    return { resident, alerts: items, count: unread_count };
+    const { items = [], unread_count = 0, unread_by_type = {} } = results[index]?.data ?? {};
+    // One that was read offline stays on the page until it is fetched again.
+    const alerts = items.filter(({ read_at }) => !read_at);
+    return { resident, alerts, count: unread_count, countByType: unread_by_type };
   });
   return {
     units,

@@ -9,5 +9,6 @@ export const messages: Feature = {
   accent: 'indigo',
   icon: faEnvelope,
   follows: { messages: ['/messages'] },
+  inboxLink: links.messages,
   alertLinks: { message: links.message },
 };

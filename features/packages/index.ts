@@ -9,5 +9,6 @@ export const packages: Feature = {
   accent: 'amber',
   icon: faBox,
   follows: { packages: ['/packages'] },
+  inboxLink: links.packages,
   alertLinks: { package_arrived: links.package },
 };

@@ -4,6 +4,7 @@ export const strings = defineStrings('remotes', {
   en: {
     title: 'Gate remotes',
     one: 'Gate remote',
+    gone: 'This remote is no longer registered to your unit. If it should be, call the concierge.',
     unnamed: 'Remote {{serial}}',
     rule: 'You are alerted when a battery drops below {{limit}}%, at most once a week for each remote.',
     empty: {
@@ -70,6 +71,7 @@ export const strings = defineStrings('remotes', {
   pt: {
     title: 'Controles do portão',
     one: 'Controle do portão',
+    gone: 'Este controle não está mais cadastrado na sua unidade. Se deveria estar, ligue para a portaria.',
     unnamed: 'Controle {{serial}}',
     rule: 'Você recebe um aviso quando a bateria fica abaixo de {{limit}}%, no máximo uma vez por semana para cada controle.',
     empty: {

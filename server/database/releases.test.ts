@@ -24,6 +24,8 @@ const reshaped = {
 
     visitors: ['host_left', 'person_id', 'person_name', 'person_key'],
 
+    alerts: ['params'],
+
     access_logs: ['person_name', 'person_key'],
   },
 };

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { Page } from '../screen';
-import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
+import { QueryFallback } from './queryFallback';
+import { SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 interface DetailProps<Data> {
   query: QueryState<Data>;
+  /** What to say when the server no longer has the record for this resident. */
+  gone?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** The scaffold of a page that shows one query. Goes inside `<Screen scroll={false}>`. */
-export function Detail<Data>({ query, children }: DetailProps<Data>) {
+export function Detail<Data>({ query, gone, children }: DetailProps<Data>) {
   const { data } = useQueryView(query);
   const refreshControl = usePullToRefresh(query.refetch);
   useRefreshOnReturn(() => query.refetch({ cancelRefetch: false }));
@@ -18,7 +21,7 @@ export function Detail<Data>({ query, children }: DetailProps<Data>) {
     <>
       <SavedDataBanner query={query} />
       <Page refreshControl={refreshControl}>
-        {data === undefined ? <QueryFallback query={query} /> : children(data)}
+        {data === undefined ? <QueryFallback query={query} gone={gone} /> : children(data)}
       </Page>
     </>
   );

@@ -8,7 +8,8 @@ import { DayHeading } from '../agenda';
 import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
 import { itemsOf, type ListData, type ListRow, listRows } from './listRows';
-import { QueryFallback, SavedDataBanner, usePullToRefresh } from './queryParts';
+import { QueryFallback } from './queryFallback';
+import { SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 

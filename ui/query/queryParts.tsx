@@ -5,11 +5,10 @@ import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { Banner } from '../banner';
+import { asFailure, explainFailure } from '../failure';
 import { Column } from '../layout';
-import { ErrorState, LoadingState } from '../states';
 import { type QueryState, useQueryView } from './queryState';
-
-export { useRefreshOnReturn } from './useRefreshOnReturn';
+import { strings } from './strings';
 
 export function OfflineBanner() {
   return <Banner tone="muted" icon={faWifi} message={useStrings(common)('savedData.offline')} />;
@@ -18,8 +17,10 @@ export function OfflineBanner() {
 /** Says that the data on screen is a saved copy, when it is. */
 export function SavedDataBanner({ query }: { query: QueryState<unknown> }) {
   const t = useStrings(common);
+  const own = useStrings(strings);
   const { data, offline } = useQueryView(query);
   if (data === undefined || !(offline || query.error)) return null;
+  const hasReason = !['internal', 'unexpected', undefined].includes(asFailure(query.error).code);
   return (
     <Column paddingHorizontal="margin" paddingBottom="gap">
       {offline ? (
@@ -27,19 +28,14 @@ export function SavedDataBanner({ query }: { query: QueryState<unknown> }) {
       ) : (
         <Banner
           tone="warning"
-          message={t('savedData.failed')}
-          action={{ label: t('retry'), onPress: query.refetch }}
+          message={
+            hasReason ? own('notRefreshed', { reason: explainFailure(query.error) }) : t('savedData.failed')
+          }
+          action={{ label: t('retry'), onPress: () => query.refetch() }}
         />
       )}
     </Column>
   );
-}
-
-/** Stands in for data that has not come: loading, failed, or offline with no saved copy. */
-export function QueryFallback({ query }: { query: QueryState<unknown> }) {
-  const { offline } = useQueryView(query);
-  if (!offline && !query.error) return <LoadingState />;
-  return <ErrorState error={query.error} offline={offline} onRetry={query.refetch} />;
 }
 
 /** A scroll view's `refreshControl`. It spins for a pull only, never for a refetch in the background. */

@@ -13,9 +13,12 @@ export interface QueryState<Data> {
 export function useQueryView<Data>({ data, error, isPaused }: QueryState<Data>) {
   const online = useOnline();
   const failure = asFailure(error);
+  // Asking again would get the same answer.
+  const refused = failure.status === 404 || failure.code === 'feature_off' || failure.code === 'invalid';
   return {
+    refused,
     // A saved copy of something that the server now denies would mislead.
-    data: failure.status === 404 ? undefined : data,
+    data: refused ? undefined : data,
     offline: !online || !!isPaused || !!failure.offline,
   };
 }

@@ -1,29 +1,20 @@
 import { useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { type AlertType, alertTypes } from '@concierge/rules';
+import { alertTypes } from '@concierge/rules';
 import { Chip, ChipRow } from '@concierge/ui';
+import { setAlertFilter, useAlertFilter } from '../alertFilter';
 import { strings } from '../strings';
 
-export interface AlertFilter {
-  type?: AlertType;
-  unread?: 'true';
-}
-
-export function AlertFilters({
-  filter,
-  onChange,
-}: {
-  filter: AlertFilter;
-  onChange: (filter: AlertFilter) => void;
-}) {
+export function AlertFilters() {
+  const filter = useAlertFilter();
   const t = useStrings(strings);
   const { plate_rotation_city } = useResident().condominium;
   return (
-    <ChipRow onClear={filter.type || filter.unread ? () => onChange({}) : undefined}>
+    <ChipRow onClear={filter.type || filter.unread ? () => setAlertFilter({}) : undefined}>
       <Chip
         label={t('onlyUnread')}
         selected={!!filter.unread}
-        onPress={() => onChange({ ...filter, unread: filter.unread ? undefined : 'true' })}
+        onPress={() => setAlertFilter({ ...filter, unread: filter.unread ? undefined : 'true' })}
       />
       {alertTypes
         .filter((type) => type !== 'plate_rotation' || plate_rotation_city)
@@ -32,7 +23,7 @@ export function AlertFilters({
             key={type}
             label={t(`types.${type}`)}
             selected={filter.type === type}
-            onPress={() => onChange({ ...filter, type: filter.type === type ? undefined : type })}
+            onPress={() => setAlertFilter({ ...filter, type: filter.type === type ? undefined : type })}
           />
         ))}
     </ChipRow>

@@ -4,6 +4,7 @@ import { radius, space, useColors } from '@concierge/theme';
 import { Column, Row, Text, Touchable, useLargeText } from '@concierge/ui';
 import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
+import { setAlertFilter } from '../alertFilter';
 import { strings } from '../strings';
 import { useOpenAlert } from '../useOpenAlert';
 import { useUnread } from '../useUnread';
@@ -12,6 +13,11 @@ import { CountAndAction } from './countAndAction';
 
 /** Narrow enough that the next card shows its edge on the smallest phone. */
 const cardWidth = 280;
+
+function seeAll() {
+  setAlertFilter({});
+  router.navigate(links.inbox);
+}
 
 /** Home's row of unread alerts, from every unit of the account, newest first. */
 export function UnreadRow() {
@@ -25,11 +31,11 @@ export function UnreadRow() {
       unit.alerts.map((alert) => ({ alert, otherUnit: unit !== here && unit.resident.unit.label })),
     )
     .sort((a, b) => Date.parse(b.alert.created_at) - Date.parse(a.alert.created_at));
-  if (cards.length === 0) return null;
+  if (total === 0) return null;
 
   return (
     <Column gap="tight" marginTop={-space.tight}>
-      <CountAndAction count={total} action={t('seeAll')} onPress={() => router.navigate(links.inbox)} />
+      <CountAndAction count={total} action={t('seeAll')} onPress={seeAll} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -2,11 +2,11 @@ import { useListAlertsInfinite, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { AgendaCard, List, Screen, useDates, useMoveInNotice } from '@concierge/ui';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
-import { useState } from 'react';
+import { setAlertFilter, useAlertFilter } from '../alertFilter';
 import { AlertBadge } from '../components/alertBadge';
-import { type AlertFilter, AlertFilters } from '../components/alertFilters';
+import { AlertFilters } from '../components/alertFilters';
+import { InboxLinks } from '../components/inboxLinks';
 import { MarkAllRead } from '../components/markAllRead';
-import { MessagesButton } from '../components/messagesButton';
 import { OtherUnits } from '../components/otherUnits';
 import { strings } from '../strings';
 import { useOpenAlert } from '../useOpenAlert';
@@ -15,7 +15,7 @@ export function InboxScreen() {
   const t = useStrings(strings);
   const dates = useDates();
   const open = useOpenAlert();
-  const [filter, setFilter] = useState<AlertFilter>({});
+  const filter = useAlertFilter();
   const query = useListAlertsInfinite(filter);
   const newest = query.data?.pages[0]?.items[0];
   const notice = useMoveInNotice(useResident().moved_in_on);
@@ -25,12 +25,12 @@ export function InboxScreen() {
       ? {
           title: t('noMatch.title'),
           body: t('noMatch.body'),
-          action: { label: t('noMatch.action'), onPress: () => setFilter({}) },
+          action: { label: t('noMatch.action'), onPress: () => setAlertFilter({}) },
         }
       : { title: t('empty.title'), body: notice ?? t('empty.body') };
 
   return (
-    <Screen large title={t('title')} scroll={false} action={<MessagesButton />}>
+    <Screen large title={t('title')} scroll={false}>
       <List
         query={query}
         keyOf={(alert) => alert.id}
@@ -38,9 +38,10 @@ export function InboxScreen() {
         empty={{ icon: faInbox, ...empty }}
         header={
           <>
+            <InboxLinks />
             <OtherUnits />
-            <AlertFilters filter={filter} onChange={setFilter} />
-            {newest && !filter.type && <MarkAllRead upTo={newest.created_at} />}
+            <AlertFilters />
+            {newest && <MarkAllRead upTo={newest.created_at} type={filter.type} />}
           </>
         }
         renderItem={(alert) => (

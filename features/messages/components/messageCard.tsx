@@ -2,10 +2,12 @@ import type { Message } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { AgendaCard, Text, useDates } from '@concierge/ui';
 import { strings } from '../strings';
+import { useMarkMessageRead } from '../useMarkMessageRead';
 
 /** A whole message. It goes under a heading of its day. */
-export function MessageCard({ message: { subject, body, unit_id, sent_at } }: { message: Message }) {
+export function MessageCard({ message: { id, subject, body, unit_id, sent_at } }: { message: Message }) {
   const t = useStrings(strings);
+  useMarkMessageRead(id);
   return (
     <AgendaCard
       title={subject}

@@ -12,7 +12,7 @@ export function PackageScreen() {
   const query = useGetPackage(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title={t('one')} scroll={false}>
-      <Detail query={query}>
+      <Detail query={query} gone={t('gone')}>
         {(parcel) => (
           <>
             <PackageCard parcel={parcel} />

@@ -22,7 +22,7 @@ export function RemoteScreen() {
       scroll={false}
       footer={urgent && <CallConcierge phone={phone} />}
     >
-      <Detail query={query}>
+      <Detail query={query} gone={t('gone')}>
         {(remote) => (
           <>
             <RemoteStatus remote={remote} />

@@ -23,6 +23,7 @@ test('the inbox pages newest first and filters by type', async () => {
     items: [],
     next_cursor: null,
     unread_count: 3,
+    unread_by_type: { remote_battery_low: 3 },
   });
 });
 
@@ -45,6 +46,14 @@ test('mark all read spares alerts that the reader has not seen yet', async () =>
   expect((await ok(api.get('/alerts?unread=true'))).items).toMatchObject([{ id: alerts[0].id }]);
   await ok(api.post('/alerts/read-all'));
   expect((await ok(api.get('/alerts'))).unread_count).toBe(0);
+});
+
+test('mark all read can keep to one type', async () => {
+  const { api, unit } = await homeWithAlerts(2);
+  await server.put('packages', { unit_id: unit.id });
+  await ok(api.post('/alerts/read-all', { type: 'remote_battery_low' }));
+  const { unread_count, unread_by_type } = await ok(api.get('/alerts'));
+  expect([unread_count, unread_by_type]).toEqual([1, { package_arrived: 1 }]);
 });
 
 test("a resident who moves to another unit leaves the old unit's alerts behind", async () => {

@@ -47,7 +47,12 @@ export const alerts: Feature = {
             unread: queryFlag.optional().describe('True keeps only the unread ones'),
           }),
           response: {
-            200: listOf(alertShape).extend({ unread_count: z.int().describe('Of the whole inbox') }),
+            200: listOf(alertShape).extend({
+              unread_count: z.int().describe('Of the whole inbox'),
+              unread_by_type: z
+                .partialRecord(z.enum(alertTypes), z.int())
+                .describe('Only types that have unread alerts'),
+            }),
           },
         },
       },
@@ -58,11 +63,17 @@ export const alerts: Feature = {
         if (query.unread) chosen = chosen.where('read_at', 'is', null);
         const page = await newestFirst(chosen, ['created_at', 'id'], query);
         const unread = await inboxOf(resident)
-          .select(({ fn }) => fn.countAll<number>().as('unread_count'))
+          .select(({ fn }) => ['type', fn.countAll<number>().as('count')])
           .where('read_at', 'is', null)
-          .executeTakeFirstOrThrow();
+          .groupBy('type')
+          .execute();
         const language = languageOf(request);
-        return { ...page, ...unread, items: page.items.map((alert) => wordAlert(alert, language)) };
+        return {
+          ...page,
+          items: page.items.map((alert) => wordAlert(alert, language)),
+          unread_count: unread.reduce((sum, { count }) => sum + count, 0),
+          unread_by_type: Object.fromEntries(unread.map(({ type, count }) => [type, count])),
+        };
       },
     );
 
@@ -102,15 +113,16 @@ export const alerts: Feature = {
         schema: {
           operationId: 'markAllAlertsRead',
           summary: 'Mark the inbox read',
-          body: z.object({ up_to: instantField.optional().describe('Alerts newer than this stay unread') }),
+          body: z.object({
+            up_to: instantField.optional().describe('Alerts newer than this stay unread'),
+            type: z.enum(alertTypes).optional().describe('Alerts of other types stay unread'),
+          }),
           response: noContent,
         },
       },
-      async ({ body: { up_to }, resident }, reply) => {
-        await markRead(
-          resident,
-          up_to ? sql`created_at <= ${resolveInstant(up_to, resident.time_zone)}` : sql`true`,
-        );
+      async ({ body: { up_to, type }, resident }, reply) => {
+        const seen = up_to ? sql`created_at <= ${resolveInstant(up_to, resident.time_zone)}` : sql`true`;
+        await markRead(resident, type ? sql`${seen} and type = ${type}` : sql`${seen}`);
         return reply.code(204).send(undefined);
       },
     );

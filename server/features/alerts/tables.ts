@@ -14,7 +14,7 @@ declare module '../../database/tables.ts' {
       params: Json<AlertParams[AlertType]>;
       ref_id: string | null;
       once_key: string | null;
-      /** Its record left with the unit's last household, so the inbox no longer shows it. */
+      /** Its record is another unit's or an earlier household's, so the inbox no longer shows it. */
       withdrawn: Generated<boolean>;
       read_at: OptionalInstant;
       created_at: Instant;

@@ -18,7 +18,7 @@ export interface AlertParams {
   };
   /** The first and last local days of the pass. */
   visitor_registered: { name: string; from: Day; to: Day };
-  package_arrived: { carrier: string | null };
+  package_arrived: { carrier: string | null; collected?: boolean };
   /** `date` is the restricted day. */
   plate_rotation: { plate: string; date: Day };
   message: { sender_role: SenderRole; subject: string };
@@ -67,13 +67,18 @@ const writers: { [Type in AlertType]: (params: AlertParams[Type]) => Words } = {
     };
   },
 
-  package_arrived: ({ carrier }) => ({
-    title: { pt: 'Chegou uma encomenda', en: 'A package arrived' },
-    body: {
-      pt: `Uma encomenda${carrier ? ` (${carrier})` : ''} espera por você na portaria.`,
-      en: `A package${carrier ? ` (${carrier})` : ''} is waiting for you at the concierge.`,
-    },
-  }),
+  package_arrived({ carrier, collected }) {
+    const from = carrier ? ` (${carrier})` : '';
+    return {
+      title: { pt: 'Chegou uma encomenda', en: 'A package arrived' },
+      body: collected
+        ? { pt: `A encomenda${from} já foi retirada.`, en: `The package${from} has been collected.` }
+        : {
+            pt: `Uma encomenda${from} espera por você na portaria.`,
+            en: `A package${from} is waiting for you at the concierge.`,
+          },
+    };
+  },
 
   plate_rotation({ plate, date }) {
     const when = (language: Language) => formatDay(date, language, { weekday: true, year: false });

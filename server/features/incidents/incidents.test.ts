@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, homeWithGate } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -29,4 +30,21 @@ test('incidents reach the whole condominium, filtered by local day', async () =>
   const elsewhere = await server.addHome();
   expect(await allItems(elsewhere.api, '/incident-reports')).toEqual([]);
   await expect(late.update({ condominium_id: elsewhere.condominium.id })).rejects.toThrow('422');
+});
+
+test('open apps hear of a report, and one that seems meant for a single unit is refused', async () => {
+  const home = await server.addHome();
+  const told = await followTopic(server, home, 'incidents');
+  const report = {
+    condominium_id: home.condominium.id,
+    title: 'Barulho',
+    body: 'Às 23h.',
+    occurred_at: '2026-03-10T23:00',
+  };
+  await expect(server.put('incident-reports', { ...report, unit_id: home.unit.id })).rejects.toThrow(
+    /422.*unit_id/,
+  );
+  await server.put('incident-reports', report);
+  await told(1);
+  expect(await allItems(home.api, '/incident-reports')).toHaveLength(1);
 });

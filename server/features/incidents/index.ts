@@ -1,9 +1,10 @@
-import { idField, instantField, line, paragraph } from '@concierge/rules';
+import { incidentSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { dateRangeQuery, resolveRange, withinRange } from '../../http/dateRange.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
+import { tellCondominium } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { cannotMove, condominiumInBody } from '../buildings/lookups.ts';
 
@@ -44,29 +45,27 @@ export const incidents: Feature = {
           operationId: 'putIncidentReport',
           summary: 'File or correct an incident report',
           params: idParams,
-          body: z.object({
-            condominium_id: idField,
-            title: line(200),
-            body: paragraph(10_000),
-            occurred_at: instantField,
-          }),
+          body: incidentSchema,
           response: { 200: incidentShape },
         },
       },
-      async ({ params, body }) => {
-        const { time_zone } = await condominiumInBody(db, body.condominium_id);
-        const values = { ...body, occurred_at: resolveInstant(body.occurred_at, time_zone) };
-        return db
-          .insertInto('incident_reports')
-          .values({ ...values, id: params.id })
-          .onConflict((conflict) =>
-            conflict
-              .column('id')
-              .doUpdateSet(values)
-              .where('incident_reports.condominium_id', '=', body.condominium_id),
-          )
-          .returningAll()
-          .executeTakeFirstOrThrow(() => cannotMove('condominium_id'));
+      async ({ params, body: { condominium_id, title, body, occurred_at } }) => {
+        const { time_zone } = await condominiumInBody(db, condominium_id);
+        const values = { condominium_id, title, body, occurred_at: resolveInstant(occurred_at, time_zone) };
+        return db.transaction().execute(async (tx) => {
+          await tellCondominium(tx, ['incidents'], condominium_id);
+          return tx
+            .insertInto('incident_reports')
+            .values({ ...values, id: params.id })
+            .onConflict((conflict) =>
+              conflict
+                .column('id')
+                .doUpdateSet(values)
+                .where('incident_reports.condominium_id', '=', condominium_id),
+            )
+            .returningAll()
+            .executeTakeFirstOrThrow(() => cannotMove('condominium_id'));
+        });
       },
     );
   },

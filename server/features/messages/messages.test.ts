@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -88,4 +89,35 @@ test('a bad message is refused by field, and a private one cannot be made public
     const { status, body } = await server.provider.put(`/messages/${id}`, draft(home, fields));
     expect([status, Object.keys(body.fields)]).toEqual([422, Object.keys(fields)]);
   }
+});
+
+test('a correction reaches the open apps and the alert, which stays read', async () => {
+  const home = await server.addHome();
+  const [told, inboxTold] = await Promise.all(
+    ['messages', 'alerts'].map((topic) => followTopic(server, home, topic)),
+  );
+  const message = await send(home, { subject: 'Sem água na terça' });
+  await ok(home.api.post('/alerts/read-all'));
+  await message.update({ subject: 'Sem água na quarta', sender_role: 'janitor' });
+  expect(await ok(home.api.get('/alerts'))).toMatchObject({
+    items: [{ title: 'Message from the janitor', body: 'Sem água na quarta' }],
+    unread_count: 0,
+  });
+  await Promise.all([told(2), inboxTold(1)]);
+});
+
+test('an unknown field is refused where the message would reach every unit, and ignored where it names one', async () => {
+  const home = await server.addHome();
+  const { id } = home.unit;
+  for (const [name, rest] of [['unitId'], ['unit_id '], ['unit'], ['Unit_ID', { unit_id: null }]]) {
+    const sent = draft(home, { [name]: id, ...rest });
+    const { status, body } = await server.provider.put(`/messages/${randomUUID()}`, sent);
+    expect([status, body.fields]).toEqual([
+      422,
+      { [name]: expect.stringMatching(/every unit|todas as unidades/) },
+    ]);
+  }
+  expect(await subjects(home)).toEqual([]);
+  await send(home, { unit_id: id, priority: 'high' });
+  expect(await subjects(home)).toEqual(['Assembleia']);
 });

@@ -4,17 +4,19 @@ import { lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { pastInstant } from '../../http/pastInstant.ts';
+import { tellUnits } from '../../realtime/events.ts';
 import { raiseAlerts } from '../alerts/raise.ts';
+import { correctAlerts } from '../alerts/revise.ts';
 import { cannotMove, condominiumInBody } from '../buildings/lookups.ts';
 
-/** Stores a message, and alerts its readers the first time. Call it in a transaction. */
+/** Stores a message, alerts its readers the first time, and corrects their alerts after that. Call it in a transaction. */
 export async function saveMessage(tx: Db, id: string, given: z.output<typeof messageSchema>, now: Date) {
-  const { condominium_id, unit_id = null, sender_role, subject } = given;
+  const { condominium_id, unit_id = null, sender_role, subject, body } = given;
   const { time_zone } = await condominiumInBody(tx, condominium_id);
   let addressed = tx.selectFrom('units').select('id').where('condominium_id', '=', condominium_id);
   if (unit_id) addressed = addressed.where('id', '=', unit_id);
-  const units = await addressed.execute();
-  if (unit_id && units.length === 0)
+  const unitIds = (await addressed.execute()).map((unit) => unit.id);
+  if (unit_id && unitIds.length === 0)
     throw invalid({
       unit_id: { pt: 'Este condomínio não tem essa unidade.', en: 'This condominium has no such unit.' },
     });
@@ -30,25 +32,24 @@ export async function saveMessage(tx: Db, id: string, given: z.output<typeof mes
     time_zone,
     now,
   );
-  const message = { ...given, id, unit_id, sent_at };
+  const message = { id, condominium_id, unit_id, sender_role, subject, body, sent_at };
   await tx
     .insertInto('messages')
     .values(message)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(message))
     .execute();
 
-  if (!before && now.getTime() - Date.parse(sent_at) <= messageNewsMs) {
-    const alert = {
-      ref_id: id,
-      params: { sender_role, subject },
-      happened_at: unit_id ? sent_at : undefined,
-    };
+  const params = { sender_role, subject };
+  if (before) await correctAlerts(tx, 'message', id, params);
+  else if (now.getTime() - Date.parse(sent_at) <= messageNewsMs) {
+    const alert = { ref_id: id, params, happened_at: unit_id ? sent_at : undefined };
     await raiseAlerts(
       tx,
       'message',
-      units.map((unit) => ({ ...alert, unit_id: unit.id })),
+      unitIds.map((unitId) => ({ ...alert, unit_id: unitId })),
       now,
     );
   }
+  await tellUnits(tx, before ? ['messages', 'alerts'] : ['messages'], unitIds);
   return message;
 }

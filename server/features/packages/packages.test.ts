@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { hourMs } from '@concierge/rules';
 import { expect, test } from 'vitest';
+import { followTopic } from '../../testing/changes.ts';
 import { allItems, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -35,12 +37,38 @@ test('a collected package raises no alert, and a late retry of its arrival leave
   expect(await receive(home, { id, picked_up_at: null })).toMatchObject({ picked_up_at: null });
 });
 
-test('a package logged under the wrong unit goes to the right one, with an alert', async () => {
+test("a package moved to the right unit alerts it, and withdraws the wrong unit's alert without deleting it", async () => {
   const wrong = await server.addHome();
   const right = await server.addResident(await server.addUnit(wrong.condominium));
   const parcel = await receive(wrong);
+  const [{ id }] = await allItems(wrong.api, '/alerts');
+  const listeners = [
+    await followTopic(server, wrong, 'alerts'),
+    await followTopic(server, wrong, 'packages'),
+    await followTopic(server, right, 'packages'),
+  ];
   await parcel.update({ unit_id: right.unit_id });
   expect([await alerted(right), await allItems(wrong.api, '/packages')]).toEqual([[parcel.id], []]);
+  expect(await ok(wrong.api.get('/alerts'))).toMatchObject({ items: [], unread_count: 0 });
+  expect(await server.db.selectFrom('alerts').select('id').where('id', '=', id).execute()).toHaveLength(1);
+  for (const told of listeners) await told(1);
+
+  await parcel.update({ unit_id: wrong.unit.id });
+  expect([await alerted(wrong), await alerted(right)]).toEqual([[parcel.id], []]);
+});
+
+test('the alert follows a collection, and one that was recorded by mistake', async () => {
+  const home = await server.addHome();
+  const told = await followTopic(server, home, 'packages');
+  const bodies = async () => (await allItems(home.api, '/alerts')).map(({ body }) => body);
+  const parcel = await receive(home, { picked_up_at: '2026-03-10T15:00' });
+  await parcel.update({ picked_up_at: null });
+  expect(await bodies()).toEqual(['A package (Correios) is waiting for you at the concierge.']);
+  await parcel.update({ carrier: 'Jadlog', picked_up_at: '2026-03-10T19:00' });
+  expect(await bodies()).toEqual(['The package (Jadlog) has been collected.']);
+  await parcel.update({ picked_up_at: null });
+  expect(await bodies()).toEqual(['A package (Correios) is waiting for you at the concierge.']);
+  await told(4);
 });
 
 test('packages from before moving in are neither shown nor alerted', async () => {
@@ -59,4 +87,24 @@ test.each([
   const parcel = { unit_id: unit.id, received_at: '2026-03-10T14:00', ...fields };
   const { status, body } = await server.provider.put(`/packages/${randomUUID()}`, parcel);
   expect([status, Object.keys(body.fields)]).toEqual([422, Object.keys(fields)]);
+});
+
+test("on a day of handover, the newcomer gets nothing of the leaving household's packages and messages", async () => {
+  server.clock.set('2026-03-10T08:00-03:00');
+  const { condominium, unit, resident: leaver } = await server.addHome();
+  async function deliver(name) {
+    server.clock.advance(hourMs);
+    await server.put('packages', { unit_id: unit.id, carrier: name });
+    const to = { condominium_id: condominium.id, unit_id: unit.id };
+    await server.put('messages', { ...to, sender_role: 'doorman', subject: name, body: 'Na portaria.' });
+    server.clock.advance(hourMs);
+  }
+  await deliver('Morning');
+  await leaver.update({ moved_out: true });
+  const { api } = await server.addResident(unit, { document: '99988877766', moved_in_on: '2026-03-10' });
+  await deliver('Afternoon');
+  expect(await allItems(api, '/packages')).toMatchObject([{ carrier: 'Afternoon' }]);
+  expect(await allItems(api, '/messages')).toMatchObject([{ subject: 'Afternoon' }]);
+  expect(await allItems(api, '/messages/threads')).toMatchObject([{ subject: 'Afternoon' }]);
+  expect(await allItems(api, '/alerts')).toHaveLength(2);
 });

@@ -4,10 +4,12 @@ import { lockName } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { pastInstant } from '../../http/pastInstant.ts';
+import { tellUnits } from '../../realtime/events.ts';
 import { raiseAlerts } from '../alerts/raise.ts';
+import { correctAlerts, withdrawAlerts } from '../alerts/revise.ts';
 import { unitInBody } from '../buildings/lookups.ts';
 
-/** Stores a package, and alerts a unit when it first has it waiting. Call it in a transaction. */
+/** Stores a package, alerts a unit when it first has it waiting, and keeps that alert true. Call it in a transaction. */
 export async function savePackage(tx: Db, id: string, given: z.output<typeof packageSchema>, now: Date) {
   const { unit_id, carrier } = given;
   const { time_zone } = await unitInBody(tx, unit_id);
@@ -34,10 +36,17 @@ export async function savePackage(tx: Db, id: string, given: z.output<typeof pac
     .onConflict((conflict) => conflict.column('id').doUpdateSet(record))
     .execute();
 
-  // A package logged under the wrong unit is news to the right one.
-  if (!picked_up_at && before?.unit_id !== unit_id) {
-    const alert = { unit_id, ref_id: id, params: { carrier }, happened_at: received_at };
+  const params = { carrier, collected: !!picked_up_at };
+  if (before?.unit_id === unit_id) await correctAlerts(tx, 'package_arrived', id, params);
+  else if (before) await withdrawAlerts(tx, 'package_arrived', id);
+
+  // A package that was logged under the wrong unit, or as collected by mistake, is news too.
+  const wasWaitingHere = before?.unit_id === unit_id && !before.picked_up_at;
+  if (!picked_up_at && !wasWaitingHere) {
+    const alert = { unit_id, ref_id: id, params, happened_at: received_at };
     await raiseAlerts(tx, 'package_arrived', [{ ...alert, once_key: `package ${id}` }], now);
   }
+  if (before) await tellUnits(tx, ['packages', 'alerts'], [before.unit_id, unit_id]);
+  else await tellUnits(tx, ['packages'], [unit_id]);
   return record;
 }

@@ -1,0 +1,17 @@
+import { readAlert, useListAlerts } from '@concierge/client';
+import { useIsOnScreen } from '@concierge/ui';
+import { useEffect } from 'react';
+
+/** Marks a message's alert read once the message is in front of the resident, however they came to it. */
+export function useMarkMessageRead(messageId: string): void {
+  const onScreen = useIsOnScreen();
+  // Every card of a thread asks, and one answer serves them all: it follows the server by itself.
+  const { data } = useListAlerts(
+    { type: 'message', unread: 'true', limit: 200 },
+    { query: { staleTime: 60_000 } },
+  );
+  const alert = data?.items.find(({ ref_id, read_at }) => ref_id === messageId && !read_at);
+  useEffect(() => {
+    if (alert && onScreen) readAlert(alert);
+  }, [alert, onScreen]);
+}
