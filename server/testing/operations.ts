@@ -20,6 +20,12 @@ export const operations = Object.entries(contract.paths).flatMap(([path, methods
   })),
 );
 
+/** `[name, operation]` rows for `test.each`. */
+export const ofAudience = (...audiences) =>
+  operations
+    .filter(({ audience }) => audiences.includes(audience))
+    .map((operation) => [operation.name, operation]);
+
 const resolve = (schema) =>
   schema.$ref ? contract.components.schemas[schema.$ref.split('/').at(-1)] : schema;
 
@@ -38,17 +44,23 @@ export async function prepareRequests(server) {
   const { items: occurrences } = await ok(ana.get('/occurrences'));
   const photoIds = occurrences.flatMap(({ photos }) => photos.map((url) => url.split('/').at(-1)));
 
+  const knownIds = {
+    '/photos': photoIds,
+    '/provider/photos': photoIds,
+    '/provider/condominiums': [sample.condominiumId],
+    '/provider/access-logs': (await ok(ana.get('/access-logs'))).items.map(({ id }) => id),
+    // Someone to move out and sign out, who is not Ana.
+    '/provider/residents': [(await server.addHome()).resident.id],
+  };
+
   /** The ids of a list's first page, as Ana or the provider sees it. */
   const idsAt = async (list) =>
-    list.endsWith('/photos')
-      ? photoIds
-      : list === '/provider/condominiums'
-        ? [sample.condominiumId]
-        : (await ok((list.startsWith('/provider') ? provider : ana).get(list))).items.map(({ id }) => id);
+    knownIds[list] ??
+    (await ok((list.startsWith('/provider') ? provider : ana).get(list))).items.map(({ id }) => id);
 
   const today = dayOf(server.clock.now(), defaultTimeZone);
   const earlier = `${addDays(today, -1)}T10:00:00`;
-  const [visitor_id] = await idsAt('/visitors');
+  const [{ visitor_id }] = (await ok(ana.get('/visit-records'))).items;
   const [area_id] = await idsAt('/common-areas');
   const valuesByName = {
     ...{
