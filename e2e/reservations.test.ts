@@ -1,5 +1,5 @@
 import { links } from '@concierge/rules';
-import { button, expect, expectAccessible, ok, shown, test } from './harness/index.ts';
+import { button, expect, expectAccessible, loseNextReply, ok, shown, test } from './harness/index.ts';
 
 // Past midnight in the condominium, while the browser's zone is still on the day before.
 const now = '2026-03-10T01:00-03:00';
@@ -92,10 +92,73 @@ test('the cutoff and the limit of two are explained', async ({ page, server, hom
   await expect(shown(page, 'The time to cancel ended on 9 Mar 2026, 18:00')).toBeVisible();
   await expect(button(page, 'Cancel reservation')).toHaveCount(0);
 
-  await page.goto(`/app${links.bookArea(area.id)}`);
+  await page.goto(`/app${links.newReservation}`);
+  await expect(shown(page, 'You already hold 2 future reservations')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /Salão de festas/).click();
   await button(page, 'Tuesday, 10 March 2026').click();
   await button(page, '08:00').click();
   await expect(shown(page, 'too close to the start to be cancelled')).toBeVisible();
   await button(page, 'Confirm reservation').click();
-  await expect(shown(page, 'You already hold 2 future reservations')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('You already hold 2 future reservations')).toBeVisible();
+});
+
+test("on the smallest phone a date brings its times into view, and they follow a neighbour's booking", async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const area = await server.addCommonArea(home.condominium);
+  const neighbour = await server.addResident(await server.addUnit(home.condominium));
+  await openApp(home.resident, links.bookArea(area.id));
+  await button(page, 'Saturday, 14 March 2026').click();
+  await expect(button(page, '08:00')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, '14:00')).toBeInViewport({ ratio: 1 });
+
+  const { id } = await book(neighbour, area, '2026-03-14T08:00');
+  await expect(button(page, '08:00')).toHaveCount(0);
+  await ok(neighbour.api.delete(`/reservations/${id}`));
+  await expect(button(page, '08:00')).toBeVisible();
+});
+
+test('a changed length is confirmed again, a lost reply books once, and the screens follow staff', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const area = await server.addCommonArea(home.condominium);
+  await openApp(home.resident, links.bookArea(area.id));
+  await button(page, 'Saturday, 14 March 2026').click();
+  await button(page, '18:00').click();
+  await area.update({ slot_hours: 2 });
+  await button(page, 'Confirm reservation').click();
+  await expect(shown(page, 'now last 2 h. Check the time and confirm again')).toBeVisible();
+  await expect(shown(page, '18:00–20:00')).toBeVisible();
+
+  await loseNextReply(page, '/reservations');
+  await button(page, 'Confirm reservation').click();
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await button(page, '10:00').click();
+  await button(page, 'Confirm reservation').click();
+  await expect(shown(page, 'Your first try went through')).toBeVisible();
+  const { items } = await ok(home.api.get('/reservations'));
+  expect(items).toMatchObject([
+    { starts_at: '2026-03-14T21:00:00.000Z', ends_at: '2026-03-14T23:00:00.000Z' },
+  ]);
+
+  await button(page, /^Open$/).click();
+  await expect(shown(page, /^Confirmed$/)).toBeVisible();
+  await ok(server.provider.patch(`/reservations/${items[0].id}`, { status: 'cancelled' }));
+  await expect(shown(page, /^Cancelled$/)).toBeVisible();
+
+  await home.condominium.update({ reservations_enabled: false });
+  await expect(shown(page, 'Reservations are off')).toBeVisible();
+  for (const link of [links.reservations, links.newReservation, links.bookArea(area.id)]) {
+    await page.goto(`/app${link}`);
+    await expect(shown(page, 'Reservations are off')).toBeVisible();
+  }
+  await expect(button(page, 'Try again')).toHaveCount(0);
 });

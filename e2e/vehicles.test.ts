@@ -5,6 +5,7 @@ import {
   expectAccessible,
   expectSaved,
   field,
+  loseNextReply,
   ok,
   shown,
   tab,
@@ -107,4 +108,52 @@ test('offline, the saved list shows and adding is disabled', async ({
   await expect(shown(page, 'Showing saved data')).toBeVisible();
   await expect(button(page, /ABC1D23/)).toBeVisible();
   await expect(button(page, 'Add vehicle')).toBeDisabled();
+});
+
+test('an edit sends only its own field, while a correction made elsewhere shows', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const { id } = await ok(server.addVehicle(home.resident));
+  await openApp(home.resident, links.vehicle(id));
+  await button(page, 'Edit vehicle').click();
+  await field(page, 'Color').fill('Blue');
+  await ok(home.api.patch(`/vehicles/${id}`, { plate: 'GHE5519' }));
+  await expect(field(page, 'Plate')).toHaveValue('GHE5519');
+  const sent = page.waitForRequest((request) => request.method() === 'PATCH' && request.url().endsWith(id));
+  await button(page, 'Save').click();
+  expect((await sent).postDataJSON()).toEqual({ color: 'Blue' });
+  await expect(shown(page, /^Blue$/)).toBeVisible();
+
+  await ok(server.provider.patch(`/vehicles/${id}`, { status: 'removed' }));
+  await expect(shown(page, /^Removed$/)).toBeVisible();
+});
+
+test('a plate that awaits removal says so, and a save whose reply was lost is found', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const old = await ok(server.addVehicle(home.resident));
+  await ok(home.api.delete(`/vehicles/${old.id}`));
+  await openApp(home.resident, links.vehicles);
+  await button(page, 'Add vehicle').click();
+  for (const [name, text] of Object.entries({ Plate: old.plate, Make: 'Fiat', Model: 'Uno', Color: 'Red' }))
+    await field(page, name).fill(text);
+  await button(page, 'Save').click();
+  await expect(shown(page, 'waiting to be removed')).toBeVisible();
+
+  await field(page, 'Plate').fill('GHE5519');
+  await loseNextReply(page, '/vehicles');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await field(page, 'Color').fill('Blue');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Your first try went through')).toBeVisible();
+  await button(page, 'Apply the changes to it').click();
+  await expect(button(page, /GHE5519.*Blue/)).toBeVisible();
+  expect((await ok(home.api.get('/vehicles'))).items).toHaveLength(2);
 });

@@ -8,6 +8,8 @@ import {
   expectAccessible,
   expectSaved,
   field,
+  holdNextWrite,
+  loseNextReply,
   shown,
   tab,
   test as base,
@@ -236,15 +238,22 @@ test('Invite again opens a filled form, which does not save yesterday when left 
   await expect(field(page, 'Phone')).toHaveValue('(11) 98765-4321');
   await expect(button(page, 'Valid until: 20 March 2026')).toBeVisible();
 
-  server.clock.set('2026-03-21T00:00:05-03:00');
-  await page.clock.setSystemTime(server.clock.now());
+  const leaveOpenUntil = async (day) => {
+    server.clock.set(`2026-03-${day}T00:00:05-03:00`);
+    await page.clock.setSystemTime(server.clock.now());
+    await page.clock.fastForward('01:00');
+  };
+  await leaveOpenUntil(21);
+  await expect(button(page, 'Valid until: 21 March 2026')).toBeVisible();
+  await pickDay(page, 'Valid from', 'Sunday, 22 March');
+  await leaveOpenUntil(23);
   await button(page, 'Save').click();
   await expect(shown(page, 'This day has passed')).toBeVisible();
-  await pickDay(page, 'Valid from', 'Saturday, 21 March');
+  await pickDay(page, 'Valid from', 'Monday, 23 March');
   await button(page, 'Save').click();
   await expect(shown(page, /^Active$/)).toBeVisible();
   expect(await allItems(home.api, '/visitors')).toMatchObject([
-    { name: past.name, document: past.document, valid_from: '2026-03-21T03:00:00.000Z' },
+    { name: past.name, document: past.document, valid_from: '2026-03-23T03:00:00.000Z' },
     { id: past.id, status: 'expired' },
   ]);
 });
@@ -266,4 +275,32 @@ test('a long name stays inside the QR sheet, which shows the same code each time
 
   await visitor.update({ name: 'Pedro' });
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a lost reply makes one visitor, and an edit leaves a correction made elsewhere alone', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await openApp(home.resident, links.newVisitor);
+  await field(page, 'Name').fill('Maria');
+  await field(page, 'Document').fill('413368520');
+  await loseNextReply(page, '/visitors');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await field(page, 'Name').fill('Maria Souza');
+  await button(page, 'Save').click();
+  await button(page, 'Apply the changes to it').click();
+  await button(page, 'Edit visitor').click();
+  const [{ id }, ...others] = await allItems(home.api, '/visitors');
+  expect(others).toEqual([]);
+
+  await field(page, 'Phone').fill('11987654321');
+  const save = await holdNextWrite(page, `/visitors/${id}`);
+  await button(page, 'Save').click();
+  await home.api.patch(`/visitors/${id}`, { document: '413368521' });
+  await save.pass();
+  await expect(shown(page, '(11) 98765-4321')).toBeVisible();
+  await expect(shown(page, '413368521')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Maria Souza' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
 import { refreshLists } from '@concierge/client';
 
-/** Reports and entries show visitors' names and statuses too. */
-export const refreshVisitors = () => refreshLists('/visitors', '/visit-records', '/access-logs');
+/** Reports show visitors' dates and statuses too. A save does not wait for it. */
+export const refreshVisitors = () => void refreshLists('/visitors', '/visit-records');

@@ -1,7 +1,7 @@
 import type { CommonArea } from '@concierge/client';
-import { addDays, type Day } from '@concierge/rules';
+import { addDays } from '@concierge/rules';
 import { Calendar, Card, Page, Screen, SubmitButton, Text, useLargeText } from '@concierge/ui';
-import { type ComponentRef, useRef, useState } from 'react';
+import { type ComponentRef, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { useAtLimit } from '../useAtLimit';
 import { useBooking } from '../useBooking';
@@ -12,12 +12,7 @@ import { SlotSummary } from './slotSummary';
 
 export function BookingForm({ area }: { area: CommonArea }) {
   const { t, dates } = useReservationWords();
-  const [day, setDay] = useState<Day>();
-  const { slot, choose, form } = useBooking(area.id);
-  const pickDay = (picked: Day) => {
-    setDay(picked);
-    choose(undefined);
-  };
+  const { day, slot, choose, form } = useBooking(area);
   const atLimit = useAtLimit();
   const page = useRef<ComponentRef<typeof ScrollView>>(null);
   const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
@@ -39,18 +34,18 @@ export function BookingForm({ area }: { area: CommonArea }) {
       footer={footer}
     >
       <Page ref={page}>
-        {atLimit && <LimitReached />}
+        {atLimit && !form.busy && <LimitReached />}
         <Card paddingVertical="tight">
           <Calendar
             selected={day}
             min={dates.today}
             max={addDays(dates.today, area.max_days_ahead)}
-            onPick={pickDay}
+            onPick={(picked) => choose(picked, null)}
           />
         </Card>
         {day ? (
           <View key={day} onLayout={bringIntoView}>
-            <FreeSlots areaId={area.id} day={day} chosen={slot} onChoose={choose} />
+            <FreeSlots areaId={area.id} day={day} chosen={slot} onChoose={(picked) => choose(day, picked)} />
           </View>
         ) : (
           <Text color="muted" textAlign="center">

@@ -7,7 +7,7 @@ import { useReservationWords } from '../useReservationWords';
 interface FreeSlotsProps {
   areaId: string;
   day: Day;
-  chosen?: Slot;
+  chosen: Slot | null;
   onChoose: (slot: Slot) => void;
 }
 

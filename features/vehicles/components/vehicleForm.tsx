@@ -1,30 +1,27 @@
-import { type CreateVehicleBody, refreshLists } from '@concierge/client';
+import type { CreateVehicleBody } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { vehicleSchema, vehicleTypes } from '@concierge/rules';
-import { goBack, PickerField, Screen, SubmitButton, TextField, toast, useForm } from '@concierge/ui';
+import {
+  PickerField,
+  type SaveFormOptions,
+  Screen,
+  SubmitButton,
+  TextField,
+  useSaveForm,
+} from '@concierge/ui';
 import { strings } from '../strings';
 
-interface VehicleFormProps {
-  title: string;
-  initial: CreateVehicleBody;
-  save: (details: CreateVehicleBody) => Promise<unknown>;
-}
+type VehicleFormProps = Omit<
+  SaveFormOptions<CreateVehicleBody, CreateVehicleBody, unknown>,
+  'schema' | 'done'
+>;
 
-export function VehicleForm({ title, initial, save }: VehicleFormProps) {
+export function VehicleForm(options: VehicleFormProps) {
   const t = useStrings(strings);
-  const form = useForm({
-    schema: vehicleSchema,
-    defaultValues: initial,
-    onSubmit: async (details) => {
-      await save(details);
-      void refreshLists('/vehicles');
-      toast.done(t('saved'));
-      goBack();
-    },
-  });
+  const form = useSaveForm({ ...options, schema: vehicleSchema, done: t('saved') });
   const { control } = form;
   return (
-    <Screen title={title} footer={<SubmitButton form={form} />}>
+    <Screen title={options.title} footer={<SubmitButton form={form} />}>
       <TextField
         control={control}
         name="plate"

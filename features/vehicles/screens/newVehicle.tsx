@@ -1,16 +1,22 @@
-import { createVehicle, useIdempotencyKey } from '@concierge/client';
+import { createVehicle, updateVehicle } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
 import { VehicleForm } from '../components/vehicleForm';
+import { refreshVehicles } from '../refreshVehicles';
 import { strings } from '../strings';
 
 export function NewVehicleScreen() {
   const t = useStrings(strings);
-  const { idempotencyKey } = useIdempotencyKey();
   return (
     <VehicleForm
       title={t('add')}
-      initial={{ plate: '', make: '', model: '', color: '', type: 'car' }}
-      save={(details) => createVehicle(details, { idempotencyKey })}
+      link={links.newVehicle}
+      defaultValues={{ plate: '', make: '', model: '', color: '', type: 'car' }}
+      save={(values, { request }) => createVehicle(values, request).finally(refreshVehicles)}
+      created={{
+        link: links.vehicle,
+        update: (id, values, request) => updateVehicle(id, values, request).finally(refreshVehicles),
+      }}
     />
   );
 }

@@ -1,6 +1,5 @@
-import { cancelVisitor, type Visitor } from '@concierge/client';
+import { cancelVisitor, refreshLists, type Visitor } from '@concierge/client';
 import { ConfirmButton } from '@concierge/ui';
-import { refreshVisitors } from '../refreshVisitors';
 import { useVisitorWords } from '../useVisitorWords';
 
 export function CancelVisitor({
@@ -21,7 +20,7 @@ export function CancelVisitor({
         action: t('cancel.action'),
         dismiss: t('cancel.keep'),
       }}
-      onConfirm={() => cancelVisitor(id).finally(refreshVisitors)}
+      onConfirm={() => cancelVisitor(id).finally(() => refreshLists('/visitors', '/visit-records'))}
       done={t('cancel.done')}
     />
   );

@@ -10,7 +10,7 @@ export function OtherPass({ pass, wording }: { pass: Visitor; wording: 'already'
   return (
     <Banner
       message={t(`otherPass.${wording}`, { name: pass.name, period: periodOf(pass) })}
-      action={{ label: t('otherPass.open'), onPress: () => router.push(links.visitor(pass.id)) }}
+      action={{ label: t('otherPass.open'), onPress: () => router.navigate(links.visitor(pass.id)) }}
     />
   );
 }

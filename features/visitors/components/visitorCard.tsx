@@ -11,7 +11,7 @@ export function VisitorCard({ visitor }: { visitor: Visitor }) {
       title={visitor.name}
       detail={visitor.recurring ? `${periodOf(visitor)} · ${t('recurring')}` : periodOf(visitor)}
       status={statusOf(visitor)}
-      onPress={() => router.push(links.visitor(visitor.id))}
+      onPress={() => router.navigate(links.visitor(visitor.id))}
     />
   );
 }

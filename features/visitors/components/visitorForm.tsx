@@ -7,7 +7,16 @@ import {
   visitorFormEndingFromToday,
   type visitorFormSchema,
 } from '@concierge/rules';
-import { DateField, Screen, SubmitButton, TextField, ToggleField, useDates, useForm } from '@concierge/ui';
+import {
+  DateField,
+  type SaveFormOptions,
+  Screen,
+  SubmitButton,
+  TextField,
+  ToggleField,
+  useDates,
+  useSaveForm,
+} from '@concierge/ui';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -22,19 +31,22 @@ export const detailsOf = (visitor?: Visitor) => ({
   recurring: visitor?.recurring ?? false,
 });
 
-interface VisitorFormProps {
-  title: string;
+type Options = SaveFormOptions<
+  z.input<typeof visitorFormSchema>,
+  z.output<typeof visitorFormSchema>,
+  Visitor
+>;
+
+interface VisitorFormProps extends Omit<Options, 'schema'> {
   /** Left out for a new visitor. */
   edited?: Visitor;
-  defaultValues: z.input<typeof visitorFormSchema>;
-  onSubmit: (values: z.output<typeof visitorFormSchema>) => Promise<void>;
 }
 
-export function VisitorForm({ title, edited, defaultValues, onSubmit }: VisitorFormProps) {
+export function VisitorForm({ edited, ...options }: VisitorFormProps) {
   const t = useStrings(strings);
   const { today, timeZone } = useDates();
-  const schema = visitorFormEndingFromToday(timeZone, edited && defaultValues.valid_until);
-  const form = useForm({ schema, defaultValues, onSubmit });
+  const schema = visitorFormEndingFromToday(timeZone, edited && options.defaultValues.valid_until);
+  const form = useSaveForm({ ...options, schema });
   const { control, trigger, getValues, setValue } = form;
 
   // One rule spans these three fields, and its error shows under the last day.
@@ -50,7 +62,7 @@ export function VisitorForm({ title, edited, defaultValues, onSubmit }: VisitorF
   };
 
   return (
-    <Screen title={title} footer={<SubmitButton form={form} />}>
+    <Screen title={options.title} footer={<SubmitButton form={form} />}>
       <TextField control={control} name="name" label={t('name')} autoCapitalize="words" autoComplete="off" />
       <TextField
         control={control}

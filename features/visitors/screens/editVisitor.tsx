@@ -1,6 +1,6 @@
-import { useGetVisitor, useUpdateVisitor } from '@concierge/client';
-import { validityOfDays } from '@concierge/rules';
-import { goBack, QueryFallback, Screen, toast } from '@concierge/ui';
+import { updateVisitor, useGetVisitor } from '@concierge/client';
+import { links, validityOfDays } from '@concierge/rules';
+import { QueryFallback, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { detailsOf, VisitorForm } from '../components/visitorForm';
 import { refreshVisitors } from '../refreshVisitors';
@@ -10,7 +10,6 @@ export function EditVisitorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, daysOf } = useVisitorWords();
   const query = useGetVisitor(id);
-  const update = useUpdateVisitor();
   if (!query.data)
     return (
       <Screen title={t('edit')}>
@@ -28,18 +27,17 @@ export function EditVisitorScreen() {
         valid_from: first,
         valid_until: last,
       }}
-      onSubmit={async ({ valid_from, valid_until, ...details }) => {
+      link={links.editVisitor(id)}
+      save={(values, { changes, request }) => {
         // A day that was left alone keeps the hour that the concierge may have set.
-        const picked = validityOfDays(valid_from, valid_until);
+        const picked = validityOfDays(values.valid_from, values.valid_until);
         const validity = {
-          valid_from: valid_from === first ? undefined : picked.valid_from,
-          valid_until: valid_until === last ? undefined : picked.valid_until,
+          valid_from: changes.valid_from && picked.valid_from,
+          valid_until: changes.valid_until && picked.valid_until,
         };
-        await update.mutateAsync({ id, data: { ...details, ...validity } });
-        await refreshVisitors();
-        toast.done(t('saved'));
-        goBack();
+        return updateVisitor(id, { ...changes, ...validity }, request).finally(refreshVisitors);
       }}
+      done={t('saved')}
     />
   );
 }

@@ -1,11 +1,17 @@
-import { useCreateVisitor, useGetVisitor, useIdempotencyKey } from '@concierge/client';
+import { createVisitor, type CreateVisitorBody, updateVisitor, useGetVisitor } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links, validityOfDays } from '@concierge/rules';
-import { QueryFallback, Screen, toast, useDates } from '@concierge/ui';
+import { QueryFallback, Screen, useDates } from '@concierge/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import { detailsOf, VisitorForm } from '../components/visitorForm';
+import { inviteAgainLink } from '../inviteAgainLink';
 import { refreshVisitors } from '../refreshVisitors';
 import { strings } from '../strings';
+
+const withInstants = (values: CreateVisitorBody) => ({
+  ...values,
+  ...validityOfDays(values.valid_from, values.valid_until),
+});
 
 /** With `again`, the form starts with the details of that past visitor, and today's date. */
 export function NewVisitorScreen() {
@@ -13,8 +19,6 @@ export function NewVisitorScreen() {
   const past = useGetVisitor(again, { query: { enabled: again !== '' } });
   const t = useStrings(strings);
   const { today } = useDates();
-  const { idempotencyKey } = useIdempotencyKey();
-  const create = useCreateVisitor({ request: { idempotencyKey } });
   const title = t(again ? 'inviteAgain' : 'add');
   if (again && !past.data)
     return (
@@ -27,13 +31,14 @@ export function NewVisitorScreen() {
     <VisitorForm
       title={title}
       defaultValues={{ ...detailsOf(past.data), valid_from: today, valid_until: today }}
-      onSubmit={async (values) => {
-        const { id } = await create.mutateAsync({
-          data: { ...values, ...validityOfDays(values.valid_from, values.valid_until) },
-        });
-        void refreshVisitors();
-        toast.done(t('added'));
-        router.replace(links.visitor(id));
+      link={again ? inviteAgainLink(again) : links.newVisitor}
+      save={(values, { request }) => createVisitor(withInstants(values), request).finally(refreshVisitors)}
+      done={t('added')}
+      leave={({ id }) => router.replace(links.visitor(id))}
+      created={{
+        link: links.visitor,
+        update: (id, values, request) =>
+          updateVisitor(id, withInstants(values), request).finally(refreshVisitors),
       }}
     />
   );

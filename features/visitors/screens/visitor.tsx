@@ -10,6 +10,7 @@ import { CancelVisitor } from '../components/cancelVisitor';
 import { OtherPass } from '../components/otherPass';
 import { SendQr } from '../components/sendQr';
 import { VisitorFacts } from '../components/visitorFacts';
+import { inviteAgainLink } from '../inviteAgainLink';
 import { strings } from '../strings';
 import { useHolders } from '../useHolders';
 
@@ -21,7 +22,7 @@ export function VisitorScreen() {
   const query = useGetVisitor(id);
   const { data } = query;
   const { pass: otherPass } = useHolders(data, id);
-  const inviteAgain = useAddAction(t('inviteAgain'), `${links.newVisitor}?again=${id}`);
+  const inviteAgain = useAddAction(t('inviteAgain'), inviteAgainLink(id));
   const mainAction = (visitor: Visitor) => {
     if (visitor.status !== 'active') return <Button {...inviteAgain} />;
     // An edit into another person voids the code on show, so the key closes its sheet.
@@ -39,7 +40,7 @@ export function VisitorScreen() {
             icon={faPen}
             label={t('edit')}
             disabled={!online}
-            onPress={() => router.push(links.editVisitor(id))}
+            onPress={() => router.navigate(links.editVisitor(id))}
           />
         )
       }
@@ -54,7 +55,7 @@ export function VisitorScreen() {
               <LinkRow
                 icon={faChartColumn}
                 label={t('report')}
-                onPress={() => router.push(links.visitorReport(id))}
+                onPress={() => router.navigate(links.visitorReport(id))}
               />
             </Group>
             {visitor.status === 'active' && <CancelVisitor visitor={visitor} otherPass={otherPass} />}

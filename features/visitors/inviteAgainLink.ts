@@ -1,0 +1,3 @@
+import { links } from '@concierge/rules';
+
+export const inviteAgainLink = (pastVisitorId: string) => `${links.newVisitor}?again=${pastVisitorId}`;
