@@ -107,3 +107,24 @@ test('a page that fails to load keeps the list, and comes on a retry', async ({
   const { title, body } = items.at(-1);
   await scrollTo(button(page, title).filter({ hasText: body }));
 });
+
+test('a double tap opens one screen, and goes back one', async ({ page, server, home, openApp }) => {
+  await addLowRemotes(server, home, 6);
+  await openApp(home.resident, links.remotes);
+  // Both taps land before the new screen is drawn.
+  await button(page, 'Car 3').evaluate((card) => [card.click(), card.click()]);
+  await expect(heading(page, 'Car 3')).toBeVisible();
+
+  /** The second tap lands on the new screen. */
+  async function slowDoubleTap(control, newTitle) {
+    await control.click();
+    await expect(heading(page, newTitle)).toBeVisible();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+  }
+  await slowDoubleTap(button(page, 'Back'), 'Gate remotes');
+  await button(page, 'Back').click();
+  await slowDoubleTap(button(page, /^Gate remotes/), 'Gate remotes');
+  await button(page, 'Back').click();
+  await expect(heading(page, home.unit.label)).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { touchTarget, useColors } from '@concierge/theme';
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { useId } from 'react';
+import { type GestureResponderEvent, Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: ViewStyle;
@@ -7,8 +8,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   feedback?: 'dim' | 'shrink' | 'fill';
 }
 
+let lastPressedId: string | undefined;
+
+/**
+ * A browser draws a new screen at once, so the second tap of a double tap lands on whatever took the first one's place.
+ * Its `detail` counts the taps.
+ */
+function isStrayTap(id: string, event?: GestureResponderEvent): boolean {
+  const { detail = 1 } = (event?.nativeEvent ?? {}) as { detail?: number };
+  if (detail > 1 && id !== lastPressedId) return true;
+  lastPressedId = id;
+  return false;
+}
+
 /** The base of every control: thumb-sized, reachable by keyboard, and visibly pressed. */
-export function Touchable({ style, feedback = 'dim', ...props }: TouchableProps) {
+export function Touchable({ style, feedback = 'dim', onPress, ...props }: TouchableProps) {
+  const id = useId();
   const colors = useColors();
   const pressedStyle: ViewStyle = {
     dim: { opacity: 0.65 },
@@ -19,6 +34,7 @@ export function Touchable({ style, feedback = 'dim', ...props }: TouchableProps)
     <Pressable
       role="button"
       {...props}
+      onPress={(event) => isStrayTap(id, event) || onPress?.(event)}
       style={({ pressed }) => [
         { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' },
         style,

@@ -24,7 +24,10 @@ export function MessageScreen() {
               <MessageCard message={message} />
             </Column>
             <Group>
-              <LinkRow label={t('thread')} onPress={() => router.push(links.thread(message.sender_role))} />
+              <LinkRow
+                label={t('thread')}
+                onPress={() => router.navigate(links.thread(message.sender_role))}
+              />
             </Group>
           </>
         )}

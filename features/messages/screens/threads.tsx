@@ -27,7 +27,7 @@ export function ThreadsScreen() {
             detailLines={2}
             time={dates.relativeDay(dates.dayOf(sent_at), { short: true })}
             leading={<IconBadge icon={icons[sender_role]} />}
-            onPress={() => router.push(links.thread(sender_role))}
+            onPress={() => router.navigate(links.thread(sender_role))}
           />
         )}
       />

@@ -21,7 +21,7 @@ export function PackagesScreen() {
           <PackageCard
             parcel={parcel}
             time={dates.time(parcel.received_at)}
-            onPress={() => router.push(links.package(parcel.id))}
+            onPress={() => router.navigate(links.package(parcel.id))}
           />
         )}
       />

@@ -15,7 +15,7 @@ export function RemoteCard({ remote }: { remote: Remote }) {
       title={nameOf(remote)}
       detail={name === 'silent' ? t('lastLevel', { level: levelOf(remote) }) : seen}
       leading={<IconBadge icon={icon} tone={tone} />}
-      onPress={() => router.push(links.remote(remote.id))}
+      onPress={() => router.navigate(links.remote(remote.id))}
     >
       <StatusWord tone={tone} label={pct === null ? state : `${state} · ${pct}%`} />
       {pct !== null && (

@@ -14,7 +14,7 @@ export function RemotesHomeCard() {
   const remotes = useRemotes().data ?? [];
   const inCondition = (name: string) => remotes.filter((remote) => conditionOf(remote).name === name);
   const [low, silent] = [inCondition('low'), inCondition('silent')];
-  const open = () => router.push(links.remotes);
+  const open = () => router.navigate(links.remotes);
 
   const worst = low[0] ?? silent[0];
   if (!worst) {

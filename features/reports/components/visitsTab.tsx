@@ -43,14 +43,14 @@ const Report = memo(function Report({ control, filter, view, searching }: Report
   const { moved_in_on } = useResident();
   const { summary, visits, people } = useVisitReport(filter);
   const { linkTo } = control;
-  const openEntries = useCallback(() => router.push(linkTo(links.entries)), [linkTo]);
+  const openEntries = useCallback(() => router.navigate(linkTo(links.entries)), [linkTo]);
   const dayOf = useCallback(
     (row: ReportItem) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined),
     [dates],
   );
   const renderItem = useCallback(
     (row: ReportItem) => {
-      const open = () => router.push(linkTo(links.visitorReport(row.visitor_id)));
+      const open = () => router.navigate(linkTo(links.visitorReport(row.visitor_id)));
       return isVisit(row) ? (
         <VisitCard visit={row} title={row.visitor_name} onPress={open} />
       ) : (
