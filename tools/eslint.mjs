@@ -67,7 +67,17 @@ export default [
   {
     files: Object.keys(layers).flatMap((name) => (name === 'server' ? [] : `${name}/**/*.{ts,tsx}`)),
     ignores: ['**/*.test.*', '**/*.web.*', 'shell/{testing,plugins}/**'],
-    rules: hermesRules,
+    rules: {
+      ...hermesRules,
+      'no-restricted-properties': [
+        ...hermesRules['no-restricted-properties'],
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate, which opens a screen once on a double tap.',
+        },
+      ],
+    },
   },
   { files: ['e2e/harness/**'], rules: { 'no-empty-pattern': 'off' } },
   ...Object.entries(layers).map(([name, allowed]) => ({
