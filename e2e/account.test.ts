@@ -11,6 +11,8 @@ import {
   test,
 } from './harness/index.ts';
 
+import { newPerson, newPhone } from '@concierge/server/testing/people.ts';
+
 const notEnabled = 'Your condominium is not enabled for this service';
 
 async function signIn(page, server, email) {
@@ -42,7 +44,7 @@ test('acceptance 1: a suspended condominium gets the not-enabled screen, and no 
   await expect(page.getByLabel('E-mail or phone')).toBeVisible();
 });
 
-test('a suspension in mid-use blocks the app, and lifting it lets the resident back', async ({
+test('a suspension in mid-use blocks the app, and lifting it lets the resident back with no tap', async ({
   page,
   home,
   openApp,
@@ -64,7 +66,6 @@ test('a suspension in mid-use blocks the app, and lifting it lets the resident b
   await expect(shown(page, notEnabled)).toBeVisible();
 
   await home.condominium.update({ status: 'active' });
-  await button(page, 'Try again').click();
   await tab(page, 'Home').click();
   await expect(page.getByRole('heading', { name: home.unit.label })).toBeVisible();
 });
@@ -81,7 +82,7 @@ test('signs in with a code, and signing out revokes the token and wipes the devi
   const { token } = await page.evaluate(() => JSON.parse(localStorage['concierge.session']));
 
   await tab(page, 'Profile').click();
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out$/).click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('E-mail or phone')).toBeVisible();
   await expect.poll(async () => (await server.callerFor(token).get('/me')).status).toBe(401);
@@ -95,7 +96,7 @@ test('a sign-out made offline revokes the token once the connection returns', as
   network,
 }) => {
   await openApp(home.resident, links.profile);
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out$/).click();
   await network.cut();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(shown(page, 'You are offline')).toBeVisible();
@@ -182,4 +183,57 @@ test('someone who is yet to move in is told when their alerts and remotes start'
   await tab(page, 'Inbox').click();
   await expect(page.getByRole('heading', { name: 'No alerts yet' })).toBeVisible();
   await expect(shown(page, notice)).toBeVisible();
+});
+
+test('when one of a couple leaves their shared phone, the device asks before it becomes the other', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { resident: ana, unit } = await server.addHome({ resident: newPerson() });
+  const bruno = await server.addResident(unit, newPerson({ name: 'Bruno Ribeiro', phone: ana.phone }));
+  await openApp({ token: bruno.token, id: ana.id });
+  await expect(page.getByRole('heading', { name: unit.label })).toBeVisible();
+
+  await ana.update({ phone: newPhone() });
+  await expect(shown(page, 'Who is using this device?')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'Who is using this device?')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await button(page, /Bruno Ribeiro/).click();
+  await tab(page, 'Profile').click();
+  await expect(field(page, 'Name')).toHaveValue('Bruno Ribeiro');
+});
+
+test("sign-in gives the server's own reason when a code cannot be sent", async ({ page, server }) => {
+  const { senders } = server.context;
+  const { sms } = senders;
+  senders.sms = () => Promise.reject(new Error('refused'));
+  try {
+    await page.goto('/');
+    await field(page, 'E-mail or phone').fill(newPhone());
+    await button(page, 'Send code').click();
+    await expect(shown(page, 'The code could not be sent')).toBeVisible();
+    await expect(page.getByRole('link', { name: 'Privacy policy' })).toHaveCount(0);
+  } finally {
+    senders.sms = sms;
+  }
+});
+
+test('sign-in and Profile link to the privacy policy', async ({ page, server, home, openApp }) => {
+  server.context.privacyUrl = 'https://example.com/privacidade';
+  const opened = [];
+  await page.exposeFunction('open', (url) => opened.push(url));
+  try {
+    await page.goto('/');
+    await page.getByRole('link', { name: 'Privacy policy' }).click();
+    await expectAccessible(page);
+    await openApp(home.resident, links.profile);
+    await page.getByRole('link', { name: 'Privacy policy' }).click();
+    await expect.poll(() => opened).toEqual(Array(2).fill(server.context.privacyUrl));
+  } finally {
+    server.context.privacyUrl = undefined;
+  }
 });

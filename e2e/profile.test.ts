@@ -1,8 +1,9 @@
 import { links } from '@concierge/rules';
 import { picture } from '@concierge/server/testing';
+import { newPerson, newPhone } from '@concierge/server/testing/people.ts';
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { button, expect, expectAccessible, field, ok, shown, test } from './harness/index.ts';
+import { button, expect, expectAccessible, field, ok, shown, tab, test } from './harness/index.ts';
 
 const stored = async ({ api }) => (await ok(api.get('/me'))).residents[0];
 
@@ -88,4 +89,100 @@ test('a picture over the limit is scaled down and saved, and a file that is no p
   await expectAccessible(page);
   const saved = await ok(home.api.get((await stored(home)).photo_url));
   expect(await sharp(saved).metadata()).toMatchObject({ format: 'jpeg', height: 1200 });
+});
+
+test('only the changed field is sent, after someone else has corrected another', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  // With a dead socket, the form still holds the old name.
+  await page.routeWebSocket(/\/ws/, () => {});
+  await openApp(home.resident, links.profile);
+  await expect(shown(page, 'These switches are for Bloco B 304, Residencial Aurora.')).toBeVisible();
+  await home.resident.update({ name: 'Ana R. Lima' });
+
+  const phone = newPhone();
+  await field(page, 'Phone').fill(phone);
+  await button(page, 'Save').click();
+  await field(page, 'Code').waitFor();
+  await field(page, 'Code').fill(server.lastCode(phone));
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('Ana R. Lima');
+  expect(await stored(home)).toMatchObject({ name: 'Ana R. Lima', phone });
+});
+
+test('a phone change whose reply is lost is found out, at once or when the connection returns', async ({
+  page,
+  server,
+  home,
+  openApp,
+  network,
+}) => {
+  async function changeLosingReply(afterwards) {
+    const phone = newPhone();
+    const loseReply = async (route) => {
+      await route.fetch();
+      await afterwards();
+      await route.abort();
+    };
+    await page.route('**/me/contact/verify', loseReply, { times: 1 });
+    await field(page, 'Phone').fill(phone);
+    await button(page, 'Save').click();
+    await field(page, 'Code').waitFor();
+    await field(page, 'Code').fill(server.lastCode(phone));
+    await expect.poll(async () => (await stored(home)).phone).toBe(phone);
+    return phone;
+  }
+  await openApp(home.resident, links.profile);
+  await changeLosingReply(() => {});
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  await page.reload();
+
+  const phone = await changeLosingReply(network.cut);
+  await expect(page.getByRole('dialog').getByText('offline')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Not changed yet')).toHaveCount(0);
+  await network.restore();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  expect(server.sent.filter(({ to }) => to === phone)).toHaveLength(1);
+});
+
+test("someone else's phone is refused beside its field, and a code that comes late waits for Profile", async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const { phone } = await server.addResident(await server.addUnit(home.condominium), newPerson());
+  const left = Promise.withResolvers();
+  await page.route('**/me/contact/code', (route) => left.promise.then(() => route.continue()));
+  await openApp(home.resident, links.profile);
+  await field(page, 'Phone').fill(phone);
+  await button(page, 'Save').click();
+  await tab(page, 'Home').click();
+  left.resolve();
+  await page.waitForResponse('**/me/contact/code');
+  await tab(page, 'Inbox').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await tab(page, 'Profile').click();
+  await field(page, 'Code').fill(server.lastCode(phone));
+  await expect(shown(page, 'Someone else already signs in with this')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await stored(home)).toMatchObject({ phone: null });
+});
+
+test('other devices are signed out from Profile', async ({ page, server, home, openApp, secondDevice }) => {
+  await openApp({ ...home.resident, token: await server.signIn(home.resident.email) }, '/', secondDevice);
+  await expect(secondDevice.getByRole('heading', { name: home.unit.label })).toBeVisible();
+  await openApp(home.resident, links.profile);
+  await button(page, 'Sign out other devices').click();
+  await button(page.getByRole('dialog'), 'Sign them out').click();
+  await expect(shown(page, 'Other devices signed out')).toBeVisible();
+  await expect(field(secondDevice, 'E-mail or phone')).toBeVisible();
+  await ok(home.api.get('/me'));
 });

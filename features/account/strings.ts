@@ -12,12 +12,13 @@ export const strings = defineStrings('account', {
     },
     code: {
       title: 'Enter the code',
-      body: 'We sent 6 digits to {{identifier}}. They are valid for 10 minutes.',
+      body: 'Look for 6 digits sent to {{identifier}}. They are valid for 10 minutes.',
       field: 'Code',
+      hint: 'Nothing came? Check that it is the one your condominium has on file.',
       action: 'Sign in',
       resend: 'Send a new code',
       resendIn: 'Send a new code in {{seconds}} s',
-      resent: 'New code sent',
+      resent: 'New code requested',
       change: 'Use another e-mail or phone',
     },
     units: {
@@ -25,6 +26,10 @@ export const strings = defineStrings('account', {
       body: 'You have more than one. You can switch at any time from Home.',
       switch: 'Switch unit',
       notEnabled: 'Not enabled',
+    },
+    people: {
+      title: 'Who is using this device?',
+      body: 'More than one person has used this e-mail or phone. Choose your name. If it is not here, sign out and come back with your own.',
     },
     notEnabled: {
       title: 'Your condominium is not enabled for this service',
@@ -46,12 +51,13 @@ export const strings = defineStrings('account', {
     },
     code: {
       title: 'Digite o código',
-      body: 'Enviamos 6 números para {{identifier}}. Eles valem por 10 minutos.',
+      body: 'Procure os 6 números enviados para {{identifier}}. Eles valem por 10 minutos.',
       field: 'Código',
+      hint: 'Não chegou? Confira se é o contato cadastrado no seu condomínio.',
       action: 'Entrar',
       resend: 'Enviar novo código',
       resendIn: 'Enviar novo código em {{seconds}} s',
-      resent: 'Novo código enviado',
+      resent: 'Novo código solicitado',
       change: 'Usar outro e-mail ou telefone',
     },
     units: {
@@ -59,6 +65,10 @@ export const strings = defineStrings('account', {
       body: 'Você tem mais de uma. Dá para trocar quando quiser, no Início.',
       switch: 'Trocar de unidade',
       notEnabled: 'Não habilitado',
+    },
+    people: {
+      title: 'Quem está usando este aparelho?',
+      body: 'Mais de uma pessoa já usou este e-mail ou telefone. Escolha seu nome. Se ele não aparece, saia e entre com o seu contato.',
     },
     notEnabled: {
       title: 'Seu condomínio não está habilitado para este serviço',

@@ -21,6 +21,7 @@ export const strings = defineStrings('profile', {
     },
     notifications: {
       title: 'Notify me about',
+      unit: 'These switches are for {{unit}}, {{condominium}}.',
       note: 'A type that is off makes no notification or message. Its alerts still reach your inbox.',
       visitor_registered: 'New visitors',
       remote_battery_low: 'Low remote battery',
@@ -31,6 +32,13 @@ export const strings = defineStrings('profile', {
       package_arrived: 'Packages',
       plate_rotation: 'Plate rotation',
       message: 'Messages',
+    },
+    signOutOthers: {
+      label: 'Sign out other devices',
+      title: 'Sign out your other devices?',
+      body: 'Use this if you lost a phone. Every other device signed in as you will need a new code. This one stays signed in.',
+      action: 'Sign them out',
+      done: 'Other devices signed out',
     },
     signOut: {
       title: 'Sign out?',
@@ -57,6 +65,7 @@ export const strings = defineStrings('profile', {
     },
     notifications: {
       title: 'Quero ser notificado sobre',
+      unit: 'Estas opções valem para {{unit}}, {{condominium}}.',
       note: 'Um tipo desligado não gera notificação nem mensagem, mas continua aparecendo em Avisos.',
       unread: {
         email: 'Se não for lido em {{minutes}} minutos, vai também por e-mail para {{to}}',
@@ -67,6 +76,13 @@ export const strings = defineStrings('profile', {
       package_arrived: 'Encomendas',
       plate_rotation: 'Rodízio de veículos',
       message: 'Mensagens',
+    },
+    signOutOthers: {
+      label: 'Desconectar outros aparelhos',
+      title: 'Desconectar seus outros aparelhos?',
+      body: 'Use se você perdeu um celular. Todos os outros aparelhos que entram como você vão precisar de um novo código. Este continua conectado.',
+      action: 'Desconectar',
+      done: 'Outros aparelhos desconectados',
     },
     signOut: {
       title: 'Sair da conta?',

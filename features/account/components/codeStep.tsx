@@ -26,7 +26,8 @@ export function CodeStep({ identifier, onBack }: { identifier: string; onBack: (
     }).remove;
   }, [onBack]);
 
-  const shown = identifier.includes('@') ? identifier : formatPhone(identifier);
+  // No-break spaces keep the area code with its number.
+  const shown = identifier.includes('@') ? identifier : formatPhone(identifier).replaceAll(' ', '\u00a0');
   return (
     <Screen footer={<SubmitButton form={form} label={t('code.action')} />}>
       <Intro icon={faKey} title={t('code.title')} body={t('code.body', { identifier: shown })} />
@@ -35,6 +36,7 @@ export function CodeStep({ identifier, onBack }: { identifier: string; onBack: (
         control={form.control}
         name="code"
         label={t('code.field')}
+        hint={t('code.hint')}
         onComplete={form.submit}
       />
       <Column>

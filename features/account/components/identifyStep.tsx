@@ -1,7 +1,7 @@
-import { requestCode } from '@concierge/client';
+import { requestCode, usePrivacyUrl } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { codeRequestSchema } from '@concierge/rules';
-import { Screen, SubmitButton, TextField, useForm } from '@concierge/ui';
+import { PrivacyLink, Screen, SubmitButton, TextField, useForm } from '@concierge/ui';
 import { faBellConcierge } from '@fortawesome/free-solid-svg-icons/faBellConcierge';
 import { strings } from '../strings';
 import { Intro } from './intro';
@@ -13,6 +13,7 @@ interface IdentifyStepProps {
 
 export function IdentifyStep({ typed, onSent }: IdentifyStepProps) {
   const t = useStrings(strings);
+  const privacyUrl = usePrivacyUrl();
   const form = useForm({
     schema: codeRequestSchema,
     defaultValues: { identifier: typed },
@@ -37,6 +38,7 @@ export function IdentifyStep({ typed, onSent }: IdentifyStepProps) {
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
+      <PrivacyLink url={privacyUrl} />
     </Screen>
   );
 }

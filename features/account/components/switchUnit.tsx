@@ -1,4 +1,4 @@
-import { useAccount, useResident } from '@concierge/client';
+import { isShared, useAccount, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { Column, IconButton, Sheet } from '@concierge/ui';
 import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
@@ -16,7 +16,7 @@ export function SwitchUnit() {
   return (
     <>
       <IconButton icon={faRightLeft} label={t('units.switch')} onPress={() => setOpen(true)} />
-      <Sheet title={t('units.title')} open={open} onClose={close}>
+      <Sheet title={t(isShared(residents) ? 'people.title' : 'units.title')} open={open} onClose={close}>
         <Column role="radiogroup">
           <UnitChoices currentId={id} onChosen={close} />
         </Column>

@@ -1,8 +1,9 @@
-import { isEnabled, useAccount } from '@concierge/client';
+import { isEnabled, isShared, useAccount } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { useSession } from '@concierge/state';
 import { ChoiceRow, Group, LinkRow, ValueRow } from '@concierge/ui';
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { strings } from '../strings';
 
 /** The account's units. With `currentId` they are options with one ticked; without, ways in. */
@@ -14,7 +15,9 @@ export function UnitChoices({ currentId, onChosen }: { currentId?: string; onCho
     <Group>
       {residents.map((resident) => {
         const { id, name, unit, condominium } = resident;
-        const row = { icon: faBuilding, label: unit.label, detail: `${condominium.name}\n${name}` };
+        const row = isShared(residents)
+          ? { icon: faUser, label: name, detail: `${unit.label}\n${condominium.name}` }
+          : { icon: faBuilding, label: unit.label, detail: `${condominium.name}\n${name}` };
         const choose = () => {
           chooseResident(id);
           onChosen?.();

@@ -1,4 +1,4 @@
-import { endSession, useAccount } from '@concierge/client';
+import { endSession, useAccount, useGetMe } from '@concierge/client';
 import { common, useStrings } from '@concierge/i18n';
 import { Button, Screen } from '@concierge/ui';
 import { faBuildingLock } from '@fortawesome/free-solid-svg-icons/faBuildingLock';
@@ -14,6 +14,8 @@ export function BlockedScreen({ reason }: { reason: keyof typeof icons }) {
   const t = useStrings(strings);
   const shared = useStrings(common);
   const { retry } = useAccount();
+  // An account that is not enabled has no socket to hear of a reactivation.
+  useGetMe({ query: { enabled: reason === 'notEnabled', refetchInterval: 5_000 } });
   const [checking, check] = useTransition();
   return (
     <Screen

@@ -44,8 +44,10 @@ function AlertToggle({ type, detail }: { type: AlertType; detail?: string }) {
 export function AlertToggles() {
   const t = useStrings(strings);
   const batteryNote = useBatteryMessageNote();
+  const { unit, condominium } = useResident();
+  const scope = t('notifications.unit', { unit: unit.label, condominium: condominium.name });
   return (
-    <Group title={t('notifications.title')} note={t('notifications.note')}>
+    <Group title={t('notifications.title')} note={`${scope} ${t('notifications.note')}`}>
       {alertTypes.map((type) => (
         <AlertToggle
           key={type}

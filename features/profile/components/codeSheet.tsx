@@ -1,23 +1,23 @@
-import { confirmContact } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { codeCheckSchema, contactKind, formatPhone } from '@concierge/rules';
 import { CodeField, LoadingState, Sheet, SubmitButton, Text, useForm } from '@concierge/ui';
+import { useIsFocused } from 'expo-router';
 import { strings } from '../strings';
 
 export interface PendingContact {
   /** Where the code was sent. */
   identifier: string;
   /** Undefined once it is answered, while the rest is being saved. */
-  onDone?: (confirmed: boolean) => void;
+  answers?: { onCode: (code: string) => Promise<void>; onClose: () => void };
 }
 
-function CodeForm({ identifier, onDone }: Required<PendingContact>) {
+function CodeForm({ identifier, answers }: Required<PendingContact>) {
   const t = useStrings(strings);
   const form = useForm({
     schema: codeCheckSchema,
     defaultValues: { identifier, code: '' },
     guard: false,
-    onSubmit: (values) => confirmContact(values).then(() => onDone(true)),
+    onSubmit: ({ code }) => answers.onCode(code),
   });
   const shown = contactKind(identifier) === 'phone' ? formatPhone(identifier) : identifier;
   return (
@@ -36,11 +36,13 @@ function CodeForm({ identifier, onDone }: Required<PendingContact>) {
 }
 
 /** Stays open from one code to the next, since iOS shows no sheet while another is still closing. */
-export function CodeSheet({ identifier, onDone }: PendingContact) {
+export function CodeSheet({ identifier, answers }: PendingContact) {
   const t = useStrings(strings);
+  // The code may be sent after the resident has gone on to another screen, such as Panic.
+  if (!useIsFocused()) return null;
   return (
-    <Sheet open title={t(`code.${contactKind(identifier)}`)} onClose={() => onDone?.(false)}>
-      {onDone ? <CodeForm key={identifier} identifier={identifier} onDone={onDone} /> : <LoadingState />}
+    <Sheet open title={t(`code.${contactKind(identifier)}`)} onClose={() => answers?.onClose()}>
+      {answers ? <CodeForm key={identifier} identifier={identifier} answers={answers} /> : <LoadingState />}
     </Sheet>
   );
 }

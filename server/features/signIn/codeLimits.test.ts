@@ -37,7 +37,7 @@ const guessesAt = async (identifier) =>
   (await codesOf(identifier)).reduce((sum, { tries }) => sum + tries, 0);
 
 /** Replaces the SMS sender for this test. */
-function useSms(send) {
+function replaceSms(send) {
   const { senders } = server.context;
   const { sms } = senders;
   senders.sms = send;
@@ -47,7 +47,7 @@ function useSms(send) {
 /** A sender that keeps each message waiting until the test settles it. */
 function holdSms() {
   const held = [];
-  useSms((message) => new Promise((resolve, reject) => held.push({ ...message, resolve, reject })));
+  replaceSms((message) => new Promise((resolve, reject) => held.push({ ...message, resolve, reject })));
   onTestFinished(() => held.forEach(({ resolve }) => resolve()));
   return held;
 }
@@ -88,7 +88,7 @@ test('guesses made while the sender is failing count, and its codes never work',
 test('asking again through an outage neither locks a resident out nor voids the code that did arrive', async () => {
   const { phone } = await addPerson();
   await home.ask(phone);
-  useSms(() => Promise.reject(new Error('refused')));
+  replaceSms(() => Promise.reject(new Error('refused')));
   for (let count = 0; count < 21; count++) expect(await home.ask(phone)).toBe(503);
   expect(await home.verify(phone)).toBe(200);
 });

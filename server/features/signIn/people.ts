@@ -1,4 +1,4 @@
-import { isPlaceholderDocument, isSamePerson, type Named } from '@concierge/rules';
+import { identityOf, isPlaceholderDocument, type Named } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { hasAccess } from '../households/access.ts';
@@ -22,8 +22,9 @@ export const personRecords = (db: Db) =>
 export type PersonRecord = Awaited<ReturnType<ReturnType<typeof personRecords>['execute']>>[number];
 
 /** A family may share an e-mail or a phone, but not a document, unless it is a placeholder such as `00000`. */
-export const samePerson = (one: Named, other: Named) =>
-  isPlaceholderDocument(one.document) ? isSamePerson(one, other) : one.document === other.document;
+export const personKey = (record: Named) =>
+  isPlaceholderDocument(record.document) ? `${record.document} ${identityOf(record)}` : record.document;
 
-export const severalPeople = (records: Named[]) =>
-  records.some((record) => !samePerson(record, records[0] ?? record));
+export const samePerson = (one: Named, other: Named) => personKey(one) === personKey(other);
+
+export const peopleIn = (records: Named[]) => new Set(records.map(personKey));

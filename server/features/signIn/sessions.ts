@@ -4,7 +4,7 @@ import type { Db } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { hashSecret, newSecret } from '../../http/secrets.ts';
 import { publish } from '../../realtime/events.ts';
-import { holding, personRecords, severalPeople } from './people.ts';
+import { holding, peopleIn, personRecords } from './people.ts';
 
 /** As many of the longest e-mail addresses as fit in one event. */
 const identifiersPerEvent = 28;
@@ -30,7 +30,7 @@ export function startSignIn(db: Db, identifier: string, now: Date, onlyRecordId?
       .execute();
     if (onlyRecordId && records.length === 0) throw notEnabled();
     const [id, token] = [randomUUID(), newSecret()];
-    const shared = severalPeople(records);
+    const shared = peopleIn(records).size > 1;
     await tx
       .insertInto('sessions')
       .values({ id, token_hash: hashSecret(token), identifier, shared, created_at: now })

@@ -2,7 +2,7 @@ import { dayMs, type Named, searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
-import { type PersonRecord, personRecords, samePerson, severalPeople } from './people.ts';
+import { peopleIn, personKey, type PersonRecord, personRecords } from './people.ts';
 import { tellSignIns } from './sessions.ts';
 
 /** How long a sign-in that reached nobody may wait for the provider to add its resident. */
@@ -11,11 +11,6 @@ export const waitForRecordMs = 30 * dayMs;
 export interface RecordChange {
   before?: Named & { provided: { name?: string } };
   after: { id: string };
-}
-
-interface SignIn {
-  identifier: string;
-  created_at: string;
 }
 
 const contactsOf = ({ email, phone }: PersonRecord) => [email, phone].filter((text) => text !== null);
@@ -27,16 +22,19 @@ const changedHands = ({ before }: RecordChange, record: PersonRecord) =>
   searchKey(before.provided.name ?? before.name) !== searchKey(record.name);
 
 /** The records that a sign-in belongs to after a change, given those it had and the changed ones with its identifier. */
-function recordsAfter(signIn: SignIn, had: PersonRecord[], holders: PersonRecord[], lostIds: Set<string>) {
-  const holds = (record: PersonRecord) => contactsOf(record).includes(signIn.identifier);
+function recordsAfter(
+  identifier: string,
+  had: PersonRecord[],
+  holders: PersonRecord[],
+  lostIds: Set<string>,
+) {
+  const holds = (record: PersonRecord) => contactsOf(record).includes(identifier);
   const own = had.filter(({ id }) => !lostIds.has(id));
   // The whole person goes, or putting the old number back would return that unit as a "later" one.
-  const replaced = own.filter((record) => record.current && !holds(record));
-  const kept = own.filter((record) => holds(record) && !replaced.some((gone) => samePerson(gone, record)));
-  const laterUnits = holders.filter(
-    (holder) => !kept.some(({ id }) => id === holder.id) && kept.some((record) => samePerson(record, holder)),
-  );
-  return [...kept, ...laterUnits];
+  const replaced = peopleIn(own.filter((record) => record.current && !holds(record)));
+  const kept = own.filter((record) => holds(record) && !replaced.has(personKey(record)));
+  const people = peopleIn(kept);
+  return [...kept, ...holders.filter((holder) => people.has(personKey(holder)))];
 }
 
 /**
@@ -84,8 +82,9 @@ export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date):
     const holders = byEmail.get(signIn.identifier) ?? byPhone.get(signIn.identifier) ?? [];
     const stillWaiting = now.getTime() - Date.parse(signIn.created_at) <= waitForRecordMs;
     if (had.length === 0 && stillWaiting && holders.length === 0) return [];
-    const records = had.length === 0 && stillWaiting ? holders : recordsAfter(signIn, had, holders, lostIds);
-    const shared = signIn.shared || severalPeople(records);
+    const records =
+      had.length === 0 && stillWaiting ? holders : recordsAfter(signIn.identifier, had, holders, lostIds);
+    const shared = signIn.shared || peopleIn(records).size > 1;
     return { id: signIn.id, shared, resident_ids: records.map(({ id }) => id) };
   });
 

@@ -70,3 +70,9 @@ test('one socket too many replaces the oldest', async () => {
   for (let count = 0; count < maxSocketsPerAccount; count++) await connect(resident.token);
   expect(await oldest.closed).toBe(4429);
 });
+
+test('a server that may have missed events asks its residents to reconnect', async () => {
+  const { closed } = await connect(await ticketOf(await server.addHome()));
+  server.context.events.emit('gap');
+  expect(await closed).toBe(1012);
+});
