@@ -51,4 +51,3 @@ export const attendanceNames: Record<Attendance, Wording> = {
 };
 
 export const longStayName: Wording = { pt: 'Mais de 24 h', en: 'Over 24 h' };
-export * from './visitNotes.ts';

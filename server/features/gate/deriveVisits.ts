@@ -3,6 +3,7 @@ import { dayMs, secondGateMs } from '@concierge/rules';
 import { type Selectable, sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
+import { lockUnits } from '../buildings/locks.ts';
 import { pairReads } from './pairing.ts';
 
 type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
@@ -27,15 +28,6 @@ type Passage = Pick<Row<'access_logs'>, 'id' | 'unit_id' | 'person_name' | 'dire
     /** A visit begins right after the stretch that this passage is in. */
     followed: boolean;
   };
-
-/**
- * Changes to one unit's passages take turns, so that each sees all of the one before. The locks go in one order, so
- * none deadlock.
- */
-export async function lockPassages(tx: Db, rows: { unit_id: string }[]): Promise<void> {
-  const unitIds = [...new Set(rows.map(({ unit_id }) => unit_id))];
-  await sql`select from units where id = any(${unitIds}::uuid[]) order by id for no key update`.execute(tx);
-}
 
 const secondGate = sql`${sql.lit(`${secondGateMs} milliseconds`)}::interval`;
 
@@ -135,7 +127,7 @@ async function deriveSpans(tx: Db, spans: Span[]) {
 
 /**
  * Derives visits again around changes, given sorted by person and time. Only the stretch next to each can differ, so
- * the work does not grow with history. Call it holding `lockPassages`.
+ * the work does not grow with history. Call it holding `lockUnits`, so that it sees every earlier change.
  */
 export function deriveAround(tx: Db, changes: Change[]): Promise<void> {
   const spans: Span[] = [];
@@ -160,7 +152,10 @@ export async function deriveAfterUpgrade(db: Db): Promise<void> {
         select person_id from people_to_pair order by person_id limit ${sql.lit(peoplePerCommit)} for update
       )) returning person_id, (select unit_id from people where id = person_id)`.execute(tx);
     if (people.length === 0) return false;
-    await lockPassages(tx, people);
+    await lockUnits(
+      tx,
+      people.map(({ unit_id }) => unit_id),
+    );
     const allTime = { first: '-infinity', last: 'infinity' };
     await deriveSpans(
       tx,

@@ -3,7 +3,8 @@ import { jsonb } from '../../database/sqlParts.ts';
 import type { Db, Tables } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { tellUnits } from '../../realtime/events.ts';
-import { deriveAround, lockPassages } from './deriveVisits.ts';
+import { lockUnits } from '../buildings/locks.ts';
+import { deriveAround } from './deriveVisits.ts';
 
 export interface NewPassage extends Omit<Selectable<Tables['access_logs']>, 'voided_at'> {
   /** The id that it has if release 1.0.0 stored it, which went by the gate's number for the event. */
@@ -15,7 +16,10 @@ export interface NewPassage extends Omit<Selectable<Tables['access_logs']>, 'voi
  * returns the new ones. A voided passage still counts as stored, so a replay does not bring it back.
  */
 export async function storePassages(tx: Db, passages: NewPassage[]): Promise<NewPassage[]> {
-  await lockPassages(tx, passages);
+  await lockUnits(
+    tx,
+    passages.map(({ unit_id }) => unit_id),
+  );
   // Inserting in the order of ids keeps two batches from deadlocking.
   const { rows } = await sql<{ id: string }>`
     insert into access_logs (id, unit_id, visitor_id, person_id, remote_id, person_name, person_key, direction, gate, method, at)
@@ -47,7 +51,7 @@ export async function storePassages(tx: Db, passages: NewPassage[]): Promise<New
 export async function voidPassage(tx: Db, id: string, now: Date) {
   const find = () =>
     tx.selectFrom('access_logs').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
-  await lockPassages(tx, [await find()]);
+  await lockUnits(tx, [(await find()).unit_id]);
   const passage = await find();
   if (passage.voided_at) return passage;
 

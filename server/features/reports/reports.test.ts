@@ -116,11 +116,12 @@ test('15 visits with one arrival time page without a repeat', async () => {
 
 test('search ignores case and accents, and takes wildcards as text', async () => {
   const { get, addVisitor, stay } = await homeWithGate(server);
-  for (const name of ['João', '100% Gás', 'a_b', 'a\\b', 'Ольга'])
+  for (const name of ['João', "D'Ávila", '100% Gás', 'a_b', 'a\\b', 'Ольга'])
     await stay(await addVisitor({ name }), '2026-03-10T10:00');
   for (const [q, name] of [
     ['joao', 'João'],
     ['JOA\u0303O ', 'João'],
+    ['davila', "D'Ávila"],
     ['%', '100% Gás'],
     ['_', 'a_b'],
     ['\\', 'a\\b'],

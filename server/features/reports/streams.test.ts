@@ -202,5 +202,5 @@ test('for any events and voids in any order, every report agrees with the whole 
       });
     }
   };
-  await fc.assert(fc.asyncProperty(scenario, check), { seed: 3, numRuns: Number(process.env.RUNS ?? 25) });
+  await fc.assert(fc.asyncProperty(scenario, check), { seed: 3, numRuns: 25 });
 });

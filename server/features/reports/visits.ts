@@ -13,7 +13,7 @@ const [arrivalMinute, exitMinute] = [minuteOf('arrived_at'), minuteOf('left_at')
 const minutes = sql<number | null>`(${exitMinute} - ${arrivalMinute})`;
 
 function minutesInRange({ start, end }: Filter) {
-  const [first, last] = [start, end].map((edge) => sql.lit(Math.floor(edge.getTime() / minuteMs)));
+  const [first, last] = [start, end].map((edge) => Math.floor(edge.getTime() / minuteMs));
   return sql<number | null>`case when left_at is not null
     then least(${exitMinute}, ${last}) - greatest(${arrivalMinute}, ${first}) end`;
 }

@@ -10,7 +10,8 @@ const delimiters: Record<Language, string> = { pt: ';', en: ',' };
 
 /** Lines above or under the table would spoil sorting and sums, so the PDF's heading goes into one cell at its side. */
 function aboutColumn<Row>([firstRow]: Row[], { period, figures, notes }: Heading, language: Language) {
-  const about = [period, ...figures.map(({ label, value }) => `${label}: ${value}`), ...notes].join(' · ');
+  const totals = [period, ...figures.map(({ label, value }) => `${label}: ${value}`)].join(' · ');
+  const about = [`${totals}.`, ...notes].join(' ');
   return { title: speaker(language)('about'), value: (row: Row) => (row === firstRow ? about : null) };
 }
 

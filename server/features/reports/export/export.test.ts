@@ -68,6 +68,73 @@ test('the PDF has the unit, range, totals, every row and page numbers, with name
   );
 });
 
+test('both files carry the figures and notes of the screen, and say who is inside', async () => {
+  const { get, addVisitor, stay, event, report } = await homeWithGate(server);
+  const maria = await addVisitor({ name: 'Maria' });
+  await stay(maria, '2026-03-09T19:00', '2026-03-10T07:00');
+  await stay(maria, '2026-03-11T08:00');
+  await stay(maria, '2026-03-20T08:00');
+  await stay(await addVisitor({ name: 'Hóspede' }), '2026-03-10T08:00', '2026-03-12T10:00');
+  await stay(await addVisitor({ name: 'Tia', valid_until: '2026-04-01T00:00' }), '2026-03-08T10:00');
+  await report([
+    event(await addVisitor({ name: 'Rui' }), 'out', '2026-03-12T17:00'),
+    event('Entregador', 'in', '2026-03-12T12:00', { method: 'operator' }),
+  ]);
+  const file = (format, view) =>
+    get(`/visit-records/export?from=2026-03-10&to=2026-03-15&format=${format}&view=${view}`);
+  const csv = async (view) => parse(await file('csv', view), { bom: true, columns: true });
+  const pdf = async (view) => (await pagesOf(await file('pdf', view)))[0].replaceAll('\n', ' ');
+
+  for (const view of ['visits', 'visitors']) {
+    const [about, page] = [(await csv(view))[0]['About this report'], await pdf(view)];
+    for (const said of [
+      /Visits:? 3/,
+      /Total time:? 7 h/,
+      /Typical stay:? 31 h/,
+      /Inside now:? 1/,
+      /1 visit began before the period/,
+      /leaves out 1 visit with no exit/,
+      /leaves out 1 exit with no entry/,
+      /leaves out 50 h from 1 stay over 24 h/,
+      /1 visit lies partly outside/,
+      /let in 1 person by name alone/,
+      /Inside now: Maria, since 20 Mar 2026, 08:00/,
+    ]) {
+      expect(about).toMatch(said);
+      expect(page).toMatch(said);
+    }
+  }
+  expect((await csv('visits')).at(-1)).toMatchObject({
+    Minutes: '420',
+    'Minutes of the whole stay': '720',
+    Note: 'Began before the period · 7 h in this period',
+  });
+  expect(await pdf('visits')).toContain('7 h of 12 h');
+  expect(await csv('visitors')).toMatchObject([
+    { Visitor: 'Maria', Days: '1', Minutes: '420', 'Inside since': '2026-03-20 08:00' },
+    { Visitor: 'Hóspede', Minutes: '', 'Minutes in stays over 24 h': '3000' },
+    { Visitor: 'Rui', Attendance: 'Came', 'Exits without an entry': '1' },
+    {
+      Visitor: 'Tia',
+      Attendance: 'No exit recorded',
+      Note: 'Entered on 8 Mar 2026, 10:00, no exit recorded.',
+    },
+  ]);
+});
+
+test.each([
+  ['from=2026-02-01&to=2026-02-28', 'visits_2026-02-01_2026-02-28.pdf', '1 February 2026 – 28 February 2026'],
+  ['to=2026-02-28', 'visits_2026-02-28.pdf', 'Until 28 February 2026'],
+  ['from=2026-02-01&to=2026-03-05', 'visits_2026-03-05_2026-03-05.pdf', '5 March 2026'],
+])('%s, before moving in, gets a sensible heading and file name', async (range, name, period) => {
+  const { api } = await homeWithGate(server, { resident: { moved_in_on: '2026-03-05' } });
+  const { headers, body } = await api.get(`/visit-records/export?format=pdf&${range}`);
+  expect(headers.get('content-disposition')).toContain(`"${name}"`);
+  const [page] = await pagesOf(body);
+  expect(page.split('\n')).toContain(period);
+  expect(page).toContain('History starts on 5 March 2026');
+});
+
 test('PDFs share their fonts, and each still holds its own text', async () => {
   // The first name is drawn from the glyphs of the second, with accents on top.
   for (const name of ['Ǩǩ Ẑẑ', 'Kk Zz']) {

@@ -56,8 +56,8 @@ export function describeReport(
     notes: [
       narrowedTo.length > 0 && say('only', narrowedTo.join(', ')),
       summary.cut_by_history && say('cut', formatDay(summary.history_from, language)),
-      summary.began_earlier > 0 && beganEarlierNote(summary.began_earlier, language),
       ...totalNotes(summary, language),
+      summary.began_earlier > 0 && beganEarlierNote(summary.began_earlier, language),
       summary.name_only > 0 && nameOnlyNote(summary.name_only, language),
       inside.length > 0 && `${say('insideNow')}: ${inside.join('; ')}.`,
     ].filter((note) => typeof note === 'string'),

@@ -56,12 +56,12 @@ export function visitsTable(
       { title: say('visitor'), share: 0.255, cell: (visit) => ({ text: visit.visitor_name }) },
       {
         title: say('arrival'),
-        share: 0.295,
+        share: 0.305,
         cell: (visit) => passage(visit.arrived_at, visit.arrival_gate, visit.arrival_method),
       },
       {
         title: say('departure'),
-        share: 0.295,
+        share: 0.305,
         cell: ({ left_at, departure_gate, departure_method, state }) =>
           left_at
             ? passage(left_at, departure_gate, departure_method)
@@ -69,7 +69,7 @@ export function visitsTable(
       },
       {
         title: say('stay'),
-        share: 0.155,
+        share: 0.135,
         align: 'right',
         // The column holds what the period does, so that it adds up to the totals.
         cell: (visit) => ({

@@ -36,7 +36,7 @@ const wordings = {
   until: { pt: 'Até {}', en: 'Until {}' },
   beganEarlier: { pt: 'Chegou antes do período', en: 'Began before the period' },
   empty: { pt: 'Nenhuma visita neste período.', en: 'No visits in this period.' },
-  only: { pt: 'Somente: {}', en: 'Only: {}' },
+  only: { pt: 'Somente: {}.', en: 'Only: {}.' },
   cut: { pt: 'O histórico começa em {}, data da mudança.', en: 'History starts on {}, the move-in date.' },
   issued: { pt: 'Emitido em {}', en: 'Issued on {}' },
   page: { pt: 'Página {} de {}', en: 'Page {} of {}' },
