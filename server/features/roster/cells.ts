@@ -6,6 +6,7 @@ import {
   documentField,
   emailField,
   nameField,
+  normalizePhone,
   phoneField,
   problem,
   remoteSchema,
@@ -14,25 +15,27 @@ import {
   searchKey,
 } from '@concierge/rules';
 import { z } from 'zod';
+import type { ColumnKind } from './columns.ts';
 
 const because = (en: string) => problem({ pt: en, en });
 
 /** `31/12/2024`, `1-2-24`, `31.12.2024` or ISO, with or without a time, as an ISO date. Other text is left as it is. */
-export function readDayFirst(text: string, today: Day): string {
+function readDayFirst(text: string, latestYear: number): string {
   const date = text.replace(/[T ]\d\d?:\d\d.*$/, '');
   const [, year = '', month = '', day = ''] =
     /^(\d{4})[/.-](\d\d?)[/.-](\d\d?)$/.exec(date) ??
     /^(\d\d?)[/.-](\d\d?)[/.-](\d{4}|\d\d)$/.exec(date)?.slice(1).concat('').reverse() ??
     [];
   if (!year) return text;
-  const century = year.length === 4 ? '' : Number(`20${year}`) > Number(today.slice(0, 4)) + 1 ? '19' : '20';
+  const century = year.length === 4 ? '' : Number(`20${year}`) > latestYear ? '19' : '20';
   return `${century}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
-export const dayFirstField = (today: Day) =>
+/** A two-digit year is in the last century if it would otherwise be more than `yearsAhead` away. */
+export const dayFirstField = (today: Day, { yearsAhead = 1 } = {}) =>
   z
     .string()
-    .overwrite((text) => readDayFirst(text, today))
+    .overwrite((text) => readDayFirst(text, Number(today.slice(0, 4)) + yearsAhead))
     .refine(
       (day) => dayField.safeParse(day).success,
       because('Use a real date with the day first, such as 31/12/2024.'),
@@ -64,7 +67,50 @@ export const cellFields = {
   phone: blankable(intact.pipe(phoneField)),
   serial: intact.pipe(serialField),
   label: remoteSchema.shape.label,
+  battery_type: remoteSchema.shape.battery_type,
 };
+
+const dash = /^(-+|–|—|n\/a|null)$/i;
+const things =
+  'e-?mail|telefone|celular|fone|numero|contato|cpf|rg|doc(umento)?|controle|inquilino|morador|data|informacao|phone|remote';
+const none = new RegExp(
+  `^(nao (tem|possui|ha|consta|usa|sabe|informad[oa]|informou|se aplica)( (${things}))?|(sem|s/|no) ?(${things})|` +
+    'sem|nenhuma?|none|unknown|desconhecid[oa]|[ns]/[ndit]|x{2,}|\\?+)\\.?$',
+);
+
+/** Whether a cell only says that there is nothing to put in it, as a dash, `não tem` and `sem e-mail` do. */
+export function saysNone(text: string, kind: ColumnKind): boolean {
+  if (!text || dash.test(text)) return true;
+  if (kind === 'unit') return false;
+  // Systems that cannot leave a date empty write an impossible year.
+  if (kind === 'left_on' && /\b(0000|1899|1900|9999)\b/.test(text)) return true;
+  if (text.length > 30 || /\d/.test(text)) return false;
+  const words = searchKey(text);
+  if (kind === 'block') return /^(nao tem|sem bloco)$/.test(words);
+  if (words === 'nao' || words === 'no') return kind !== 'status' && kind !== 'resides';
+  return (
+    none.test(words) ||
+    (kind === 'name' && /^(n|vag[oa]|vazi[oa]|desocupad[oa]|propri[oa]|o mesmo)$/.test(words))
+  );
+}
+
+/** The usable phone numbers in a cell. One without an area code takes that of the number before it. */
+export function phonesIn(text: string): string[] {
+  const whole = text && normalizePhone(text);
+  if (whole) return [whole];
+  if (!text || !intact.safeParse(text).success) return [];
+  const phones: string[] = [];
+  // Words and signs part two numbers, and so does a space after a whole one.
+  for (const part of text.split(/[^\d ()+.\-\u2010-\u2015]+|(?<=\d{4}[ .-]?\d{4}) +(?:- +)?(?=[\d(+])/)) {
+    const areaCode = /^\+55(\d\d)/.exec(phones.at(-1) ?? '')?.[1] ?? '';
+    const phone = normalizePhone(part.replace(/\D/g, '').length < 10 ? areaCode + part : part);
+    if (phone) phones.push(phone);
+  }
+  return phones;
+}
+
+/** A column headed `Bateria` may hold the charge and not the type. */
+export const isBatteryLevel = (text: string) => /%|^(\d{1,3}|ok|boa|fraca|baixa|good|low)$/i.test(text);
 
 /** `#REF!`, `#N/D` and their like. */
 export const isSpreadsheetError = (text: string) => /^(#[A-ZÚ/0]+[!?]|#N\/[AD]|#{3,}|NaN)$/.test(text);

@@ -1,29 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { type Day, serialKey } from '@concierge/rules';
+import { serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Db } from '../../database/tables.ts';
 import { lockRoster } from '../buildings/locks.ts';
-import { saveResidents } from '../buildings/saveResidents.ts';
-import { residentRecords } from '../households/records.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
 import { holding } from '../signIn/people.ts';
 import { unitKey } from './cells.ts';
+import { loadResidents, type Target } from './loadResidents.ts';
+import { onLines, tally } from './output.ts';
 import type { Roster } from './readRoster.ts';
-
-interface Target {
-  condominiumId: string;
-  timeZone: string;
-  /** For residents with no move-in date, in the file or from before. */
-  movedInOn: Day | undefined;
-  now: Date;
-}
-
-const tally = (listed: number, added: number, written: number) => ({
-  added,
-  changed: written - added,
-  unchanged: listed - written,
-});
 
 async function loadUnits(tx: Db, { units }: Roster, { condominiumId, now }: Target) {
   const stored = await tx
@@ -44,45 +30,6 @@ async function loadUnits(tx: Db, { units }: Roster, { condominiumId, now }: Targ
   return { idOf: (key: string) => ids.get(key) ?? '', counts: tally(units.size, added.length, added.length) };
 }
 
-async function loadResidents(tx: Db, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
-  const stored = await residentRecords(tx)
-    .innerJoin('units', 'units.id', 'residents.unit_id')
-    .where('condominium_id', '=', target.condominiumId)
-    .orderBy('moved_out', 'desc')
-    .execute();
-  const known = new Map(stored.map((resident) => [resident.unit_id + resident.document, resident]));
-  const rows = roster.residents.map((row) => ({
-    ...row,
-    before: known.get(unitIdOf(row.unit) + row.document),
-  }));
-
-  // A blank cell, or a column that this file lacks, takes nothing away.
-  const given = rows.map(({ before, unit, name, document, email, phone, moved_in_on }) => ({
-    id: before?.id ?? randomUUID(),
-    unit_id: unitIdOf(unit),
-    name,
-    document,
-    email: email ?? before?.provided.email ?? null,
-    phone: phone ?? before?.provided.phone ?? null,
-    moved_in_on,
-    default_moved_in_on: target.movedInOn,
-    imported: true,
-  }));
-  const saved = await saveResidents(tx, given, target.timeZone, target.now);
-  const written = saved.filter(({ changed }) => changed).length;
-
-  const added = rows.filter(({ before }) => !before);
-  const listed = new Set(given.map(({ id }) => id));
-  return {
-    counts: tally(rows.length, added.length, written),
-    undated: target.movedInOn ? [] : added.filter(({ moved_in_on }) => !moved_in_on),
-    unreachable: rows.filter((_, index) => !given[index]?.email && !given[index]?.phone),
-    misdated: rows.filter((_, index) => saved[index]?.refused_date === 'earlier_stay'),
-    movedOut: rows.filter(({ before }) => before?.moved_out),
-    unlisted: rows.length && stored.filter(({ id, moved_out }) => !moved_out && !listed.has(id)).length,
-  };
-}
-
 async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
   const stored = await tx
     .selectFrom('remotes')
@@ -91,11 +38,12 @@ async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (ke
     .execute();
   const known = new Map(stored.map((remote) => [remote.serial_key, remote]));
   const rows = roster.remotes.map((row) => ({ ...row, before: known.get(serialKey(row.serial)) }));
-  const given = rows.map(({ before, unit, serial, label }) => ({
+  const given = rows.map(({ before, unit, serial, label, battery_type }) => ({
     id: before?.id ?? randomUUID(),
     unit_id: unitIdOf(unit),
     serial,
     label: label ?? before?.label ?? null,
+    battery_type: battery_type ?? undefined,
   }));
   const written = await saveRemotes(tx, given, target.condominiumId, target.now);
   return {
@@ -122,12 +70,7 @@ async function sharedIdentifiers(tx: Db, condominiumId: string) {
   return rows;
 }
 
-function onLines(rows: { line: number }[], note: string): string[] {
-  const lines = [...new Set(rows.map(({ line }) => line))];
-  return lines.length ? [`${lines.length > 1 ? 'Lines' : 'Line'} ${lines.join(', ')}: ${note}`] : [];
-}
-
-/** Adds and updates what a roster lists, and removes nothing. Call it in a transaction. */
+/** Applies what a roster lists, and leaves alone what it does not. Call it in a transaction. */
 export async function loadRoster(tx: Db, roster: Roster, target: Target) {
   await lockRoster(tx, target.condominiumId);
   const units = await loadUnits(tx, roster, target);
@@ -143,20 +86,8 @@ export async function loadRoster(tx: Db, roster: Roster, target: Target) {
         (heading) => `The column ${JSON.stringify(heading)} is not one that is read.`,
       ),
       ...shared.map(({ identifier, units }) => `${identifier} signs in to several units: ${units}.`),
-      ...onLines(
-        residents.undated,
-        'no move-in date, so their history starts today. Give one in the file or with --moved-in.',
-      ),
-      ...onLines(
-        residents.misdated,
-        'the move-in date is that of another stay of theirs, so it opens no earlier history. If it is right, PUT it with "backdate": true.',
-      ),
-      ...onLines(residents.unreachable, 'no e-mail or phone, so they cannot sign in.'),
-      ...onLines(residents.movedOut, 'recorded as moved out, which an import does not undo.'),
+      ...residents.notes,
       ...onLines(remotes.reassigned, 'the remote moves here from another unit.'),
-      ...(residents.unlisted
-        ? [`Current residents who are not in this file keep their access: ${residents.unlisted}.`]
-        : []),
     ],
   };
 }

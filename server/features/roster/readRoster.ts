@@ -1,194 +1,131 @@
-import { type Day, explainIssue, serialKey } from '@concierge/rules';
-import type { z } from 'zod';
+import { type Day, serialKey } from '@concierge/rules';
 import { inSlices } from '../../time/turns.ts';
-import {
-  cellFields,
-  dayFirstField,
-  isFootnote,
-  isSpreadsheetError,
-  nameBlock,
-  restoreCpfZeros,
-  unitKey,
-} from './cells.ts';
-import { type ColumnName, findColumns, headingKey } from './columns.ts';
-import { readSheet, refuseRoster, type SheetRow } from './sheet.ts';
-
-interface Entry {
-  line: number;
-  /** A `unitKey`. */
-  unit: string;
-}
-
-export interface RosterResident extends Entry {
-  name: string;
-  document: string;
-  email: string | null;
-  phone: string | null;
-  moved_in_on: Day | null;
-}
+import { cellFields, isBatteryLevel, isFootnote, nameBlock, unitKey } from './cells.ts';
+import { findColumns } from './columns.ts';
+import { type Entry, mergeRepeats, Problems } from './entries.ts';
+import { peopleReader } from './readPeople.ts';
+import { type Cell, firstFilled, quoted, RowReader } from './rowReader.ts';
+import { readSheet, refuseRoster } from './sheet.ts';
+import { type RosterPerson, sortPeople } from './sortPeople.ts';
 
 export interface RosterRemote extends Entry {
   serial: string;
   label: string | null;
+  battery_type: string | null;
 }
 
 export interface Roster {
   /** Labels by `unitKey`. */
   units: Map<string, string>;
-  residents: RosterResident[];
+  residents: RosterPerson[];
+  /** Those who have left, and those who live elsewhere, such as an owner beside a tenant. */
+  former: RosterPerson[];
+  nonResident: RosterPerson[];
+  /** Those with no document and no contact, such as children. */
+  skipped: RosterPerson[];
   remotes: RosterRemote[];
   ignoredHeadings: string[];
 }
 
-/** Reads one row's cells, collecting what is wrong with them. */
-class RowReader {
-  readonly problems: string[] = [];
-  readonly #header: string[];
-  readonly #columns: Record<ColumnName, number[]>;
-  readonly #cells: string[];
-
-  constructor(header: string[], columns: Record<ColumnName, number[]>, { cells }: SheetRow) {
-    this.#header = header;
-    this.#columns = columns;
-    // Offices fill empty cells with a dash.
-    this.#cells = cells.map((cell) => (/^(-+|–|—|n\/a|null)$/i.test(cell) ? '' : cell));
-    if (this.#cells.slice(header.length).some(Boolean))
-      this.problems.push(
-        'The row has more cells than the header. Put quotes around a cell that holds the delimiter.',
-      );
-  }
-
-  cell(column: ColumnName) {
-    const positions = this.#columns[column];
-    const position = positions.find((at) => this.#cells[at]) ?? positions[0] ?? -1;
-    return { heading: this.#header[position] ?? `No ${column} column`, text: this.#cells[position] ?? '' };
-  }
-
-  /** Every filled cell of a column that a file may repeat. */
-  texts(column: ColumnName): string[] {
-    return this.#columns[column].map((position) => this.#cells[position] ?? '');
-  }
-
-  read<Value>(column: ColumnName, field: z.ZodType<Value>, text = this.cell(column).text): Value | undefined {
-    if (isSpreadsheetError(text)) {
-      this.problems.push(`${this.cell(column).heading}: The spreadsheet left the error ${text} here.`);
-      return undefined;
-    }
-    const { data, error } = field.safeParse(text, { reportInput: true });
-    const [issue] = error?.issues ?? [];
-    if (issue) {
-      const shown = text && ` ${JSON.stringify(text.slice(0, 60))}`;
-      this.problems.push(
-        `${this.cell(column).heading}${shown}: ${text ? explainIssue(issue).en : 'Missing.'}`,
-      );
-    }
-    return data;
-  }
-}
-
-function readResident(row: RowReader, dateField: z.ZodType<Day>) {
-  if (!(['name', 'document', 'email', 'phone'] as const).some((column) => row.cell(column).text))
-    return undefined;
-  const { heading, text } = row.cell('document');
-  return {
-    name: row.read('name', cellFields.name) ?? '',
-    document:
-      row.read(
-        'document',
-        cellFields.document,
-        headingKey(heading) === 'cpf' ? restoreCpfZeros(text) : text,
-      ) ?? '',
-    email: row.read('email', cellFields.email) ?? null,
-    phone: row.read('phone', cellFields.phone) ?? null,
-    moved_in_on: (row.cell('moved_in_on').text && row.read('moved_in_on', dateField)) || null,
+/** Returns how to read each row's unit label. Merged cells leave the block or unit blank under its first row. */
+function unitReader(): (row: RowReader, hasMore: boolean) => string | undefined {
+  let above: { block?: Cell; unit?: Cell } = {};
+  return (row, hasMore) => {
+    const [ownBlock, ownUnit] = [row.cell('block'), row.cell('unit')];
+    const block = ownBlock.written ? ownBlock : (above.block ?? ownBlock);
+    const inSameBlock = block.text === above.block?.text;
+    const unit = ownUnit.written || !inSameBlock ? ownUnit : (above.unit ?? ownUnit);
+    above = { block, unit };
+    // A block alone on its row heads the rows under it.
+    if (ownBlock.written && !ownUnit.written && !hasMore) return undefined;
+    const number = row.read(unit, cellFields.unit);
+    if (number && !block.written && row.cells('block').length > 0) return row.complain(block, 'Missing.');
+    return number && row.read(unit, cellFields.unit, `${nameBlock(block.heading, block.text)} ${number}`);
   };
 }
 
 function readRemotes(row: RowReader) {
-  const label = row.read('label', cellFields.label) ?? null;
-  // A comma between digits may be a spreadsheet's decimal comma, which the serial's own check explains.
-  const serials = row.texts('serial').flatMap((text) => text.split(/[;\n]|,(?!\d+E\+|00?$)| \/ /i));
-  return serials
-    .map((text) => text.trim())
-    .filter(Boolean)
-    .map((text) => ({ serial: row.read('serial', cellFields.serial, text) ?? '', label }));
-}
-
-/** A person or remote may stand on several rows, which fill each other's blanks but may not disagree. */
-function merge<Item extends Entry>(
-  items: Map<string, Item>,
-  key: string,
-  item: Item,
-  what: string,
-): string[] {
-  const first = items.get(key) ?? item;
-  items.set(key, first);
-  return (Object.keys(item) as (keyof Item & string)[]).flatMap((field) => {
-    first[field] ??= item[field];
-    const agrees =
-      field === 'line' ||
-      item[field] === null ||
-      String(first[field]).toLowerCase() === String(item[field]).toLowerCase();
-    return agrees
-      ? []
-      : `Line ${first.line} has the same ${what} with another ${field.replaceAll('_', ' ')}.`;
+  return row.cells('serial').flatMap((cell) => {
+    // `Nome do controle 2` goes with `Controle 2`, and a heading with no number with every remote of the row.
+    const beside = (kind: 'label' | 'battery_type') =>
+      firstFilled(
+        row.cells(kind).filter(({ number }) => !number || number === (cell.number ?? '1')),
+        kind,
+      );
+    // A comma between digits may be a spreadsheet's decimal comma, which the serial's own check explains.
+    const serials = cell.text.split(/[;\n]|,(?!\d+E\+|00?$)| \/ /i).flatMap((text) => text.trim() || []);
+    if (serials.length === 0) return [];
+    const [label, type] = [row.read(beside('label'), cellFields.label) ?? null, beside('battery_type')];
+    const battery_type = isBatteryLevel(type.text) ? null : (row.read(type, cellFields.battery_type) ?? null);
+    return serials.map((text) => ({
+      serial: row.read(cell, cellFields.serial, text) ?? '',
+      label,
+      battery_type,
+    }));
   });
 }
 
-/** The units, residents and remotes of a CSV file, or a 422 that lists every bad row by its line. */
+/** A remote that a former resident's row still lists is wherever another row has it. */
+function mergeRemotes(remotes: RosterRemote[], former: RosterPerson[], problems: Problems): RosterRemote[] {
+  const keyOf = ({ serial }: RosterRemote) => serialKey(serial);
+  const formerLines = new Set(former.map(({ line }) => line));
+  const { old = [], current = [] } = Object.groupBy(remotes, ({ line }) =>
+    formerLines.has(line) ? 'old' : 'current',
+  );
+  const merged = mergeRepeats(
+    current,
+    keyOf,
+    { what: 'remote', fields: ['unit', 'label', 'battery_type'] },
+    problems,
+  );
+  for (const remote of old) if (!merged.has(keyOf(remote))) merged.set(keyOf(remote), remote);
+  return [...merged.values()];
+}
+
+/** The units, people and remotes of a CSV file, or a 422 that lists every bad row by its line. */
 export async function readRoster(csv: string, today: Day): Promise<Roster> {
-  const { header, rows } = readSheet(csv);
+  const { header, rows } = await readSheet(csv);
+  if (rows.length === 0) throw refuseRoster({ file: 'There are no rows under the header.' });
   const columns = findColumns(header.cells);
-  const dateField = dayFirstField(today);
+  const [readUnit, readPeople] = [unitReader(), peopleReader(today)];
   const units = new Map<string, string>();
-  const residents = new Map<string, RosterResident>();
-  const remotes = new Map<string, RosterRemote>();
-  const problems: Record<string, string> = {};
+  const people: RosterPerson[] = [];
+  const remotes: RosterRemote[] = [];
+  const problems = new Problems();
 
-  function readRow(sheetRow: SheetRow) {
-    const row = new RowReader(header.cells, columns, sheetRow);
-    const block = row.cell('block');
-    const number = row.read('unit', cellFields.unit);
-    const label =
-      number && row.read('unit', cellFields.unit, `${nameBlock(block.heading, block.text)} ${number}`);
-    const resident = readResident(row, dateField);
-    const listed = readRemotes(row);
-    const opening = sheetRow.cells.find(Boolean) ?? '';
-    if (!resident && isFootnote(opening))
-      row.problems.splice(
-        0,
-        Infinity,
-        `${JSON.stringify(opening.slice(0, 60))} looks like a note, not a unit. Delete this row.`,
-      );
-    else if (block.text === '' && columns.block.length > 0 && label)
-      row.problems.push(`${block.heading}: Missing.`);
-
-    if (label && row.problems.length === 0) {
-      const entry = { line: sheetRow.line, unit: unitKey(label) };
-      if (!units.has(entry.unit)) units.set(entry.unit, label);
-      if (resident)
+  for await (const slice of inSlices(rows))
+    for (const { line, cells } of slice) {
+      const row = new RowReader(columns, cells);
+      if (cells.slice(header.cells.length).some((cell) => /[^-–—]/.test(cell)))
         row.problems.push(
-          ...merge(
-            residents,
-            `${entry.unit} ${resident.document}`,
-            { ...entry, ...resident },
-            'unit and document',
-          ),
+          'The row has more cells than the header. Put quotes around a cell that holds the delimiter.',
         );
-      for (const remote of listed)
-        row.problems.push(...merge(remotes, serialKey(remote.serial), { ...entry, ...remote }, 'remote'));
+      const [listed, held] = [readPeople(row), readRemotes(row)];
+      const opening = cells.find(Boolean) ?? '';
+      if (!listed.some(({ document }) => document) && isFootnote(opening)) {
+        problems.add(line, [`${quoted(opening)} looks like a note, not a unit. Delete this row.`]);
+        continue;
+      }
+      const label = readUnit(row, listed.length + held.length > 0);
+      if (row.problems.length > 0)
+        problems.add(line, [...row.problems, ...listed.flatMap((one) => one.problems)]);
+      else if (label) {
+        const entry = { line, unit: unitKey(label) };
+        if (!units.has(entry.unit)) units.set(entry.unit, label);
+        people.push(...listed.map((person) => ({ ...entry, ...person })));
+        remotes.push(...held.map((remote) => ({ ...entry, ...remote })));
+      }
     }
-    if (row.problems.length > 0) problems[`line ${sheetRow.line}`] = row.problems.join(' ');
-  }
 
-  for await (const slice of inSlices(rows)) slice.forEach(readRow);
-  if (rows.length === 0) problems.file = 'There are no rows under the header.';
-  if (Object.keys(problems).length > 0) throw refuseRoster(problems);
-  const used = new Set(Object.values(columns).flat());
-  return {
+  const sorted = sortPeople(people, today, problems);
+  const used = new Set(columns.map(({ position }) => position));
+  const roster = {
+    ...sorted,
     units,
-    residents: [...residents.values()],
-    remotes: [...remotes.values()],
+    remotes: mergeRemotes(remotes, sorted.former, problems),
     ignoredHeadings: header.cells.filter((heading, position) => heading && !used.has(position)),
   };
+  if (problems.size === 0) return roster;
+  const byLine = [...problems].sort(([a], [b]) => a - b);
+  throw refuseRoster(Object.fromEntries(byLine.map(([line, found]) => [`line ${line}`, found.join(' ')])));
 }

@@ -86,7 +86,7 @@ Unidade;Nome;CPF;Telefone;Entrada;Controle
 Lima";11122233301;;;A1
 102;Bia;1,11222E+10;;;
 103;Caio;11122233303;98765-4321;12/31/2024;
-;Duda;11122233304;;;
+-;Duda;11122233304;;;
 101;Eva;11122233301;;;
 105;;;;;a1
 106;Gil;11122233306;;;;extra
@@ -94,7 +94,7 @@ Lima";11122233301;;;A1
 Total: 7`;
   expect((await load(condominium, csv)).body.fields).toEqual({
     'line 6': expect.stringMatching(/^CPF "1,11222E\+10": The spreadsheet turned/),
-    'line 7': expect.stringMatching(/^Telefone .*area code.* Entrada "12\/31\/2024": .*day first/),
+    'line 7': expect.stringMatching(/^Entrada "12\/31\/2024": .*day first.* Telefone .*area code/),
     'line 8': 'Unidade: Missing.',
     'line 9': 'Line 4 has the same unit and document with another name.',
     'line 10': 'Line 4 has the same remote with another unit.',

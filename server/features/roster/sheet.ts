@@ -1,9 +1,15 @@
+import { Readable } from 'node:stream';
 import { plainWidth } from '@concierge/rules';
-import { CsvError, type Info, parse } from 'csv-parse/sync';
+import { CsvError, type Info, parse } from 'csv-parse';
 import { invalid, tooLarge } from '../../http/errors.ts';
+import { inSlices } from '../../time/turns.ts';
 import { findColumns } from './columns.ts';
 
 export const maxRosterRows = 10_000;
+
+/** Blank lines count too, except those at the end. */
+const maxLines = 3 * maxRosterRows;
+const maxLineLength = 50_000;
 
 /** How far down a title may push the header. */
 const headerSearchRows = 30;
@@ -18,10 +24,27 @@ export interface SheetRow {
 export const refuseRoster = (problems: Record<string, string>) =>
   invalid(Object.fromEntries(Object.entries(problems).map(([where, en]) => [where, { pt: en, en }])));
 
-function readRows(text: string, delimiter: string, to: number, lenient = false): SheetRow[] {
-  const records = parse(text, {
+const overLimit = (en: string) => tooLarge({ pt: en, en });
+
+/** The file's lines, once their number and length are known to be within the limits. */
+function splitLines(csv: string): string[] {
+  // A spreadsheet may save its empty rows down to the last one, a million lines below.
+  let end = csv.length;
+  while (end > 0 && ' \t\r\n;,'.includes(csv.charAt(end - 1))) end--;
+  const lines = csv.slice(0, end).split(/\r+\n?|\n/, maxLines + 1);
+  if (lines.length > maxLines)
+    throw overLimit(
+      `A roster holds at most ${maxRosterRows} rows, and ${maxLines} lines with the blank ones.`,
+    );
+  const overlong = lines.findIndex(({ length }) => length > maxLineLength);
+  if (overlong >= 0) throw overLimit(`Line ${overlong + 1} has over ${maxLineLength} characters.`);
+  return lines;
+}
+
+async function* readRows(lines: string[], delimiter: string, lenient = false): AsyncGenerator<SheetRow> {
+  const chunks = Readable.from(inSlices(lines)).map((slice: string[]) => `${slice.join('\n')}\n`);
+  const parser = parse({
     delimiter,
-    to,
     bom: true,
     info: true,
     record_delimiter: '\n',
@@ -30,33 +53,48 @@ function readRows(text: string, delimiter: string, to: number, lenient = false):
     ltrim: true,
     skip_records_with_error: lenient,
     skip_records_with_empty_values: true,
-  }) as unknown as { record: string[]; info: Info }[];
-  return records.map(({ record, info }) => ({
-    line: info.lines - record.join('').split('\n').length + 1,
-    cells: record.map((cell) => plainWidth(cell).trim()),
-  }));
+  });
+  for await (const { record, info } of chunks.pipe(parser) as AsyncIterable<{ record: string[]; info: Info }>)
+    yield {
+      line: info.lines - record.join('').split('\n').length + 1,
+      cells: record.map((cell) => plainWidth(cell).trim()),
+    };
 }
 
 function isHeader({ cells }: SheetRow): boolean {
-  const { unit, name, serial } = findColumns(cells);
-  return unit.length > 0 && name.length + serial.length > 0;
+  const kinds = new Set(findColumns(cells).map(({ kind }) => kind));
+  return kinds.has('unit') && (kinds.has('name') || kinds.has('serial'));
+}
+
+async function findHeader(lines: string[], delimiter: string): Promise<SheetRow | undefined> {
+  let searched = 0;
+  for await (const row of readRows(lines, delimiter, true)) {
+    if (isHeader(row)) return row;
+    if (++searched === headerSearchRows) break;
+  }
+  return undefined;
+}
+
+async function rowsUnder(header: SheetRow, lines: string[], delimiter: string): Promise<SheetRow[]> {
+  const rows = [];
+  const textOf = ({ cells }: SheetRow) => cells.filter(Boolean).join();
+  const headerText = textOf(header);
+  for await (const row of readRows(lines, delimiter)) {
+    // A report printed in pages repeats its header.
+    if (row.line > header.line && textOf(row) !== headerText) rows.push(row);
+    if (rows.length > maxRosterRows) throw overLimit(`A roster holds at most ${maxRosterRows} rows.`);
+  }
+  return rows;
 }
 
 /** The header and the rows under it, split by whichever delimiter yields a header. */
-export function readSheet(csv: string): { header: SheetRow; rows: SheetRow[] } {
-  const text = csv.replace(/\r+\n?/g, '\n');
+export async function readSheet(csv: string): Promise<{ header: SheetRow; rows: SheetRow[] }> {
+  const lines = splitLines(csv);
   for (const delimiter of [';', ',', '\t']) {
-    const top = readRows(text.slice(0, 64 * 1024), delimiter, headerSearchRows, true);
-    const header = top.find(isHeader);
+    const header = await findHeader(lines, delimiter);
     if (!header) continue;
     try {
-      const rows = readRows(text, delimiter, maxRosterRows + headerSearchRows + 1).filter(
-        // A report printed in pages repeats its header.
-        ({ line, cells }) => line > header.line && cells.join() !== header.cells.join(),
-      );
-      const tooMany = `A roster holds at most ${maxRosterRows} rows.`;
-      if (rows.length > maxRosterRows) throw tooLarge({ pt: tooMany, en: tooMany });
-      return { header, rows };
+      return { header, rows: await rowsUnder(header, lines, delimiter) };
     } catch (error) {
       throw error instanceof CsvError ? refuseRoster({ file: error.message }) : error;
     }
