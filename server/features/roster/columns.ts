@@ -9,7 +9,8 @@ const headings = {
   email: 'email|e mail|email morador|e mail morador|emails|e mails|email address|e mail address',
   phone:
     'celular|whatsapp|telefone celular|celular morador|cel|mobile|telefone|telefone morador|telefones|fone|tel|phone',
-  status: 'situacao|status|situacao morador|status morador|situacao cadastral|situacao cadastro|ativo|active',
+  status:
+    'situacao|status|situacao morador|status morador|situacao cadastral|situacao cadastro|situacao atual|status atual|situacao unidade|sit|ativo|active',
   role: 'tipo|tipo morador|tipo pessoa|vinculo|tipo vinculo|relacao|condicao|perfil|categoria|papel|role|type|resident type',
   resides: 'reside|mora|reside local|mora local|reside unidade|mora unidade|reside condominio|lives there',
   moved_in_on:
@@ -51,6 +52,10 @@ const partyWords: [Party, RegExp][] = [
 const personal: ColumnKind[] = ['name', 'document', 'email', 'phone'];
 const repeatable: ColumnKind[] = ['serial', 'label', 'battery_type', 'email', 'phone'];
 const longestHeading = 80;
+const mostColumns = 300;
+
+/** Marks `Proprietário/Inquilino`, which holds the names unless another column does. */
+const eitherPartyRank = 100;
 
 /** `Nº do Apto.` and `apto` are one heading. */
 export const headingWords = (heading: string): string[] =>
@@ -61,7 +66,10 @@ export const headingWords = (heading: string): string[] =>
 function readHeading(heading: string, position: number): Column | undefined {
   if (!heading || heading.length > longestHeading) return undefined;
   const words = headingWords(heading);
-  const [party, partyWord] = partyWords.find(([, word]) => words.some((one) => word.test(one))) ?? [];
+  const parties = partyWords.filter(([, word]) => words.some((one) => word.test(one)));
+  if (parties.length > 1 && words.every((one) => one === 'ou' || parties.some(([, word]) => word.test(one))))
+    return { kind: 'role', rank: eitherPartyRank, position, heading };
+  const [party, partyWord] = parties[0] ?? [];
   const number = words.find((word) => /^\d+$/.test(word));
   const rest = words.filter((word) => word !== number && !partyWord?.test(word)).join(' ');
   const known = knownHeadings.get(party && !rest ? 'nome' : rest);
@@ -96,7 +104,11 @@ function assignParties(columns: Column[]): void {
 
 /** The columns of a header row that are read, the preferred ones first. */
 export function findColumns(header: string[]): Column[] {
-  const known = header.flatMap((heading, position) => readHeading(heading, position) ?? []);
+  const known = header
+    .slice(0, mostColumns)
+    .flatMap((heading, position) => readHeading(heading, position) ?? []);
+  const eitherParty = known.find(({ rank }) => rank === eitherPartyRank);
+  if (eitherParty && !known.some(({ kind }) => kind === 'name')) eitherParty.kind = 'name';
   // Beside `Morador 2`, `Telefone 2` is that person's and not a second phone.
   const numbersPeople = known.some(({ kind, number }) => kind === 'name' && number);
   const columns = known.filter(

@@ -54,9 +54,15 @@ async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (ke
 
 /** E-mails and phones of this condominium that reach more than one unit, here or elsewhere. */
 async function sharedIdentifiers(tx: Db, condominiumId: string) {
+  const heldElsewhere = (contact: 'email' | 'phone') => sql`
+    select ${sql.ref(`own.${contact}`)} as identifier
+    from residents as own join units on units.id = own.unit_id
+    where condominium_id = ${condominiumId} and exists (
+      select from residents where ${sql.ref(`residents.${contact}`)} = ${sql.ref(`own.${contact}`)} and unit_id <> own.unit_id
+    )`;
   const { rows } = await sql<{ identifier: string; units: string }>`
     with repeated as (
-      select identifier from residents, unnest(array[email, phone]) as identifier group by identifier having count(*) > 1
+      ${heldElsewhere('email')} union ${heldElsewhere('phone')}
     )
     select identifier,
       string_agg(distinct label || case when condominium_id = ${condominiumId} then '' else ' (' || condominiums.name || ')' end, ', ') as units

@@ -112,7 +112,7 @@ export async function readRoster(csv: string, today: Day): Promise<Roster> {
       else if (label) {
         const entry = { line, unit: unitKey(label) };
         if (!units.has(entry.unit)) units.set(entry.unit, label);
-        people.push(...listed.map((person) => ({ ...entry, ...person })));
+        people.push(...listed.map((person) => ({ ...entry, ...person, merged: !row.cell('unit').written })));
         remotes.push(...held.map((remote) => ({ ...entry, ...remote })));
       }
     }

@@ -53,7 +53,10 @@ test.each([
   ],
   [
     'with other headings',
-    example.replace(/.*/, 'BLOCO;Nº do Apto.;NAME;cpf;Email;Phone;Move-in date;Remote serial;remote_label'),
+    example.replace(
+      /.*/,
+      'BLOCO;Nº do Apto.;NAME;cpf;Email;Phone;Move-in date;Remote serial;remote_label;Battery type;Status',
+    ),
   ],
   [
     'with full-width digits',
@@ -95,7 +98,7 @@ Total: 7`;
   expect((await load(condominium, csv)).body.fields).toEqual({
     'line 6': expect.stringMatching(/^CPF "1,11222E\+10": The spreadsheet turned/),
     'line 7': expect.stringMatching(/^Entrada "12\/31\/2024": .*day first.* Telefone .*area code/),
-    'line 8': 'Unidade: Missing.',
+    'line 8': 'Unidade "-": Missing.',
     'line 9': 'Line 4 has the same unit and document with another name.',
     'line 10': 'Line 4 has the same remote with another unit.',
     'line 11': expect.stringContaining('more cells'),

@@ -23,8 +23,8 @@ export const firstFilled = (cells: Cell[], kind: ColumnKind): Cell =>
 export class CellReader {
   readonly problems: string[] = [];
 
-  complain({ heading, text }: Cell, problem: string): undefined {
-    this.problems.push(`${heading}${text && ` ${quoted(text)}`}: ${problem}`);
+  complain({ heading, written }: Cell, problem: string): undefined {
+    this.problems.push(`${heading}${written && ` ${quoted(written)}`}: ${problem}`);
   }
 
   read<Value>(cell: Cell, field: z.ZodType<Value>, text = cell.text): Value | undefined {
@@ -34,7 +34,9 @@ export class CellReader {
     }
     const { data, error } = field.safeParse(text, { reportInput: true });
     const [issue] = error?.issues ?? [];
-    return issue ? this.complain({ ...cell, text }, text ? explainIssue(issue).en : 'Missing.') : data;
+    return issue
+      ? this.complain({ ...cell, written: text || cell.written }, text ? explainIssue(issue).en : 'Missing.')
+      : data;
   }
 }
 

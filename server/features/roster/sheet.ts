@@ -9,7 +9,7 @@ export const maxRosterRows = 10_000;
 
 /** Blank lines count too, except those at the end. */
 const maxLines = 3 * maxRosterRows;
-const maxLineLength = 50_000;
+const maxLineLength = 20_000;
 
 /** How far down a title may push the header. */
 const headerSearchRows = 30;
@@ -42,7 +42,7 @@ function splitLines(csv: string): string[] {
 }
 
 async function* readRows(lines: string[], delimiter: string, lenient = false): AsyncGenerator<SheetRow> {
-  const chunks = Readable.from(inSlices(lines)).map((slice: string[]) => `${slice.join('\n')}\n`);
+  const chunks = Readable.from(inSlices(lines, 25)).map((slice: string[]) => `${slice.join('\n')}\n`);
   const parser = parse({
     delimiter,
     bom: true,

@@ -2,7 +2,10 @@ import { type Day, isPlaceholderDocument, searchKey } from '@concierge/rules';
 import { type Entry, mergeRepeats, type Problems } from './entries.ts';
 import type { Listed } from './readPeople.ts';
 
-export type RosterPerson = Entry & Listed;
+export interface RosterPerson extends Entry, Listed {
+  /** Their unit is that of the row above. */
+  merged: boolean;
+}
 
 /** Several people of a unit may share a placeholder document, and then their names tell them apart. */
 const keyOf = ({ unit, document, name }: RosterPerson) =>
@@ -38,6 +41,16 @@ export function sortPeople(people: RosterPerson[], today: Day, problems: Problem
       problems.add(line, [
         'The unit is rented, and the row does not say whether this is the owner or the tenant. Add a Tipo column.',
       ]);
+
+  // Where the unit's cells are merged, a blank status may be merged too, or may mean that there is nothing to say.
+  people.forEach((person, index) => {
+    const above = people[index - 1];
+    const isUnclear = person.merged && person.document && person.facts.size === 0 && !hasLeft(person);
+    if (isUnclear && above && (above.facts.has('former') || livesElsewhere(above)))
+      problems.add(person.line, [
+        `Line ${above.line} gives no access, and its cells may be merged with these. Fill in this row's status or role.`,
+      ]);
+  });
 
   const current = mergeRepeats(
     residents,
