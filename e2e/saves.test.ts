@@ -62,9 +62,10 @@ test("a save that fails after Back gives the server's reason, and its draft outl
   await writeComplaint(page);
   await pickFiles(page, [picture(70)]);
   await (await sendAndGoBack(page)).fail();
-  await expect(failureBanner(page)).toContainText('The service is unavailable. Your draft is kept.');
+  await expect(failureBanner(page)).toContainText('Your draft is kept.');
   await expectAccessible(page);
   await button(page, /^Open$/).click();
+  await expect(shown(page, 'The service is unavailable.')).toBeVisible();
   await expect(field(page, 'Description')).toHaveValue(description);
   await expect(photos(page).locator('img')).toHaveJSProperty('naturalWidth', 70);
   await expect(failureBanner(page)).toHaveCount(0);

@@ -48,7 +48,8 @@ export const common = defineStrings('common', {
     },
     draft: {
       restored: 'Your draft is back.',
-      failed: '{{title}}: saving did not finish. {{reason}} Your draft is kept.',
+      failed: '{{title}}: saving did not finish. Your draft is kept.',
+      firstTrySaved: '{{title}}: your first try went through, without the later changes.',
       open: 'Open',
       alreadySaved: 'Your first try went through, without the changes that you made since.',
       applyChanges: 'Apply the changes to it',
@@ -108,7 +109,8 @@ export const common = defineStrings('common', {
     },
     draft: {
       restored: 'Rascunho recuperado.',
-      failed: '{{title}}: o envio não foi concluído. {{reason}} Seu rascunho está guardado.',
+      failed: '{{title}}: o envio não terminou. Seu rascunho está guardado.',
+      firstTrySaved: '{{title}}: a primeira tentativa foi salva, sem as últimas alterações.',
       open: 'Abrir',
       alreadySaved: 'Sua primeira tentativa foi salva, sem as alterações que você fez depois.',
       applyChanges: 'Aplicar as alterações',

@@ -41,8 +41,8 @@ export function Screen({ title, scroll = true, footer, undisturbed, children, ..
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <Column flex={1} minHeight={0} paddingTop={insets.top} role="main">
         {title !== undefined && <Header title={title} {...header} />}
-        {title !== undefined && !undisturbed && <FailedSaves />}
         {scroll ? <Page>{children}</Page> : children}
+        {title !== undefined && !undisturbed && <FailedSaves />}
         {footer && (
           <Column
             paddingHorizontal="margin"

@@ -37,19 +37,20 @@ export interface FailedSave extends FormPlace {
 /** The failures that the resident has yet to see in their form, or to close. */
 export const useFailedSaves = create<FailedSave[]>(() => []);
 
+/** By draft key: the saves under way, and those failures. A form that is opened again shows how its save ends. */
+export const unfinishedSaves = new Map<string, Promise<unknown>>();
+
 export function dismissFailedSave(key: string): void {
+  unfinishedSaves.delete(key);
   useFailedSaves.setState((failures) => failures.filter((failed) => draftKey(failed) !== key), true);
 }
-
-/** By draft key. A form that is opened again meanwhile waits for its save. */
-export const savesUnderWay = new Map<string, Promise<unknown>>();
 
 let signOuts = 0;
 
 /** At a sign-out: the saves still under way end in silence. */
 export function forgetSaves(): void {
   signOuts++;
-  savesUnderWay.clear();
+  unfinishedSaves.clear();
   useFailedSaves.setState([], true);
 }
 
@@ -76,18 +77,17 @@ export function startSave<Result>(save: Save<Result>): Promise<Result> {
       if (!signedIn()) throw new Error('Signed out before the save was sent.');
       const result = await save.send();
       await drafts.drop(key);
+      unfinishedSaves.delete(key);
       if (signedIn()) save.onSaved();
       return result;
     } catch (error) {
       const failed = { residentId, link, title, error };
       if (signedIn()) useFailedSaves.setState((failures) => [...failures, failed], true);
       throw error;
-    } finally {
-      savesUnderWay.delete(key);
     }
   }
 
   const running = run();
-  savesUnderWay.set(key, running);
+  unfinishedSaves.set(key, running);
   return running;
 }

@@ -2,7 +2,7 @@ import { common, useStrings } from '@concierge/i18n';
 import { router, useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { Banner } from '../banner';
-import { asFailure, explainFailure } from '../failure';
+import { asFailure } from '../failure';
 import { Column } from '../layout';
 import { dismissFailedSave, draftKey, type FailedSave, ResidentIdContext, useFailedSaves } from './drafts';
 
@@ -11,11 +11,9 @@ function FailedSaveBanner({ save }: { save: FailedSave }) {
   const isChosenUnit = save.residentId === use(ResidentIdContext);
   const { title, link, error } = save;
   if (!useIsFocused()) return null;
-  const message = asFailure(error).recordId
-    ? `${title}: ${t('draft.alreadySaved')}`
-    : t('draft.failed', { title, reason: explainFailure(error) });
+  const message = t(asFailure(error).recordId ? 'draft.firstTrySaved' : 'draft.failed', { title });
   return (
-    <Column paddingHorizontal="margin" paddingBottom="gap">
+    <Column paddingHorizontal="margin" paddingVertical="gap">
       <Banner
         tone="danger"
         message={message}

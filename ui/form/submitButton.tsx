@@ -12,9 +12,9 @@ interface Action {
 
 export interface FormNotice {
   message: string;
-  action: Action;
-  /** Take the place of the main button. */
-  choices?: Action[];
+  action?: Action;
+  /** Takes the place of the form's button. The main one lies where that did, so a repeated tap is harmless. */
+  choice?: { main: Action; other: Action };
 }
 
 interface SubmitButtonProps {
@@ -29,21 +29,16 @@ export function SubmitButton({ form, label, disabled }: SubmitButtonProps) {
   const t = useStrings(common);
   const online = useOnline();
   const { submit, busy, failure, notice } = form;
-  const buttons = notice?.choices ?? [{ label: label ?? t('save'), onPress: submit }];
+  const main = notice?.choice?.main ?? { label: label ?? t('save'), onPress: submit };
   return (
     <Column gap="gap">
       {!online && <Banner tone="muted" icon={faWifi} message={t('offline.action')} />}
       {online && !!failure && <Banner tone="danger" message={failure} />}
       {online && !failure && notice && <Banner message={notice.message} action={notice.action} />}
-      {buttons.map((button, index) => (
-        <Button
-          key={index}
-          {...button}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          busy={busy && index === 0}
-          disabled={disabled || !online || (busy && index > 0)}
-        />
-      ))}
+      {notice?.choice && (
+        <Button {...notice.choice.other} variant="secondary" disabled={disabled || !online || busy} />
+      )}
+      <Button {...main} busy={busy} disabled={!online || (disabled && !notice?.choice)} />
     </Column>
   );
 }

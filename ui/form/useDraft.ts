@@ -2,7 +2,7 @@ import { randomId } from '@concierge/device';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { dismissFailedSave, type Draft, draftKey, drafts, useFailedSaves } from './drafts';
+import { dismissFailedSave, type Draft, draftKey, drafts, unfinishedSaves, useFailedSaves } from './drafts';
 import { fieldsIn } from './edits';
 
 interface DraftedForm {
@@ -10,8 +10,13 @@ interface DraftedForm {
   edits: () => FieldValues;
 }
 
-/** A form's side of its stored draft. `onRestore` gets the edits of one that an earlier screen left. */
-export function useDraft(key: string, form: DraftedForm, onRestore: (edits: FieldValues) => void) {
+/** A form's side of its stored draft. `onRestore` gets the edits that an earlier screen left, and its unfinished save. */
+export function useDraft(
+  key: string,
+  form: DraftedForm,
+  onRestore: (edits: FieldValues, save?: Promise<unknown>) => void,
+) {
+  const [earlierSave] = useState(() => unfinishedSaves.get(key));
   const [state, setState] = useState<'none' | 'stored' | 'restored'>('none');
   /** The edits are those that the server may already have. They are sent again even when the resident undoes them. */
   const sent = useRef<Draft>({ id: randomId(), edits: {} });
@@ -19,7 +24,7 @@ export function useDraft(key: string, form: DraftedForm, onRestore: (edits: Fiel
   const restore = useEffectEvent((draft: Draft) => {
     sent.current = draft;
     setState('restored');
-    onRestore(draft.edits);
+    onRestore(draft.edits, earlierSave);
   });
   useEffect(() => void drafts.read(key).then((draft) => draft && restore(draft)), [key]);
 

@@ -5,7 +5,7 @@ import type { FieldValues, Path } from 'react-hook-form';
 import { asFailure, isRefusal } from '../failure';
 import { goBack } from '../header';
 import { toast } from '../toast';
-import { draftKey, ResidentIdContext, savesUnderWay, startSave } from './drafts';
+import { draftKey, ResidentIdContext, startSave } from './drafts';
 import { fieldsIn } from './edits';
 import type { FormNotice } from './submitButton';
 import { useDraft } from './useDraft';
@@ -56,11 +56,10 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
   const saved = useRef<{ result: Result }>(undefined);
   const [firstRecordId, setFirstRecordId] = useState<string>();
 
-  const draft = useDraft(key, form, (edits) => {
+  const draft = useDraft(key, form, (edits, earlierSave) => {
     for (const [name, value] of Object.entries(edits))
       form.setValue(name as Path<Input>, value, { shouldDirty: true });
-    const underWay = savesUnderWay.get(key) as Promise<Result> | undefined;
-    if (underWay) void form.run(() => showOutcome(underWay, form.getValues));
+    if (earlierSave) void form.run(() => showOutcome(earlierSave as Promise<Result>, form.getValues));
   });
   useLeaveGuard(guard && !form.busy && (form.formState.isDirty || draft.state !== 'none'), draft.discard);
 
@@ -116,20 +115,22 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
 
   function noticeOfFirstRecord(id: string): FormNotice {
     const { link: linkTo, update } = created!;
-    const saveAnother = () => {
-      draft.renewId();
-      setFirstRecordId(undefined);
-      return submit();
+    const message = t('draft.alreadySaved');
+    const open = { label: t('draft.open'), onPress: () => router.navigate(linkTo(id)) };
+    const saveAnother = {
+      label: t('draft.saveAnother'),
+      onPress() {
+        draft.renewId();
+        setFirstRecordId(undefined);
+        return submit();
+      },
     };
-    const updateFirst = () => form.run(() => attempt((values, { request }) => update!(id, values, request)));
-    return {
-      message: t('draft.alreadySaved'),
-      action: { label: t('draft.open'), onPress: () => router.navigate(linkTo(id)) },
-      choices: [
-        ...(update ? [{ label: t('draft.applyChanges'), onPress: updateFirst }] : []),
-        { label: t('draft.saveAnother'), onPress: saveAnother },
-      ],
+    if (!update) return { message, choice: { main: open, other: saveAnother } };
+    const applyChanges = {
+      label: t('draft.applyChanges'),
+      onPress: () => form.run(() => attempt((values, { request }) => update(id, values, request))),
     };
+    return { message, action: open, choice: { main: applyChanges, other: saveAnother } };
   }
 
   const startOver = () => {
@@ -140,7 +141,7 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
     message: t('draft.restored'),
     action: { label: t('discard.action'), onPress: startOver },
   };
-  const showsRestored = draft.state === 'restored' && !form.busy && !form.failure;
+  const showsRestored = draft.state === 'restored' && !form.busy;
 
   return {
     ...form,
