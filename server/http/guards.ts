@@ -23,13 +23,12 @@ declare module 'fastify' {
   }
 }
 
-/** Sessions joined to the records they reach, a row for each. A past record, or having none, gives a row of nulls. */
+/** Sessions joined to the records they reach, a row for each; a session that reaches none has one row of nulls. */
 export const sessionRecords = (db: Db) =>
   db
     .selectFrom('sessions')
-    .leftJoin('session_residents', 'session_residents.session_id', 'sessions.id')
     .leftJoin('residents', (join) =>
-      join.onRef('residents.id', '=', 'session_residents.resident_id').on(hasAccess),
+      join.on(sql<boolean>`residents.id = any(sessions.resident_ids) and ${hasAccess}`),
     )
     .leftJoin('units', 'units.id', 'residents.unit_id')
     .leftJoin('condominiums', 'condominiums.id', 'units.condominium_id')
@@ -82,7 +81,7 @@ async function pickResident(request: FastifyRequest, reader: SignInReader, db: D
   const enabled = records.filter(({ status }) => status === 'active');
   const chosen = request.headers['x-resident-id']?.toString().toLowerCase();
   // Once one of two people has left a shared sign-in, its device must not silently become the other.
-  const mustChoose = records[0]?.shared || records.filter(({ id }) => id).length > 1;
+  const mustChoose = records[0]?.shared || records.length > 1;
   if (!chosen && mustChoose && enabled.length > 0)
     throw invalid({
       'X-Resident-Id': {

@@ -5,26 +5,19 @@ create table gate_keys (
   created_at timestamptz(3) not null
 );
 
-alter table sessions add shared boolean not null default false;
-create index on sessions (identifier);
-create table session_residents (
-  session_id uuid references sessions on delete cascade,
-  resident_id uuid references residents,
-  primary key (session_id, resident_id)
-);
-create index on session_residents (resident_id);
+alter table sessions
+  add resident_ids uuid[] not null default '{}',
+  add shared boolean not null default false;
 
 -- A sign-in belongs to those whom it reaches today, or else to those who had its e-mail or phone and left.
-insert into session_residents
-select session_id, resident_id from (
-  select sessions.id as session_id, residents.id as resident_id,
-    rank() over (partition by sessions.id order by residents.history_from is null) as place
-  from sessions join residents on residents.email = sessions.identifier or residents.phone = sessions.identifier
-) as holders where place = 1;
-update sessions set shared = true where id in (
-  select session_id from session_residents join residents on residents.id = resident_id
-  group by session_id having count(distinct document) > 1
+update sessions set (resident_ids, shared) = (
+  select coalesce(array_agg(id), '{}'), count(distinct document) > 1 from (
+    select id, document, rank() over (order by history_from is null) as place
+    from residents where email = sessions.identifier or phone = sessions.identifier
+  ) as holders where place = 1
 );
+create index on sessions (identifier);
+create index on sessions using gin (resident_ids) with (fastupdate = off);
 
 alter table one_time_codes
   add asked_by uuid references residents,

@@ -62,16 +62,10 @@ async function changeContact(tx: Db, { session, resident }: FastifyRequest, conf
   await noteContactChange(tx, changing, confirmed, now);
   await changeOwnRecords(tx, changing, { [kind]: confirmed });
   if (contactKind(session.identifier) === kind) {
-    const ownIds = records.map(({ id }) => id);
     await tx
       .updateTable('sessions')
-      .set({ identifier: confirmed, shared: false })
+      .set({ identifier: confirmed, resident_ids: records.map(({ id }) => id), shared: false })
       .where('id', '=', session.id)
-      .execute();
-    await tx
-      .deleteFrom('session_residents')
-      .where('session_id', '=', session.id)
-      .where('resident_id', 'not in', ownIds)
       .execute();
     // Its sockets are still known by the old one.
     await tellSignIns(tx, [session]);

@@ -82,7 +82,11 @@ describe('a sign-in that reached nobody', () => {
 
   test('is completed by the clean-up when its record was saved in the same instant', async () => {
     const ana = await addPerson();
-    await server.db.deleteFrom('session_residents').where('resident_id', '=', ana.id).execute();
+    await server.db
+      .updateTable('sessions')
+      .set({ resident_ids: [] })
+      .where('identifier', '=', ana.phone)
+      .execute();
     await server.runJob('forget-orphan-sign-ins');
     expect(await reached(ana.token)).toEqual(only(ana));
   });

@@ -7,7 +7,7 @@ import { holding } from './people.ts';
 import { tellSignIns } from './sessions.ts';
 import { updateSignIns, waitForRecordMs } from './updateSignIns.ts';
 
-const isWaiting = sql<boolean>`not exists (select from session_residents where session_id = sessions.id)`;
+const isWaiting = sql<boolean>`cardinality(sessions.resident_ids) = 0`;
 
 /** Ends the sign-ins that waited too long for a record, and completes any made while their record was being saved. */
 function settleWaitingSignIns({ db, clock }: Context) {

@@ -9,7 +9,7 @@ export const holding = (identifier: string | Expression<string>) =>
 
 /** Keeps the current `residents` that a sign-in belongs to. */
 export const reachedBy = (sessionId: string) =>
-  sql<boolean>`residents.id in (select resident_id from session_residents where session_id = ${sessionId}) and ${hasAccess}`;
+  sql<boolean>`residents.id in (select unnest(resident_ids) from sessions where id = ${sessionId}) and ${hasAccess}`;
 
 /** Resident records with what tells whose they are. The name is the provider's, since residents can edit their own. */
 export const personRecords = (db: Db) =>

@@ -29,31 +29,28 @@ export function startSignIn(db: Db, identifier: string, now: Date, onlyRecordId?
       .forShare()
       .execute();
     if (onlyRecordId && records.length === 0) throw notEnabled();
-    const [id, token] = [randomUUID(), newSecret()];
-    const shared = peopleIn(records).size > 1;
+    const token = newSecret();
     await tx
       .insertInto('sessions')
-      .values({ id, token_hash: hashSecret(token), identifier, shared, created_at: now })
+      .values({
+        id: randomUUID(),
+        token_hash: hashSecret(token),
+        identifier,
+        resident_ids: records.map(({ id }) => id),
+        shared: peopleIn(records).size > 1,
+        created_at: now,
+      })
       .execute();
-    if (records.length > 0)
-      await tx
-        .insertInto('session_residents')
-        .values(records.map((record) => ({ session_id: id, resident_id: record.id })))
-        .execute();
     return token;
   });
 }
 
 /** Ends for good the sign-ins that belong to any of these records, and says how many. */
 export async function endSignIns(tx: Db, records: { id: string }[], exceptSessionId?: string) {
-  const theirs = tx
-    .selectFrom('session_residents')
-    .select('session_id')
-    .where(sql<boolean>`resident_id = any(${records.map(({ id }) => id)}::uuid[])`);
   const inLockOrder = tx
     .selectFrom('sessions')
     .select('id')
-    .where('id', 'in', theirs)
+    .where(sql<boolean>`resident_ids && ${records.map(({ id }) => id)}::uuid[]`)
     .where('id', 'is distinct from', exceptSessionId ?? null)
     .orderBy('id')
     .forUpdate();

@@ -27,11 +27,11 @@ declare module '../../database/tables.ts' {
       id: string;
       token_hash: string;
       identifier: string;
+      /** The records that it belongs to, past ones included. Empty while it waits for its first. */
+      resident_ids: string[];
       /** It has reached more than one person, so each request must say whom it acts as. */
       shared: Generated<boolean>;
       created_at: Instant;
     };
-    /** The records that a sign-in belongs to, past ones included. One that has none is waiting for its first. */
-    session_residents: { session_id: string; resident_id: string };
   }
 }

@@ -13,6 +13,11 @@ export interface RecordChange {
   after: { id: string };
 }
 
+const recordsWithIds = (tx: Db, ids: string[]) =>
+  personRecords(tx)
+    .where(sql<boolean>`residents.id = any(${ids}::uuid[])`)
+    .execute();
+
 const contactsOf = ({ email, phone }: PersonRecord) => [email, phone].filter((text) => text !== null);
 
 /** One of name and document may be corrected. When both change, the record has been given to someone else. */
@@ -45,15 +50,13 @@ function recordsAfter(
 export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date): Promise<void> {
   const changeOf = new Map(changes.map((change) => [change.after.id, change]));
   const ids = [...changeOf.keys()];
-  const changed = await personRecords(tx)
-    .where(sql<boolean>`residents.id = any(${ids}::uuid[])`)
-    .execute();
+  const changed = await recordsWithIds(tx, ids);
   const signIns = await tx
     .selectFrom('sessions')
-    .select(['id', 'identifier', 'shared', 'created_at'])
+    .select(['id', 'identifier', 'resident_ids', 'shared', 'created_at'])
     .where(
       sql<boolean>`id in (
-        select session_id from session_residents where resident_id = any(${ids}::uuid[])
+        select id from unnest(${ids}::uuid[]) as changed join sessions on resident_ids @> array[changed]
         union select id from sessions where identifier = any(${changed.flatMap(contactsOf)}::text[])
       )`,
     )
@@ -62,12 +65,11 @@ export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date):
     .execute();
   if (signIns.length === 0) return;
 
-  const linked = await personRecords(tx)
-    .innerJoin('session_residents', 'resident_id', 'residents.id')
-    .select('session_id')
-    .where(sql<boolean>`session_id = any(${signIns.map(({ id }) => id)}::uuid[])`)
-    .execute();
-  const recordsOf = Map.groupBy(linked, ({ session_id }) => session_id);
+  const belongedTo = await recordsWithIds(
+    tx,
+    signIns.flatMap(({ resident_ids }) => resident_ids),
+  );
+  const recordById = new Map(belongedTo.map((record) => [record.id, record]));
   const current = changed.filter((record) => record.current);
   const [byEmail, byPhone] = [
     Map.groupBy(current, ({ email }) => email),
@@ -78,23 +80,22 @@ export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date):
   );
 
   const updates = signIns.flatMap((signIn) => {
-    const had = recordsOf.get(signIn.id) ?? [];
+    const had = signIn.resident_ids.flatMap((id) => recordById.get(id) ?? []);
     const holders = byEmail.get(signIn.identifier) ?? byPhone.get(signIn.identifier) ?? [];
     const stillWaiting = now.getTime() - Date.parse(signIn.created_at) <= waitForRecordMs;
     if (had.length === 0 && stillWaiting && holders.length === 0) return [];
     const records =
       had.length === 0 && stillWaiting ? holders : recordsAfter(signIn.identifier, had, holders, lostIds);
     const shared = signIn.shared || peopleIn(records).size > 1;
-    return { id: signIn.id, shared, resident_ids: records.map(({ id }) => id) };
+    return { id: signIn.id, shared, resident_ids: [...new Set(records.map(({ id }) => id))] };
   });
 
   const wanted = sql`jsonb_to_recordset(${jsonb(updates)}) as wanted (id uuid, shared boolean, resident_ids uuid[])`;
-  for (const statement of [
-    sql`delete from sessions using ${wanted} where sessions.id = wanted.id and resident_ids = '{}'`,
-    sql`delete from session_residents using ${wanted} where session_id = wanted.id and resident_id <> all(resident_ids)`,
-    sql`insert into session_residents select id, unnest(resident_ids) from ${wanted} on conflict do nothing`,
-    sql`update sessions set shared = true from ${wanted} where sessions.id = wanted.id and wanted.shared > sessions.shared`,
-  ])
-    await statement.execute(tx);
+  await sql`delete from sessions using ${wanted} where sessions.id = wanted.id and wanted.resident_ids = '{}'`.execute(
+    tx,
+  );
+  await sql`
+    update sessions set (resident_ids, shared) = (wanted.resident_ids, wanted.shared) from ${wanted}
+    where sessions.id = wanted.id and sessions.resident_ids <> wanted.resident_ids`.execute(tx);
   await tellSignIns(tx, signIns);
 }

@@ -109,9 +109,8 @@ export class Hub {
     return this.#db
       .selectFrom('residents')
       .innerJoin('units', 'units.id', 'residents.unit_id')
-      .innerJoin('session_residents', 'session_residents.resident_id', 'residents.id')
-      .innerJoin('sessions', 'sessions.id', 'session_residents.session_id')
-      .select(['session_residents.session_id', 'sessions.identifier'])
+      .innerJoin('sessions', (join) => join.on(sql<boolean>`sessions.resident_ids @> array[residents.id]`))
+      .select(['sessions.id as session_id', 'sessions.identifier'])
       .where(hasAccess);
   }
 
@@ -140,7 +139,7 @@ export class Hub {
 
   async #deliverChange({ topics, viewers }: Events['records_changed']) {
     const signIns = await this.#enabledSignIns()
-      .select('session_residents.resident_id')
+      .select('residents.id as resident_id')
       .where(
         'unitIds' in viewers
           ? sql<boolean>`units.id = any(${viewers.unitIds}::uuid[])`
