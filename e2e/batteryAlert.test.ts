@@ -99,7 +99,7 @@ test('flag-only and never-heard remotes show no percentage', async ({
   await expect(page.getByRole('main')).toContainText('Last seenNever');
 });
 
-test('Home and an open remote follow the gate: 15%, 100%, then 10%', async ({
+test('Home and an open remote follow the gate: 15%, 100%, 10%, and a new name', async ({
   page,
   secondDevice,
   server,
@@ -123,6 +123,13 @@ test('Home and an open remote follow the gate: 15%, 100%, then 10%', async ({
   await expect(detail).toContainText('Battery typeCR2032');
   await expect(detail).toContainText('Battery replacedNot recorded');
   await expect(alerts(page)).toContainText('Replace the battery (CR2032)');
+
+  await button(secondDevice, 'Name this remote').click();
+  await secondDevice.getByRole('textbox', { name: 'Name' }).fill('Blue van');
+  await expectAccessible(secondDevice);
+  await button(secondDevice, 'Save').click();
+  await expect(secondDevice.getByRole('heading', { name: 'Blue van' })).toBeVisible();
+  await expect(button(page, 'Gate remotes')).toContainText('Blue van: 10%');
 
   await tab(page, 'Profile').click();
   await expect(page.getByRole('switch', { name: /^Low remote battery/ })).toContainText(

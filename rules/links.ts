@@ -7,6 +7,7 @@ export const links = {
 
   remotes: '/remotes',
   remote: (id: string) => `/remotes/${id}`,
+  nameRemote: (id: string) => `/remotes/name/${id}`,
 
   visitors: '/visitors',
   newVisitor: '/visitors/new',

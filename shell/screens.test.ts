@@ -67,6 +67,7 @@ const screens = [
   ['Inbox', () => links.inbox, 'Mark all as read'],
   ['Remotes', () => links.remotes, 'Battery low · 15%'],
   ['Remote', () => links.remote(made.remote.id), 'Next reminder'],
+  ['Name a remote', () => links.nameRemote(made.remote.id), /Everyone in your unit/],
   ['Panic', () => links.panic, 'Hold for 3 seconds'],
   ['Messages', () => links.messages, 'Janitor'],
   ['Thread', () => links.thread('janitor'), 'Off until noon.'],

@@ -1,7 +1,9 @@
 import { type Remote, type RemoteDetail, useGetRemote, useResident } from '@concierge/client';
-import { batteryChartDays } from '@concierge/rules';
-import { BlockRow, CallConcierge, Detail, Group, Screen } from '@concierge/ui';
-import { useLocalSearchParams } from 'expo-router';
+import { useOnline } from '@concierge/device';
+import { batteryChartDays, links } from '@concierge/rules';
+import { BlockRow, CallConcierge, Detail, Group, IconButton, Screen } from '@concierge/ui';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { router, useLocalSearchParams } from 'expo-router';
 import { BatteryChart } from '../components/batteryChart';
 import { RemoteFacts } from '../components/remoteFacts';
 import { RemoteStatus } from '../components/remoteStatus';
@@ -15,11 +17,18 @@ export function RemoteScreen() {
   const query = useGetRemote<Remote | RemoteDetail>(id);
   const phone = useResident().condominium.concierge_phone;
   const urgent = query.data ? needsBattery(query.data) : !query.isLoading;
+  const online = useOnline();
+  const rename = () => router.navigate(links.nameRemote(id));
   return (
     <Screen
       title={query.data ? nameOf(query.data) : t('one')}
       subtitle={query.data?.label ? t('one') : undefined}
       scroll={false}
+      action={
+        query.data?.retired === false && (
+          <IconButton icon={faPen} label={t('name.title')} disabled={!online} onPress={rename} />
+        )
+      }
       footer={urgent && <CallConcierge phone={phone} />}
     >
       <Detail query={query} gone={t('gone')}>

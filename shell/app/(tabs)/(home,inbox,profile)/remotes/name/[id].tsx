@@ -1,0 +1,1 @@
+export { NameRemoteScreen as default } from '@concierge/features/remotes/screens/nameRemote';
