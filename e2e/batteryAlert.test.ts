@@ -320,7 +320,7 @@ test('the inbox has day headings, filters by type and unread, and pages', async 
   await expect(button(page, /“Oldest”/)).toContainText('23:00');
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
 
-  await button(page, 'Packages').click();
+  await button(page, 'Packages').and(page.locator('[aria-pressed]')).click();
   await expect(shown(page, 'No alert matches')).toBeVisible();
   await button(page, 'Show all alerts').click();
   await button(page, /^Unread$/).click();
