@@ -22,7 +22,7 @@ export const strings = defineStrings('profile', {
     notifications: {
       title: 'Notify me about',
       unit: 'These switches are for {{unit}}, {{condominium}}.',
-      note: 'A type that is off makes no notification or message. Its alerts still reach your inbox.',
+      note: 'A type that is off makes no notification, e-mail or SMS. Its alerts still reach your inbox.',
       visitor_registered: 'New visitors',
       remote_battery_low: 'Low remote battery',
       unread: {
@@ -66,7 +66,7 @@ export const strings = defineStrings('profile', {
     notifications: {
       title: 'Quero ser notificado sobre',
       unit: 'Estas opções valem para {{unit}}, {{condominium}}.',
-      note: 'Um tipo desligado não gera notificação nem mensagem, mas continua aparecendo em Avisos.',
+      note: 'Um tipo desligado não gera notificação, e-mail nem SMS, mas continua aparecendo em Avisos.',
       unread: {
         email: 'Se não for lido em {{minutes}} minutos, vai também por e-mail para {{to}}',
         sms: 'Se não for lido em {{minutes}} minutos, vai também por SMS para {{to}}',

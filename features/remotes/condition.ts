@@ -5,12 +5,12 @@ import { type IconDefinition, useNow } from '@concierge/ui';
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBatteryFull } from '@fortawesome/free-solid-svg-icons/faBatteryFull';
 import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQuarter';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faQuestion } from '@fortawesome/free-solid-svg-icons/faQuestion';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 
 const conditions = {
   low: { name: 'low', tone: 'warning', paint: 'battery', icon: faBatteryQuarter },
-  silent: { name: 'silent', tone: 'warning', paint: 'muted', icon: faTriangleExclamation },
+  silent: { name: 'silent', tone: 'warning', paint: 'muted', icon: faClockRotateLeft },
   ok: { name: 'ok', tone: 'good', paint: 'good', icon: faBatteryFull },
   unheard: { name: 'unheard', tone: 'muted', paint: 'muted', icon: faQuestion },
   retired: { name: 'retired', tone: 'muted', paint: 'muted', icon: faBan },

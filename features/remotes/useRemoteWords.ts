@@ -18,9 +18,11 @@ export function useRemoteWords() {
     when: (instant: string) =>
       `${day(instant).replace(/^./, (first) => first.toLowerCase())}, ${dates.time(instant)}`,
     nameOf: ({ label, serial }: Remote) => label || t('unnamed', { serial }),
-    /** `Battery low`, or `No signal since 10 Mar` */
+    /** `Battery low`, or `No signal since 10 Mar` with the date kept on one line. */
     stateOf: (remote: Remote) =>
-      t(`state.${conditionOf(remote).name}`, { day: remote.last_seen ? day(remote.last_seen) : '' }),
+      t(`state.${conditionOf(remote).name}`, {
+        day: remote.last_seen ? day(remote.last_seen).replaceAll(' ', '\u00a0') : '',
+      }),
     /** `15%`, or the flag's word where there is no percentage. */
     levelOf: ({ battery_pct, low }: Pick<Remote, 'battery_pct' | 'low'>) =>
       battery_pct === null ? t(low ? 'chart.low' : 'chart.ok') : `${battery_pct}%`,

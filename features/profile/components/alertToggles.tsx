@@ -33,7 +33,7 @@ function AlertToggle({ type, detail }: { type: AlertType; detail?: string }) {
   return (
     <ToggleRow
       label={t(`notifications.${type}`)}
-      detail={detail}
+      detail={saved[type] ? detail : undefined}
       value={saving?.[type] ?? saved[type]}
       disabled={!online}
       onChange={(on) => update.mutate({ data: { alert_prefs: { [type]: on } } })}
