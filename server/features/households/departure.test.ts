@@ -77,6 +77,7 @@ describe('a household that leaves', () => {
     expect(await column(api, '/visitors', 'name')).toEqual(['Movers', 'Plumber']);
     expect(await column(api, '/vehicles', 'plate')).toEqual(['NEW1234']);
     expect(await column(api, '/access-logs', 'person_name')).toEqual(['Cleaner']);
+    expect(await column(api, '/visit-records/by-visitor', 'name')).toEqual(['Cleaner', 'Movers', 'Plumber']);
     for (const path of [
       ...[cleaner, nurse, oldGuest].map(({ id }) => `/visitors/${id}`),
       `/vehicles/${car.id}`,
