@@ -4,6 +4,7 @@ export const strings = defineStrings('vehicles', {
   en: {
     title: 'Vehicles',
     one: 'Vehicle',
+    gone: 'This vehicle is no longer registered to your unit.',
     add: 'Add vehicle',
     edit: 'Edit vehicle',
     saved: 'Vehicle saved',
@@ -25,6 +26,7 @@ export const strings = defineStrings('vehicles', {
   pt: {
     title: 'Veículos',
     one: 'Veículo',
+    gone: 'Este veículo não está mais cadastrado na sua unidade.',
     add: 'Adicionar veículo',
     edit: 'Editar veículo',
     saved: 'Veículo salvo',

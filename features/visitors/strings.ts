@@ -4,6 +4,7 @@ export const strings = defineStrings('visitors', {
   en: {
     title: 'Visitors',
     one: 'Visitor',
+    gone: 'This visitor is no longer listed for your unit.',
     add: 'Add visitor',
     edit: 'Edit visitor',
     added: 'Visitor added',
@@ -61,6 +62,7 @@ export const strings = defineStrings('visitors', {
   pt: {
     title: 'Visitantes',
     one: 'Visitante',
+    gone: 'Este visitante não consta mais para a sua unidade.',
     add: 'Adicionar visitante',
     edit: 'Editar visitante',
     added: 'Visitante adicionado',

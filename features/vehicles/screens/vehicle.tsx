@@ -22,7 +22,7 @@ export function VehicleScreen() {
       scroll={false}
       action={active && <IconButton icon={faPen} label={t('edit')} disabled={!online} onPress={edit} />}
     >
-      <Detail query={query}>
+      <Detail query={query} gone={t('gone')}>
         {(vehicle) => (
           <>
             <VehicleFacts vehicle={vehicle} />

@@ -46,7 +46,7 @@ export function VisitorScreen() {
       }
       footer={data && mainAction(data)}
     >
-      <Detail query={query}>
+      <Detail query={query} gone={t('gone')}>
         {(visitor) => (
           <>
             {otherPass && <OtherPass pass={otherPass} wording="another" />}

@@ -20,6 +20,7 @@ interface Holder extends Registration {
   valid_from: string;
   /** Cut short by a cancellation or an edit. */
   valid_until: string;
+  replaced: boolean;
 }
 
 const withIds = (db: Db, condominiumId: string, ids: string[]) =>
@@ -34,7 +35,8 @@ const withIds = (db: Db, condominiumId: string, ids: string[]) =>
 /** The latest first. A registration that was loaded after it had expired counts as made back then. */
 async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
   const { rows } = await sql<Holder>`
-    select visitor_id, people.unit_id, people.id as person_id, held.name, document, valid_from, valid_until
+    select visitor_id, people.unit_id, people.id as person_id, held.name, document, valid_from, valid_until,
+      version is not null as replaced
     from people
     join units on units.id = people.unit_id and units.condominium_id = ${condominiumId}
     cross join lateral (
@@ -65,7 +67,9 @@ function chooseHolder(holders: Holder[], document: string, at: string, name?: st
   const fitting = valid.length > 0 ? valid : possible;
   const [newest] = fitting;
   if (!newest) return { problem: 'document: No visitor is registered with this document.', unknown: true };
-  if (isPlaceholder && !name && differIn('person_id', possible))
+  // A name that has since been corrected is no second holder.
+  const holding = [...valid, ...possible.filter(({ replaced }) => !replaced)];
+  if (isPlaceholder && !name && differIn('person_id', holding))
     return { problem: 'document: Several people hold this placeholder. Give `person_name` or `visitor_id`.' };
   if (differIn('unit_id', fitting))
     return { problem: 'document: This document is registered in several units. Give `unit` or `unit_id`.' };

@@ -209,14 +209,16 @@ test('a date past the last supported year is refused by its cause', async () => 
   expect(body.fields).toEqual({ valid_until: 'Use a year from 1970 to 2199.' });
 });
 
-test("a housemate's open app hears of each new, edited and cancelled visitor", async () => {
+test("a housemate's open app hears of each new, edited, cancelled and expired visitor", async () => {
   const { api, unit, addVisitor } = await homeWithGate(server);
   const told = await followTopic(server, await server.addResident(unit), 'visitors');
   const { id } = await ok(api.post('/visitors', today));
   await ok(api.patch(`/visitors/${id}`, { recurring: true }));
   await ok(server.provider.patch(`/visitors/${id}`, { status: 'cancelled' }));
-  await addVisitor();
-  await told(4);
+  await addVisitor(today);
+  server.clock.set('2026-03-21T00:00-03:00');
+  await server.runJob('expire-visitors');
+  await told(5);
 });
 
 test('staff find a visitor by name, phone or document', async () => {
