@@ -1,3 +1,4 @@
+import { links } from '@concierge/rules';
 import { button, expect, expectAccessible, expectSaved, reloadAt, shown } from './harness/index.ts';
 import { test } from './harness/visits.ts';
 
@@ -41,4 +42,39 @@ test('entries show time, person, gate and method, and filter by person, dates an
   await reloadAt(page, /period=30-days/);
   await expect(shown(page, 'Showing saved data')).toBeVisible();
   await expect(rows).toHaveCount(3);
+});
+
+test('offline, a list cut at 50 rows says so, and "Show" leads to the saved copy', async ({
+  page,
+  server,
+  home,
+  gate,
+  openApp,
+  network,
+}) => {
+  const { serial } = await server.addRemote(home.unit, { label: 'Red car' });
+  const presses = Array.from({ length: 51 }, (_, minute) => ({
+    serial,
+    at: `2026-07-07T10:${String(minute).padStart(2, '0')}`,
+    direction: 'in',
+    gate: 'Garage',
+    method: 'remote',
+  }));
+  await gate.report(presses);
+  await openApp(home.resident, links.entries);
+  await expect(shown(page, 'Red car').first()).toBeVisible();
+  await expectSaved(page, 'Red car');
+  await network.cut();
+  await page.reload();
+  await expect(shown(page, 'Only the first 50 rows are on this phone')).toHaveCount(1);
+
+  await page.getByRole('searchbox', { name: 'Person' }).fill('red');
+  await button(page, 'Direction').click();
+  await page.getByRole('combobox', { name: 'Direction' }).selectOption('out');
+  await button(page, 'Done').click();
+  await button(page, 'Last month').click();
+  await expect(shown(page, 'Saved on this phone: 9 Jun – 8 Jul 2026')).toBeVisible();
+  await button(page, /^Show$/).click();
+  await expect(shown(page, 'Red car').first()).toBeVisible();
+  await expect(page.getByRole('searchbox', { name: 'Person' })).toHaveValue('');
 });

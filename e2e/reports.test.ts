@@ -7,6 +7,20 @@ const heading = (page) => button(page, /^Choose dates:/);
 const chip = (page, name) => page.getByRole('button', { name, exact: true });
 const total = (page, name) => page.getByRole('group', { name, exact: true });
 const visitCards = (page) => button(page, /Portaria social/);
+const technician = (page) => button(page, /^Téo Técnico/);
+
+/** June for someone on night shifts, as a faulty gate saw it. */
+async function addCarer(gate) {
+  const carer = await gate.visitor('Clara Cuidadora', [
+    ['05-31 19:00', '06-01 07:00'],
+    ['06-03 08:00:50', '06-03 12:00:10'],
+    ['06-08 08:00', '06-10 16:00'],
+    ['06-23 08:00'],
+    ['06-30 19:00', '07-01 07:00'],
+  ]);
+  await gate.report([gate.event(carer, 'out', '2026-06-16T16:00')]);
+  return carer;
+}
 
 /** Taps each in turn, and holds the question to the four taps that it may take. */
 async function tap(...targets) {
@@ -56,15 +70,18 @@ test.describe('from Home', () => {
     await button(page, 'Next period').click();
     await expect(visitCards(page)).toHaveCount(2);
     await expect(button(page, /Lia Campos/)).toContainText('00:00 – 00:45');
-    await expect(button(page, /João Prado/)).toBeVisible();
+    await expect(button(page, /João Prado/)).toContainText('2 h in this period');
+    await expect(total(page, 'Total time: 2 h 45 min')).toBeVisible();
+    await expect(shown(page, '1 visit began before the period.')).toBeVisible();
   });
 
   test('is the technician still inside?', async ({ page }) => {
     await tap(button(page, 'Reports'));
-    await expect(button(page, /Téo Técnico/)).toHaveText(/06:10.*Portaria social · QR code.*Inside now/);
-    await expect(button(page, /Téo Técnico/)).toBeInViewport({ ratio: 1 });
+    await expect(button(page, 'Inside now: Téo Técnico')).toHaveText('Inside now: Téo Técnico, since 06:10');
+    await expect(button(page, 'Inside now: Téo Técnico')).toBeInViewport({ ratio: 1 });
+    await expect(technician(page)).toHaveText(/06:10.*Portaria social · QR code.*Inside now/);
     await expect(heading(page)).toHaveText('9 Jun – 8 Jul 2026');
-    for (const figure of ['Visits: 7', 'Visitors: 4', 'Typical stay: 4 h', 'Inside now: 1'])
+    for (const figure of ['Visits: 7', 'Visitors: 4', 'Typical stay: 4 h', 'Total time: 20 h 15 min'])
       await expect(total(page, figure)).toBeVisible();
     await expectAccessible(page);
   });
@@ -168,11 +185,11 @@ test.describe('on Reports', () => {
     await chip(page, 'Last month').click();
     await rowsCame;
     await expect(heading(page)).toHaveText('9 Jun – 8 Jul 2026Loading June 2026…');
-    await expect(button(page, /Téo Técnico/)).toBeVisible();
+    await expect(technician(page)).toBeVisible();
 
     release();
     await expect(heading(page)).toHaveText('June 2026');
-    expect(await button(page, /Téo Técnico/).count()).toBe(0);
+    expect(await technician(page).count()).toBe(0);
     expect(await total(page, 'Visits: 4').count()).toBe(1);
   });
 
@@ -180,7 +197,7 @@ test.describe('on Reports', () => {
     await button(page, 'Search by name').click();
     await page.keyboard.type('JOAO');
     await expect(visitCards(page)).toHaveText([/João Prado/]);
-    await expect(total(page, 'Visits: 1')).toBeVisible();
+    await expect(total(page, 'Visits: 1')).toHaveText('1Visit');
 
     const share = async (format) => {
       const saved = page.waitForEvent('download');
@@ -221,8 +238,10 @@ test.describe('on Reports', () => {
     await network.cut();
     await page.reload();
     await expect(shown(page, 'Showing saved data')).toBeVisible();
-    await expect(button(page, /Téo Técnico/)).toBeVisible();
+    await expect(technician(page)).toBeVisible();
     await expect(total(page, 'Visits: 7')).toBeVisible();
+    await expect(button(page, /^Inside on 8 Jul 2026, 06:3\d: Téo/)).toBeVisible();
+    await expect(shown(page, 'Inside now')).toHaveCount(0);
 
     await chip(page, 'Last month').click();
     await expect(shown(page, 'This needs a connection')).toBeVisible();
@@ -232,8 +251,100 @@ test.describe('on Reports', () => {
 
     await expect(shown(page, 'Saved on this phone: 9 Jun – 8 Jul 2026')).toBeVisible();
     await chip(page, 'Show').click();
-    await expect(button(page, /Téo Técnico/)).toBeVisible();
+    await expect(technician(page)).toBeVisible();
   });
+});
+
+test('"Inside now" follows the gate, whatever the period', async ({ page, gate, home, openApp }) => {
+  const [rui, bia] = [await gate.visitor('Rui Pintor'), await gate.visitor('Bia Lopes')];
+  await openApp(home.resident, `${links.reports}?period=last-month`);
+  await expect(shown(page, 'Inside now: no visitors')).toBeVisible();
+  await gate.stay(rui, '2026-07-07T21:00');
+  await expect(button(page, /^Inside now/)).toHaveText('Inside now: Rui Pintor, since 7 Jul, 21:00');
+  await gate.stay(bia, '2026-07-08T06:20');
+  await expect(button(page, /^Inside now/)).toHaveText('Inside now: Bia Lopes and 1 other');
+  await expect(shown(page, 'No visits in this period')).toBeVisible();
+
+  await button(page, /^Inside now/).click();
+  await expect(button(page, /since/)).toHaveText([/Bia Lopes.*06:20/, /Rui Pintor.*21:00/]);
+  await expectAccessible(page);
+  await gate.report([gate.event(bia, 'out', '2026-07-08T06:29')]);
+  await expect(button(page.getByRole('dialog'), /since/)).toHaveText([/Rui Pintor/]);
+  await button(page.getByRole('dialog'), /Rui Pintor/).click();
+  await expect(page.getByRole('heading', { name: 'Rui Pintor' })).toBeVisible();
+});
+
+test("a carer's month adds up to the minute, and names all that it leaves out", async ({
+  page,
+  gate,
+  home,
+  openApp,
+}) => {
+  const carer = await addCarer(gate);
+  await gate.visitor('Hugo Hóspede', [['05-30 18:00']], ['05-30', '06-04']);
+  await gate.report([gate.event(await gate.visitor('Sara Saiu'), 'out', '2026-06-09T17:00')]);
+  // Her record becomes someone else's, and her history stays hers.
+  await carer.update({ name: 'Pedro Outro', document: 'RG7654321' });
+  await openApp(home.resident, `${links.reports}?period=last-month&view=visitors`);
+  await expect(button(page, /^Hugo/)).toContainText('Entered on 30 May 2026, 18:00, no exit recorded');
+  await expect(button(page, /^Sara/)).toHaveText(/Came · Left on 9 Jun 2026, 17:00.*1 exit with no entry/);
+  await expect(button(page, /^Clara/)).toContainText('4 days · 5 visits · 16 h');
+
+  await button(page, /^Clara/).click();
+  await expect(page.getByRole('heading', { name: 'Clara Cuidadora' })).toBeVisible();
+  for (const figure of ['Total time: 16 h', 'Days: 4', 'Visits: 5', 'Over 24 h: 56 h'])
+    await expect(total(page, figure)).toBeVisible();
+  for (const note of [
+    /1 visit with no exit/,
+    /1 exit with no entry/,
+    /56 h from 1 stay over 24 h/,
+    /2 visits lie partly/,
+    /1 visit began before/,
+  ])
+    await expect(shown(page, note)).toBeVisible();
+  const marks = page.getByRole('img', { name: /June 2026/ });
+  await expect(marks).toHaveText(['1', '3', '8', '9', '10', '16', '23', '30']);
+  await expect(page.getByRole('img', { name: /Stay from an earlier day/ })).toHaveText(['1', '9', '10']);
+  await expect(page.getByRole('img', { name: /Exit with no entry/ })).toHaveText(['16']);
+  await expectAccessible(page);
+  await page.mouse.wheel(0, 2_000);
+  await expect(shown(page, /in this period$/)).toHaveText(['5 h in this period', '7 h in this period']);
+  await expect(shown(page, '08:00 – 12:00')).toBeVisible();
+
+  await button(page, /Exit with no entry/).click();
+  await expect(heading(page)).toHaveText('Tuesday, 16 June 2026');
+  await expect(shown(page, /^(Entry|Exit) · /)).toHaveText([/^Exit/]);
+});
+
+test('people let in by name alone are counted under the totals, and the search carries over to Entries', async ({
+  page,
+  gate,
+  home,
+  openApp,
+}) => {
+  await gate.visitor('João Prado', [['07-04 10:00', '07-04 11:00']]);
+  const letIn = (name, at) => gate.event(name, 'in', at, { method: 'operator' });
+  await gate.report([
+    letIn('João da Farmácia', '2026-07-05T09:00'),
+    letIn('Entregador', '2026-07-06T09:00'),
+    letIn('Antigo', '2026-05-06T09:00'),
+  ]);
+  const rows = shown(page, /^(Entry|Exit) · /);
+  await openApp(home.resident, links.reports);
+  await button(page, /let in 2 people by name alone/).click();
+  await expect(rows).toHaveText([/Operator/, /Operator/]);
+  await expectAccessible(page);
+  await chip(page, 'Let in by name alone').click();
+  await expect(rows).toHaveCount(4);
+
+  await button(page, 'Back').click();
+  await button(page, 'Search by name').click();
+  await page.keyboard.type('joao');
+  await expect(button(page, /let in 1 person by name alone/)).toBeVisible();
+  await chip(page, 'Entries').click();
+  await expect(page.getByRole('searchbox', { name: 'Person' })).toHaveValue('joao');
+  await expect(rows).toHaveCount(3);
+  await expect(page).toHaveURL(/entries\?period=30-days$/);
 });
 
 test('a period that reaches back before moving in says where history starts', async ({

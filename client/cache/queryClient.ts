@@ -1,5 +1,5 @@
 import { dayMs } from '@concierge/rules';
-import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import { onlineManager, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../http/apiError';
 import { isWorthRetrying, retryDelayMs } from './retries';
 
@@ -27,6 +27,8 @@ export const queryClient = new QueryClient({
       retry: false,
       refetchInterval(query) {
         const { error } = query.state;
+        // Offline, the next try is made when the connection returns.
+        if (!onlineManager.isOnline()) return false;
         return isWorthRetrying(error) && retryDelayMs(failuresInARow.get(query) ?? 1, error);
       },
     },

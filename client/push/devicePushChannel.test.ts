@@ -13,7 +13,7 @@ beforeEach(async () => (home = await server.addHome()));
 
 async function runLow(label, unit = home.unit) {
   const { serial } = await server.addRemote(unit, { label });
-  await server.reportBattery(home.condominium, [{ serial, at: new Date().toISOString(), battery_pct: 15 }]);
+  await server.reportBattery(home.condominium, [{ serial, battery_pct: 15 }]);
 }
 
 const notified = () => phone.notified.map(({ content }) => /“(.*)”/.exec(content.body)[1]);
@@ -58,13 +58,13 @@ test('a toggle silences the notification, and the inbox still gets the alert', a
     );
   await openAndSettle();
   await fireEvent.press(screen.getByLabelText('Profile'));
-  await fireEvent.press(await screen.findByRole('switch', { name: 'Low remote battery' }));
+  await fireEvent.press(await screen.findByRole('switch', { name: /^Low remote battery/ }));
   await prefers(false);
 
   await runLow('Silent');
   await screen.findByLabelText('Inbox, 1 unread');
   await runBackgroundTasks();
-  await fireEvent.press(screen.getByRole('switch', { name: 'Low remote battery' }));
+  await fireEvent.press(screen.getByRole('switch', { name: /^Low remote battery/ }));
   await prefers(true);
   await runLow('Heard');
   await expectNotified('Heard');

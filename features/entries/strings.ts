@@ -7,6 +7,8 @@ export const strings = defineStrings('entries', {
     direction: 'Direction',
     both: 'Entries and exits',
     done: 'Done',
+    nameOnly: 'Let in by name alone',
+    oneVisitor: 'One visitor',
     empty: {
       period: 'No entries in this period',
       filtered: 'No entries match these filters',
@@ -19,6 +21,8 @@ export const strings = defineStrings('entries', {
     direction: 'Sentido',
     both: 'Entradas e saídas',
     done: 'Pronto',
+    nameOnly: 'Liberados só pelo nome',
+    oneVisitor: 'Um visitante',
     empty: {
       period: 'Nenhum acesso neste período',
       filtered: 'Nenhum acesso com estes filtros',

@@ -3,6 +3,7 @@ import {
   useListVisitRecordsInfinite,
   useListVisitsByVisitorInfinite,
 } from '@concierge/client';
+import { useOnline } from '@concierge/device';
 import type { Period } from '@concierge/rules';
 import { type ListQuery, useLoadedFilter, usePainted } from '@concierge/ui';
 
@@ -39,13 +40,14 @@ export function useLoadedReport(wanted: VisitFilter): VisitFilter {
 /** Totals and both lists for the filter that `useLoadedReport` gave. They refresh together, so they always agree. */
 export function useVisitReport(filter: VisitFilter) {
   const { summary, visits, people } = useReportQueries(filter, false);
+  const online = useOnline();
   const parts = [summary, visits, people];
 
   const asList = <Item>(list: ListQuery<Item>): ListQuery<Item> => ({
     // Rows that came ahead of the totals would jump down the screen.
     data: summary.isPending ? undefined : list.data,
     error: parts.find((part) => part.error)?.error,
-    refetch: () => Promise.all(parts.map((part) => part.refetch())),
+    refetch: (options) => Promise.all(parts.map((part) => part.refetch(options))),
     hasNextPage: list.hasNextPage,
     isFetching: list.isFetching,
     isFetchingNextPage: list.isFetchingNextPage,
@@ -53,6 +55,8 @@ export function useVisitReport(filter: VisitFilter) {
   });
   return {
     summary: summary.data,
+    /** When the totals were fetched, while they cannot be fetched again. */
+    savedAt: !online || summary.error ? summary.dataUpdatedAt : undefined,
     visits: asList(visits),
     people: asList(people),
     firstPerson: people.data?.pages[0]?.items[0],

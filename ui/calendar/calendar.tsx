@@ -12,9 +12,12 @@ import { Stepper } from '../stepper';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { DayCell, DayContext, type DayOptions } from './dayCell';
+import { type MarkLook, MarksLegend } from './marks';
 import { MarksElsewhere } from './marksElsewhere';
 import { MonthJump } from './monthJump';
 import { strings } from './strings';
+
+export type { DayMark } from './marks';
 
 const gridTheme = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const weekdaysHeight = 28;
@@ -37,10 +40,12 @@ interface CalendarProps extends DayOptions {
   opensOn?: Day;
   /** Keeps the height of the longest month, so that in a sheet the arrows stay under the finger. */
   steady?: boolean;
+  /** What each look of `marks` stands for. */
+  legend?: Record<MarkLook, string>;
 }
 
 /** A month of the condominium's days. Its title opens a jump to any month and year. */
-export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
+export function Calendar({ opensOn, steady, legend, ...options }: CalendarProps) {
   const { selected, min, max, marks } = options;
   const t = useStrings(strings);
   const language = useLanguage();
@@ -106,6 +111,7 @@ export function Calendar({ opensOn, steady, ...options }: CalendarProps) {
               style={{ paddingLeft: 0, paddingRight: 0 }}
             />
           </DayContext>
+          {marks && legend && <MarksLegend marks={Object.values(marks)} names={legend} />}
           {marks && <MarksElsewhere marked={Object.keys(marks)} month={month} onTurn={turnTo} />}
         </>
       )}

@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
+import { type DayMark, markLooks } from './marks';
 
 export interface DayOptions {
   /** One day, or the two ends of a run of days. */
@@ -11,8 +12,8 @@ export interface DayOptions {
   /** The first and last days that can be picked. */
   min?: Day;
   max?: Day;
-  /** Days to highlight, each with the words that a screen reader says of it. */
-  marks?: Record<Day, string>;
+  /** Days to highlight. */
+  marks?: Record<Day, DayMark>;
   /** Without it the calendar only shows. */
   onPick?: (day: Day) => void;
 }
@@ -34,8 +35,8 @@ export function DayCell({ date }: { date?: { dateString: Day } }) {
   const chosen = from <= day && day <= to;
   const barred = day < (min ?? day) || day > (max ?? day);
   const mark = marks?.[day];
-  const solid = day === from || day === to || !!mark;
-  const label = [formatDay(day, language, { weekday: true }), mark].filter(Boolean).join(', ');
+  const solid = day === from || day === to || mark?.look === 'solid';
+  const label = [formatDay(day, language, { weekday: true }), mark?.label].filter(Boolean).join(', ');
   const face = (
     <>
       {chosen && from !== to && (
@@ -54,9 +55,10 @@ export function DayCell({ date }: { date?: { dateString: Day } }) {
         alignItems="center"
         justifyContent="center"
         backgroundColor={solid ? 'accent' : undefined}
-        borderColor="accent"
+        borderColor={onPick ? 'accent' : 'hairline'}
         borderWidth={day === today ? 1.5 : 0}
         opacity={barred && onPick ? 0.35 : 1}
+        {...(mark && markLooks[mark.look])}
       >
         <Text
           kind={solid ? 'title' : 'body'}

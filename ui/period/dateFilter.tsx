@@ -52,8 +52,12 @@ interface DateFilterProps {
   shown: Period;
   /** Says so when the period reaches back before this day. */
   historyFrom?: Day;
+  /** The server's word that it does. On a day of handover, history starts within that day. */
+  cutByHistory?: boolean;
   /** A period with a saved copy, to offer while the chosen one cannot be loaded. */
   saved?: Period;
+  /** Clears the screen's other filters, which the saved copy does not have. */
+  onShowSaved?: () => void;
 }
 
 /** Presets, then the period in words between arrows. The words open the calendar. */
@@ -61,7 +65,9 @@ export const DateFilter = memo(function DateFilter({
   control: { period, preset, choose },
   shown,
   historyFrom,
+  cutByHistory,
   saved,
+  onShowSaved,
 }: DateFilterProps) {
   const t = useStrings(strings);
   const language = useLanguage();
@@ -103,14 +109,20 @@ export const DateFilter = memo(function DateFilter({
           </Touchable>
         </Stepper>
       </Column>
-      {!!historyFrom && (shown.from ?? shown.to) < historyFrom && !saved && (
+      {!!historyFrom && (cutByHistory || (shown.from ?? shown.to) < historyFrom) && !saved && (
         <Banner tone="muted" message={t('movedIn', { day: dates.day(historyFrom) })} />
       )}
       {saved && (
         <Banner
           tone="muted"
           message={t('saved', { period: wordsOf(saved) })}
-          action={{ label: t('open'), onPress: () => choose(saved) }}
+          action={{
+            label: t('open'),
+            onPress() {
+              onShowSaved?.();
+              choose(saved);
+            },
+          }}
         />
       )}
       <Sheet title={t('choose')} open={picking} onClose={() => setPicking(false)}>

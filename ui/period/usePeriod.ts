@@ -33,9 +33,9 @@ export function usePeriod() {
   // Rows hold `linkTo`, and would all render again if it changed with the period.
   const latest = useRef(read);
   useEffect(() => void (latest.current = read), [read]);
-  const linkTo = useCallback((pathname: string) => {
+  const linkTo = useCallback((pathname: string, narrowing?: Record<string, string | undefined>) => {
     const { preset, ...period } = latest.current;
-    return { pathname, params: preset ? { period: preset } : period };
+    return { pathname, params: { ...(preset ? { period: preset } : period), ...narrowing } };
   }, []);
 
   return useMemo(() => {

@@ -9,7 +9,7 @@ import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
 import { itemsOf, type ListData, type ListRow, listRows } from './listRows';
 import { QueryFallback } from './queryFallback';
-import { SavedDataBanner, usePullToRefresh } from './queryParts';
+import { CutNotice, SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 
@@ -30,7 +30,8 @@ interface ListProps<Item> {
   header?: ReactNode;
   /** Under the last item. */
   footer?: ReactNode;
-  empty: EmptyStateProps;
+  /** Leave it out only where the header already tells the whole story. */
+  empty: EmptyStateProps | undefined;
   /** Names the search whose result this is. When it changes, the list goes back to its top. */
   searchKey?: string;
   /** Refreshes what the header shows, on a pull and on a return to the screen. */
@@ -77,6 +78,7 @@ export function List<Item>({
   }, [searchKey]);
   // A page asked for during a refetch would cancel it, and one asked for after a failure would loop.
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.error && !offline;
+  const isCut = query.hasNextPage && data !== undefined && (offline || !!query.error);
   return (
     <>
       <SavedDataBanner query={query} />
@@ -94,8 +96,19 @@ export function List<Item>({
             {header}
           </Column>
         }
-        ListEmptyComponent={data === undefined ? <QueryFallback query={query} /> : <EmptyState {...empty} />}
-        ListFooterComponent={query.isFetchingNextPage ? <LoadingState small /> : <>{footer}</>}
+        ListEmptyComponent={
+          data === undefined ? <QueryFallback query={query} /> : empty && <EmptyState {...empty} />
+        }
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <LoadingState small />
+          ) : (
+            <>
+              {isCut && <CutNotice count={itemsOf(data).length} />}
+              {footer}
+            </>
+          )
+        }
         onEndReached={canLoadMore ? () => query.fetchNextPage?.() : undefined}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}

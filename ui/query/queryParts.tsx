@@ -38,6 +38,11 @@ export function SavedDataBanner({ query }: { query: QueryState<unknown> }) {
   );
 }
 
+/** Ends a list whose further rows cannot be fetched, so that its last row does not pass for the last there is. */
+export function CutNotice({ count }: { count: number }) {
+  return <Banner tone="muted" icon={faWifi} message={useStrings(strings)('cut', { count })} />;
+}
+
 /** A scroll view's `refreshControl`. It spins for a pull only, never for a refetch in the background. */
 export function usePullToRefresh(refresh: () => Promise<unknown>) {
   const online = useOnline();

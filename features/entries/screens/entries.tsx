@@ -1,7 +1,7 @@
 import { savedInstead, useListAccessLogsInfinite, useResident } from '@concierge/client';
 import { common, useStrings } from '@concierge/i18n';
-import type { Direction } from '@concierge/rules';
 import {
+  Chip,
   Column,
   DateFilter,
   List,
@@ -11,13 +11,13 @@ import {
   useDates,
   useLoadedFilter,
   usePeriod,
-  useSettledText,
 } from '@concierge/ui';
 import { faDoorOpen } from '@fortawesome/free-solid-svg-icons/faDoorOpen';
-import { useState } from 'react';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { DirectionFilter } from '../components/directionFilter';
 import { EntryCard } from '../components/entryCard';
 import { strings } from '../strings';
+import { useEntryFilters } from '../useEntryFilters';
 
 export function EntriesScreen() {
   const t = useStrings(strings);
@@ -25,39 +25,39 @@ export function EntriesScreen() {
   const dates = useDates();
   const { moved_in_on } = useResident();
   const control = usePeriod();
-  const [typed, setTyped] = useState('');
-  const [direction, setDirection] = useState<Direction>();
-  const wanted = {
-    ...control.period,
-    person: useSettledText(typed) || undefined,
-    direction,
-  };
+  const filters = useEntryFilters();
+  const wanted = { ...control.period, ...filters.params };
   const { isPending } = useListAccessLogsInfinite(wanted, { query: { meta: { saved: !wanted.person } } });
   const filter = useLoadedFilter(wanted, isPending);
   const query = useListAccessLogsInfinite(filter, {
     query: { enabled: false, meta: { saved: !filter.person } },
   });
-  const clear = () => {
-    setTyped('');
-    setDirection(undefined);
-  };
+  const { from, to, ...narrowing } = filter;
+  const visitorName = query.data?.pages[0]?.items[0]?.person_name ?? t('oneVisitor');
+  const linked = filter.name_only ? t('nameOnly') : filter.visitor_id && visitorName;
   return (
     <Screen title={t('title')} scroll={false}>
       <Row paddingHorizontal="margin" paddingBottom="tight" gap="gap">
         <Column flex={1}>
-          <SearchField label={t('person')} value={typed} onChange={setTyped} />
+          <SearchField label={t('person')} value={filters.typed} onChange={filters.setTyped} />
         </Column>
-        <DirectionFilter value={direction} onChange={setDirection} />
+        <DirectionFilter value={wanted.direction} onChange={filters.setDirection} />
       </Row>
+      {!!linked && (
+        <Row paddingHorizontal="margin">
+          <Chip selected icon={faXmark} label={linked} onPress={filters.clearLinked} />
+        </Row>
+      )}
       <List
         query={query}
-        searchKey={`${filter.direction} ${filter.person}`}
+        searchKey={JSON.stringify(narrowing)}
         header={
           <DateFilter
             control={control}
             shown={filter}
             historyFrom={moved_in_on}
             saved={savedInstead(query, '/access-logs')}
+            onShowSaved={filters.clear}
           />
         }
         keyOf={({ id }) => id}
@@ -65,10 +65,10 @@ export function EntriesScreen() {
         renderItem={(entry) => <EntryCard {...entry} />}
         empty={{
           icon: faDoorOpen,
-          ...(filter.person || filter.direction
+          ...(Object.values(narrowing).some(Boolean)
             ? {
                 title: t('empty.filtered'),
-                action: control.widen(filter) ?? { label: shared('clearFilters'), onPress: clear },
+                action: control.widen(filter) ?? { label: shared('clearFilters'), onPress: filters.clear },
               }
             : { title: t('empty.period'), body: t('empty.body'), action: control.widen(filter) }),
         }}

@@ -1,28 +1,42 @@
 import type { VisitorTotals, VisitSummary } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { Calendar, Card, Column } from '@concierge/ui';
-import { memo } from 'react';
+import type { Day } from '@concierge/rules';
+import { Calendar, Card, Column, type DayMark } from '@concierge/ui';
 import { strings } from '../strings';
-import { LeftOutNote } from './personCard';
+import { TotalNotes } from './notes';
 import { PersonTotals } from './totals';
 
-/** One visitor's totals, over a month calendar of the days they came that opens on the last of them. */
-export const PersonSummary = memo(function PersonSummary({
-  person,
-  summary,
-}: {
-  person: VisitorTotals;
-  summary: VisitSummary;
-}) {
+/** Every day that a stay touches. The solid ones are the days of arrival, which the "Days" figure counts. */
+function useMarks({ from, days, began_earlier, stay_days, lone_exit_days }: VisitSummary) {
   const t = useStrings(strings);
-  const { from, to, days } = summary;
-  const marks = Object.fromEntries(days.map(({ date, visits }) => [date, t('visits', { count: visits })]));
+  const marks: Record<Day, DayMark> = {};
+  for (const day of stay_days) marks[day] = { look: 'tint', label: t('marks.tint') };
+  for (const day of lone_exit_days) marks[day] = { look: 'warning', label: t('marks.warning') };
+  for (const { date, visits } of days) {
+    const count = date === from ? visits - began_earlier : visits;
+    if (count > 0) marks[date] = { look: 'solid', label: t('visits', { count }) };
+  }
+  return marks;
+}
+
+/** One visitor's totals, over a month calendar of the days they were here that opens on the last of them. */
+export function PersonSummary({ person, summary }: { person: VisitorTotals; summary: VisitSummary }) {
+  const t = useStrings(strings);
+  const { from, to } = summary;
+  const marks = useMarks(summary);
   return (
     <Card gap="tight" paddingTop="inner" paddingBottom="gap">
       <PersonTotals person={person} />
-      <LeftOutNote person={person} />
+      <TotalNotes counts={person} />
       <Column height={1} marginTop="gap" backgroundColor="hairline" />
-      <Calendar key={`${from} ${to}`} min={from} max={to} opensOn={days.at(-1)?.date} marks={marks} />
+      <Calendar
+        key={`${from} ${to}`}
+        min={from}
+        max={to}
+        opensOn={Object.keys(marks).sort().at(-1)}
+        marks={marks}
+        legend={{ solid: t('marks.solid'), tint: t('marks.tint'), warning: t('marks.warning') }}
+      />
     </Card>
   );
-});
+}

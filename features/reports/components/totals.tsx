@@ -1,61 +1,86 @@
 import type { VisitorTotals, VisitSummary } from '@concierge/client';
 import { useLanguage, useStrings } from '@concierge/i18n';
-import { formatMinutes } from '@concierge/rules';
-import type { ColorName } from '@concierge/theme';
+import { formatMinutes, hasTimedVisits, longStayName } from '@concierge/rules';
 import { Column, Row, Text, useTextRoom } from '@concierge/ui';
-import { memo } from 'react';
 import { strings } from '../strings';
-import { minutesOfPerson } from './personCard';
 
-function Figure({
-  label,
-  value,
-  color = 'text',
-}: {
+interface FigureProps {
+  /** What a screen reader says before the value. */
   label: string;
+  /** Under the value, where it must agree with it: "1 Day". */
+  caption?: string;
   value: string | number;
-  color?: ColorName;
-}) {
+  large?: boolean;
+}
+
+function Figure({ label, caption = label, value, large }: FigureProps) {
   const language = useLanguage();
   const room = useTextRoom();
   const text = typeof value === 'number' ? value.toLocaleString(language) : value;
   return (
-    <Column accessible role="group" aria-label={`${label}: ${text}`} minWidth={room < 320 ? '45%' : 0}>
-      <Text kind={room < 375 ? 'title' : 'heading'} color={color}>
-        {text}
-      </Text>
-      <Text kind="caption">{label}</Text>
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}: ${text}`}
+      minWidth={room < 350 && !large ? '45%' : 0}
+    >
+      <Text kind={large ? 'figure' : 'title'}>{text}</Text>
+      <Text kind="caption">{caption}</Text>
     </Column>
   );
 }
 
-const figures = { flexWrap: 'wrap', justifyContent: 'space-between', gap: 'gap' } as const;
-
-const lengthOf = (minutes: number | null) => (minutes === null ? '–' : formatMinutes(minutes));
-
-export const ReportTotals = memo(function ReportTotals({ summary }: { summary: VisitSummary }) {
+function Count({ of, count }: { of: 'visits' | 'visitors' | 'days'; count: number }) {
   const t = useStrings(strings);
   return (
+    <Figure label={t(`totals.${of}`, { count: 2 })} caption={t(`totals.${of}`, { count })} value={count} />
+  );
+}
+
+const figures = {
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+  alignItems: 'flex-end',
+  gap: 'gap',
+} as const;
+
+/** Stands for a time that is not known, where "0 min" would be untrue. */
+const unknown = '–';
+
+export function ReportTotals({ summary }: { summary: VisitSummary }) {
+  const t = useStrings(strings);
+  const { visits, visitors, total_minutes, median_minutes } = summary;
+  return (
     <Row {...figures}>
-      <Figure label={t('totals.visits')} value={summary.visits} />
-      <Figure label={t('totals.visitors')} value={summary.visitors} />
-      <Figure label={t('totals.typical')} value={lengthOf(summary.median_minutes)} />
+      <Count of="visits" count={visits} />
+      <Count of="visitors" count={visitors} />
       <Figure
-        label={t('totals.inside')}
-        value={summary.inside_now}
-        color={summary.inside_now ? 'good' : 'text'}
+        label={t('totals.typical')}
+        value={median_minutes === null ? unknown : formatMinutes(median_minutes)}
+      />
+      <Figure
+        label={t('totals.time')}
+        value={hasTimedVisits(summary) ? formatMinutes(total_minutes) : unknown}
       />
     </Row>
   );
-});
+}
 
 export function PersonTotals({ person }: { person: VisitorTotals }) {
   const t = useStrings(strings);
+  const language = useLanguage();
   return (
-    <Row {...figures}>
-      <Figure label={t('totals.days')} value={person.days} />
-      <Figure label={t('totals.visits')} value={person.visits} />
-      <Figure label={t('totals.time')} value={lengthOf(minutesOfPerson(person))} />
+    <Row {...figures} columnGap="margin">
+      <Figure
+        large
+        label={t('totals.time')}
+        value={hasTimedVisits(person) ? formatMinutes(person.minutes) : unknown}
+      />
+      <Count of="days" count={person.days} />
+      <Count of="visits" count={person.visits} />
+      {person.long_stays > 0 && (
+        <Figure label={longStayName[language]} value={formatMinutes(person.long_stay_minutes)} />
+      )}
     </Row>
   );
 }

@@ -1,8 +1,9 @@
 import type { VisitRecord } from '@concierge/client';
 import { useLanguage, useStrings } from '@concierge/i18n';
-import { formatMinutes, longStayName, methodNames, visitStateNames } from '@concierge/rules';
-import { AgendaCard, type Status, useDates } from '@concierge/ui';
+import { formatMinutes, longStayName, methodNames, shareNote, visitStateNames } from '@concierge/rules';
+import { AgendaCard, type Status, Text, useDates } from '@concierge/ui';
 import { strings } from '../strings';
+import { useInsideStatus } from '../useAttendance';
 
 interface VisitCardProps {
   visit: VisitRecord;
@@ -11,14 +12,15 @@ interface VisitCardProps {
 }
 
 export function VisitCard({ visit, title, onPress }: VisitCardProps) {
-  const { arrived_at, left_at, minutes, state, nights, over_24_hours } = visit;
+  const { arrived_at, left_at, minutes, minutes_in_range: share, state, nights, over_24_hours } = visit;
   const t = useStrings(strings);
   const language = useLanguage();
   const dates = useDates();
+  const inside = useInsideStatus();
 
   const stay = (): Status => {
-    if (!left_at || minutes === null)
-      return { label: visitStateNames[state][language], tone: state === 'inside' ? 'good' : 'warning' };
+    if (state === 'inside') return inside;
+    if (!left_at || minutes === null) return { label: visitStateNames.no_exit[language], tone: 'warning' };
     const length = formatMinutes(minutes);
     if (!nights) return { label: length, tone: 'muted' };
     const kind = over_24_hours ? longStayName[language] : t('overnight');
@@ -32,6 +34,8 @@ export function VisitCard({ visit, title, onPress }: VisitCardProps) {
       detail={`${visit.arrival_gate} · ${methodNames[visit.arrival_method][language]}`}
       status={stay()}
       onPress={onPress}
-    />
+    >
+      {share !== null && share !== minutes && <Text kind="label">{shareNote(share, language)}</Text>}
+    </AgendaCard>
   );
 }

@@ -1,56 +1,48 @@
 import { savedInstead, useResident, type VisitorTotals, type VisitRecord } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
-import { Card, DateFilter, Group, LinkRow, List, type PeriodControl, Column, useDates } from '@concierge/ui';
+import { DateFilter, List, type PeriodControl, useDates } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
 import { memo, useCallback } from 'react';
 import { strings } from '../strings';
 import { type ReportView, useLoadedReport, useVisitReport, type VisitFilter } from '../useVisitReport';
+import { EntriesLink } from './entriesLink';
+import { InsideNow } from './insideNow';
+import { PeriodSummary } from './periodSummary';
 import { PersonCard } from './personCard';
-import { ReportTotals } from './totals';
 import { ViewChoice } from './viewChoice';
 import { VisitCard } from './visitCard';
-import { VisitsChart } from './visitsChart';
 
 type ReportItem = VisitRecord | VisitorTotals;
 
 const isVisit = (row: ReportItem) => 'arrived_at' in row;
-const keyOf = (row: ReportItem) => (isVisit(row) ? row.id : row.visitor_id);
-
-const EntriesLink = memo(function EntriesLink({ onPress }: { onPress: () => void }) {
-  const t = useStrings(strings);
-  return (
-    <Column paddingTop="inner">
-      <Group>
-        <LinkRow label={t('entries.label')} detail={t('entries.detail')} onPress={onPress} />
-      </Group>
-    </Column>
-  );
-});
+const keyOf = (row: ReportItem) => (isVisit(row) ? row.id : row.person_id);
 
 interface ReportProps {
   control: PeriodControl;
   filter: VisitFilter;
   view: ReportView;
   searching: boolean;
+  onEndSearch: () => void;
 }
 
 /** Both views are rows of one list, so switching between them leaves the filter and the chart where they are. */
-const Report = memo(function Report({ control, filter, view, searching }: ReportProps) {
+const Report = memo(function Report({ control, filter, view, searching, onEndSearch }: ReportProps) {
   const t = useStrings(strings);
   const dates = useDates();
   const { moved_in_on } = useResident();
-  const { summary, visits, people } = useVisitReport(filter);
+  const { summary, savedAt, visits, people } = useVisitReport(filter);
   const { linkTo } = control;
-  const openEntries = useCallback(() => router.navigate(linkTo(links.entries)), [linkTo]);
+  const openEntries = (narrowing?: { name_only: 'true' }) =>
+    router.navigate(linkTo(links.entries, { ...narrowing, ...(filter.q && { person: filter.q }) }));
   const dayOf = useCallback(
     (row: ReportItem) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined),
     [dates],
   );
   const renderItem = useCallback(
     (row: ReportItem) => {
-      const open = () => router.navigate(linkTo(links.visitorReport(row.visitor_id)));
+      const open = () => router.navigate(linkTo(links.visitorReport(row.person_id)));
       return isVisit(row) ? (
         <VisitCard visit={row} title={row.visitor_name} onPress={open} />
       ) : (
@@ -62,17 +54,29 @@ const Report = memo(function Report({ control, filter, view, searching }: Report
 
   const header = (
     <>
+      {/* A search narrows this too, and "nobody" would then be untrue. */}
+      {summary && !(filter.q && summary.inside_now === 0) && (
+        <InsideNow
+          inside={summary.inside}
+          savedAt={savedAt}
+          onOpen={(id) => router.navigate(linkTo(links.visitorReport(id)))}
+        />
+      )}
       <DateFilter
         control={control}
         shown={filter}
-        historyFrom={moved_in_on}
+        historyFrom={summary?.history_from ?? moved_in_on}
+        cutByHistory={summary?.cut_by_history}
         saved={savedInstead(visits, '/visit-records')}
+        onShowSaved={onEndSearch}
       />
-      {!!summary?.visits && (
-        <Card gap="inner" paddingVertical="inner">
-          <ReportTotals summary={summary} />
-          {!searching && <VisitsChart period={filter} days={summary.days} onNarrow={control.choose} />}
-        </Card>
+      {summary && (
+        <PeriodSummary
+          summary={summary}
+          period={filter}
+          onNarrow={searching ? undefined : control.choose}
+          onNameOnly={() => openEntries({ name_only: 'true' })}
+        />
       )}
       <ViewChoice view={view} onEntries={openEntries} />
     </>
@@ -91,7 +95,7 @@ const Report = memo(function Report({ control, filter, view, searching }: Report
         body: filter.from || filter.q ? undefined : t('empty.visitsBody'),
         action: control.widen(filter),
       }}
-      footer={summary && <EntriesLink onPress={openEntries} />}
+      footer={summary && <EntriesLink detail={t('entries.detail')} onPress={openEntries} />}
     />
   );
 });

@@ -46,7 +46,13 @@ export function ReportsScreen() {
         {searching ? <NameSearch text={typed} onChange={setTyped} /> : <TabChoice tab={tab} />}
       </Column>
       {tab === 'visits' ? (
-        <VisitsTab control={control} filter={filter} view={view} searching={searching} />
+        <VisitsTab
+          control={control}
+          filter={filter}
+          view={view}
+          searching={searching}
+          onEndSearch={() => setTyped(undefined)}
+        />
       ) : (
         <IncidentsTab control={control} />
       )}

@@ -1,0 +1,38 @@
+import { useLanguage } from '@concierge/i18n';
+import { beganEarlierNote, nameOnlyNote, totalNotes, type VisitCounts } from '@concierge/rules';
+import { Column, Icon, Row, Text, Touchable } from '@concierge/ui';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+
+/** What the figures above leave out or count in part, in the words that the PDF and the CSV use. */
+export function TotalNotes({ counts }: { counts: VisitCounts & { began_earlier: number } }) {
+  const language = useLanguage();
+  const notes = totalNotes(counts, language);
+  if (counts.began_earlier > 0) notes.push(beganEarlierNote(counts.began_earlier, language));
+  if (notes.length === 0) return null;
+  return (
+    <Column gap="tight" paddingTop="tight">
+      {notes.map((note) => (
+        <Row key={note} gap={6} alignItems="flex-start">
+          <Column paddingTop={2}>
+            <Icon icon={faCircleInfo} size={12} color="muted" />
+          </Column>
+          <Text kind="caption">{note}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** The people whom no total counts, since the gate has only their names. */
+export function NameOnlyLink({ count, onPress }: { count: number; onPress: () => void }) {
+  const language = useLanguage();
+  return (
+    <Touchable onPress={() => onPress()} style={{ flexDirection: 'row', alignItems: 'center', gap: 8 }}>
+      <Text kind="detail" color="accent" flex={1}>
+        {nameOnlyNote(count, language)}
+      </Text>
+      <Icon icon={faChevronRight} size={11} />
+    </Touchable>
+  );
+}
