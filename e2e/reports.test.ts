@@ -298,7 +298,7 @@ test("a carer's month adds up to the minute, and names all that it leaves out", 
     /1 visit with no exit/,
     /1 exit with no entry/,
     /56 h from 1 stay over 24 h/,
-    /2 visits lie partly/,
+    /2 visits count only their time/,
     /1 visit began before/,
   ])
     await expect(shown(page, note)).toBeVisible();

@@ -23,42 +23,41 @@ const counted = (wording: Wording) => (count: number, language: Language) =>
     .replace(/\{(.*?)\|(.*?)\}/g, (_, one: string, many: string) => (count === 1 ? one : many))
     .replace('#', count.toLocaleString(language));
 
-const stillInsideNote = counted({
-  pt: 'O total não inclui # {visita|visitas} em andamento.',
-  en: 'The total leaves out # {visit|visits} still in progress.',
+const stillInside = counted({
+  pt: '# {visita|visitas} em andamento',
+  en: '# {visit|visits} still in progress',
 });
+const noExit = counted({ pt: '# {visita|visitas} sem saída', en: '# {visit|visits} with no exit' });
+const loneExits = counted({ pt: '# {saída|saídas} sem entrada', en: '# {exit|exits} with no entry' });
 
-const noExitNote = counted({
-  pt: 'O total não inclui # {visita|visitas} sem saída.',
-  en: 'The total leaves out # {visit|visits} with no exit.',
-});
-
-const loneExitNote = counted({
-  pt: 'O total não inclui # {saída|saídas} sem entrada.',
-  en: 'The total leaves out # {exit|exits} with no entry.',
-});
-
-const longStayNote = (length: string) =>
+const longStays = (length: string) =>
   counted({
-    pt: `O total não inclui ${length} de # {estadia|estadias} de mais de 24 h: o portão pode ter perdido uma saída e uma entrada.`,
-    en: `The total leaves out ${length} from # {stay|stays} over 24 h: the gate may have missed an exit and an entry.`,
+    pt: `${length} de # {estadia|estadias} de mais de 24 h (pode ter faltado uma saída e uma entrada)`,
+    en: `${length} from # {stay|stays} over 24 h (an exit and an entry may be missing)`,
   });
 
 const cutNote = counted({
-  pt: '# {visita fica|visitas ficam} em parte fora do período. Só conta o tempo dentro dele.',
-  en: '# {visit lies|visits lie} partly outside the period. Only the time inside it counts.',
+  pt: '# {visita conta|visitas contam} só o tempo dentro do período.',
+  en: '# {visit counts only its|visits count only their} time inside the period.',
 });
 
-/** What the total time leaves out, a sentence for each kind. */
+const leavesOut: Wording = { pt: 'O total não inclui', en: 'The total leaves out' };
+const and: Wording = { pt: 'nem', en: 'and' };
+
+/** A sentence on what the total time leaves out, and one on what it counts in part. Each only where it applies. */
 export function totalNotes(counts: VisitCounts, language: Language): string[] {
   const kinds = [
-    [counts.still_inside, stillInsideNote],
-    [counts.no_exit, noExitNote],
-    [counts.lone_exits, loneExitNote],
-    [counts.long_stays, longStayNote(formatMinutes(counts.long_stay_minutes))],
-    [counts.cut_visits, cutNote],
+    [counts.still_inside, stillInside],
+    [counts.no_exit, noExit],
+    [counts.lone_exits, loneExits],
+    [counts.long_stays, longStays(formatMinutes(counts.long_stay_minutes))],
   ] as const;
-  return kinds.filter(([count]) => count > 0).map(([count, note]) => note(count, language));
+  const leftOut = kinds.filter(([count]) => count > 0).map(([count, words]) => words(count, language));
+  const last = leftOut.pop();
+  const list = leftOut.length > 0 ? `${leftOut.join(', ')} ${and[language]} ${last}` : last;
+  const notes = list ? [`${leavesOut[language]} ${list}.`] : [];
+  if (counts.cut_visits > 0) notes.push(cutNote(counts.cut_visits, language));
+  return notes;
 }
 
 export const beganEarlierNote = counted({

@@ -1,7 +1,7 @@
 import { refreshLists, type VisitorInside } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { believableStayMs } from '@concierge/rules';
-import { radius, space, useColors } from '@concierge/theme';
+import { radius, space, type Tone, useColors } from '@concierge/theme';
 import { Column, Group, Icon, LinkRow, Row, Sheet, Text, Touchable, useDates, useNow } from '@concierge/ui';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useEffect, useState } from 'react';
@@ -24,15 +24,56 @@ function useRefreshAfterADay(inside: VisitorInside[]): void {
   }, [isOverdue, now]);
 }
 
+const frame = {
+  paddingVertical: space.inner + 1,
+  paddingHorizontal: space.margin,
+  borderRadius: radius.surface,
+};
+
+interface StripProps {
+  title: string;
+  text: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+function Strip({ title, text, tone = 'muted', onPress }: StripProps) {
+  const style = { ...frame, backgroundColor: useColors().card };
+  const content = (
+    <Row gap={10}>
+      <Column width={10} height={10} borderRadius="pill" backgroundColor={tone} />
+      <Text kind="detail" flex={1} color="text">
+        <Text kind="label" color={tone}>
+          {title}:
+        </Text>{' '}
+        {text}
+      </Text>
+      {onPress && <Icon icon={faChevronRight} size={13} color="muted" />}
+    </Row>
+  );
+  if (!onPress) return <Column style={style}>{content}</Column>;
+  return (
+    <Touchable feedback="fill" onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Holds the strip's place while there is no report, so that the date filter stays under the finger. */
+export function InsideUnknown({ loading }: { loading: boolean }) {
+  const t = useStrings(strings);
+  return <Strip title={t('inside.now')} text={loading ? '…' : t('inside.unknown')} />;
+}
+
 /** Who is inside at this moment. It stands above the date filter, which does not govern it. */
 export function InsideNow({ inside, savedAt, onOpen }: InsideNowProps) {
   const t = useStrings(strings);
   const dates = useDates();
-  const colors = useColors();
   const [listing, setListing] = useState(false);
   useRefreshAfterADay(inside);
 
   const [latest] = inside;
+  if (!latest && listing) setListing(false);
   const title = savedAt
     ? t('inside.then', { when: dates.instant(new Date(savedAt).toISOString()) })
     : t('inside.now');
@@ -41,45 +82,22 @@ export function InsideNow({ inside, savedAt, onOpen }: InsideNowProps) {
     const when = day === dates.today ? time : `${dates.day(day, { short: true, year: false })}, ${time}`;
     return t('inside.since', { when });
   };
-  const tone = latest && !savedAt ? 'good' : 'muted';
-  const content = (
-    <Row gap={10} accessible={!latest} role="group" aria-label={`${title}: ${inside.length}`}>
-      <Column width={10} height={10} borderRadius="pill" backgroundColor={tone} />
-      <Text kind="detail" flex={1} color="text">
-        <Text kind="label" color={tone}>
-          {title}:
-        </Text>{' '}
-        {!latest && t('inside.nobody')}
-        {latest && inside.length === 1 && `${latest.name}, ${since(latest)}`}
-        {latest &&
-          inside.length > 1 &&
-          t('inside.andOthers', { name: latest.name, count: inside.length - 1 })}
-      </Text>
-      {latest && <Icon icon={faChevronRight} size={13} color="muted" />}
-    </Row>
-  );
-  const frame = {
-    paddingVertical: space.inner + 1,
-    paddingHorizontal: space.margin,
-    borderRadius: radius.surface,
-  };
+  if (!latest) return <Strip title={title} text={t('inside.nobody')} />;
+
+  const others = inside.length - 1;
   return (
     <>
-      {latest ? (
-        <Touchable
-          aria-label={`${title}: ${inside.map(({ name }) => name).join(', ')}`}
-          feedback="fill"
-          onPress={() => (inside.length === 1 ? onOpen(latest.person_id) : setListing(true))}
-          style={{ ...frame, backgroundColor: colors.card }}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <Column {...frame} backgroundColor="card">
-          {content}
-        </Column>
-      )}
-      <Sheet title={title} open={listing && !!latest} onClose={() => setListing(false)}>
+      <Strip
+        title={title}
+        tone={savedAt ? 'muted' : 'good'}
+        text={
+          others
+            ? t('inside.andOthers', { name: latest.name, count: others })
+            : `${latest.name}, ${since(latest)}`
+        }
+        onPress={() => (others ? setListing(true) : onOpen(latest.person_id))}
+      />
+      <Sheet title={title} open={listing} onClose={() => setListing(false)}>
         <Group>
           {inside.map((person) => (
             <LinkRow

@@ -3,6 +3,7 @@ import { beganEarlierNote, nameOnlyNote, totalNotes, type VisitCounts } from '@c
 import { Column, Icon, Row, Text, Touchable } from '@concierge/ui';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 
 /** What the figures above leave out or count in part, in the words that the PDF and the CSV use. */
 export function TotalNotes({ counts }: { counts: VisitCounts & { began_earlier: number } }) {
@@ -11,16 +12,12 @@ export function TotalNotes({ counts }: { counts: VisitCounts & { began_earlier: 
   if (counts.began_earlier > 0) notes.push(beganEarlierNote(counts.began_earlier, language));
   if (notes.length === 0) return null;
   return (
-    <Column gap="tight" paddingTop="tight">
-      {notes.map((note) => (
-        <Row key={note} gap={6} alignItems="flex-start">
-          <Column paddingTop={2}>
-            <Icon icon={faCircleInfo} size={12} color="muted" />
-          </Column>
-          <Text kind="caption">{note}</Text>
-        </Row>
-      ))}
-    </Column>
+    <Row gap={6} alignItems="flex-start" paddingTop="tight">
+      <Column paddingTop={2}>
+        <Icon icon={faCircleInfo} size={12} color="muted" />
+      </Column>
+      <Text kind="caption">{notes.join(' ')}</Text>
+    </Row>
   );
 }
 
@@ -28,8 +25,12 @@ export function TotalNotes({ counts }: { counts: VisitCounts & { began_earlier: 
 export function NameOnlyLink({ count, onPress }: { count: number; onPress: () => void }) {
   const language = useLanguage();
   return (
-    <Touchable onPress={() => onPress()} style={{ flexDirection: 'row', alignItems: 'center', gap: 8 }}>
-      <Text kind="detail" color="accent" flex={1}>
+    <Touchable
+      onPress={() => onPress()}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: -6 }}
+    >
+      <Icon icon={faUser} size={12} />
+      <Text kind="caption" color="accent" flex={1}>
         {nameOnlyNote(count, language)}
       </Text>
       <Icon icon={faChevronRight} size={11} />

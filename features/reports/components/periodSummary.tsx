@@ -13,16 +13,16 @@ interface PeriodSummaryProps {
   onNameOnly: () => void;
 }
 
-/** The period's totals, what they leave out, and the chart. */
+/** The period's totals, its chart, and what they leave out. */
 export function PeriodSummary({ summary, period, onNarrow, onNameOnly }: PeriodSummaryProps) {
   const { visits, lone_exits, name_only, days } = summary;
   if (visits + lone_exits + name_only === 0) return null;
   return (
     <Card gap="tight" paddingVertical="inner">
       {visits + lone_exits > 0 && <ReportTotals summary={summary} />}
+      {visits > 0 && onNarrow && <VisitsChart period={period} days={days} onNarrow={onNarrow} />}
       <TotalNotes counts={summary} />
       {name_only > 0 && <NameOnlyLink count={name_only} onPress={onNameOnly} />}
-      {visits > 0 && onNarrow && <VisitsChart period={period} days={days} onNarrow={onNarrow} />}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { memo, useCallback } from 'react';
 import { strings } from '../strings';
 import { type ReportView, useLoadedReport, useVisitReport, type VisitFilter } from '../useVisitReport';
 import { EntriesLink } from './entriesLink';
-import { InsideNow } from './insideNow';
+import { InsideNow, InsideUnknown } from './insideNow';
 import { PeriodSummary } from './periodSummary';
 import { PersonCard } from './personCard';
 import { ViewChoice } from './viewChoice';
@@ -54,6 +54,7 @@ const Report = memo(function Report({ control, filter, view, searching, onEndSea
 
   const header = (
     <>
+      {!summary && !filter.q && <InsideUnknown loading={!visits.error} />}
       {/* A search narrows this too, and "nobody" would then be untrue. */}
       {summary && !(filter.q && summary.inside_now === 0) && (
         <InsideNow

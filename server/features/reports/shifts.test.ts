@@ -129,7 +129,10 @@ test('shuffled and repeated reads give the true minutes or name what is missing,
       ),
     };
     expect(whole).toMatchObject({ attendance: 'came', ...expected });
-    expect(totalNotes(whole, 'en')).toHaveLength(Object.values(expected).filter(Boolean).length);
+    const notes = totalNotes(whole, 'en').join();
+    expect(['over 24 h', 'with no exit', 'with no entry'].map((words) => notes.includes(words))).toEqual(
+      Object.values(expected).map(Boolean),
+    );
 
     const edges = [0, ...cuts.toSorted((a, b) => a - b), lastDay];
     const parts = (await Promise.all(edges.slice(1).map((next, index) => rowFor(edges[index], next)))).flat();
