@@ -9,7 +9,6 @@ export * from './generated';
 export * from './http/apiError';
 export * from './http/download';
 export type { RequestOptions } from './http/request';
-export * from './http/useIdempotencyKey';
 export * from './http/usePhotos';
 export { useFrames } from './live/frames';
 export * from './live/useLiveUpdates';

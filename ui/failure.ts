@@ -14,9 +14,12 @@ export function asFailure(error: unknown): Failure {
   return typeof error === 'object' && error !== null ? error : {};
 }
 
-/** An error to throw from a form's save, which shows beside that field, or over the button when the form has none such. */
+/** An error to throw from a form's save, which shows beside that field. */
 export const fieldFailure = (name: string, message: string) =>
   Object.assign(new Error(message), { fields: { [name]: message } });
+
+/** The same for a message that shows over the form's button, as any does that names no field of the form. */
+export const formFailure = (message: string) => fieldFailure('', message);
 
 /** The server said no, so nothing was saved. After any other failure, the request may have gone through. */
 export function isRefusal(error: unknown): boolean {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useTextRoom } from './room';
+import { useShortScreen, useTextRoom } from './room';
 
 export interface HeaderProps {
   title: string;
@@ -32,12 +32,14 @@ export function Header({ title, subtitle, large, action, onBack = goBack }: Head
   const t = useStrings(common);
   // A unit's number ends its name, so a long name is set smaller instead of being cut short.
   const fitsLarge = title.length * letterWidth < useTextRoom();
+  const short = useShortScreen();
+  const roomyTop = large ? 'margin' : 'inner';
   return (
     <Row
-      minHeight={64}
+      minHeight={short ? 56 : 64}
       paddingLeft={large ? 'margin' : 'tight'}
       paddingRight="inner"
-      paddingTop={large ? 'margin' : 'inner'}
+      paddingTop={short ? 'tight' : roomyTop}
       paddingBottom="gap"
     >
       {!large && <IconButton bare icon={faChevronLeft} label={t('back')} onPress={onBack} />}

@@ -15,7 +15,7 @@ import { use, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { Banner } from './banner';
 import { Button } from './button';
-import { fieldFailure } from './failure';
+import { formFailure } from './failure';
 import { ResidentIdContext } from './form/drafts';
 import { Column, Row } from './layout';
 
@@ -53,7 +53,7 @@ export function PhotoButtons({ link, most = 1, onPick, form }: PhotoButtonsProps
     if (unreadable === 0) return;
     setProblem(files.length === 1 ? t('photo.unreadable') : t('photo.leftOut', { count: unreadable }));
     // A photo cannot be added later, so a save that was waiting stops for the resident to look.
-    throw fieldFailure('picker', t('photo.check'));
+    throw formFailure(t('photo.check'));
   }
 
   /** The wait starts before the files come, since a phone may still be copying them when its picker has closed. */

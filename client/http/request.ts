@@ -11,7 +11,7 @@ export interface RequestOptions {
   residentId?: string;
   /** Act for this sign-in instead of the present one. */
   token?: string;
-  /** Lets the server recognise a retry. See `useIdempotencyKey`. */
+  /** Lets the server recognise a retry with the same content. */
   idempotencyKey?: string;
   /** From `useSaveForm`: the server makes one record at most for it, even if the content changes between tries. */
   draftId?: string;

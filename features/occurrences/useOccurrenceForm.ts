@@ -2,7 +2,7 @@ import { createOccurrence, refreshLists } from '@concierge/client';
 import { formFile } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { links, maxOccurrencePhotos, occurrenceSchema } from '@concierge/rules';
-import { fieldFailure, useSaveForm } from '@concierge/ui';
+import { formFailure, useSaveForm } from '@concierge/ui';
 import { z } from 'zod';
 import { strings } from './strings';
 
@@ -13,7 +13,7 @@ export function useOccurrenceForm() {
   const t = useStrings(strings);
   const fileOf = async (uri: string, index: number) => {
     const file = await formFile(uri);
-    if (!file) throw fieldFailure('photos', t('photos.gone', { number: index + 1 }));
+    if (!file) throw formFailure(t('photos.gone', { number: index + 1 }));
     return file;
   };
   return useSaveForm({

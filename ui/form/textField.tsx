@@ -41,7 +41,13 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
         style={[
           box,
           text,
-          { paddingVertical: 12, outlineStyle: 'solid', outlineWidth: 0 },
+          // A refused field's border stays red, so a thicker one shows the focus.
+          {
+            paddingVertical: 12,
+            outlineStyle: 'solid',
+            outlineWidth: focused && invalid ? 1 : 0,
+            outlineColor: colors.danger,
+          },
           input.multiline && { minHeight: 132, textAlignVertical: 'top' },
           style,
         ]}

@@ -1,6 +1,15 @@
 import type { AccessPass, Visitor } from '@concierge/client';
 import { shareFile } from '@concierge/device';
-import { Banner, Button, Column, explainFailure, LoadingState, Text, useDates } from '@concierge/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  explainFailure,
+  LoadingState,
+  Text,
+  useDates,
+  useShortScreen,
+} from '@concierge/ui';
 import { faShareFromSquare } from '@fortawesome/free-solid-svg-icons/faShareFromSquare';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
@@ -9,17 +18,17 @@ import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { useVisitorWords } from '../useVisitorWords';
 
-// A pass is 29 modules wide, and readers need 4 blank ones around it. Whole points a module keep it sharp.
-const side = (29 + 2 * 4) * 7;
-const quietZone = (4 * side) / 29;
-
-/** A phone draws the picture at its screen's density by itself. */
-const pictureSize = Platform.select({ web: { width: 3 * side, height: 3 * side } });
+// A pass is 29 modules wide, and readers need 4 blank ones around it.
+const modules = 29 + 2 * 4;
 
 /** The code, black on white in either theme, and the button that shares it. Until it comes, a space of its size. */
 export function PassCode({ visitor, pass }: { visitor: Visitor; pass?: AccessPass }) {
   const { today, dayOf } = useDates();
   const { t, periodOf } = useVisitorWords();
+  // Whole points a module keep it sharp. On the smallest phones one fewer leaves room for the button.
+  const side = modules * (useShortScreen() ? 6 : 7);
+  // A phone draws the picture at its screen's density by itself.
+  const pictureSize = Platform.select({ web: { width: 3 * side, height: 3 * side } });
   const drawing = useRef<Svg>(null);
   const share = useMutation({
     async mutationFn() {
@@ -45,7 +54,7 @@ export function PassCode({ visitor, pass }: { visitor: Visitor; pass?: AccessPas
               <QRCode
                 value={pass.code}
                 size={side}
-                quietZone={quietZone}
+                quietZone={(4 * side) / 29}
                 getRef={(svg) => (drawing.current = svg)}
               />
             </Column>
