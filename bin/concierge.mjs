@@ -14,6 +14,9 @@ const v8Flags = [
   '--liftoff-only',
 ];
 
+// After a large photo, glibc would keep the freed memory for each of its threads, hundreds of megabytes in all.
+const env = { MALLOC_MMAP_THRESHOLD_: '131072', ...process.env };
+
 function installedNode() {
   const require = createRequire(import.meta.url);
   return join(dirname(require.resolve('node/package.json')), require('node/package.json').bin.node);
@@ -32,12 +35,12 @@ if (isRecent && v8Flags.every((flag) => process.execArgv.includes(flag))) {
   }
   await import('../dist/server/main.mjs');
 } else if (isRecent && process.platform !== 'win32') {
-  process.execve(process.execPath, [process.execPath, ...execArgv, script, ...args], process.env);
+  process.execve(process.execPath, [process.execPath, ...execArgv, script, ...args], env);
 } else {
   const child = fork(script, args, {
     execPath: isRecent ? process.execPath : installedNode(),
     execArgv,
-    env: { ...process.env, CONCIERGE_LAUNCHED: '1' },
+    env: { ...env, CONCIERGE_LAUNCHED: '1' },
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
