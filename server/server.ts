@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { messageChannels } from '@concierge/rules';
-import type { Context } from './context.ts';
+import type { Context, Job } from './context.ts';
 import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { deriveAfterUpgrade } from './features/gate/deriveVisits.ts';
@@ -34,7 +34,7 @@ export async function createServer({
   clock = systemClock,
   ...http
 }: ServerOptions) {
-  const { db, backUp, upkeep } = database;
+  const { db, backUp, upkeep, checkpointIfDue } = database;
   const context: Context = {
     db,
     clock,
@@ -47,9 +47,9 @@ export async function createServer({
     reviewer,
     backUp,
   };
-  const jobs = upkeep
-    ? [...featureJobs, { name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep }]
-    : featureJobs;
+  const jobs: Job[] = [...featureJobs];
+  if (upkeep) jobs.push({ name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep });
+  if (checkpointIfDue) jobs.push({ name: 'database-checkpoint', everyMs: 500, run: checkpointIfDue });
   await migrate(db);
   await deriveAfterUpgrade(db);
   await relayEvents(database, context.events);

@@ -9,6 +9,9 @@ export const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url))
 /** A database that does not answer must not keep the process alive. What was acknowledged is already on disk. */
 const stopWithinMs = graceMs + 10_000;
 
+/** Connections that may wait to be accepted. One that finds no room, in a burst, tries again only after a second. */
+const backlog = 4_096;
+
 function stopOnSignal(server: Server): void {
   let stopping: Promise<never> | undefined;
   // A signal can come twice: from a service manager, and again from the launcher that it also reached.
@@ -22,7 +25,7 @@ function stopOnSignal(server: Server): void {
 /** Starts the jobs, listens until a signal asks to stop, and returns the address. */
 export async function listen(server: Server, host: string, port: number): Promise<string> {
   await server.startJobs();
-  const url = await server.app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+  const url = await server.app.listen({ host, port, backlog }).catch(async (error: NodeJS.ErrnoException) => {
     await server.close();
     const setting = error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST';
     throw blame(`${setting}: cannot listen on ${host}:${port}`, error);

@@ -16,6 +16,8 @@ export interface Database {
   listen(channel: string, listener: Listener): Promise<void>;
   /** The housekeeping that PostgreSQL does by itself, and the embedded database only when asked. */
   upkeep?(): Promise<void>;
+  /** Called often on a database in a folder, so that no checkpoint has much to write. */
+  checkpointIfDue?(): Promise<void>;
   /** The database as a `.tar.gz`, if it is in a folder. Undefined while another backup is being read. */
   backUp?(): Readable | undefined;
   close(): Promise<void>;

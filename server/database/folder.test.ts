@@ -21,7 +21,7 @@ test.skipIf(postgresUrl)(
   async () => {
     const folder = scratchFolder();
     const fsync = vi.spyOn(fs, 'fsyncSync');
-    const { ask, upkeep } = await open(folder);
+    const { ask, upkeep, checkpointIfDue } = await open(folder);
     expect(fsync.mock.calls.length).toBeGreaterThan(
       readdirSync(join(folder, 'postgres/base'), { recursive: true }).length,
     );
@@ -44,7 +44,16 @@ test.skipIf(postgresUrl)(
       analyze_count: 1,
     });
     expect(await statsOf('calm')).toMatchObject({ vacuum_count: 0 });
-    expect(await ask(lastCheckpoint)).not.toEqual(before);
+    const afterUpkeep = await ask(lastCheckpoint);
+    expect(afterUpkeep).not.toEqual(before);
+
+    // Between upkeeps, only a large write brings a checkpoint.
+    await ask('insert into calm values (2)');
+    await checkpointIfDue();
+    expect(await ask(lastCheckpoint)).toEqual(afterUpkeep);
+    await ask(`create table bulk as select repeat('x', 1000) from generate_series(1, 10000)`);
+    await checkpointIfDue();
+    expect(await ask(lastCheckpoint)).not.toEqual(afterUpkeep);
   },
 );
 

@@ -1,0 +1,17 @@
+import { execFileSync } from 'node:child_process';
+import { createServer } from 'node:net';
+import { expect, test } from 'vitest';
+import { listenForTest } from '../testing/network.ts';
+import { giveWay } from './turns.ts';
+
+test('a whole burst of connections is accepted between two steps of long work', async () => {
+  let accepted = 0;
+  const port = await listenForTest(createServer((socket) => (accepted++, socket.destroy())));
+  // This process is blocked meanwhile, as it is during a step.
+  execFileSync(process.execPath, [
+    '-e',
+    `for (let n = 0; n < 50; n++) net.connect(${port}, '127.0.0.1', function () { this.destroy() })`,
+  ]);
+  await giveWay();
+  expect(accepted).toBe(50);
+});
