@@ -91,9 +91,9 @@ export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date):
   });
 
   const wanted = sql`jsonb_to_recordset(${jsonb(updates)}) as wanted (id uuid, shared boolean, resident_ids uuid[])`;
-  await sql`delete from sessions using ${wanted} where sessions.id = wanted.id and wanted.resident_ids = '{}'`.execute(
-    tx,
-  );
+  await sql`
+    delete from sessions using ${wanted}
+    where sessions.id = wanted.id and wanted.resident_ids = '{}'`.execute(tx);
   await sql`
     update sessions set (resident_ids, shared) = (wanted.resident_ids, wanted.shared) from ${wanted}
     where sessions.id = wanted.id and sessions.resident_ids <> wanted.resident_ids`.execute(tx);
