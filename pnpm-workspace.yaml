@@ -56,6 +56,7 @@ catalog:
   babel-preset-expo: 58.0.33
   burnt: 0.13.0
   commander: 15.1.0
+  concurrently: 10.1.0
   csv-parse: 7.0.3
   csv-stringify: 6.9.0
   dataloader: 2.2.3
@@ -89,6 +90,7 @@ catalog:
   fastify: 5.12.10
   fastify-type-provider-zod: 7.0.0
   fontkit: 3.1.1
+  http-proxy-3: 2.0.2
   i18next: 27.2.17
   ipaddr.js: 2.5.0
   jest: 30.5.2
