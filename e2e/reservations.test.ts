@@ -1,5 +1,14 @@
 import { links } from '@concierge/rules';
-import { button, expect, expectAccessible, loseNextReply, ok, shown, test } from './harness/index.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  holdNextWrite,
+  loseNextReply,
+  ok,
+  shown,
+  test,
+} from './harness/index.ts';
 
 // Past midnight in the condominium, while the browser's zone is still on the day before.
 const now = '2026-03-10T01:00-03:00';
@@ -161,4 +170,26 @@ test('a changed length is confirmed again, a lost reply books once, and the scre
     await expect(shown(page, 'Reservations are off')).toBeVisible();
   }
   await expect(button(page, 'Try again')).toHaveCount(0);
+});
+
+test('a booking that fails after Back comes back with its date and time', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  await server.addCommonArea(home.condominium);
+  await openApp(home.resident, links.newReservation);
+  await button(page, /Salão de festas/).click();
+  await button(page, 'Saturday, 14 March 2026').click();
+  await button(page, '18:00').click();
+  const save = await holdNextWrite(page, '/reservations');
+  await button(page, 'Confirm reservation').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Choose an area' })).toBeVisible();
+  await save.fail();
+  await button(page, /^Open$/).click();
+  await expect(shown(page, '14 Mar · 18:00–22:00')).toBeVisible();
+  await button(page, 'Confirm reservation').click();
+  await expect(button(page, /18:00–22:00.*Confirmed/)).toBeVisible();
 });
