@@ -102,6 +102,7 @@ catalog:
   luxon: 3.7.2
   nodemailer: 11.4.4
   orval: 8.48.0
+  p-limit: 7.3.3
   p-queue: 10.0.0
   partysocket: 1.3.0
   pdfkit: 0.22.0

@@ -1,14 +1,15 @@
 import { secureStore } from '@concierge/device';
+import pLimit from 'p-limit';
 import { signOut } from '../generated';
 import type { ApiError } from '../http/apiError';
 
 const storageKey = 'concierge.to-revoke';
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** Changes take turns, so that a token added while another is being revoked is not lost. */
 function changeTokens(change: (tokens: string[]) => string[]): Promise<string[]> {
-  const changed = lastChange.then(async () => {
+  return oneAtATime(async () => {
     const before: string[] = JSON.parse((await secureStore.getItem(storageKey)) ?? '[]');
     const tokens = change(before);
     if (tokens.length === before.length) return tokens;
@@ -17,8 +18,6 @@ function changeTokens(change: (tokens: string[]) => string[]): Promise<string[]>
       : secureStore.removeItem(storageKey));
     return tokens;
   });
-  lastChange = changed.catch(() => undefined);
-  return changed;
 }
 
 async function tryToRevoke(token: string): Promise<void> {

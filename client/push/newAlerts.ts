@@ -1,5 +1,6 @@
 import { cacheStore, notifications } from '@concierge/device';
 import { useSession } from '@concierge/state';
+import pLimit from 'p-limit';
 import { isEnabled, type ResidentRecord } from '../account/standing';
 import { getMe, listAlerts } from '../generated';
 import { saveAlertRecords } from './alertRecords';
@@ -41,7 +42,7 @@ async function checkInbox(residentId: string, offer: (alert: PushedAlert) => unk
   await notifications.dismiss([...known].filter((id) => !isUnread(id)));
 }
 
-let lastCheck: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 export interface CheckOptions {
   /** An alert known to have arrived just now. */
@@ -55,7 +56,7 @@ export interface CheckOptions {
  * Checks take turns, so the socket and the background check never offer the same one.
  */
 export function checkForAlerts(offer: Offer, options: CheckOptions = {}): Promise<void> {
-  const check = lastCheck.then(async () => {
+  return oneAtATime(async () => {
     if (!useSession.getState().token) return;
     const { heardId, residents = (await getMe()).residents } = options;
     const inboxes = residents
@@ -65,6 +66,4 @@ export function checkForAlerts(offer: Offer, options: CheckOptions = {}): Promis
     await Promise.allSettled(inboxes);
     await Promise.all(inboxes);
   });
-  lastCheck = check.catch(() => undefined);
-  return check;
 }

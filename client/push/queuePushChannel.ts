@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { AlertListener, PushChannel, PushedAlert } from './pushChannel';
 
 export interface QueuePushChannel extends PushChannel {
@@ -9,7 +10,7 @@ export interface QueuePushChannel extends PushChannel {
 export function queuePushChannel(token: string | null = 'test-queue'): QueuePushChannel {
   const queue: PushedAlert[] = [];
   const listeners = new Set<AlertListener>();
-  let draining = Promise.resolve();
+  const oneAtATime = pLimit(1);
 
   async function deliver() {
     for (let alert = queue[0]; alert && listeners.size > 0; alert = queue[0]) {
@@ -17,7 +18,7 @@ export function queuePushChannel(token: string | null = 'test-queue'): QueuePush
       queue.shift();
     }
   }
-  const drain = () => void (draining = draining.then(deliver).catch(() => undefined));
+  const drain = () => void oneAtATime(deliver).catch(() => undefined);
 
   return {
     register: async () => token,
