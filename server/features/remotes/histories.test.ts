@@ -51,6 +51,21 @@ function applyToModel(remotes, readings, now) {
   return reply;
 }
 
+/** The serials that a message now goes out for. One that waits for the morning is looked at again then. */
+function sendInModel(remotes, now) {
+  const hour = new Date(now - 3 * hourMs).getUTCHours();
+  return remotes.flatMap((remote) => {
+    const alertedAt = remote.alerts.at(-1);
+    const dueAt = remote.dueAt.get(alertedAt) ?? alertedAt + 30 * minuteMs;
+    if (!(dueAt <= now)) return [];
+    const { low } = remote.history.at(-1);
+    const waits = low && (hour >= 21 || hour < 8);
+    const morning = now - (now % hourMs) + ((32 - hour) % 24) * hourMs;
+    remote.dueAt.set(alertedAt, waits ? morning : Infinity);
+    return low && !waits ? remote.serial : [];
+  });
+}
+
 function conditionOf(state, now) {
   if (!state) return 'unheard';
   if (state.low) return 'low';
@@ -73,6 +88,7 @@ const request = fc.record({
   clockJump: fc.constantFrom(
     0,
     hourMs,
+    10 * hourMs,
     dayMs,
     3 * dayMs,
     5 * dayMs,
@@ -105,9 +121,10 @@ const request = fc.record({
 });
 
 test('random histories, late, early, replayed, batched and with clock jumps, agree with a naive model', async () => {
+  let messagesSeen = 0;
   const agrees = async (requests) => {
     server.clock.set('2026-03-10T15:00:00Z');
-    const { condominium, unit, api } = await server.addHome();
+    const { condominium, unit, resident, api } = await server.addHome();
     const remotes = [];
     for (const serial of ['A', 'B'])
       remotes.push({
@@ -115,6 +132,7 @@ test('random histories, late, early, replayed, batched and with clock jumps, agr
         history: [],
         stamps: new Set(),
         alerts: [],
+        dueAt: new Map(),
       });
 
     const sent = [];
@@ -122,6 +140,14 @@ test('random histories, late, early, replayed, batched and with clock jumps, agr
       // The extra second keeps any two requests from arriving in one millisecond.
       server.clock.advance(clockJump + 1000);
       const now = server.clock.now().getTime();
+      server.sent.length = 0;
+      await server.runJob('battery-messages');
+      const messages = server.sent.filter(({ to }) => to === resident.email);
+      expect(messages.map(({ text }) => /controle (\w) /.exec(text)[1]).sort()).toEqual(
+        sendInModel(remotes, now),
+      );
+      messagesSeen += messages.length;
+
       const batch =
         (replayOf !== null && sent[replayOf % sent.length]) ||
         readings.map((row) => ({ ...row, stamp: row.age === null ? null : now - row.age }));
@@ -156,4 +182,5 @@ test('random histories, late, early, replayed, batched and with clock jumps, agr
     seed: 168,
     numRuns: 50,
   });
+  expect(messagesSeen).toBeGreaterThan(20);
 });
