@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { type DateRange, resolveRange, withinRange } from '../../http/dateRange.ts';
 import { hasWords } from '../../http/nameSearch.ts';
-import { newestFirst } from '../../http/paging.ts';
+import { newestFirst, pageQuery } from '../../http/paging.ts';
 import { condominiumInBody, inScope, unitInBody } from '../buildings/lookups.ts';
 import { visibleRange } from '../households/access.ts';
 import { personIdOf } from '../visitors/people.ts';
@@ -36,8 +36,13 @@ export async function pageForProvider({ db, clock }: Context, query: z.output<ty
   const { time_zone } = await (query.unit_id
     ? unitInBody(db, query.unit_id)
     : condominiumInBody(db, query.condominium_id ?? ''));
-  const passages = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
+  const ofUnit = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
     .select('voided_at')
-    .where(inScope('unit_id', query));
-  return newestFirst(passages, ['at', 'id'], query);
+    .where('unit_id', '=', sql.ref<string>('units.id'));
+  // The index is by unit, so a condominium's page is picked from one page of each unit and not from all its history.
+  const candidates = sql<InferResult<typeof ofUnit>[number]>`(
+    select passage.* from units, lateral ${pageQuery(ofUnit, ['at', 'id'], query)} as passage
+    where ${inScope('units.id', query)}
+  )`;
+  return newestFirst(db.selectFrom(candidates.as('passages')).selectAll(), ['at', 'id'], query);
 }
