@@ -6,14 +6,21 @@ import { byNameAlone } from '../gate/listPassages.ts';
 import { firstDay } from '../households/access.ts';
 import type { Filter } from './filter.ts';
 import type { Summary } from './shapes.ts';
-import { countedVisits, localDay, loneExitsInRange, selectVisitTotals, visitsInsideNow } from './visits.ts';
+import {
+  countedVisits,
+  localDay,
+  loneExitsInRange,
+  selectVisitTotals,
+  visitsInsideNow,
+  type visitTotals,
+} from './visits.ts';
 
-type Counted = Omit<
-  Summary,
-  'from' | 'to' | 'history_from' | 'cut_by_history' | 'inside_now' | 'total_minutes'
-> & {
-  minutes: number;
-};
+/** The figures that cannot be added up from a report's rows. */
+export type Extras = Pick<Summary, 'median_minutes' | 'lone_exits' | 'name_only' | 'inside'>;
+
+type Totals = Extras &
+  Pick<Summary, 'visitors' | 'days' | 'stay_days' | 'lone_exit_days'> &
+  Record<keyof typeof visitTotals, number>;
 
 /** A report on one person has none of these. */
 function peopleLetInByName(db: Db, filter: Filter) {
@@ -28,36 +35,51 @@ function peopleLetInByName(db: Db, filter: Filter) {
   return filter.search ? entries.where(hasWords(sql.ref('person_key'), filter.search)) : entries;
 }
 
+/** The columns of `Extras`, in a query on `countedVisits`. */
+const selectExtras = (db: Db, filter: Filter) => sql`
+  floor(percentile_cont(0.5) within group (order by minutes))::int as median_minutes,
+  (select count(*) from ${loneExitsInRange(db, filter)} as exits) as lone_exits,
+  ${peopleLetInByName(db, filter)} as name_only,
+  (select coalesce(json_agg(inside order by arrived_at desc, person_id), '[]')
+   from ${visitsInsideNow(db, filter)} as inside) as inside`;
+
+async function readFigures<Figures extends Extras>(db: Db, query: RawBuilder<Figures>) {
+  const [figures] = (await query.execute(db)).rows as [Figures];
+  // JSON from the database spells an instant its own way.
+  const inside = figures.inside.map((visit) => ({
+    ...visit,
+    arrived_at: new Date(visit.arrived_at).toISOString(),
+  }));
+  return { ...figures, inside };
+}
+
+/** For an export, which adds up the rest itself. It takes a fraction of the time of `summarize`. */
+export const readExtras = (db: Db, filter: Filter): Promise<Extras> =>
+  readFigures(
+    db,
+    sql<Extras>`select ${selectExtras(db, filter)} from ${countedVisits(db, filter)} as counted`,
+  );
+
 const distinctDays = (days: RawBuilder<unknown>) =>
   sql`(select coalesce(json_agg(distinct day order by day), '[]') from (${days}) as found (day))`;
 
 export async function summarize(db: Db, filter: Filter): Promise<Summary> {
   const { from, to, resident, cutByHistory } = filter;
   const lastDay = sql`least(${localDay(sql`last_moment`, filter)}, ${to}::date)`;
-  const totals = sql<Counted>`(
+  const stayDays = sql`select day + generate_series(0, greatest(0, ${lastDay} - day)) from by_day`;
+  const loneExitDays = sql`select ${localDay(sql`at`, filter)} from ${loneExitsInRange(db, filter)} as exits`;
+  const totals = sql<Totals>`
     with counted as ${countedVisits(db, filter)},
-      lone as ${loneExitsInRange(db, filter)},
       by_day as (select day, count(*) as visits, max(last_moment) as last_moment from counted group by day)
-    select ${selectVisitTotals}, count(distinct person_id) as visitors,
-      floor(percentile_cont(0.5) within group (order by minutes))::int as median_minutes,
-      (select count(*) from lone) as lone_exits,
-      ${peopleLetInByName(db, filter)} as name_only,
+    select ${selectVisitTotals}, ${selectExtras(db, filter)}, count(distinct person_id) as visitors,
       (select coalesce(json_agg(json_build_object('date', day, 'visits', visits) order by day), '[]') from by_day) as days,
-      ${distinctDays(sql`select day + generate_series(0, greatest(0, ${lastDay} - day)) from by_day`)} as stay_days,
-      ${distinctDays(sql`select ${localDay(sql`at`, filter)} from lone`)} as lone_exit_days,
-      (select coalesce(json_agg(inside order by arrived_at desc, person_id), '[]')
-       from ${visitsInsideNow(db, filter)} as inside) as inside
-    from counted
-  )`;
-  const { minutes, inside, ...counts } = await db
-    .selectFrom(totals.as('totals'))
-    .selectAll()
-    .executeTakeFirstOrThrow();
+      ${distinctDays(stayDays)} as stay_days, ${distinctDays(loneExitDays)} as lone_exit_days
+    from counted`;
+  const { minutes, ...figures } = await readFigures(db, totals);
   return {
-    ...counts,
+    ...figures,
     total_minutes: minutes,
-    inside_now: inside.length,
-    inside: inside.map((visit) => ({ ...visit, arrived_at: new Date(visit.arrived_at).toISOString() })),
+    inside_now: figures.inside.length,
     from,
     to,
     history_from: firstDay(resident),

@@ -8,7 +8,7 @@ import { condominiumInPath } from '../../buildings/lookups.ts';
 import type { Filter } from '../filter.ts';
 import { selectPeople } from '../people.ts';
 import type { exportQuery } from '../shapes.ts';
-import { summarize } from '../summary.ts';
+import { readExtras } from '../summary.ts';
 import { selectExportedVisits } from '../visits.ts';
 import { writeCsv } from './csv.ts';
 import { describeReport, namedDays } from './heading.ts';
@@ -45,10 +45,10 @@ export async function exportReport(
   async function toFile<Row>(table: Table<Row>) {
     const name = `${[say(view).toLowerCase(), ...namedDays(filter)].join('_')}.${format}`;
     await giveWay();
-    const summary = { ...(await summarize(db, filter)), ...table.totals };
+    const figures = { ...(await readExtras(db, filter)), ...table.totals };
     await giveWay();
     const condominium = await condominiumInPath(db, filter.resident.condominium_id);
-    const heading = describeReport(say(`${view}Title`), condominium.name, filter, summary, language);
+    const heading = describeReport(say(`${view}Title`), condominium.name, filter, figures, language);
     if (format === 'csv') {
       const content = await collect(writeCsv(table, heading, language), signal);
       return { name, type: 'text/csv; charset=utf-8', content };

@@ -9,8 +9,10 @@ import {
   nameOnlyNote,
   totalNotes,
 } from '@concierge/rules';
+import { firstDay } from '../../households/access.ts';
 import type { Filter } from '../filter.ts';
-import type { Summary } from '../shapes.ts';
+import type { Extras } from '../summary.ts';
+import type { Totals } from './table.ts';
 import { speaker } from './wording.ts';
 
 /** The first and last day that a file is named for. A range wholly before the move-in keeps the days that were asked. */
@@ -32,7 +34,7 @@ export function describeReport(
   title: string,
   condominium: string,
   filter: Filter,
-  summary: Summary,
+  summary: Totals & Extras,
   language: Language,
 ) {
   const { resident, now, person, search } = filter;
@@ -49,13 +51,13 @@ export function describeReport(
     figures: [
       { label: say('visits'), value: String(summary.visits) },
       { label: say('visitors'), value: String(summary.visitors) },
-      { label: say('totalTime'), value: lengthOf(hasTimedVisits(summary) ? summary.total_minutes : null) },
+      { label: say('totalTime'), value: lengthOf(hasTimedVisits(summary) ? summary.minutes : null) },
       { label: say('typicalStay'), value: lengthOf(summary.median_minutes) },
-      { label: say('insideNow'), value: String(summary.inside_now) },
+      { label: say('insideNow'), value: String(summary.inside.length) },
     ],
     notes: [
       narrowedTo.length > 0 && say('only', narrowedTo.join(', ')),
-      summary.cut_by_history && say('cut', formatDay(summary.history_from, language)),
+      filter.cutByHistory && say('cut', formatDay(firstDay(resident), language)),
       ...totalNotes(summary, language),
       summary.began_earlier > 0 && beganEarlierNote(summary.began_earlier, language),
       summary.name_only > 0 && nameOnlyNote(summary.name_only, language),

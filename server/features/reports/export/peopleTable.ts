@@ -11,19 +11,15 @@ import {
 } from '@concierge/rules';
 import type { Filter } from '../filter.ts';
 import type { PersonRow } from '../shapes.ts';
-import { type Cell, sheetTime, sum, type Table } from './table.ts';
+import { visitTotals } from '../visits.ts';
+import { type Cell, sheetTime, sum, type Table, type Totals } from './table.ts';
 import { speaker } from './wording.ts';
 
-const addedUp = [
-  'visits',
-  'long_stay_minutes',
-  'long_stays',
-  'still_inside',
-  'no_exit',
-  'lone_exits',
-  'cut_visits',
-  'began_earlier',
-] as const;
+function totalsOf(rows: PersonRow[]) {
+  const figures = Object.keys(visitTotals) as (keyof typeof visitTotals)[];
+  const added = figures.map((figure) => [figure, sum(rows, (person) => person[figure])]);
+  return { ...Object.fromEntries(added), visitors: sum(rows, ({ visits }) => visits > 0) } as Totals;
+}
 
 export function peopleTable(rows: PersonRow[], { resident }: Filter, language: Language): Table<PersonRow> {
   const say = speaker(language);
@@ -55,11 +51,7 @@ export function peopleTable(rows: PersonRow[], { resident }: Filter, language: L
   return {
     rows,
     note,
-    totals: {
-      ...Object.fromEntries(addedUp.map((figure) => [figure, sum(rows, (person) => person[figure])])),
-      visitors: sum(rows, ({ visits }) => visits > 0),
-      total_minutes: sum(rows, ({ minutes }) => minutes),
-    },
+    totals: totalsOf(rows),
     pdf: [
       { title: say('visitor'), share: 0.28, cell: ({ name }) => ({ text: name }) },
       {

@@ -1,5 +1,5 @@
 import { wallClock } from '@concierge/rules';
-import type { Summary } from '../shapes.ts';
+import type { visitTotals } from '../visits.ts';
 
 /** A cell of the PDF: its text, perhaps with a small second line. */
 export interface Cell {
@@ -21,11 +21,13 @@ export interface CsvColumn<Row> {
   value(row: Row): string | number | null;
 }
 
+export type Totals = Record<keyof typeof visitTotals | 'visitors', number>;
+
 /** One view of the report, ready for either format. */
 export interface Table<Row> {
   rows: Row[];
   /** Added up from the rows, so that the two agree even when an event arrives while the file is being made. */
-  totals: Partial<Summary>;
+  totals: Totals;
   pdf: PdfColumn<Row>[];
   /** A small line under a row of the PDF, across the page. */
   note(row: Row): string;

@@ -44,7 +44,7 @@ export function visitsTable(
     totals: {
       visits: rows.length,
       visitors: new Set(rows.map(({ person_id }) => person_id)).size,
-      total_minutes: sum(rows, countedMinutes),
+      minutes: sum(rows, countedMinutes),
       long_stay_minutes: sum(rows, longStayMinutes),
       long_stays: sum(rows, ({ over_24_hours }) => over_24_hours),
       still_inside: sum(rows, ({ state }) => state === 'inside'),
