@@ -2,6 +2,7 @@ import { savedInstead, useListAccessLogsInfinite, useResident } from '@concierge
 import { common, useStrings } from '@concierge/i18n';
 import {
   Chip,
+  ChipRow,
   Column,
   DateFilter,
   List,
@@ -44,9 +45,11 @@ export function EntriesScreen() {
         <DirectionFilter value={wanted.direction} onChange={filters.setDirection} />
       </Row>
       {!!linked && (
-        <Row paddingHorizontal="margin">
-          <Chip selected icon={faXmark} label={linked} onPress={filters.clearLinked} />
-        </Row>
+        <Column paddingHorizontal="margin">
+          <ChipRow>
+            <Chip selected icon={faXmark} label={linked} onPress={filters.clearLinked} />
+          </ChipRow>
+        </Column>
       )}
       <List
         query={query}

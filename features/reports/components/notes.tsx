@@ -5,8 +5,14 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 
+interface TotalNotesProps {
+  counts: VisitCounts & { began_earlier: number };
+  /** Runs the sentences together, to leave room for the list. */
+  compact?: boolean;
+}
+
 /** What the figures above leave out or count in part, in the words that the PDF and the CSV use. */
-export function TotalNotes({ counts }: { counts: VisitCounts & { began_earlier: number } }) {
+export function TotalNotes({ counts, compact }: TotalNotesProps) {
   const language = useLanguage();
   const notes = totalNotes(counts, language);
   if (counts.began_earlier > 0) notes.push(beganEarlierNote(counts.began_earlier, language));
@@ -16,7 +22,13 @@ export function TotalNotes({ counts }: { counts: VisitCounts & { began_earlier: 
       <Column paddingTop={2}>
         <Icon icon={faCircleInfo} size={12} color="muted" />
       </Column>
-      <Text kind="caption">{notes.join(' ')}</Text>
+      <Column flex={1} gap="tight">
+        {(compact ? [notes.join(' ')] : notes).map((note) => (
+          <Text key={note} kind="caption">
+            {note}
+          </Text>
+        ))}
+      </Column>
     </Row>
   );
 }

@@ -21,7 +21,7 @@ export function PeriodSummary({ summary, period, onNarrow, onNameOnly }: PeriodS
     <Card gap="tight" paddingVertical="inner">
       {visits + lone_exits > 0 && <ReportTotals summary={summary} />}
       {visits > 0 && onNarrow && <VisitsChart period={period} days={days} onNarrow={onNarrow} />}
-      <TotalNotes counts={summary} />
+      <TotalNotes compact counts={summary} />
       {name_only > 0 && <NameOnlyLink count={name_only} onPress={onNameOnly} />}
     </Card>
   );

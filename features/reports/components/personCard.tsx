@@ -20,7 +20,7 @@ export function PersonCard({ person, onPress }: { person: VisitorTotals; onPress
         </Text>
         {!!lastSeen && ` · ${lastSeen}`}
       </Text>
-      <TotalNotes counts={person} />
+      <TotalNotes compact counts={person} />
     </AgendaCard>
   );
 }

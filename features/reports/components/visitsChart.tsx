@@ -38,7 +38,7 @@ export const VisitsChart = memo(function VisitsChart({ period, days, onNarrow }:
     return t('chart.monthTick', { month: month.slice(0, 3), year: from.slice(2, 4) });
   };
   return (
-    <Column>
+    <Column paddingTop="gap">
       {size !== 'day' && (
         <Text kind="caption" textAlign="right" aria-hidden>
           {t(`chart.${size}`)}
