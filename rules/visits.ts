@@ -39,7 +39,7 @@ export const methodNames: Record<AccessMethod, Wording> = {
 
 export const visitStateNames: Record<VisitState, Wording> = {
   left: { pt: 'Saiu', en: 'Left' },
-  inside: { pt: 'No condomínio', en: 'Inside now' },
+  inside: { pt: 'No local agora', en: 'Inside now' },
   no_exit: { pt: 'Sem saída registrada', en: 'No exit recorded' },
 };
 

@@ -15,7 +15,7 @@ export interface Bar {
   onPress: () => void;
 }
 
-const top = 16;
+const top = 22;
 const floor = 76;
 const height = floor + 20;
 const mostBarsWithValues = 14;

@@ -7,7 +7,7 @@ export const strings = defineStrings('profile', {
     phone: 'Phone',
     email: 'E-mail',
     contactHint: 'You sign in with these, so a new phone or e-mail is confirmed with a code.',
-    document: { label: 'Document', note: 'Only management can change it' },
+    document: { label: 'Document', note: 'Set by management' },
     saved: 'Profile saved',
     photo: { yours: 'Your photo', none: 'No photo yet', saved: 'Photo saved' },
     code: {

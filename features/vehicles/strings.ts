@@ -38,7 +38,7 @@ export const strings = defineStrings('vehicles', {
     plateHint: 'Antiga ou Mercosul: ABC1234 ou ABC1D23.',
     type: { car: 'Carro', motorcycle: 'Moto' },
     status: { active: 'Ativo', removal_requested: 'Remoção pendente', removed: 'Removido' },
-    rotation: { label: 'Rodízio', note: 'Você recebe um alerta às {{time}} da véspera.' },
+    rotation: { label: 'Rodízio', note: 'Você recebe um aviso às {{time}} da véspera.' },
     removal: {
       label: 'Excluir veículo',
       title: 'Excluir {{plate}}?',

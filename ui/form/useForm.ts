@@ -9,6 +9,7 @@ import {
   type Resolver,
   useForm as useHookForm,
   type UseFormReturn,
+  useFormState,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { asFailure, explainFailure } from '../failure';
@@ -37,10 +38,10 @@ function resolverOf<Input extends FieldValues, Output>(
 
 /** Gives each field that the resident has left alone the value that the record has now. A save is let finish first. */
 function useFollowRecord<Input extends FieldValues, Output>(
-  { getValues, setValue, resetDefaultValues, formState }: UseFormReturn<Input, unknown, Output>,
+  { getValues, setValue, resetDefaultValues, control }: UseFormReturn<Input, unknown, Output>,
   record: DefaultValues<Input>,
 ) {
-  const { defaultValues, isSubmitting } = formState;
+  const { defaultValues, isSubmitting } = useFormState({ control });
   const followed = useRef(record);
   useEffect(() => {
     if (isSubmitting || Object.keys(editsIn(record, followed.current)).length === 0) return;
@@ -73,7 +74,7 @@ export function useForm<Input extends FieldValues, Output extends object>(
   const form = useHookForm<Input, unknown, Output>({ defaultValues, resolver: resolverOf(schema) });
   const [failure, setFailure] = useState<string>();
   const running = useRef(false);
-  const { isDirty, isSubmitting, defaultValues: base } = form.formState;
+  const { isDirty, isSubmitting, defaultValues: base } = useFormState({ control: form.control });
   useLeaveGuard(guard && isDirty && !isSubmitting);
   useFollowRecord(form, defaultValues);
 
@@ -107,5 +108,5 @@ export function useForm<Input extends FieldValues, Output extends object>(
       form.resetDefaultValues(typed);
     });
 
-  return { ...form, edits, run, submit, busy: isSubmitting, failure };
+  return { ...form, edits, run, submit, isDirty, busy: isSubmitting, failure };
 }

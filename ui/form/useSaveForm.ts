@@ -61,7 +61,7 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
       form.setValue(name as Path<Input>, value, { shouldDirty: true });
     if (earlierSave) void form.run(() => showOutcome(earlierSave as Promise<Result>, form.getValues));
   });
-  useLeaveGuard(guard && !form.busy && (form.formState.isDirty || draft.state !== 'none'), draft.discard);
+  useLeaveGuard(guard && !form.busy && (form.isDirty || draft.state !== 'none'), draft.discard);
 
   const inSight = useIsFocused();
   useEffect(() => {
