@@ -11,8 +11,9 @@ alter table sessions
 
 -- A sign-in belongs to those whom it reaches today, or else to those who had its e-mail or phone and left.
 update sessions set (resident_ids, shared) = (
-  select coalesce(array_agg(id), '{}'), count(distinct document) > 1 from (
-    select id, document, rank() over (order by history_from is null) as place
+  select coalesce(array_agg(id), '{}'), count(distinct (document, first_name)) > 1 from (
+    select id, document, lower(split_part(provided ->> 'name', ' ', 1)) as first_name,
+      rank() over (order by history_from is null) as place
     from residents where email = sessions.identifier or phone = sessions.identifier
   ) as holders where place = 1
 );

@@ -51,6 +51,19 @@ test('a placeholder document does not make two people one', async () => {
   expect(await reached(ana.token)).toEqual(only(ana, beach));
 });
 
+test('people whom the office gave one document are still not one person', async () => {
+  const ana = await addPerson();
+  const bruno = await addPerson({ document: ana.document, name: 'Bruno Lima' });
+  expect((await confirm(ana.api, bruno.phone)).status).toBe(422);
+
+  await addPerson({ document: ana.document, name: 'Caio Prado', phone: ana.phone });
+  const beach = await addPerson({ document: ana.document, name: 'Dra. ANA P. RIBEIRO', phone: ana.phone });
+  expect(await reached(ana.token)).toEqual(only(ana, beach));
+
+  await ok(server.provider.post(`/residents/${ana.id}/sign-out`));
+  expect([await reached(ana.token), await reached(bruno.token)]).toEqual([401, only(bruno)]);
+});
+
 test('a corrected document or name keeps the sign-in, and a record given to someone else ends it', async () => {
   const ana = await addPerson();
   await ana.update({ document: 'RG1' + ana.document });

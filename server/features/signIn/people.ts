@@ -1,4 +1,4 @@
-import { identityOf, isPlaceholderDocument, type Named } from '@concierge/rules';
+import { identityOf, type Named } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { hasAccess } from '../households/access.ts';
@@ -21,9 +21,11 @@ export const personRecords = (db: Db) =>
 
 export type PersonRecord = Awaited<ReturnType<ReturnType<typeof personRecords>['execute']>>[number];
 
-/** A family may share an e-mail or a phone, but not a document, unless it is a placeholder such as `00000`. */
-export const personKey = (record: Named) =>
-  isPlaceholderDocument(record.document) ? `${record.document} ${identityOf(record)}` : record.document;
+/**
+ * Records are one person when they have the same document and first name, as visitors are. The document alone is not
+ * enough, since an office may type one person's document for a whole family.
+ */
+export const personKey = (record: Named) => `${record.document} ${identityOf(record)}`;
 
 export const samePerson = (one: Named, other: Named) => personKey(one) === personKey(other);
 

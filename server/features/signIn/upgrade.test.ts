@@ -9,10 +9,10 @@ import { openReleasedDatabase } from '../../testing/releases.ts';
 const { ana, bruno, carlos, carlosUpstairs, paula } = sample;
 const earlyBird = 'cedo@example.com';
 
-// Bruno shares Ana's phone. Paula has left, and so has someone who once had Carlos's e-mail. Each token is its identifier.
+// Bruno has Ana's phone and document. Paula has left, and so has someone who once had Carlos's e-mail. Each token is its identifier.
 const database = await openReleasedDatabase('1.0.0', ({ residents, sessions }) => {
   const stored = ({ id }) => residents.find((resident) => resident.id === id);
-  stored(bruno).phone = ana.phone;
+  Object.assign(stored(bruno), { phone: ana.phone, document: stored(ana).document });
   stored(paula).moved_out = true;
   residents.push({ ...stored(paula), id: randomUUID(), email: carlos.email });
   for (const identifier of [ana.email, ana.phone, carlos.email, paula.email, earlyBird])
