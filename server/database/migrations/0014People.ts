@@ -29,6 +29,7 @@ create table earlier_registrations (
   replaced_at timestamptz(3) not null,
   primary key (visitor_id, serial)
 );
+create index on earlier_registrations (visitor_id);
 create index on earlier_registrations (person_id);
 create index on earlier_registrations (unit_id, counts_until);
 

@@ -77,7 +77,7 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
   });
 
   function asVisitor({ visitor_id, document, person_name, at }: GateEvent, unitId: string | null) {
-    if (visitor_id) return registrations.byId(visitor_id);
+    if (visitor_id) return registrations.byId(visitor_id, at);
     return document ? registrations.byDocument(cleanDocument(document), at, unitId, person_name) : undefined;
   }
 

@@ -23,14 +23,28 @@ interface Holder extends Registration {
   replaced: boolean;
 }
 
-const withIds = (db: Db, condominiumId: string, ids: string[]) =>
-  db
-    .selectFrom('visitors')
-    .innerJoin('units', 'units.id', 'visitors.unit_id')
-    .select(['visitors.id as visitor_id', 'unit_id', 'person_id', 'name'])
-    .where('visitors.id', '=', sql<string>`any(${ids}::uuid[])`)
-    .where('units.condominium_id', '=', condominiumId)
-    .execute();
+/** Who a visitor's record was for until `replaced_at`, which is null for the record as it stands. */
+interface Version extends Registration {
+  created_at: string;
+  replaced_at: string | null;
+}
+
+/** The oldest first. */
+async function versionsOf(db: Db, condominiumId: string, ids: string[]) {
+  const { rows } = await sql<Version>`
+    select visitors.id as visitor_id, unit_id, version.person_id, version.name, visitors.created_at, replaced_at
+    from visitors
+    join units on units.id = visitors.unit_id and units.condominium_id = ${condominiumId}
+    cross join lateral (
+      select visitors.person_id, visitors.name, null::timestamptz as replaced_at, null::bigint as serial
+      union all
+      select person_id, name, replaced_at, serial from earlier_registrations where visitor_id = visitors.id
+    ) as version
+    where visitors.id = any(${ids}::uuid[])
+    order by version.serial nulls last
+  `.execute(db);
+  return rows;
+}
 
 /** The latest first. A registration that was loaded after it had expired counts as made back then. */
 async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
@@ -82,17 +96,23 @@ export async function findRegistrations(
   condominiumId: string,
   wanted: { ids: Iterable<string>; documents: Iterable<string> },
 ) {
-  const ofId = new Map<string, Registration>();
+  const versions: Version[][] = [];
   for await (const ids of inSlices([...new Set(wanted.ids)]))
-    for (const row of await withIds(db, condominiumId, ids)) ofId.set(row.visitor_id, row);
+    versions.push(await versionsOf(db, condominiumId, ids));
+  const ofId = Map.groupBy(versions.flat(), ({ visitor_id }) => visitor_id);
   const holders: Holder[][] = [];
   for await (const documents of inSlices([...new Set(wanted.documents)]))
     holders.push(await holdersOf(db, condominiumId, documents));
   const ofDocument = Map.groupBy(holders.flat(), ({ document }) => document);
 
   return {
-    byId: (visitorId: string): Found =>
-      ofId.get(visitorId) ?? { problem: 'visitor_id: No such visitor in this condominium.' },
+    /** The record as it stood at that time, so a late event is not filed under someone it was edited into since. */
+    byId: (visitorId: string, at: string): Found =>
+      ofId
+        .get(visitorId)
+        ?.find(({ created_at, replaced_at }) => !replaced_at || (created_at <= at && at < replaced_at)) ?? {
+        problem: 'visitor_id: No such visitor in this condominium.',
+      },
 
     /** The newest registration that was valid at that time (ISO 8601 in UTC), or else the latest. */
     byDocument(document: string, at: string, unitId?: string | null, name?: string | null): Found {

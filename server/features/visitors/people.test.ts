@@ -43,6 +43,22 @@ test.each([
     expect(await names(`/visit-records?visitor_id=${visitor_id}`)).toEqual([name]);
 });
 
+test('an event that arrives after her record was edited into Pedro is still hers', async () => {
+  const home = await setUp();
+  const visitor = await home.invite();
+  server.clock.set('2026-03-20T17:00-03:00');
+  await home.stay(visitor, '2026-03-20T13:00');
+  await home.edit(visitor, { name: 'Pedro' });
+  server.clock.set('2026-03-20T19:00-03:00');
+  await home.report([home.event(visitor, 'out', '2026-03-20T16:00')]);
+  await home.stay(visitor, '2026-03-20T17:30', '2026-03-20T18:00');
+
+  expect(await allItems(home.api, '/visit-records')).toMatchObject([
+    { visitor_name: 'Pedro', minutes: 30 },
+    { visitor_name: 'Maria Souza', minutes: 180 },
+  ]);
+});
+
 test('one person under two spellings is one row, with the latest name', async () => {
   const { invite, listed } = await setUp();
   await invite({ name: 'Dona MARIA', ...march('01', '02') });
