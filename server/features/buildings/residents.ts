@@ -1,6 +1,7 @@
 import { residentChangesSchema, residentSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { AddRoutes } from '../../context.ts';
+import { searchKeyOf } from '../../database/searchKey.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
@@ -27,8 +28,7 @@ async function saveResident(tx: Db, given: GivenResident, timeZone: string, now:
 }
 
 const searched = {
-  // As `searchKey` does. Residents are few enough to need no stored key.
-  nameKey: sql`lower(regexp_replace(normalize(translate(name, ${"'‘’´`"}, ''), nfkd), '[\u0300-\u036f]', '', 'g'))`,
+  nameKey: searchKeyOf(sql.ref('name')),
   document: sql.ref('document'),
   phone: sql.ref('phone'),
   email: sql.ref('email'),

@@ -3,6 +3,7 @@ import { type Day, dayOf } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
+import { searchKeyOf } from '../../database/searchKey.ts';
 import { type DateRange, type dateRangeQuery, resolveRange } from '../../http/dateRange.ts';
 
 /** Keeps the `residents` who have not left. Someone whose move-in is still to come can already sign in. */
@@ -78,7 +79,9 @@ export const alertsSeenBy = (resident: CurrentResident) =>
   sql<boolean>`alerts.resident_id = ${resident.id} and alerts.unit_id = ${resident.unit_id}
     and alerts.created_at >= ${historyStart(resident)} and not alerts.withdrawn`;
 
-const firstName = (table: string) => sql`lower(split_part(${sql.table(table)}.name, ' ', 1))`;
+/** Taken from the provider's name for the resident, since residents can edit their own. */
+const firstName = (table: string) =>
+  sql`split_part(${searchKeyOf(sql`${sql.table(table)}.provided ->> 'name'`)}, ' ', 1)`;
 
 /**
  * The ids of this record and of the same person's past ones in the condominium, as a move through a roster leaves them.

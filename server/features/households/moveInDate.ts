@@ -18,7 +18,7 @@ export interface MoveInDate {
 interface Past {
   /** The first days of this person's earlier stays. */
   earlierMoveIns: Day[];
-  /** The last day on which anyone left the unit. */
+  /** The last day on which someone of an earlier household left the unit. */
   lastDeparture: Day | undefined;
 }
 

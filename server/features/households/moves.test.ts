@@ -23,7 +23,7 @@ describe.each([
   [
     'through a roster, as a new record',
     async ({ condominium, resident }) => {
-      await load(condominium, `101;${resident.name};${resident.document};${resident.email}`);
+      await load(condominium, `101;ÁNA RIBEIRO;${resident.document};${resident.email}`);
       await patch(resident, { moved_out: true });
     },
   ],
@@ -32,6 +32,7 @@ describe.each([
     const home = await homeWithGate(server);
     const next = await server.addUnit(home.condominium, { label: '101' });
     const record = await prepare(home);
+    await ok(home.api.patch('/me', { name: 'Aninha' }));
     server.clock.set('2026-03-25T12:00Z');
     await move(home, next);
     return { ...home, next, record, api: server.callerFor(home.resident.token) };
@@ -103,6 +104,14 @@ describe("a roster's default date", () => {
     expect(await dateAfterImport(home, undefined)).toBe('2026-03-20');
     expect(await dateAfterImport(home, '2020-01-01')).toBe('2020-01-01');
     expect(await dateAfterImport(home, '2019-01-01')).toBe('2020-01-01');
+  });
+
+  test('goes to the partner who stays, when the two were loaded together', async () => {
+    const home = await homeWithGate(server, { resident: { moved_in_on: undefined } });
+    await dateAfterImport(home, undefined);
+    server.clock.set('2026-03-25T12:00Z');
+    await patch(home.resident, { moved_out: true });
+    expect(await dateAfterImport(home, '2020-01-01')).toBe('2020-01-01');
   });
 
   test("does not reach back into the time of the unit's last household", async () => {

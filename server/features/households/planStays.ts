@@ -1,7 +1,7 @@
 // Turns what the provider says of a resident (this unit, this date, moved out or not) into stays. Nothing is stored here.
 import { type Day, dayOf } from '@concierge/rules';
 import { type AskedDate, chooseMoveInDate, type MoveInDate } from './moveInDate.ts';
-import { findHandover, historyStarts, isOpen, type Stay, type UnitStay } from './timeline.ts';
+import { arrivalOf, findHandover, historyStarts, isOpen, type Stay, type UnitStay } from './timeline.ts';
 
 export interface AskedStay extends AskedDate {
   /** The resident's. */
@@ -60,8 +60,13 @@ function earlierMoveIns(stay: Stay, own: Stay[], underDocument: { id: number; mo
   return [...own.filter((other) => other !== stay), ...underOtherIds].map(({ moved_in_on }) => moved_in_on);
 }
 
+/** The last day on which someone left who may be of an earlier household. A partner who came with this stay is not. */
 function lastDeparture(stay: Stay, unitStays: Stay[] = []) {
-  const departures = unitStays.flatMap((other) => (other !== stay && other.left_at) || []);
+  const cameEarlier = (other: Stay) =>
+    stay.id === undefined || other.handover || arrivalOf(other) < arrivalOf(stay);
+  const departures = unitStays.flatMap((other) =>
+    other !== stay && other.left_at && cameEarlier(other) ? other.left_at : [],
+  );
   const last = departures.sort().at(-1);
   return last && dayOf(last, stay.time_zone);
 }

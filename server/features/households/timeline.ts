@@ -21,7 +21,8 @@ const isOnFirstDay = (stay: Stay, instant: string) =>
   instant >= dayStartOf(stay) && dayOf(instant, stay.time_zone) === stay.moved_in_on;
 
 /** A resident arrives at the start of their first day, or when they were added if that was on the same day. */
-const arrivalOf = (stay: Stay) => (isOnFirstDay(stay, stay.added_at) ? stay.added_at : dayStartOf(stay));
+export const arrivalOf = (stay: Stay) =>
+  isOnFirstDay(stay, stay.added_at) ? stay.added_at : dayStartOf(stay);
 
 /**
  * A history starts with the first day, unless the unit changed hands on it. Then it starts at the arrival, or at the
