@@ -75,6 +75,7 @@ test("past an account's limit, or the server's, a request is refused at once, un
 test('when a caller leaves, waiting work never starts, and running work is told but keeps its turn until it ends', async () => {
   const queue = await startQueue();
   await queue.send('a1 a2 b1 c1 d1');
+  await queue.expectStarted('a1 b1');
   for (const task of ['a2', 'c1', 'a1']) await queue.leave(task);
   await queue.send('a3');
   expect([...queue.started].map(([task, { left }]) => [task, left.aborted])).toEqual([
@@ -89,6 +90,7 @@ test('when a caller leaves, waiting work never starts, and running work is told 
 test('a reply that nobody reads holds no turn', async () => {
   const queue = await startQueue();
   await queue.send('a1 a2');
+  await queue.expectStarted('a1');
   queue.finish('a1', Buffer.alloc(30e6));
   await queue.expectStarted('a1 a2');
   expect(queue.started.get('a1').left.aborted).toBe(false);

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import PQueue from 'p-queue';
+import { giveWay } from '../time/turns.ts';
 import { ApiError } from './errors.ts';
 
 export const heavyLimits = {
@@ -81,8 +82,10 @@ export class HeavyWork {
     const waiting = new AbortController();
     const drop = () => waiting.abort(left.reason);
     const options = { signal: waiting.signal };
-    const start = () => {
+    const start = async () => {
       left.removeEventListener('abort', drop);
+      await giveWay();
+      left.throwIfAborted();
       return work(left);
     };
     left.addEventListener('abort', drop);

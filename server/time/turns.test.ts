@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { createServer } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { listenForTest } from '../testing/network.ts';
 import { giveWay } from './turns.ts';
@@ -14,4 +15,12 @@ test('a whole burst of connections is accepted between two steps of long work', 
   ]);
   await giveWay();
   expect(accepted).toBe(50);
+});
+
+test('requests get their turns between the steps of different tasks too', async () => {
+  let turns = 0;
+  const resumedAt = [];
+  for (let task = 0; task < 3; task++) void giveWay().then(() => resumedAt.push(turns));
+  for (; resumedAt.length < 3; turns++) await setImmediate();
+  expect([resumedAt[1] - resumedAt[0], resumedAt[2] - resumedAt[1]]).toEqual([3, 3]);
 });

@@ -6,6 +6,8 @@ alter table panic_events
   add column remind_at timestamptz(3);
 create index on panic_events (remind_at) where status = 'sent' and remind_at is not null;
 
+alter table photos alter column jpeg set storage external;
+
 create table photo_allowances (
   resident_id uuid primary key references residents,
   used integer not null,

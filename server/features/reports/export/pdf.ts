@@ -91,7 +91,9 @@ export async function* writePdf<Row>(
   let page = { top: drawHeading(pdf, heading), lines: [] as { row: Row; y: number; height: number }[] };
   const pages = [page];
   let y = page.top + headHeight;
-  for await (const slice of inSlices(table.rows))
+  await giveWay();
+  // The first rows are slow to measure, while their words are new to the font.
+  for await (const slice of inSlices(table.rows, 25))
     for (const row of slice) {
       signal.throwIfAborted();
       const height = measure(row);
