@@ -1,4 +1,5 @@
 import type { PanicStatus } from './panic.ts';
+import type { Wording } from './wording.ts';
 
 export const alertTypes = [
   'visitor_registered',
@@ -8,6 +9,11 @@ export const alertTypes = [
   'message',
 ] as const;
 export type AlertType = (typeof alertTypes)[number];
+
+export interface AlertWords {
+  title: Wording;
+  body: Wording;
+}
 
 /** The kinds of record whose changes are announced to the residents who can see them. */
 export type Topic =

@@ -1,10 +1,8 @@
 import { formatPhone, type Language, type MessageChannel } from '@concierge/rules';
 import { oneSms } from '../../sms.ts';
-import { type AlertParams, wordAlert } from '../alerts/wording.ts';
+import { type BatteryAlertParams, wordBatteryAlert } from './alertWording.ts';
 
-type Remote = AlertParams['remote_battery_low'];
-
-interface Facts extends Remote {
+interface Facts extends BatteryAlertParams {
   unit: string;
   condominium: string;
   concierge_phone: string;
@@ -38,7 +36,8 @@ function emailClosing({ concierge_phone, language }: Facts): string[] {
 
 /** An unread battery alert as an e-mail or as one SMS. Neither holds a link or a code. */
 export function wordMessage(facts: Facts, channel: MessageChannel): { subject: string; text: string } {
-  const { title, body } = wordAlert({ type: 'remote_battery_low', params: facts }, facts.language);
-  const email = () => [`${facts.condominium}, ${facts.unit}`, body, ...emailClosing(facts)].join('\n\n');
-  return { subject: `${title}: ${facts.unit}`, text: channel === 'sms' ? smsText(facts) : email() };
+  const { condominium, unit, language } = facts;
+  const { title, body } = wordBatteryAlert(facts);
+  const email = () => [`${condominium}, ${unit}`, body[language], ...emailClosing(facts)].join('\n\n');
+  return { subject: `${title[language]}: ${unit}`, text: channel === 'sms' ? smsText(facts) : email() };
 }
