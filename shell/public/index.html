@@ -24,10 +24,5 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module">
-      // The first sort and the first date each load the browser's locale data, which can happen while the app downloads.
-      'a'.localeCompare('b');
-      new Intl.DateTimeFormat('en-US', { timeZone: 'America/Sao_Paulo', hour: '2-digit' }).format();
-    </script>
   </body>
 </html>
