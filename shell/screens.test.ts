@@ -1,4 +1,5 @@
-import { addDays, dayOf, defaultTimeZone, links } from '@concierge/rules';
+import { features } from '@concierge/features';
+import { addDays, alertTypes, dayOf, defaultTimeZone, links } from '@concierge/rules';
 import { openApp, startApp } from '@testing/app';
 import { expectFitForPhone } from '@testing/fitForPhone';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -115,6 +116,11 @@ test('The QR pass of a visitor renders', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Send QR' }));
   expect(await screen.findByLabelText('QR code for João Pereira')).toBeOnTheScreen();
   expectFitForPhone();
+});
+
+test('each type of alert belongs to exactly one feature', () => {
+  const owned = features.flatMap(({ alerts = {} }) => Object.keys(alerts));
+  expect(owned.sort()).toEqual([...alertTypes].sort());
 });
 
 test('Sign-in renders', async () => {

@@ -1,4 +1,4 @@
-import type { AlertType, Follows, Language } from '@concierge/rules';
+import { type AlertType, alertTypes, type Follows, type Language, type Wording } from '@concierge/rules';
 import type { AccentName } from '@concierge/theme';
 import { type ComponentType, createContext, use } from 'react';
 import type { IconDefinition } from './icon';
@@ -7,9 +7,23 @@ import type { IconDefinition } from './icon';
 export interface CondominiumSwitches {
   reservations_enabled: boolean;
   qr_access_enabled: boolean;
+  plate_rotation_city: boolean;
 }
 
-/** All that the shell, Home and the inbox know of a feature. */
+/** How the inbox and Profile show one type of alert. The server words the alert itself. */
+export interface FeatureAlert {
+  /** The link that it opens, given the alert's `ref_id`. */
+  link: (refId: string) => string;
+  /** The label of its filter in the inbox. */
+  chip: Wording;
+  chipShownWhen?: (condominium: CondominiumSwitches) => boolean;
+  /** The label of its switch in Profile. */
+  toggle: Wording;
+  /** Shown under that label while the switch is on. */
+  ToggleNote?: ComponentType;
+}
+
+/** All that the shell, Home, the inbox and Profile know of a feature. */
 export interface Feature {
   /** Also the first segment of its routes: the screens under `/name` take its accent. */
   name: string;
@@ -33,12 +47,23 @@ export interface Feature {
   };
   /** A list of its own that the inbox leads to. */
   inboxLink?: string;
-  /** The link that each of its alert types opens, given the alert's `ref_id`. */
-  alertLinks?: Partial<Record<AlertType, (refId: string) => string>>;
+  /** The types of alert that are about its records. */
+  alerts?: Partial<Record<AlertType, FeatureAlert>>;
 }
 
 export const FeaturesContext = createContext<readonly Feature[]>([]);
 
 export function useFeatures(): readonly Feature[] {
   return use(FeaturesContext);
+}
+
+/** Each type of alert with the feature that owns it, in the order of `alertTypes`. */
+export function useFeatureAlerts() {
+  const features = useFeatures();
+  return alertTypes.flatMap((type) =>
+    features.flatMap((feature) => {
+      const alert = feature.alerts?.[type];
+      return alert ? { ...alert, type, feature } : [];
+    }),
+  );
 }

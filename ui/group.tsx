@@ -1,7 +1,15 @@
 import { type ColorName, space, useColors } from '@concierge/theme';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { Children, createContext, isValidElement, type PropsWithChildren, type ReactNode, use } from 'react';
+import {
+  Children,
+  createContext,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+} from 'react';
 import { Platform, StyleSheet, Switch, type ViewStyle } from 'react-native';
 import { Subheading } from './agenda';
 import { Icon, IconBadge, type IconDefinition } from './icon';
@@ -51,7 +59,7 @@ const rowStyle = {
 interface RowProps {
   label: string;
   /** A grey line under the label. */
-  detail?: string;
+  detail?: string | ReactElement;
   icon?: IconDefinition;
 }
 
@@ -69,7 +77,7 @@ function RowContent({ label, detail, icon, value, color = 'muted' }: ValueProps)
       <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="margin">
         <Column flexShrink={1}>
           <Text>{label}</Text>
-          {!!detail && <Text kind="detail">{detail}</Text>}
+          {typeof detail === 'object' ? detail : !!detail && <Text kind="detail">{detail}</Text>}
         </Column>
         {typeof value === 'object' ? value : <Text color={color}>{value}</Text>}
       </Row>

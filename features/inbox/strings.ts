@@ -13,13 +13,6 @@ export const strings = defineStrings('inbox', {
     elsewhere_other: '{{count}} unread alerts in {{unit}}',
     switch: 'Switch',
     switched: 'Now in {{unit}}',
-    types: {
-      remote_battery_low: 'Battery',
-      visitor_registered: 'Visitors',
-      package_arrived: 'Packages',
-      message: 'Messages',
-      plate_rotation: 'Plate rotation',
-    },
     empty: {
       title: 'No alerts yet',
       body: 'Low batteries, visitors, packages and messages show up here as they happen.',
@@ -42,13 +35,6 @@ export const strings = defineStrings('inbox', {
     elsewhere_other: '{{count}} avisos não lidos em {{unit}}',
     switch: 'Trocar',
     switched: 'Agora em {{unit}}',
-    types: {
-      remote_battery_low: 'Bateria',
-      visitor_registered: 'Visitantes',
-      package_arrived: 'Encomendas',
-      message: 'Mensagens',
-      plate_rotation: 'Rodízio',
-    },
     empty: {
       title: 'Nenhum aviso ainda',
       body: 'Baterias fracas, visitantes, encomendas e mensagens aparecem aqui na hora.',

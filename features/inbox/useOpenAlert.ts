@@ -2,7 +2,7 @@ import { type AlertPointer, readAlert, useAccount } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { useSession } from '@concierge/state';
-import { toast, useFeatures } from '@concierge/ui';
+import { toast, useFeatureAlerts } from '@concierge/ui';
 import { router } from 'expo-router';
 import { strings } from './strings';
 
@@ -21,13 +21,13 @@ export function useSwitchUnit() {
 
 /** Marks an alert read and opens what it is about, in the unit that it belongs to. */
 export function useOpenAlert() {
-  const features = useFeatures();
+  const featureAlerts = useFeatureAlerts();
   const switchUnit = useSwitchUnit();
 
   return (alert: AlertPointer & { read_at?: string | null }) => {
     switchUnit(alert.resident_id);
     if (!alert.read_at) readAlert(alert);
-    const linkTo = features.find(({ alertLinks }) => alertLinks?.[alert.type])?.alertLinks?.[alert.type];
+    const linkTo = featureAlerts.find(({ type }) => type === alert.type)?.link;
     router.navigate(linkTo && alert.ref_id ? linkTo(alert.ref_id) : links.inbox);
   };
 }

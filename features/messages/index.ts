@@ -10,5 +10,11 @@ export const messages: Feature = {
   icon: faEnvelope,
   follows: { messages: ['/messages'] },
   inboxLink: links.messages,
-  alertLinks: { message: links.message },
+  alerts: {
+    message: {
+      link: links.message,
+      chip: { en: 'Messages', pt: 'Mensagens' },
+      toggle: { en: 'Messages', pt: 'Mensagens' },
+    },
+  },
 };

@@ -10,5 +10,11 @@ export const packages: Feature = {
   icon: faBox,
   follows: { packages: ['/packages'] },
   inboxLink: links.packages,
-  alertLinks: { package_arrived: links.package },
+  alerts: {
+    package_arrived: {
+      link: links.package,
+      chip: { en: 'Packages', pt: 'Encomendas' },
+      toggle: { en: 'Packages', pt: 'Encomendas' },
+    },
+  },
 };

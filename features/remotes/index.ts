@@ -1,6 +1,7 @@
 import { links } from '@concierge/rules';
 import type { Feature } from '@concierge/ui';
 import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQuarter';
+import { BatteryMessageNote } from './components/batteryMessageNote';
 import { RemotesHomeCard } from './components/remotesHomeCard';
 import { strings } from './strings';
 
@@ -11,5 +12,12 @@ export const remotes: Feature = {
   icon: faBatteryQuarter,
   follows: { remotes: ['/remotes'] },
   home: { cards: [RemotesHomeCard] },
-  alertLinks: { remote_battery_low: links.remote },
+  alerts: {
+    remote_battery_low: {
+      link: links.remote,
+      chip: { en: 'Battery', pt: 'Bateria' },
+      toggle: { en: 'Low remote battery', pt: 'Bateria fraca do controle' },
+      ToggleNote: BatteryMessageNote,
+    },
+  },
 };

@@ -7,6 +7,10 @@ export const strings = defineStrings('remotes', {
     gone: 'This remote is no longer registered to your unit. If it should be, call the concierge.',
     unnamed: 'Remote {{serial}}',
     rule: 'You are alerted when a battery drops below {{limit}}%, at most once a week for each remote.',
+    ifUnread: {
+      email: 'If unread for {{minutes}} minutes, also e-mailed to {{to}}',
+      sms: 'If unread for {{minutes}} minutes, also texted to {{to}}',
+    },
     empty: {
       title: 'No remotes yet',
       body: 'Remotes appear here once the concierge registers them.',
@@ -80,6 +84,10 @@ export const strings = defineStrings('remotes', {
     gone: 'Este controle não está mais cadastrado na sua unidade. Se deveria estar, ligue para a portaria.',
     unnamed: 'Controle {{serial}}',
     rule: 'Você recebe um aviso quando a bateria fica abaixo de {{limit}}%, no máximo uma vez por semana para cada controle.',
+    ifUnread: {
+      email: 'Se não for lido em {{minutes}} minutos, vai também por e-mail para {{to}}',
+      sms: 'Se não for lido em {{minutes}} minutos, vai também por SMS para {{to}}',
+    },
     empty: {
       title: 'Nenhum controle ainda',
       body: 'Os controles aparecem aqui assim que a portaria os cadastra.',

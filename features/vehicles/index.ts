@@ -10,5 +10,12 @@ export const vehicles: Feature = {
   icon: faCar,
   follows: { vehicles: ['/vehicles'] },
   home: { tile: links.vehicles },
-  alertLinks: { plate_rotation: links.vehicle },
+  alerts: {
+    plate_rotation: {
+      link: links.vehicle,
+      chip: { en: 'Plate rotation', pt: 'Rodízio' },
+      chipShownWhen: (condominium) => condominium.plate_rotation_city,
+      toggle: { en: 'Plate rotation', pt: 'Rodízio de veículos' },
+    },
+  },
 };

@@ -10,5 +10,11 @@ export const visitors: Feature = {
   icon: faUserGroup,
   follows: { visitors: ['/visitors'] },
   home: { tile: links.visitors },
-  alertLinks: { visitor_registered: links.visitor },
+  alerts: {
+    visitor_registered: {
+      link: links.visitor,
+      chip: { en: 'Visitors', pt: 'Visitantes' },
+      toggle: { en: 'New visitors', pt: 'Novos visitantes' },
+    },
+  },
 };

@@ -5,7 +5,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 
 /** The icon and colour of the feature that an alert opens. */
 export function AlertBadge({ type, size }: { type: AlertType; size?: number }) {
-  const owner = useFeatures().find(({ alertLinks }) => alertLinks?.[type]);
+  const owner = useFeatures().find(({ alerts }) => alerts?.[type]);
   return (
     <Accent name={owner?.accent ?? 'purple'}>
       <IconBadge icon={owner?.icon ?? faBell} size={size} />

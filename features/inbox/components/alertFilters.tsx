@@ -1,14 +1,15 @@
 import { useResident } from '@concierge/client';
-import { useStrings } from '@concierge/i18n';
-import { alertTypes } from '@concierge/rules';
-import { Chip, ChipRow } from '@concierge/ui';
+import { useLanguage, useStrings } from '@concierge/i18n';
+import { Chip, ChipRow, useFeatureAlerts } from '@concierge/ui';
 import { setAlertFilter, useAlertFilter } from '../alertFilter';
 import { strings } from '../strings';
 
 export function AlertFilters() {
   const filter = useAlertFilter();
   const t = useStrings(strings);
-  const { plate_rotation_city } = useResident().condominium;
+  const language = useLanguage();
+  const { condominium } = useResident();
+  const alerts = useFeatureAlerts().filter(({ chipShownWhen }) => chipShownWhen?.(condominium) ?? true);
   return (
     <ChipRow onClear={filter.type || filter.unread ? () => setAlertFilter({}) : undefined}>
       <Chip
@@ -16,16 +17,14 @@ export function AlertFilters() {
         selected={!!filter.unread}
         onPress={() => setAlertFilter({ ...filter, unread: filter.unread ? undefined : 'true' })}
       />
-      {alertTypes
-        .filter((type) => type !== 'plate_rotation' || plate_rotation_city)
-        .map((type) => (
-          <Chip
-            key={type}
-            label={t(`types.${type}`)}
-            selected={filter.type === type}
-            onPress={() => setAlertFilter({ ...filter, type: filter.type === type ? undefined : type })}
-          />
-        ))}
+      {alerts.map(({ type, chip }) => (
+        <Chip
+          key={type}
+          label={chip[language]}
+          selected={filter.type === type}
+          onPress={() => setAlertFilter({ ...filter, type: filter.type === type ? undefined : type })}
+        />
+      ))}
     </ChipRow>
   );
 }
