@@ -73,7 +73,7 @@ test('a corrected message corrects its alert, which is read once its thread is o
   await tab(page, 'Home').click();
   await send('janitor', 'Dedetização');
   await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 2 unread');
-  await expect(page.getByText('Dedetização', { exact: true })).toHaveCount(2);
+  await expect(page.getByText('Das 9h às 13h.')).toHaveCount(2);
   expect(await unread()).toEqual(['Dedetização', 'Assembleia']);
   await tab(page, 'Inbox').click();
   await expect.poll(unread).toEqual(['Assembleia']);
