@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from './tables.ts';
+import type { Db, Tx } from './tables.ts';
 
 const batchBytes = 4 * 1024 * 1024;
 const maxBatchRows = 5_000;
@@ -24,7 +24,7 @@ export async function listTables(db: Db): Promise<Table[]> {
 }
 
 /** Rows travel in PostgreSQL's text form, which keeps every type exactly. */
-async function copyTable(source: Db, target: Db, { name, columns, bytes }: Table): Promise<void> {
+async function copyTable(source: Tx, target: Tx, { name, columns, bytes }: Table): Promise<void> {
   const table = sql.table(name);
   const counted = await sql<{ count: number }>`select count(*) from ${table}`.execute(source);
   const fitting = Math.ceil(((counted.rows[0]?.count ?? 0) * batchBytes) / (bytes + 1));
@@ -40,8 +40,8 @@ async function copyTable(source: Db, target: Db, { name, columns, bytes }: Table
   await sql`close copied`.execute(source);
 }
 
-/** Makes `target` hold exactly the rows of `source`. Both are transactions, on databases with the same migrations. */
-export async function copyDatabase(source: Db, target: Db): Promise<void> {
+/** Makes `target` hold exactly the rows of `source`. Both must have had the same migrations. */
+export async function copyDatabase(source: Tx, target: Tx): Promise<void> {
   // Without foreign keys the tables can be filled in any order. Adding them back checks every row.
   const { rows: foreignKeys } = await sql<{ drop: string; add: string }>`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,

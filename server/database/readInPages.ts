@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { giveWay } from '../time/turns.ts';
+import { letRequestsRun } from '../time/turns.ts';
 import type { Db } from './tables.ts';
 
 const fetchRows = 500;
@@ -26,7 +26,7 @@ export async function readInPages<Schema, From extends keyof Schema, Row>(
 ): Promise<Row[]> {
   async function drain(session: Db, name: string) {
     const cursor = sql.id(name);
-    await giveWay();
+    await letRequestsRun();
     await sql`declare ${cursor} scroll cursor with hold for ${query.limit(maxRows + 1)}`.execute(session);
     try {
       const beyond = await sql`fetch absolute ${sql.lit(maxRows + 1)} from ${cursor}`.execute(session);
@@ -34,7 +34,7 @@ export async function readInPages<Schema, From extends keyof Schema, Row>(
       await sql`move absolute 0 in ${cursor}`.execute(session);
       const all: Row[] = [];
       for (;;) {
-        await giveWay();
+        await letRequestsRun();
         signal.throwIfAborted();
         const { rows } = await sql<Row>`fetch ${sql.lit(fetchRows)} from ${cursor}`.execute(session);
         all.push(...shareRepeats(rows));

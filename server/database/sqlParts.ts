@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { inSlices } from '../time/turns.ts';
-import type { Db } from './tables.ts';
+import type { Db, Tx } from './tables.ts';
 
 /** A `jsonb` parameter, sent the same way by both drivers. With `jsonb_to_recordset` it carries a set of rows. */
 export const jsonb = (value: unknown) => sql<string>`${JSON.stringify(value)}::text::jsonb`;
 
 /** Makes other transactions that lock the same name wait for this one, on every server. */
-export async function lockName(tx: Db, name: string): Promise<void> {
+export async function lockName(tx: Tx, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx);
 }
 
@@ -19,7 +19,7 @@ export function violates(error: unknown, constraint: string): boolean {
 export async function storeInSlices<Row>(
   db: Db,
   rows: Row[],
-  store: (tx: Db, slice: Row[]) => Promise<number>,
+  store: (tx: Tx, slice: Row[]) => Promise<number>,
 ) {
   // PostgreSQL holds up nobody while it works, so it can take more rows for each commit.
   const sliceRows = db.getExecutor().adapter.supportsMultipleConnections ? 250 : undefined;

@@ -1,6 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import PQueue from 'p-queue';
-import { giveWay } from '../time/turns.ts';
+import { letRequestsRun } from '../time/turns.ts';
 import { ApiError } from './errors.ts';
 
 export const heavyLimits = {
@@ -84,7 +84,7 @@ export class HeavyWork {
     const options = { signal: waiting.signal };
     const start = async () => {
       left.removeEventListener('abort', drop);
-      await giveWay();
+      await letRequestsRun();
       left.throwIfAborted();
       return work(left);
     };

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
-import type { Db } from '../database/tables.ts';
+import type { Tx } from '../database/tables.ts';
 import { ApiError } from './errors.ts';
 
 declare module '../database/tables.ts' {
@@ -43,7 +43,7 @@ const alreadySaved = (recordId: string) =>
  * `newRecordId` for what a form creates. A `Draft-Id` makes one record at most: sent again with other content, it is
  * refused with the first record's id. Call it first in the record's transaction, so that a refusal frees the draft.
  */
-export async function claimRecordId(tx: Db, request: FastifyRequest, content: object): Promise<string> {
+export async function claimRecordId(tx: Tx, request: FastifyRequest, content: object): Promise<string> {
   const recordId = newRecordId(request, content);
   if (!request.headers['draft-id']) return recordId;
   const first = await tx

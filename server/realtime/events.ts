@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { TicketFrame, Topic } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { Db } from '../database/tables.ts';
+import type { Db, Tx } from '../database/tables.ts';
 
 /** The lists under `/provider` that staff act on. */
 type StaffList = 'occurrences' | 'panic-events' | 'reservations' | 'residents' | 'vehicles' | 'visitors';
@@ -31,17 +31,17 @@ const channel = 'concierge';
 
 /** Tells every server, this one included, when the transaction commits, and nobody if it rolls back. */
 export async function publish<Name extends keyof Events>(
-  tx: Db,
+  db: Db,
   name: Name,
   ...events: Events[Name][]
 ): Promise<void> {
   if (events.length === 0) return;
   const payloads = events.map((event) => JSON.stringify([name, event]));
-  await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(tx);
+  await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
 }
 
 /** Tells the provider's consoles, on commit, that these records are new or changed. */
-export async function tellStaff(tx: Db, list: StaffList, ...records: { id: string }[]): Promise<void> {
+export async function tellStaff(tx: Tx, list: StaffList, ...records: { id: string }[]): Promise<void> {
   await publish(tx, 'staff_list_changed', ...records.map(({ id }) => ({ list, id })));
 }
 
@@ -49,17 +49,17 @@ export async function tellStaff(tx: Db, list: StaffList, ...records: { id: strin
 export const idsPerEvent = 190;
 
 /** Tells the open apps of these units, on commit, what to fetch again. Each unit gets one frame a call. */
-export async function tellUnits(tx: Db, topics: Topic[], unitIds: Iterable<string>): Promise<void> {
+export async function tellUnits(db: Db, topics: Topic[], unitIds: Iterable<string>): Promise<void> {
   const ids = [...new Set(unitIds)];
   for (let start = 0; start < ids.length; start += idsPerEvent)
-    await publish(tx, 'records_changed', {
+    await publish(db, 'records_changed', {
       topics,
       viewers: { unitIds: ids.slice(start, start + idsPerEvent) },
     });
 }
 
 /** The same for every unit of a condominium. */
-export function tellCondominium(tx: Db, topics: Topic[], condominiumId: string): Promise<void> {
+export function tellCondominium(tx: Tx, topics: Topic[], condominiumId: string): Promise<void> {
   return publish(tx, 'records_changed', { topics, viewers: { condominiumId } });
 }
 

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { listenForTest } from '../testing/network.ts';
-import { giveWay } from './turns.ts';
+import { letRequestsRun } from './turns.ts';
 
 test('a whole burst of connections is accepted between two steps of long work', async () => {
   let accepted = 0;
@@ -13,14 +13,14 @@ test('a whole burst of connections is accepted between two steps of long work', 
     '-e',
     `for (let n = 0; n < 50; n++) net.connect(${port}, '127.0.0.1', function () { this.destroy() })`,
   ]);
-  await giveWay();
+  await letRequestsRun();
   expect(accepted).toBe(50);
 });
 
 test('requests get their turns between the steps of different tasks too', async () => {
   let turns = 0;
   const resumedAt = [];
-  for (let task = 0; task < 3; task++) void giveWay().then(() => resumedAt.push(turns));
+  for (let task = 0; task < 3; task++) void letRequestsRun().then(() => resumedAt.push(turns));
   for (; resumedAt.length < 3; turns++) await setImmediate();
   expect([resumedAt[1] - resumedAt[0], resumedAt[2] - resumedAt[1]]).toEqual([3, 3]);
 });

@@ -1,7 +1,7 @@
 import { identityOf, type Named, searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../sqlParts.ts';
-import type { Db } from '../tables.ts';
+import type { Tx } from '../tables.ts';
 
 const tables = `
 create table people (
@@ -45,7 +45,7 @@ create temporary table spellings (document text, name text, identity text, name_
 
 const rowsPerInsert = 5_000;
 
-async function readNames(tx: Db) {
+async function readNames(tx: Tx) {
   const { rows } = await sql<Named>`select distinct document, name from visitors`.execute(tx);
   for (let start = 0; start < rows.length; start += rowsPerInsert) {
     const spellings = rows

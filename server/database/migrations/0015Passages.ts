@@ -1,7 +1,7 @@
 import { searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../sqlParts.ts';
-import type { Db } from '../tables.ts';
+import type { Tx } from '../tables.ts';
 
 const columns = `
 drop index access_logs_visitor_id_at_idx;
@@ -15,7 +15,7 @@ create temporary table name_keys (name text primary key, key text) on commit dro
 
 const namesPerInsert = 5_000;
 
-async function readVisitorNames(tx: Db) {
+async function readVisitorNames(tx: Tx) {
   const { rows } = await sql<{ name: string }>`select distinct name from visitors`.execute(tx);
   const keys = rows.map(({ name }) => ({ name, key: searchKey(name) }));
   while (keys.length > 0) {

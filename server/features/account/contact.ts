@@ -2,7 +2,7 @@ import { codeCheckSchema, codeRequestSchema, contactKind } from '@concierge/rule
 import type { FastifyRequest } from 'fastify';
 import type { AddRoutes } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { noContent } from '../../http/shapes.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
@@ -50,7 +50,7 @@ async function holdersOf(db: Db, identifier: string, residentId: string) {
 }
 
 /** Puts a confirmed e-mail or phone on the person's records. This device stays signed in, as this person alone. */
-async function changeContact(tx: Db, { session, resident }: FastifyRequest, confirmed: string, now: Date) {
+async function changeContact(tx: Tx, { session, resident }: FastifyRequest, confirmed: string, now: Date) {
   const kind = contactKind(confirmed);
   await lockName(tx, `new contact ${confirmed}`);
   const records = await lockOwnRecords(tx, session.id, resident.id);

@@ -1,14 +1,14 @@
 import { contactKind, contactKinds, dayMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { holding, type PersonRecord, personRecords, samePerson } from '../signIn/people.ts';
 import { changeOwnRecords } from './ownRecords.ts';
 
 const undoableSince = (now: Date) => new Date(now.getTime() - 30 * dayMs).toISOString();
 
 /** Remembers what these records hold, before a resident's new e-mail or phone replaces it. */
-export async function noteContactChange(tx: Db, records: PersonRecord[], new_value: string, now: Date) {
+export async function noteContactChange(tx: Tx, records: PersonRecord[], new_value: string, now: Date) {
   const kind = contactKind(new_value);
   const changes = records.map((record) => ({
     resident_id: record.id,
@@ -25,7 +25,7 @@ export async function noteContactChange(tx: Db, records: PersonRecord[], new_val
  * Undoes the resident's own changes of the last 30 days, back to any value that the provider has set since. A value that
  * has meanwhile been given to someone else would let them in, so the contact is left blank instead.
  */
-export async function undoContactChanges(tx: Db, record: PersonRecord, now: Date): Promise<void> {
+export async function undoContactChanges(tx: Tx, record: PersonRecord, now: Date): Promise<void> {
   const changes = await tx
     .deleteFrom('contact_changes')
     .where('resident_id', '=', record.id)

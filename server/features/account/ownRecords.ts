@@ -1,4 +1,4 @@
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { publish, tellStaff } from '../../realtime/events.ts';
 import type { EditableDetails } from '../buildings/tables.ts';
@@ -8,7 +8,7 @@ import { personRecords, reachedBy, samePerson } from '../signIn/people.ts';
  * Locks and gives the records of one person, one for each of their units, among those that the sign-in reaches. Refuses
  * a sign-in that ended, or lost this person, after the guard let it in.
  */
-export async function lockOwnRecords(tx: Db, sessionId: string, residentId: string) {
+export async function lockOwnRecords(tx: Tx, sessionId: string, residentId: string) {
   const reached = personRecords(tx).select('photo_url').where(reachedBy(sessionId)).orderBy('id');
   await reached.forNoKeyUpdate().execute();
   // Read again, since whoever held the lock may have signed this device out.
@@ -18,12 +18,12 @@ export async function lockOwnRecords(tx: Db, sessionId: string, residentId: stri
   return records.filter((record) => samePerson(record, inUse));
 }
 
-export const tellDevices = (tx: Db, residentId: string) =>
+export const tellDevices = (tx: Tx, residentId: string) =>
   publish(tx, 'resident_frame', { residentId, frame: { type: 'account_changed' } });
 
 /** Changes the records, and tells the resident's other devices and the provider's console. */
 export async function changeOwnRecords(
-  tx: Db,
+  tx: Tx,
   records: { id: string }[],
   changes: Partial<EditableDetails> | { photo_url?: string },
 ) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { idParams } from '../../http/shapes.ts';
 import { personRecords, samePerson } from '../signIn/people.ts';
@@ -30,7 +30,7 @@ export const signOutOthersRoute: AddRoutes = (routes, { db }) => {
 };
 
 /** Every record of the person who has this one, in any condominium, past ones included. */
-async function lockPerson(tx: Db, residentId: string) {
+async function lockPerson(tx: Tx, residentId: string) {
   const person = await personRecords(tx).where('id', '=', residentId).executeTakeFirstOrThrow(notFound);
   const withDocument = await personRecords(tx).where('document', '=', person.document).execute();
   const ids = withDocument.filter((record) => samePerson(record, person)).map(({ id }) => id);
@@ -42,7 +42,7 @@ async function lockPerson(tx: Db, residentId: string) {
 }
 
 /** Voids the codes that these records' contacts were sent or asked for, which also clears their limits. */
-function forgetCodes(tx: Db, records: { id: string }[]) {
+function forgetCodes(tx: Tx, records: { id: string }[]) {
   const ids = sql`${records.map(({ id }) => id)}::uuid[]`;
   return sql`
     delete from one_time_codes

@@ -1,7 +1,7 @@
 import type { AlertType } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { idsPerEvent, publish } from '../../realtime/events.ts';
 import { livesThereSince } from '../households/access.ts';
 import type { AlertParams } from './wording.ts';
@@ -18,10 +18,10 @@ export interface NewAlert<Type extends AlertType> {
 
 /**
  * Puts each alert in the inbox of everyone who lives in its unit today, if the condominium is active, and sends it to
- * their sockets on commit. Call it in the transaction that records the cause. Returns the alerts that it wrote.
+ * their sockets on commit. Returns the alerts that it wrote.
  */
 export async function raiseAlerts<Type extends AlertType>(
-  tx: Db,
+  tx: Tx,
   type: Type,
   alerts: NewAlert<Type>[],
   now: Date,

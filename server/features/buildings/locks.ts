@@ -2,21 +2,21 @@
 import { sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { hasAccess } from '../households/access.ts';
 
 /** The provider's calls about one resident take turns, even those that move them between condominiums. */
-export const lockProvidedResident = (tx: Db, residentId: string) => lockName(tx, `resident ${residentId}`);
+export const lockProvidedResident = (tx: Tx, residentId: string) => lockName(tx, `resident ${residentId}`);
 
 /** Imports, and changes to one condominium's residents and remotes, take turns, so each sees all of the one before. */
-export const lockRoster = (tx: Db, condominiumId: string) => lockName(tx, `roster ${condominiumId}`);
+export const lockRoster = (tx: Tx, condominiumId: string) => lockName(tx, `roster ${condominiumId}`);
 
 /**
  * Selects and locks these residents, with everyone in the units that they are in or are going to. Two who leave at once,
  * for other condominiums, must not each count on the other staying.
  */
-export function lockHouseholds(tx: Db, residents: { id: string; unit_id: string }[]) {
+export function lockHouseholds(tx: Tx, residents: { id: string; unit_id: string }[]) {
   const ids = sql`${residents.map(({ id }) => id)}::uuid[]`;
   const unitIds = sql`${residents.map(({ unit_id }) => unit_id)}::uuid[]`;
   return tx
@@ -35,7 +35,7 @@ export function lockHouseholds(tx: Db, residents: { id: string; unit_id: string 
  * Makes this resident's other writes wait, and their move-out too, which then undoes whatever this one adds. Refuses
  * someone who left after the guard let them in.
  */
-export async function lockResident(tx: Db, { id, unit_id }: CurrentResident): Promise<void> {
+export async function lockResident(tx: Tx, { id, unit_id }: CurrentResident): Promise<void> {
   await tx
     .selectFrom('residents')
     .select('id')
@@ -46,8 +46,8 @@ export async function lockResident(tx: Db, { id, unit_id }: CurrentResident): Pr
 }
 
 /** Departures from a unit, and changes to its visitors, take turns. Rows are locked, as a roster may name thousands. */
-export async function lockUnits(tx: Db, unitIds: string[]): Promise<void> {
+export async function lockUnits(tx: Tx, unitIds: string[]): Promise<void> {
   await sql`select from units where id = any(${unitIds}::uuid[]) order by id for no key update`.execute(tx);
 }
 
-export const lockUnit = (tx: Db, unitId: string) => lockUnits(tx, [unitId]);
+export const lockUnit = (tx: Tx, unitId: string) => lockUnits(tx, [unitId]);

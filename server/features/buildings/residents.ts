@@ -2,7 +2,7 @@ import { residentChangesSchema, residentSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { AddRoutes } from '../../context.ts';
 import { searchKeyOf } from '../../database/searchKey.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst } from '../../http/paging.ts';
 import { matchesPerson, personSearchField } from '../../http/personSearch.ts';
@@ -16,13 +16,13 @@ import { residentShape } from './shapes.ts';
 const oneResident = (db: Db, id: string) =>
   residentRecords(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-async function lockRosterOf(tx: Db, unitId: string) {
+async function lockRosterOf(tx: Tx, unitId: string) {
   const unit = await unitInBody(tx, unitId);
   await lockRoster(tx, unit.condominium_id);
   return unit;
 }
 
-async function saveResident(tx: Db, given: GivenResident, timeZone: string, now: Date) {
+async function saveResident(tx: Tx, given: GivenResident, timeZone: string, now: Date) {
   await saveResidents(tx, [given], timeZone, now);
   return oneResident(tx, given.id);
 }

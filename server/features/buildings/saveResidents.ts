@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import type { AskedStay, StayOutcome } from '../households/planStays.ts';
 import { carryOutStays, prepareStays } from '../households/stays.ts';
 import { updateSignIns } from '../signIn/updateSignIns.ts';
@@ -20,7 +20,7 @@ export interface GivenResident extends AskedStay, EditableDetails {
  * order given; `changed` is also true for one who is new.
  */
 export async function saveResidents(
-  tx: Db,
+  tx: Tx,
   residents: GivenResident[],
   timeZone: string,
   now: Date,

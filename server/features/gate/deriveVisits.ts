@@ -2,7 +2,7 @@
 import { dayMs, secondGateMs } from '@concierge/rules';
 import { type Selectable, sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db, Tables } from '../../database/tables.ts';
+import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { lockUnits } from '../buildings/locks.ts';
 import { pairReads } from './pairing.ts';
 
@@ -58,7 +58,7 @@ const stretchEnd = sql`coalesce((
 ), 'infinity')`;
 
 /** Deletes what was derived in the stretches of history that the spans can affect, and gives their passages. */
-async function clearStretches(tx: Db, spans: Span[]): Promise<Passage[]> {
+async function clearStretches(tx: Tx, spans: Span[]): Promise<Passage[]> {
   // `offset 0` keeps each lookup an index probe, also where the planner has no statistics.
   const clear = (table: string, time: string) => sql`
     delete from ${sql.table(table)} where ctid = any(array(
@@ -105,7 +105,7 @@ function deriveRows(passages: Passage[]) {
   return { visits, loneExits };
 }
 
-async function insertAll(tx: Db, table: keyof Tables, rows: object[]) {
+async function insertAll(tx: Tx, table: keyof Tables, rows: object[]) {
   const into = sql.table(table);
   if (rows.length > 0)
     await sql`insert into ${into} select * from jsonb_populate_recordset(null::${into}, ${jsonb(rows)})`.execute(
@@ -113,7 +113,7 @@ async function insertAll(tx: Db, table: keyof Tables, rows: object[]) {
     );
 }
 
-async function deriveSpans(tx: Db, spans: Span[]) {
+async function deriveSpans(tx: Tx, spans: Span[]) {
   if (spans.length === 0) return;
   const stretches = Map.groupBy(await clearStretches(tx, spans), ({ stretch }) => stretch);
   const derived = [...stretches.values()].map(deriveRows);
@@ -129,7 +129,7 @@ async function deriveSpans(tx: Db, spans: Span[]) {
  * Derives visits again around changes, given sorted by person and time. Only the stretch next to each can differ, so
  * the work does not grow with history. Call it holding `lockUnits`, so that it sees every earlier change.
  */
-export function deriveAround(tx: Db, changes: Change[]): Promise<void> {
+export function deriveAround(tx: Tx, changes: Change[]): Promise<void> {
   const spans: Span[] = [];
   for (const { person_id, at } of changes) {
     const span = spans.at(-1);
@@ -146,7 +146,7 @@ const peoplePerCommit = 50;
  * and before the server listens, so it always meets today's schema. A start that is cut short carries on at the next.
  */
 export async function deriveAfterUpgrade(db: Db): Promise<void> {
-  const deriveSome = async (tx: Db) => {
+  const deriveSome = async (tx: Tx) => {
     const { rows: people } = await sql<{ person_id: string; unit_id: string }>`
       delete from people_to_pair where person_id = any(array(
         select person_id from people_to_pair order by person_id limit ${sql.lit(peoplePerCommit)} for update

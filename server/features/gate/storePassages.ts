@@ -1,6 +1,6 @@
 import { type Selectable, sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db, Tables } from '../../database/tables.ts';
+import type { Tables, Tx } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { tellUnits } from '../../realtime/events.ts';
 import { lockUnits } from '../buildings/locks.ts';
@@ -15,7 +15,7 @@ export interface NewPassage extends Omit<Selectable<Tables['access_logs']>, 'voi
  * Stores the passages that are new, and the visits that follow from them. Takes them sorted by person and time, and
  * returns the new ones. A voided passage still counts as stored, so a replay does not bring it back.
  */
-export async function storePassages(tx: Db, passages: NewPassage[]): Promise<NewPassage[]> {
+export async function storePassages(tx: Tx, passages: NewPassage[]): Promise<NewPassage[]> {
   await lockUnits(
     tx,
     passages.map(({ unit_id }) => unit_id),
@@ -47,8 +47,8 @@ export async function storePassages(tx: Db, passages: NewPassage[]): Promise<New
   return stored;
 }
 
-/** Takes a wrong passage out of residents' lists and visits. Call it in a transaction. Repeating it changes nothing. */
-export async function voidPassage(tx: Db, id: string, now: Date) {
+/** Takes a wrong passage out of residents' lists and visits. Repeating it changes nothing. */
+export async function voidPassage(tx: Tx, id: string, now: Date) {
   const find = () =>
     tx.selectFrom('access_logs').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
   await lockUnits(tx, [(await find()).unit_id]);

@@ -1,7 +1,7 @@
 // Everything that follows when residents leave a unit, by moving out or to another one. Each step takes them all at once.
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { lockUnits } from '../buildings/locks.ts';
 import { voidPassesShownTo } from '../passes/voidPasses.ts';
@@ -15,7 +15,7 @@ export interface Leaver {
 }
 
 /** Marks the visitors or vehicles of households that left: all but the newcomers' own, and the gate's since they came. */
-const markLeftBehind = (tx: Db, table: 'visitors' | 'vehicles', handovers: Handover[], now: Date) =>
+const markLeftBehind = (tx: Tx, table: 'visitors' | 'vehicles', handovers: Handover[], now: Date) =>
   sql`
     update ${sql.table(table)} as record set household_left_at = ${now}
     from jsonb_to_recordset(${jsonb(handovers)}) as handover (unit_id uuid, newcomer_ids uuid[], arrived_at timestamptz)
@@ -25,7 +25,7 @@ const markLeftBehind = (tx: Db, table: 'visitors' | 'vehicles', handovers: Hando
     end`.execute(tx);
 
 /** Expired ones too, or new dates would let them in again. */
-async function cancelVisitors(tx: Db, leavers: Leaver[], now: Date) {
+async function cancelVisitors(tx: Tx, leavers: Leaver[], now: Date) {
   const { rows } = await sql<{ id: string }>`
     update visitors set status = 'cancelled', cancelled_at = ${now}
     from jsonb_to_recordset(${jsonb(leavers)}) as leaver (resident_id uuid, unit_id uuid)
@@ -36,7 +36,7 @@ async function cancelVisitors(tx: Db, leavers: Leaver[], now: Date) {
 }
 
 /** While a move-out went unrecorded, the newcomers were told of records that they now cannot open. */
-async function withdrawAlerts(tx: Db, unitIds: string[]) {
+async function withdrawAlerts(tx: Tx, unitIds: string[]) {
   await sql`
     update alerts set withdrawn = true from residents
     where residents.unit_id = any(${unitIds}::uuid[]) and alerts.resident_id = residents.id
@@ -49,7 +49,7 @@ async function withdrawAlerts(tx: Db, unitIds: string[]) {
       end`.execute(tx);
 }
 
-async function handOver(tx: Db, handovers: Handover[], now: Date) {
+async function handOver(tx: Tx, handovers: Handover[], now: Date) {
   const unitIds = handovers.map(({ unit_id }) => unit_id);
   await markLeftBehind(tx, 'visitors', handovers, now);
   await markLeftBehind(tx, 'vehicles', handovers, now);
@@ -63,7 +63,7 @@ async function handOver(tx: Db, handovers: Handover[], now: Date) {
 }
 
 /** Call it once the leavers' stays have ended. `handovers` names the units where the whole household has left. */
-export async function recordDepartures(tx: Db, leavers: Leaver[], handovers: Handover[], now: Date) {
+export async function recordDepartures(tx: Tx, leavers: Leaver[], handovers: Handover[], now: Date) {
   if (leavers.length === 0) return;
   const unitIds = leavers.map(({ unit_id }) => unit_id);
   const residentIds = leavers.map(({ resident_id }) => resident_id);

@@ -2,7 +2,7 @@
 import type { Day, Topic } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { tellUnits } from '../../realtime/events.ts';
 import { recordDepartures } from './departure.ts';
 import { type AskedStay, planStays, type StayPlan } from './planStays.ts';
@@ -18,7 +18,7 @@ const allStays = (db: Db) =>
     .select(sql<string>`coalesce(condominiums.time_zone, 'UTC')`.as('time_zone'))
     .orderBy('stays.id');
 
-async function staysByDocument(tx: Db, asked: AskedStay[]) {
+async function staysByDocument(tx: Tx, asked: AskedStay[]) {
   const { rows } = await sql<{ document: string; id: number; moved_in_on: Day }>`
     select document, stays.id, moved_in_on
     from residents join stays on stays.resident_id = residents.id join units on units.id = residents.unit_id
@@ -29,7 +29,7 @@ async function staysByDocument(tx: Db, asked: AskedStay[]) {
 
 /** Plans the stays of residents of one condominium. `locked` is what `lockHouseholds` selected for them. */
 export async function prepareStays(
-  tx: Db,
+  tx: Tx,
   asked: AskedStay[],
   locked: { id: string; unit_id: string }[],
   timeZone: string,
@@ -50,7 +50,7 @@ export async function prepareStays(
 }
 
 /** Stores the changes to stored stays, and new ones in the order given. */
-async function saveStays(tx: Db, stays: Stay[]) {
+async function saveStays(tx: Tx, stays: Stay[]) {
   const { added = [], changed = [] } = Object.groupBy(stays, ({ id }) =>
     id === undefined ? 'added' : 'changed',
   );
@@ -67,7 +67,7 @@ async function saveStays(tx: Db, stays: Stay[]) {
 }
 
 /** Copies history starts to `residents`, so that a request's checks need no join. Gives the units where one moved. */
-async function saveHistoryStarts(tx: Db, starts: Iterable<readonly [string, string | null]>) {
+async function saveHistoryStarts(tx: Tx, starts: Iterable<readonly [string, string | null]>) {
   const given = Array.from(starts, ([id, history_from]) => ({ id, history_from }));
   const { rows } = await sql<{ unit_id: string; history_from: string | null }>`
     update residents set history_from = given.history_from
@@ -90,7 +90,7 @@ const historyTopics: Topic[] = [
 
 /** Stores a plan, once its residents are stored, and carries out its departures. */
 export async function carryOutStays(
-  tx: Db,
+  tx: Tx,
   { toStore, leavers, handovers, historyStarts }: StayPlan,
   now: Date,
 ) {
@@ -102,7 +102,7 @@ export async function carryOutStays(
 }
 
 /** Days start at other instants once a condominium's time zone is corrected. Call it under `lockRoster`. */
-export async function followTimeZone(tx: Db, condominiumId: string) {
+export async function followTimeZone(tx: Tx, condominiumId: string) {
   const stays = await allStays(tx).where('units.condominium_id', '=', condominiumId).execute();
   const byUnit = Map.groupBy(stays, ({ unit_id }) => unit_id);
   await tellUnits(

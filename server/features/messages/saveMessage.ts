@@ -1,7 +1,7 @@
 import { messageNewsMs, type messageSchema } from '@concierge/rules';
 import type { z } from 'zod';
 import { lockName } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { pastInstant } from '../../http/pastInstant.ts';
 import { tellUnits } from '../../realtime/events.ts';
@@ -9,8 +9,8 @@ import { raiseAlerts } from '../alerts/raise.ts';
 import { correctAlerts } from '../alerts/revise.ts';
 import { cannotMove, condominiumInBody } from '../buildings/lookups.ts';
 
-/** Stores a message, alerts its readers the first time, and corrects their alerts after that. Call it in a transaction. */
-export async function saveMessage(tx: Db, id: string, given: z.output<typeof messageSchema>, now: Date) {
+/** Stores a message, alerts its readers the first time, and corrects their alerts after that. */
+export async function saveMessage(tx: Tx, id: string, given: z.output<typeof messageSchema>, now: Date) {
   const { condominium_id, unit_id = null, sender_role, subject, body } = given;
   const { time_zone } = await condominiumInBody(tx, condominium_id);
   let addressed = tx.selectFrom('units').select('id').where('condominium_id', '=', condominium_id);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
 import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { lockResident } from '../buildings/locks.ts';
@@ -22,7 +22,7 @@ export const occurrencesOf = (db: Db, resident: CurrentResident) =>
 export const oneOccurrence = (among: ReturnType<typeof allOccurrences>, id: string) =>
   among.where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
-async function announce(tx: Db, id: string) {
+async function announce(tx: Tx, id: string) {
   const occurrence = await oneOccurrence(allOccurrences(tx), id);
   await tellStaff(tx, 'occurrences', occurrence);
   await tellUnits(tx, ['occurrences'], [occurrence.unit_id]);
@@ -31,8 +31,8 @@ async function announce(tx: Db, id: string) {
 
 type Draft = z.output<typeof occurrenceSchema> & { id: string; photos: CleanPhoto[] };
 
-/** Call it in a transaction. A repeat under the same id gives the first occurrence. */
-export async function openOccurrence(tx: Db, resident: CurrentResident, draft: Draft, now: Date) {
+/** A repeat under the same id gives the first occurrence. */
+export async function openOccurrence(tx: Tx, resident: CurrentResident, draft: Draft, now: Date) {
   await lockResident(tx, resident);
   const earlier = await allOccurrences(tx).where('id', '=', draft.id).executeTakeFirst();
   if (earlier) return earlier;
@@ -50,9 +50,9 @@ export async function openOccurrence(tx: Db, resident: CurrentResident, draft: D
   return announce(tx, draft.id);
 }
 
-/** Moves an occurrence one status on, adds a reply, or both. Call it in a transaction. A repeat changes nothing. */
+/** Moves an occurrence one status on, adds a reply, or both. A repeat changes nothing. */
 export async function handleOccurrence(
-  tx: Db,
+  tx: Tx,
   id: string,
   given: z.output<typeof occurrenceHandlingSchema>,
   now: Date,

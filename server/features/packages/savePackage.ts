@@ -1,7 +1,7 @@
 import type { packageSchema } from '@concierge/rules';
 import type { z } from 'zod';
 import { lockName } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { pastInstant } from '../../http/pastInstant.ts';
 import { tellUnits } from '../../realtime/events.ts';
@@ -9,8 +9,8 @@ import { raiseAlerts } from '../alerts/raise.ts';
 import { correctAlerts, withdrawAlerts } from '../alerts/revise.ts';
 import { unitInBody } from '../buildings/lookups.ts';
 
-/** Stores a package, alerts a unit when it first has it waiting, and keeps that alert true. Call it in a transaction. */
-export async function savePackage(tx: Db, id: string, given: z.output<typeof packageSchema>, now: Date) {
+/** Stores a package, alerts a unit when it first has it waiting, and keeps that alert true. */
+export async function savePackage(tx: Tx, id: string, given: z.output<typeof packageSchema>, now: Date) {
   const { unit_id, carrier } = given;
   const { time_zone } = await unitInBody(tx, unit_id);
   await lockName(tx, `package ${id}`);

@@ -1,7 +1,7 @@
 import { panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
 import type { Insertable, Selectable } from 'kysely';
 import { lockName } from '../../database/sqlParts.ts';
-import type { Db, Tables } from '../../database/tables.ts';
+import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
 import { publish, tellStaff } from '../../realtime/events.ts';
 import type { Clock } from '../../time/clock.ts';
@@ -27,7 +27,7 @@ export const panicForStaff = (db: Db, id: string) =>
 const isReal = ({ unit_id }: { unit_id: string }) => unit_id !== reviewSample.unitId;
 
 /** The first try may have been stored before the phone had a fix, with only its reply lost. */
-async function updatePlace(tx: Db, stored: Selectable<Tables['panic_events']>, { lat, lng }: NewPanic) {
+async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, { lat, lng }: NewPanic) {
   if (lat === undefined || (lat === stored.lat && lng === stored.lng)) return stored;
   if (isReal(stored)) await tellStaff(tx, 'panic-events', stored);
   return tx
@@ -39,7 +39,7 @@ async function updatePlace(tx: Db, stored: Selectable<Tables['panic_events']>, {
 }
 
 /** Stores an alarm, or finds the one that this id already made. Only stored alarms count towards the limit. */
-export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
+export async function raisePanic(tx: Tx, alarm: NewPanic, clock: Clock) {
   await lockName(tx, `panic ${alarm.resident_id}`);
   const now = clock.now();
   const earlier = tx.selectFrom('panic_events').selectAll().where('resident_id', '=', alarm.resident_id);
@@ -67,7 +67,7 @@ export async function raisePanic(tx: Db, alarm: NewPanic, clock: Clock) {
 }
 
 /** Moves an alarm forward, and tells its resident and every console. Repeating the move changes nothing. */
-export async function advancePanic(tx: Db, id: string, status: 'acknowledged' | 'closed', now: Date) {
+export async function advancePanic(tx: Tx, id: string, status: 'acknowledged' | 'closed', now: Date) {
   const before = await tx
     .selectFrom('panic_events')
     .select(['resident_id', 'status'])

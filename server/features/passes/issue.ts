@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { CurrentResident } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { ApiError, featureOff, invalid } from '../../http/errors.ts';
 import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { visitorInPath } from '../visitors/lookups.ts';
@@ -13,7 +13,7 @@ const visitorExpired = () =>
     en: 'This visitor has expired. Invite them again to send a QR code.',
   });
 
-async function areaNamed(tx: Db, condominiumId: string, text: string) {
+async function areaNamed(tx: Tx, condominiumId: string, text: string) {
   const commonAreas = await tx
     .selectFrom('common_areas')
     .select(['id', 'name'])
@@ -24,9 +24,9 @@ async function areaNamed(tx: Db, condominiumId: string, text: string) {
   return area;
 }
 
-/** Gives the resident's own pass for that area while it still works, or else a new one. Call it in a transaction. */
+/** Gives the resident's own pass for that area while it still works, or else a new one. */
 export async function issuePass(
-  tx: Db,
+  tx: Tx,
   resident: CurrentResident,
   visitorId: string,
   areaText: string | null,

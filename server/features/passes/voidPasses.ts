@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db, Tables } from '../../database/tables.ts';
+import type { Tables, Tx } from '../../database/tables.ts';
 
 type Reason = Tables['access_passes']['void_reason'];
 
-export async function voidPassesOf(tx: Db, visitorId: string, void_reason: Reason): Promise<void> {
+export async function voidPassesOf(tx: Tx, visitorId: string, void_reason: Reason): Promise<void> {
   await tx
     .updateTable('access_passes')
     .set({ void_reason })
@@ -17,7 +17,7 @@ export async function voidPassesOf(tx: Db, visitorId: string, void_reason: Reaso
  * Stops every code that residents were shown in the units that they leave. A pass that names no resident may have been
  * shown to anyone who was on record when it was made.
  */
-export async function voidPassesShownTo(tx: Db, leavers: { resident_id: string; unit_id: string }[]) {
+export async function voidPassesShownTo(tx: Tx, leavers: { resident_id: string; unit_id: string }[]) {
   await sql`
     update access_passes as pass set void_reason = 'cancelled'
     from jsonb_to_recordset(${jsonb(leavers)}) as leaver (resident_id uuid, unit_id uuid)

@@ -1,6 +1,6 @@
 import { dayMs, hourMs, photosPerDay } from '@concierge/rules';
 import { sql } from 'kysely';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { ApiError } from '../../http/errors.ts';
 
 function refuseBeyond(used: number, renewsAt: string, now: Date): void {
@@ -25,8 +25,8 @@ export async function checkAllowance(db: Db, residentId: string, photos: number,
   if (today) refuseBeyond(today.used + photos, today.renews_at, now);
 }
 
-/** Counts photos in the transaction that stores them, or refuses them. A day starts with its first photo. */
-export async function spendAllowance(tx: Db, residentId: string, photos: number, now: Date): Promise<void> {
+/** Counts photos against the day's allowance, or refuses them. A day starts with its first photo. */
+export async function spendAllowance(tx: Tx, residentId: string, photos: number, now: Date): Promise<void> {
   const sameDay = sql`photo_allowances.renews_at > ${now.toISOString()}`;
   const { used, renews_at } = await tx
     .insertInto('photo_allowances')

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { spendAllowance } from './allowance.ts';
 
 /** Upright, scaled down and without metadata. */
@@ -10,7 +10,7 @@ export interface CleanPhoto {
 const pathPrefix = '/photos/';
 
 /** Stores photos as a resident's, and gives their paths in order. The provider finds each under `/provider`. */
-export async function storePhotos(tx: Db, residentId: string, photos: CleanPhoto[], now: Date) {
+export async function storePhotos(tx: Tx, residentId: string, photos: CleanPhoto[], now: Date) {
   if (photos.length === 0) return [];
   await spendAllowance(tx, residentId, photos.length, now);
   const rows = photos.map(({ jpeg }) => ({
@@ -24,6 +24,6 @@ export async function storePhotos(tx: Db, residentId: string, photos: CleanPhoto
 }
 
 /** Frees the space of a photo that another has replaced. */
-export async function dropPhoto(tx: Db, path: string): Promise<void> {
+export async function dropPhoto(tx: Tx, path: string): Promise<void> {
   await tx.deleteFrom('photos').where('id', '=', path.slice(pathPrefix.length)).execute();
 }

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Context, Job } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
-import { giveWay } from '../../time/turns.ts';
+import { letRequestsRun } from '../../time/turns.ts';
 import { lastLanguage } from '../account/lastLanguage.ts';
 import { livesThereSince } from '../households/access.ts';
 import { remoteLabel } from './lookups.ts';
@@ -99,7 +99,7 @@ export const batteryMessages: Job = {
     do {
       claimed = await claimDue(context.db, context.clock.now());
       await Promise.all(claimed.map((alertId) => deliver(context, log, alertId)));
-      await giveWay();
+      await letRequestsRun();
     } while (claimed.length === sentAtOnce && !timeUp.aborted);
   },
 };

@@ -1,7 +1,7 @@
 import { batteryMessageDelayMs, batteryReminderMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
 import { remoteLabel } from './lookups.ts';
 
@@ -14,7 +14,7 @@ export interface Reading {
 }
 
 /** Stores readings, moves states forward and alerts. Returns how many readings were new, and in which units. */
-export async function recordReadings(tx: Db, readings: Reading[], now: Date) {
+export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
   // Locking in one order makes concurrent batches take turns, so each sees the alerts of the one before.
   const remoteIds = [...new Set(readings.map(({ remote_id }) => remote_id))];
   const locked = await sql<{ id: string; unit_id: string }>`

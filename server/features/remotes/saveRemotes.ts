@@ -2,7 +2,7 @@ import { type remoteSchema, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { jsonb, violates } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { ApiError } from '../../http/errors.ts';
 import { tellUnits } from '../../realtime/events.ts';
 
@@ -14,7 +14,7 @@ export type GivenRemote = z.output<typeof remoteSchema> & { id: string };
  * Returns how many were new or changed.
  */
 export async function saveRemotes(
-  tx: Db,
+  tx: Tx,
   remotes: GivenRemote[],
   condominiumId: string,
   now: Date,

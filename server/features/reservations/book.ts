@@ -1,7 +1,7 @@
 import { maxFutureReservations, type reservationSchema } from '@concierge/rules';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { ApiError, invalid } from '../../http/errors.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { lockResident } from '../buildings/locks.ts';
@@ -28,9 +28,9 @@ function limitReached() {
   return new ApiError(422, 'reservation_limit', wording, { fields: { starts_at: wording } });
 }
 
-/** Call it in a transaction. A repeat under the same id gives the first reservation. */
+/** A repeat under the same id gives the first reservation. */
 export async function book(
-  tx: Db,
+  tx: Tx,
   resident: CurrentResident,
   { id, area_id, starts_at, shown_ends_at }: z.output<typeof reservationSchema> & { id: string },
   now: Date,

@@ -1,6 +1,6 @@
 import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
-import type { Db, Tables } from '../../database/tables.ts';
+import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { featureOff, notFound } from '../../http/errors.ts';
 import { tellCondominium, tellStaff } from '../../realtime/events.ts';
 
@@ -28,14 +28,14 @@ export const oneReservation = (among: ReturnType<typeof allReservations>, id: st
   among.where('reservations.id', '=', id).executeTakeFirstOrThrow(notFound);
 
 /** Tells staff, and every open app in the condominium, since neighbours see the free slots. */
-export async function announce(tx: Db, changed: { id: string; condominium_id: string }[]) {
+export async function announce(tx: Tx, changed: { id: string; condominium_id: string }[]) {
   await tellStaff(tx, 'reservations', ...changed);
   for (const id of new Set(changed.map(({ condominium_id }) => condominium_id)))
     await tellCondominium(tx, ['reservations'], id);
 }
 
 /** Cancels the confirmed reservations that match, which frees their slots. */
-export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, 'reservations', SqlBool>) {
+export async function cancelWhere(tx: Tx, matches: ExpressionOrFactory<Tables, 'reservations', SqlBool>) {
   const cancelled = await tx
     .updateTable('reservations')
     .set({ status: 'cancelled' })
@@ -53,8 +53,7 @@ export async function cancelWhere(tx: Db, matches: ExpressionOrFactory<Tables, '
   await announce(tx, cancelled);
 }
 
-/** Call it in a transaction. */
-export async function cancelReservation(tx: Db, id: string) {
+export async function cancelReservation(tx: Tx, id: string) {
   await cancelWhere(tx, (row) => row('id', '=', id));
   return oneReservation(allReservations(tx), id);
 }

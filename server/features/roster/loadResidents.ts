@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Day } from '@concierge/rules';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { type GivenResident, saveResidents } from '../buildings/saveResidents.ts';
 import { residentRecords } from '../households/records.ts';
 import { matchResidents, type PlacedPerson } from './matchResidents.ts';
@@ -18,7 +18,7 @@ export interface Target {
 
 /** Saves those who live there, and moves out the current residents whom the file lists as not living there. */
 export async function loadResidents(
-  tx: Db,
+  tx: Tx,
   roster: Roster,
   target: Target,
   unitIdOf: (key: string) => string,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
 import { holding } from '../signIn/people.ts';
@@ -11,7 +11,7 @@ import { loadResidents, type Target } from './loadResidents.ts';
 import { onLines, tally } from './output.ts';
 import type { Roster } from './readRoster.ts';
 
-async function loadUnits(tx: Db, { units }: Roster, { condominiumId, now }: Target) {
+async function loadUnits(tx: Tx, { units }: Roster, { condominiumId, now }: Target) {
   const stored = await tx
     .selectFrom('units')
     .select(['id', 'label'])
@@ -30,7 +30,7 @@ async function loadUnits(tx: Db, { units }: Roster, { condominiumId, now }: Targ
   return { idOf: (key: string) => ids.get(key) ?? '', counts: tally(units.size, added.length, added.length) };
 }
 
-async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
+async function loadRemotes(tx: Tx, roster: Roster, target: Target, unitIdOf: (key: string) => string) {
   const stored = await tx
     .selectFrom('remotes')
     .select(['id', 'serial_key', 'label', 'unit_id'])
@@ -53,7 +53,7 @@ async function loadRemotes(tx: Db, roster: Roster, target: Target, unitIdOf: (ke
 }
 
 /** E-mails and phones of this condominium that reach more than one unit, here or elsewhere. */
-async function sharedIdentifiers(tx: Db, condominiumId: string) {
+async function sharedIdentifiers(tx: Tx, condominiumId: string) {
   const heldElsewhere = (contact: 'email' | 'phone') => sql`
     select ${sql.ref(`own.${contact}`)} as identifier
     from residents as own join units on units.id = own.unit_id
@@ -76,8 +76,8 @@ async function sharedIdentifiers(tx: Db, condominiumId: string) {
   return rows;
 }
 
-/** Applies what a roster lists, and leaves alone what it does not. Call it in a transaction. */
-export async function loadRoster(tx: Db, roster: Roster, target: Target) {
+/** Applies what a roster lists, and leaves alone what it does not. */
+export async function loadRoster(tx: Tx, roster: Roster, target: Target) {
   await lockRoster(tx, target.condominiumId);
   const units = await loadUnits(tx, roster, target);
   const residents = await loadResidents(tx, roster, target, units.idOf);

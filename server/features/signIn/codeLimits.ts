@@ -1,6 +1,6 @@
 import { dayMs, hourMs, minuteMs } from '@concierge/rules';
 import { sql } from 'kysely';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { tooSoon } from '../../http/errors.ts';
 
 export const codeLifeMs = 10 * minuteMs;
@@ -32,7 +32,7 @@ async function waitFor(counted: ReturnType<typeof codes>, most: number, withinMs
 }
 
 /** Refuses a code past any limit. None of them depends on who is a resident. */
-export async function checkCodeLimits(tx: Db, { identifier, address, asked_by }: Asker, now: Date) {
+export async function checkCodeLimits(tx: Tx, { identifier, address, asked_by }: Asker, now: Date) {
   // Asking again while the sender is down costs a resident nothing, unless the code was guessed at.
   const sentOrTried = codes(tx).where(sql<boolean>`(not failed or tries > 0)`);
   const toIdentifier = sentOrTried.where('identifier', '=', identifier);
@@ -54,7 +54,7 @@ export async function checkCodeLimits(tx: Db, { identifier, address, asked_by }:
  * Whether the hour's allowance for sign-in codes that no resident used is spent. Counting only those sent to strangers
  * would let a caller learn from the count who is one.
  */
-export async function strangersAllowanceSpent(tx: Db, now: Date): Promise<boolean> {
+export async function strangersAllowanceSpent(tx: Tx, now: Date): Promise<boolean> {
   const wasted = codes(tx).where(sql<boolean>`asked_by is null and not failed and not (known and used)`);
   return (await waitFor(wasted, 60, hourMs, now)) > 0;
 }

@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import { tooSoon } from '../../http/errors.ts';
-import { giveWay } from '../../time/turns.ts';
+import { letRequestsRun } from '../../time/turns.ts';
 
 const mostWaiting = { perAddress: 1_000, inAll: 5_000 };
 
@@ -19,7 +19,7 @@ export class CodeQueue {
     this.#waiting.set(address, ahead + 1);
     try {
       // The embedded database answers without yielding, so a long queue would keep other requests from being read.
-      return await this.#queue.add(() => giveWay().then(work), { priority: -ahead });
+      return await this.#queue.add(() => letRequestsRun().then(work), { priority: -ahead });
     } finally {
       const left = (this.#waiting.get(address) ?? 1) - 1;
       if (left > 0) this.#waiting.set(address, left);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Db } from '../../database/tables.ts';
+import type { Db, Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { hashSecret, newSecret } from '../../http/secrets.ts';
 import { publish } from '../../realtime/events.ts';
@@ -10,7 +10,7 @@ import { holding, peopleIn, personRecords } from './people.ts';
 const identifiersPerEvent = 28;
 
 /** Has the devices of these sign-ins fetch their account again, and closes the sockets of those that lost access. */
-export async function tellSignIns(tx: Db, sessions: { identifier: string }[]): Promise<void> {
+export async function tellSignIns(tx: Tx, sessions: { identifier: string }[]): Promise<void> {
   const identifiers = [...new Set(sessions.map(({ identifier }) => identifier))];
   for (let start = 0; start < identifiers.length; start += identifiersPerEvent)
     await publish(tx, 'accounts_changed', {
@@ -46,7 +46,7 @@ export function startSignIn(db: Db, identifier: string, now: Date, onlyRecordId?
 }
 
 /** Ends for good the sign-ins that belong to any of these records, and says how many. */
-export async function endSignIns(tx: Db, records: { id: string }[], exceptSessionId?: string) {
+export async function endSignIns(tx: Tx, records: { id: string }[], exceptSessionId?: string) {
   const inLockOrder = tx
     .selectFrom('sessions')
     .select('id')

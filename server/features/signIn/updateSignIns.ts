@@ -1,7 +1,7 @@
 import { dayMs, type Named, searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { peopleIn, personKey, type PersonRecord, personRecords } from './people.ts';
 import { tellSignIns } from './sessions.ts';
 
@@ -13,7 +13,7 @@ export interface RecordChange {
   after: { id: string };
 }
 
-const recordsWithIds = (tx: Db, ids: string[]) =>
+const recordsWithIds = (tx: Tx, ids: string[]) =>
   personRecords(tx)
     .where(sql<boolean>`residents.id = any(${ids}::uuid[])`)
     .execute();
@@ -47,7 +47,7 @@ function recordsAfter(
  * resident records. A sign-in gains its people's new units, loses a person whose e-mail or phone was replaced, and ends
  * when it has nobody left.
  */
-export async function updateSignIns(tx: Db, changes: RecordChange[], now: Date): Promise<void> {
+export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date): Promise<void> {
   const changeOf = new Map(changes.map((change) => [change.after.id, change]));
   const ids = [...changeOf.keys()];
   const changed = await recordsWithIds(tx, ids);

@@ -3,7 +3,7 @@ import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { lockName, violates } from '../../database/sqlParts.ts';
-import type { Db, Tables } from '../../database/tables.ts';
+import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
 import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { lockResident } from '../buildings/locks.ts';
@@ -30,7 +30,7 @@ function refuseDuplicate(error: unknown): never {
   });
 }
 
-async function announce(tx: Db, vehicles: { id: string; unit_id: string }[]) {
+async function announce(tx: Tx, vehicles: { id: string; unit_id: string }[]) {
   await tellStaff(tx, 'vehicles', ...vehicles);
   await tellUnits(
     tx,
@@ -46,16 +46,16 @@ const notActive = () =>
   });
 
 /** Two edits that each take the other's plate would deadlock on the unique index, so they take turns. */
-async function lockPlates(tx: Db, resident: CurrentResident) {
+async function lockPlates(tx: Tx, resident: CurrentResident) {
   await lockResident(tx, resident);
   await lockName(tx, `plates ${resident.condominium_id}`);
 }
 
 /**
- * Call it in a transaction. Someone who has moved within the condominium brings their own vehicle along by adding it.
+ * Someone who has moved within the condominium brings their own vehicle along by adding it.
  * A repeat under the same id gives the first vehicle.
  */
-export async function addVehicle(tx: Db, resident: CurrentResident, id: string, given: Details, now: Date) {
+export async function addVehicle(tx: Tx, resident: CurrentResident, id: string, given: Details, now: Date) {
   const { condominium_id, unit_id } = resident;
   const plate_key = plateKey(given.plate);
   await lockPlates(tx, resident);
@@ -94,9 +94,8 @@ export async function addVehicle(tx: Db, resident: CurrentResident, id: string, 
   return vehicle;
 }
 
-/** Call it in a transaction. */
 export async function editVehicle(
-  tx: Db,
+  tx: Tx,
   resident: CurrentResident,
   id: string,
   changes: Partial<Details>,
@@ -115,9 +114,9 @@ export async function editVehicle(
   return vehicle;
 }
 
-/** Moves the vehicles that match to a status. Call it in a transaction. */
+/** Moves the vehicles that match to a status. */
 export async function moveVehicles(
-  tx: Db,
+  tx: Tx,
   matches: ExpressionOrFactory<Tables, 'vehicles', SqlBool>,
   status: VehicleStatus,
   now: Date,
@@ -139,5 +138,5 @@ export async function moveVehicles(
 }
 
 /** Asks the operator to remove a vehicle, if it is active. */
-export const requestRemoval = (tx: Db, which: { id: string; unit_id: string }, now: Date) =>
+export const requestRemoval = (tx: Tx, which: { id: string; unit_id: string }, now: Date) =>
   moveVehicles(tx, (row) => row.and({ ...which, status: 'active' }), 'removal_requested', now);

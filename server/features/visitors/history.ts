@@ -1,6 +1,6 @@
 import { dayOf } from '@concierge/rules';
 import { sql } from 'kysely';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { startOfDay } from '../../time/zones.ts';
 
 /** When each person was free to come: their registrations that are not cancelled, and the past days of earlier ones. */
@@ -25,7 +25,7 @@ interface Edit {
 }
 
 /** Call it before an edit is stored. Where the edit would rewrite the past, it records the visitor as they stand. */
-export async function keepPast(tx: Db, id: string, edit: Edit, zone: string, now: Date): Promise<void> {
+export async function keepPast(tx: Tx, id: string, edit: Edit, zone: string, now: Date): Promise<void> {
   const { counts_from, ...before } = await tx
     .selectFrom('visitors')
     .select(['id as visitor_id', 'unit_id', 'person_id', 'name', 'valid_from', 'valid_until', 'counts_from'])

@@ -1,6 +1,6 @@
 import { identityOf, type Named, searchKey } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 
 /** Orders `visitors`. One that was loaded after it had expired counts as made back then. */
 const latestFirst = sql`least(created_at, valid_until) desc, serial desc`;
@@ -17,7 +17,7 @@ export const personIdOf = (visitorId: string) =>
   sql<string>`coalesce((select person_id from visitors as own where own.id = ${visitorId}), ${visitorId}::uuid)`;
 
 /** Gives the id of the person that a registration is for, who is added when new. */
-export async function recordPerson(tx: Db, unitId: string, { name, document }: Named): Promise<string> {
+export async function recordPerson(tx: Tx, unitId: string, { name, document }: Named): Promise<string> {
   const [identity, key] = [identityOf({ name, document }), searchKey(name)];
   const { id } = await tx
     .insertInto('people')
@@ -33,7 +33,7 @@ export async function recordPerson(tx: Db, unitId: string, { name, document }: N
 }
 
 /** Gives a person the name on their latest registration. */
-export async function refreshName(tx: Db, personId: string): Promise<void> {
+export async function refreshName(tx: Tx, personId: string): Promise<void> {
   const { name } = await tx
     .selectFrom('visitors')
     .select('name')

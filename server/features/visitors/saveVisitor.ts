@@ -2,7 +2,7 @@ import { dayOf, isSamePerson, validityProblem, type visitorSchema } from '@conci
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
-import type { Db } from '../../database/tables.ts';
+import type { Tx } from '../../database/tables.ts';
 import { ApiError, invalid, notFound } from '../../http/errors.ts';
 import { tellStaff, tellUnits } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
@@ -23,7 +23,7 @@ export const visitorCancelled = () =>
     en: 'This visitor was cancelled. Register them again.',
   });
 
-const oneVisitor = (tx: Db, id: string, now: Date) =>
+const oneVisitor = (tx: Tx, id: string, now: Date) =>
   selectVisitors(tx, now).where('id', '=', id).executeTakeFirstOrThrow();
 
 function toColumns({ name, document, phone, ...given }: Fields, zone: string, now: Date) {
@@ -36,7 +36,7 @@ function toColumns({ name, document, phone, ...given }: Fields, zone: string, no
   return { name, document, phone, recurring, valid_from, valid_until, status };
 }
 
-async function announce(tx: Db, id: string, now: Date) {
+async function announce(tx: Tx, id: string, now: Date) {
   const visitor = await oneVisitor(tx, id, now);
   await tellStaff(tx, 'visitors', { id });
   await tellUnits(tx, ['visitors'], [visitor.unit_id]);
@@ -44,7 +44,7 @@ async function announce(tx: Db, id: string, now: Date) {
 }
 
 /** Tells the unit of a visitor who can now get in. */
-async function alertUnit(tx: Db, visitor: Visitor, zone: string, now: Date) {
+async function alertUnit(tx: Tx, visitor: Visitor, zone: string, now: Date) {
   const { id, unit_id, name, status, valid_from, valid_until } = visitor;
   if (status !== 'active') return;
   const params = { name, from: dayOf(valid_from, zone), to: dayOf(Date.parse(valid_until) - 1, zone) };
@@ -54,7 +54,7 @@ async function alertUnit(tx: Db, visitor: Visitor, zone: string, now: Date) {
 type Origin = { id: string; unit_id: string; created_by: string | null };
 
 /** Gives the new visitor, or nothing when the id is taken. */
-async function addVisitor(tx: Db, origin: Origin, given: Fields, zone: string, now: Date) {
+async function addVisitor(tx: Tx, origin: Origin, given: Fields, zone: string, now: Date) {
   await lockUnit(tx, origin.unit_id);
   const columns = toColumns(given, zone, now);
   if (await tx.selectFrom('visitors').select('id').where('id', '=', origin.id).executeTakeFirst())
@@ -74,19 +74,19 @@ async function addVisitor(tx: Db, origin: Origin, given: Fields, zone: string, n
   return visitor;
 }
 
-/** Call it in a transaction. A repeat under the same id gives the first visitor. */
-export async function inviteVisitor(tx: Db, host: CurrentResident, id: string, given: Fields, now: Date) {
+/** A repeat under the same id gives the first visitor. */
+export async function inviteVisitor(tx: Tx, host: CurrentResident, id: string, given: Fields, now: Date) {
   await lockResident(tx, host);
   const origin = { id, unit_id: host.unit_id, created_by: host.id };
   return (await addVisitor(tx, origin, given, host.time_zone, now)) ?? oneVisitor(tx, id, now);
 }
 
 /**
- * Stores the gate's view of a visitor. Call it in a transaction. What the gate only repeats leaves a resident's edit or
+ * Stores the gate's view of a visitor. What the gate only repeats leaves a resident's edit or
  * cancellation alone, and dates that let an expired visitor in again alert the unit like a new one.
  */
 export async function putVisitor(
-  tx: Db,
+  tx: Tx,
   id: string,
   { unit_id, ...given }: Fields & { unit_id: string },
   now: Date,
@@ -114,7 +114,7 @@ export async function putVisitor(
   return after;
 }
 
-async function lockVisitor(tx: Db, id: string, now: Date) {
+async function lockVisitor(tx: Tx, id: string, now: Date) {
   const { unit_id } = await tx
     .selectFrom('visitors')
     .select('unit_id')
@@ -126,9 +126,9 @@ async function lockVisitor(tx: Db, id: string, now: Date) {
 
 /**
  * A later `valid_until` makes an expired visitor active again, but not their codes. An edit into another person voids
- * the codes and alerts the unit. Call it in a transaction.
+ * the codes and alerts the unit.
  */
-export async function changeVisitor(tx: Db, id: string, changes: Partial<Fields>, now: Date) {
+export async function changeVisitor(tx: Tx, id: string, changes: Partial<Fields>, now: Date) {
   const before = await lockVisitor(tx, id, now);
   if (before.status === 'cancelled') throw visitorCancelled();
   const { time_zone } = await unitInBody(tx, before.unit_id);
@@ -150,8 +150,8 @@ export async function changeVisitor(tx: Db, id: string, changes: Partial<Fields>
   return after;
 }
 
-/** Cancelling is final, and voids the visitor's passes with it. Call it in a transaction. */
-export async function cancelVisitor(tx: Db, id: string, now: Date) {
+/** Cancelling is final, and voids the visitor's passes with it. */
+export async function cancelVisitor(tx: Tx, id: string, now: Date) {
   const before = await lockVisitor(tx, id, now);
   if (before.status === 'cancelled') return before;
   await tx

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { readInPages } from '../../../database/readInPages.ts';
 import type { Db } from '../../../database/tables.ts';
 import { tooLarge } from '../../../http/errors.ts';
-import { giveWay } from '../../../time/turns.ts';
+import { letRequestsRun } from '../../../time/turns.ts';
 import { condominiumInPath } from '../../buildings/lookups.ts';
 import type { Filter } from '../filter.ts';
 import { selectPeople } from '../people.ts';
@@ -44,9 +44,9 @@ export async function exportReport(
 
   async function toFile<Row>(table: Table<Row>) {
     const name = `${[say(view).toLowerCase(), ...namedDays(filter)].join('_')}.${format}`;
-    await giveWay();
+    await letRequestsRun();
     const figures = { ...(await readExtras(db, filter)), ...table.totals };
-    await giveWay();
+    await letRequestsRun();
     const condominium = await condominiumInPath(db, filter.resident.condominium_id);
     const heading = describeReport(say(`${view}Title`), condominium.name, filter, figures, language);
     if (format === 'csv') {
@@ -55,7 +55,7 @@ export async function exportReport(
     }
     // Loaded on first use, which keeps start-up short, and in two steps, since each holds the process.
     await import('./fonts.ts');
-    await giveWay();
+    await letRequestsRun();
     const { writePdf } = await import('./pdf.ts');
     const content = await collect(writePdf(table, heading, language, signal), signal);
     return { name, type: 'application/pdf', content };

@@ -1,5 +1,5 @@
 import type { Language } from '@concierge/rules';
-import { giveWay, inSlices } from '../../../time/turns.ts';
+import { letRequestsRun, inSlices } from '../../../time/turns.ts';
 import type { Heading } from './heading.ts';
 import { colors, drawFooter, drawHeading, frame, openPdf, type Pdf, pen } from './pdfPage.ts';
 import type { Table } from './table.ts';
@@ -85,13 +85,13 @@ export async function* writePdf<Row>(
 ): AsyncGenerator<Buffer> {
   const say = speaker(language);
   const pdf = openPdf(heading, language);
-  await giveWay();
+  await letRequestsRun();
   const { measure, drawHead, drawRow } = tableOn(pdf, table);
 
   let page = { top: drawHeading(pdf, heading), lines: [] as { row: Row; y: number; height: number }[] };
   const pages = [page];
   let y = page.top + headHeight;
-  await giveWay();
+  await letRequestsRun();
   // The first rows are slow to measure, while their words are new to the font.
   for await (const slice of inSlices(table.rows, 25))
     for (const row of slice) {
@@ -106,7 +106,7 @@ export async function* writePdf<Row>(
     }
 
   for (const [index, { top, lines }] of pages.entries()) {
-    await giveWay();
+    await letRequestsRun();
     if (index > 0) pdf.addPage();
     drawHead(top);
     for (const line of lines) drawRow(line.row, line.y, line.height);
@@ -115,7 +115,7 @@ export async function* writePdf<Row>(
     const drawn = pdf.read() as Buffer | null;
     if (drawn) yield drawn;
   }
-  await giveWay();
+  await letRequestsRun();
   pdf.end();
   for (let rest: Buffer | null; (rest = pdf.read() as Buffer | null);) yield rest;
 }
