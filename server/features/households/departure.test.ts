@@ -192,6 +192,17 @@ describe('a handover within one day', () => {
     expect(JSON.stringify(await allItems(api, '/alerts'))).not.toContain('Morning');
   });
 
+  test("hides the morning from the newcomer's partner too, who is added days later", async () => {
+    const { unit, resident, stay } = await homeWithGate(server);
+    await stay('Morning', '2026-03-20T08:00');
+    await addPerson(unit, 'Nina', null);
+    at('03-22T12:00');
+    await stay('Afternoon', '2026-03-20T15:00');
+    const { api } = await addPerson(unit, 'Otto', '2026-03-20');
+    await moveOut(resident);
+    expect(await allItems(api, '/access-logs')).toMatchObject([{ person_name: 'Afternoon' }]);
+  });
+
   test("alerts nobody of the morning's package, and takes back an alert that came too soon", async () => {
     const { unit, resident } = await homeWithGate(server);
     const { api } = await addPerson(unit, 'Nina', null);

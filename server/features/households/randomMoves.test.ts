@@ -24,13 +24,16 @@ class Model {
   arrival = ({ day, addedAt }) => (dayAt(addedAt) === day ? addedAt : midnightOf(day));
 
   historyStart(stay) {
-    let start = midnightOf(stay.day);
-    for (const past of this.stays)
-      if (past.handover && past.unit === stay.unit && past.person !== stay.person && past.leftAt >= start) {
-        if (dayAt(stay.addedAt) === stay.day) return stay.addedAt;
-        if (dayAt(past.leftAt) === stay.day) start = past.leftAt;
-      }
-    return start;
+    const midnight = midnightOf(stay.day);
+    const inUnit = this.stays.filter(({ unit }) => unit === stay.unit);
+    const handovers = inUnit.filter(
+      ({ handover, person, leftAt }) => handover && person !== stay.person && leftAt >= midnight,
+    );
+    if (handovers.length === 0) return midnight;
+    if (dayAt(stay.addedAt) === stay.day) return stay.addedAt;
+    const thatDay = handovers.filter(({ leftAt }) => dayAt(leftAt) === stay.day);
+    if (thatDay.length > 0) return Math.max(...thatDay.map(({ leftAt }) => leftAt));
+    return inUnit.find(({ day, addedAt }) => day === stay.day && dayAt(addedAt) === day)?.addedAt ?? midnight;
   }
 
   /** Gives the new stay. A date that the person had before opens no earlier history. */
@@ -45,7 +48,11 @@ class Model {
 
   applyDefault(stay, day) {
     const leftSince = this.stays.some(
-      ({ unit, leftAt }) => unit === stay.unit && leftAt && dayAt(leftAt) > addDays(day, 60),
+      (past) =>
+        past.unit === stay.unit &&
+        past.leftAt &&
+        dayAt(past.leftAt) > addDays(day, 60) &&
+        (past.handover || this.arrival(past) < this.arrival(stay) || stay.addedAt === this.now),
     );
     if (!stay.dated && !(leftSince && day < stay.day)) Object.assign(stay, { day, dated: true });
   }

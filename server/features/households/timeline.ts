@@ -25,8 +25,8 @@ export const arrivalOf = (stay: Stay) =>
   isOnFirstDay(stay, stay.added_at) ? stay.added_at : dayStartOf(stay);
 
 /**
- * A history starts with the first day, unless the unit changed hands on it. Then it starts at the arrival, or at the
- * departure for someone whose hour of arrival is not known.
+ * A history starts at the beginning of the first day. On a day of handover, the earlier hours belong to the household
+ * that left, so it starts at the best known time of the change.
  */
 function historyStartOf(stay: Stay, unitStays: Stay[]): string {
   const dayStart = dayStartOf(stay);
@@ -35,8 +35,11 @@ function historyStartOf(stay: Stay, unitStays: Stay[]): string {
     .flatMap(({ left_at }) => (left_at && left_at >= dayStart ? left_at : []));
   if (handovers.length === 0) return dayStart;
   if (isOnFirstDay(stay, stay.added_at)) return stay.added_at;
-  const thatDay = handovers.filter((instant) => isOnFirstDay(stay, instant));
-  return thatDay.sort().at(-1) ?? dayStart;
+  const handoversThatDay = handovers.filter((instant) => isOnFirstDay(stay, instant));
+  const arrivalsThatDay = unitStays
+    .filter((other) => other.moved_in_on === stay.moved_in_on && isOnFirstDay(other, other.added_at))
+    .map(({ added_at }) => added_at);
+  return handoversThatDay.sort().at(-1) ?? arrivalsThatDay.sort().at(0) ?? dayStart;
 }
 
 /** Each present resident of a unit, with the instant from which they may see its past. */
@@ -52,18 +55,18 @@ export interface Handover {
 }
 
 /**
- * Whether the leavers of a unit were its household: everyone who remains came after them and lately, or is yet to come.
- * People who are added in the same call, such as the next tenants in a roster, were not there to remain.
+ * Gives the handover when these leavers were the unit's whole household, which means that everyone who remains is a
+ * newcomer. People added in the same call, such as the next tenants in a roster, never count as remaining.
  */
 export function findHandover(leavers: Stay[], unitStays: Stay[], now: Date): Handover | undefined {
   const [leaver] = leavers.toSorted(
     (one, other) => Date.parse(arrivalOf(one)) - Date.parse(arrivalOf(other)),
   );
   if (!leaver?.unit_id) return undefined;
-  const lately = addDays(dayOf(now, leaver.time_zone), -lateRecordingDays);
+  const earliestNewcomerDay = addDays(dayOf(now, leaver.time_zone), -lateRecordingDays);
   const isNewcomer = (stay: Stay) =>
     arrivalOf(stay) > now.toISOString() ||
-    (arrivalOf(stay) > arrivalOf(leaver) && stay.moved_in_on >= lately);
+    (arrivalOf(stay) > arrivalOf(leaver) && stay.moved_in_on >= earliestNewcomerDay);
 
   const remaining = unitStays.filter(isOpen);
   if (remaining.some((stay) => stay.id !== undefined && !isNewcomer(stay))) return undefined;
