@@ -35,7 +35,7 @@ export const detailRoutes: AddRoutes = (routes, { db }) => {
         .select(contactKinds)
         .where('id', '=', resident.id)
         .executeTakeFirstOrThrow();
-      // Refused aloud, so that no caller takes a 200 for the change.
+      // Ignoring it would let the caller think that it was changed.
       for (const kind of contactKinds)
         if (contact[kind] !== undefined && contact[kind] !== stored[kind])
           throw invalid({ [kind]: needsCode });

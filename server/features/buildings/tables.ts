@@ -34,7 +34,7 @@ declare module '../../database/tables.ts' {
       push_token: string | null;
       /** A type that is missing is on. */
       alert_prefs: ColumnType<Partial<Record<AlertType, boolean>>, never, string>;
-      /** Where the history of their open stay starts, and null with none. features/households keeps and reads it. */
+      /** When their history starts, or null once they have moved out. Only features/households uses it. */
       history_from: OptionalInstant;
       created_at: Instant;
     };

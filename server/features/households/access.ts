@@ -9,11 +9,11 @@ import { type DateRange, type dateRangeQuery, resolveRange } from '../../http/da
 /** Keeps the `residents` who have not left. Someone whose move-in is still to come can already sign in. */
 export const hasAccess = sql<boolean>`(residents.history_from is not null)`;
 
-/** Keeps the `residents` who live in their unit now and may see what happened there at an instant, which is not ahead. */
+/** Keeps the current `residents` whose history had started by this instant. The instant must not be in the future. */
 export const livesThereSince = (instant: Date | Expression<unknown>) =>
   sql<boolean>`residents.history_from <= ${instant}`;
 
-/** What a query on `residents` selects for the functions below. */
+/** The columns of `residents` that the functions below need in a `CurrentResident`. */
 export const stayColumns = ['residents.history_from'] as const;
 
 /** The instant from which a resident may see the unit's past. */
@@ -22,7 +22,7 @@ export const historyStart = (resident: CurrentResident) => new Date(resident.his
 /** The local day of `historyStart`, for telling people where their history begins. */
 export const firstDay = (resident: CurrentResident): Day => dayOf(resident.history_from, resident.time_zone);
 
-/** Until then a resident can sign in, and sees nothing of the unit but what they registered themselves. */
+/** Before moving in, a resident can sign in but sees only what they registered themselves. */
 export const hasMovedIn = (resident: CurrentResident, now: Date) => historyStart(resident) <= now;
 
 /** The days that a query asks for, cut to the resident's history. On a day of handover, `start` is not midnight. */
@@ -36,7 +36,7 @@ export function visibleRange(
   return range.start < since ? { ...range, start: since } : range;
 }
 
-/** Whether one of these resident records was in the household that a visitor or vehicle left with. */
+/** Whether a visitor or vehicle belongs to a household that has left, and one of these residents was part of it. */
 function leftWith(table: 'visitors' | 'vehicles', residentIds: Expression<unknown>) {
   const row = sql.table(table);
   return sql<boolean>`exists (
@@ -45,7 +45,7 @@ function leftWith(table: 'visitors' | 'vehicles', residentIds: Expression<unknow
   )`;
 }
 
-/** What left with a household is hidden from all but its own members, who see it again if their move is undone. */
+/** Only a household's own members see the visitors and vehicles that it left, for instance when a move is undone. */
 const ofOwnHousehold = (table: 'visitors' | 'vehicles', resident: CurrentResident) =>
   sql`(${sql.table(table)}.household_left_at is null or ${leftWith(table, sql`array[${resident.id}::uuid]`)})`;
 
@@ -67,7 +67,7 @@ export function visitorsSeenBy(resident: CurrentResident, now: Date) {
   )`;
 }
 
-/** Keeps the `vehicles` that the resident registered in the unit, and those of their household in their own time there. */
+/** Keeps the unit's `vehicles` that the resident registered, and their household's unless removed before they came. */
 export const vehiclesSeenBy = (resident: CurrentResident, now: Date) =>
   sql<boolean>`vehicles.unit_id = ${resident.unit_id} and (vehicles.created_by = ${resident.id} or (
     ${hasMovedIn(resident, now)} and ${ofOwnHousehold('vehicles', resident)}
@@ -84,8 +84,8 @@ const firstName = (table: string) =>
   sql`split_part(${searchKeyOf(sql`${sql.table(table)}.provided ->> 'name'`)}, ' ', 1)`;
 
 /**
- * The ids of this record and of the same person's past ones in the condominium, as a move through a roster leaves them.
- * A document alone proves little, since offices type placeholders.
+ * The ids of this record and of the same person's past records in the condominium. A roster makes a new record for
+ * someone who changes unit. Offices type placeholder documents, so the first name and a contact must match too.
  */
 const ownRecordIds = (resident: CurrentResident) =>
   sql<string[]>`(${resident.id}::uuid || array(

@@ -11,7 +11,7 @@ export interface AskedDate {
 export interface MoveInDate {
   moved_in_on: Day;
   date_given: boolean;
-  /** Why the date that was asked for is not the one that holds. */
+  /** Why the date that was asked for was not used. */
   refused_date?: 'earlier_stay' | 'before_departure';
 }
 

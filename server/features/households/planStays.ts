@@ -9,20 +9,20 @@ export interface AskedStay extends AskedDate {
   unit_id: string;
   document: string;
   moved_out?: boolean | null;
-  /** A move-out from before the present stay is about an earlier one, and is ignored. */
+  /** A roster's leaving date. When it is before the present stay began, the move-out is ignored. */
   left_on?: Day | null;
   /** It comes from a roster. */
   imported?: boolean;
 }
 
-/** What holds for a resident in the end. */
+/** A resident's move-in date and state once the plan is stored. */
 export interface StayOutcome extends MoveInDate {
   id: string;
   moved_out: boolean;
   changed: boolean;
 }
 
-export interface Known {
+export interface PlanInput {
   /** Every stay of the residents, and of the units that they are in or are going to, in the order of recording. */
   stays: Stay[];
   /** The condominium's stays under each document. */
@@ -31,11 +31,11 @@ export interface Known {
   now: Date;
 }
 
-/** Whether the latest stay ends, and the stay that the call is about: that same one, or a new one. */
-function findStay(asked: AskedStay, latest: Stay | undefined, { timeZone, now }: Known, today: Day) {
+/** Gives the stay that the call is about (the latest, or a new one), and in `ends` the open stay that it closes. */
+function findStay(asked: AskedStay, latest: Stay | undefined, { timeZone, now }: PlanInput, today: Day) {
   const open = latest && isOpen(latest) ? latest : undefined;
-  const isOldNews = open && asked.left_on && asked.left_on < open.moved_in_on;
-  const moved_out = !isOldNews && (asked.moved_out ?? (latest !== undefined && !open));
+  const isAboutEarlierStay = open && asked.left_on && asked.left_on < open.moved_in_on;
+  const moved_out = !isAboutEarlierStay && (asked.moved_out ?? (latest !== undefined && !open));
   if (latest?.unit_id === asked.unit_id && (open || moved_out))
     return { stay: latest, moved_out, ends: moved_out ? open : undefined };
   const stay: Stay = {
@@ -43,7 +43,7 @@ function findStay(asked: AskedStay, latest: Stay | undefined, { timeZone, now }:
     unit_id: asked.unit_id,
     time_zone: timeZone,
     moved_in_on: today,
-    // The day of a move or a return is known, unlike that of someone who is only now entered in the system.
+    // Today is the real date of a move or a return. For a first stay it is only the day of entering the record.
     date_given: latest !== undefined,
     imported: asked.imported ?? false,
     added_at: now.toISOString(),
@@ -60,7 +60,7 @@ function earlierMoveIns(stay: Stay, own: Stay[], underDocument: { id: number; mo
   return [...own.filter((other) => other !== stay), ...underOtherIds].map(({ moved_in_on }) => moved_in_on);
 }
 
-/** The last day on which someone left who may be of an earlier household. A partner who came with this stay is not. */
+/** The day of the unit's last departure, leaving out housemates who came with this resident or after them. */
 function lastDeparture(stay: Stay, unitStays: Stay[] = []) {
   const cameEarlier = (other: Stay) =>
     stay.id === undefined || other.handover || arrivalOf(other) < arrivalOf(stay);
@@ -71,15 +71,15 @@ function lastDeparture(stay: Stay, unitStays: Stay[] = []) {
   return last && dayOf(last, stay.time_zone);
 }
 
-/** Works out the stays to store and who leaves. It changes the stays in `known` as it goes. */
-export function planStays(askedStays: AskedStay[], known: Known) {
-  const { stays, byDocument, timeZone, now } = known;
+/** Works out the stays to store and who leaves. It changes the stays in `input` as it goes. */
+export function planStays(askedStays: AskedStay[], input: PlanInput) {
+  const { stays, byDocument, timeZone, now } = input;
   const byResident = Map.groupBy(stays, ({ resident_id }) => resident_id);
   const storedByUnit = Map.groupBy(stays, ({ unit_id }) => unit_id);
   const today = dayOf(now, timeZone);
   const steps = askedStays.map((asked) => {
     const own = byResident.get(asked.id) ?? [];
-    return { asked, own, ...findStay(asked, own.at(-1), known, today) };
+    return { asked, own, ...findStay(asked, own.at(-1), input, today) };
   });
 
   // Departures come first, since a newcomer's date depends on them.

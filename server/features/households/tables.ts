@@ -12,7 +12,7 @@ declare module '../../database/tables.ts' {
       /** Null for a past stay from release 1.0.0, which kept only its first day. */
       unit_id: string | null;
       moved_in_on: Day;
-      /** False while `moved_in_on` is only the day the resident was added, which a roster's default may replace. */
+      /** False when nobody gave a date, so `moved_in_on` is the day of adding. A roster's default may then replace it. */
       date_given: boolean;
       /** It came from a roster. */
       imported: boolean;

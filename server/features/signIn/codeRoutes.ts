@@ -20,7 +20,7 @@ export const codeRoutes: AddRoutes = (routes, context) => {
   const isReviewer = (identifier: string) => identifier === context.reviewer?.identifier;
   const signInRequest = (request: FastifyRequest, identifier: string): CodeRequest => ({
     identifier,
-    // The reviewer's fixed code must start no ordinary sign-in, should that one be turned off meanwhile.
+    // Its own purpose stops the reviewer's fixed code from working once the reviewer's sign-in is turned off.
     purpose: isReviewer(identifier) ? 'store review' : 'sign-in',
     address: addressOf(request),
     asked_by: null,
@@ -34,7 +34,7 @@ export const codeRoutes: AddRoutes = (routes, context) => {
 
     const send = codeSender(context, request, identifier);
     const issued = await issue();
-    // Where only residents get a code, waiting for the sender would show who is one.
+    // When only residents get a code, it is sent after the reply, or the delay would show who is a resident.
     const residentsOnly = issued.allowanceSpent || isForeignPhone(identifier);
     if (!residentsOnly && !(await send(issued))) await refuseUnsent(context, issued);
     if (residentsOnly && issued.known) reply.raw.once('close', () => sentAfterReply.add(() => send(issued)));

@@ -9,7 +9,10 @@ import { updateSignIns, waitForRecordMs } from './updateSignIns.ts';
 
 const isWaiting = sql<boolean>`cardinality(sessions.resident_ids) = 0`;
 
-/** Ends the sign-ins that waited too long for a record, and completes any made while their record was being saved. */
+/**
+ * Ends the sign-ins that have reached nobody for too long. It also links any sign-in that was verified at the very
+ * moment its resident was being added, which neither transaction could see.
+ */
 function settleWaitingSignIns({ db, clock }: Context) {
   const now = clock.now();
   return db.transaction().execute(async (tx) => {

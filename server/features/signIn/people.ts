@@ -11,7 +11,7 @@ export const holding = (identifier: string | Expression<string>) =>
 export const reachedBy = (sessionId: string) =>
   sql<boolean>`residents.id in (select unnest(resident_ids) from sessions where id = ${sessionId}) and ${hasAccess}`;
 
-/** Resident records with what tells whose they are. The name is the provider's, since residents can edit their own. */
+/** Resident records with the fields that identify a person. The name is the provider's, as residents can edit theirs. */
 export const personRecords = (db: Db) =>
   db
     .selectFrom('residents')

@@ -11,7 +11,7 @@ export interface Registration {
   name: string;
 }
 
-/** `unknown` means that the event is about nobody who is registered, and not that it is unclear about whom. */
+/** `unknown` is set when no registration fits. Without it, the problem is a wrong id or that several fit. */
 export type Found = Registration | { problem: string; unknown?: true };
 
 /** A visitor's record as it stands, or as it stood before an edit. */
@@ -75,15 +75,15 @@ const differIn = (field: 'unit_id' | 'person_id', holders: Holder[]) =>
 function chooseHolder(holders: Holder[], document: string, at: string, name?: string | null): Found {
   const isPlaceholder = isPlaceholderDocument(document);
   const named = name ? holders.filter((holder) => isSamePerson(holder, { name, document })) : holders;
-  // A reader may spell a name its own way, so a real document outweighs a name that fits none of its holders.
+  // Readers spell names their own way, so with a real document a name that matches nobody is ignored.
   const possible = named.length > 0 || isPlaceholder ? named : holders;
   const valid = possible.filter(({ valid_from, valid_until }) => valid_from <= at && at < valid_until);
   const fitting = valid.length > 0 ? valid : possible;
   const [newest] = fitting;
   if (!newest) return { problem: 'document: No visitor is registered with this document.', unknown: true };
-  // A name that has since been corrected is no second holder.
-  const holding = [...valid, ...possible.filter(({ replaced }) => !replaced)];
-  if (isPlaceholder && !name && differIn('person_id', holding))
+  // A record's earlier name, such as a corrected typo, counts as another holder only while it was valid.
+  const counted = [...valid, ...possible.filter(({ replaced }) => !replaced)];
+  if (isPlaceholder && !name && differIn('person_id', counted))
     return { problem: 'document: Several people hold this placeholder. Give `person_name` or `visitor_id`.' };
   if (differIn('unit_id', fitting))
     return { problem: 'document: This document is registered in several units. Give `unit` or `unit_id`.' };
@@ -106,7 +106,7 @@ export async function findRegistrations(
   const ofDocument = Map.groupBy(holders.flat(), ({ document }) => document);
 
   return {
-    /** The record as it stood at that time, so a late event is not filed under someone it was edited into since. */
+    /** The record as it stood at that time. It may have been edited into someone else before a late event arrives. */
     byId: (visitorId: string, at: string): Found =>
       ofId
         .get(visitorId)

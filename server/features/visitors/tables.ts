@@ -24,7 +24,7 @@ declare module '../../database/tables.ts' {
       /** When the household that it belonged to left the unit. */
       household_left_at: OptionalInstant;
       person_id: string;
-      /** Set by an edit whose dates or person hold only from then on. The days before are in `earlier_registrations`. */
+      /** After an edit, reports count this record only from here on. The days before are in `earlier_registrations`. */
       counts_from: OptionalInstant;
       created_at: Instant;
     };
