@@ -27,7 +27,7 @@ export function watchConnection(): () => void {
   });
 }
 
-/** Tells how a request fared. One that contradicts what we believe brings the next probe forward. */
+/** Reports whether a request reached the server. If that contradicts the last probe, the server is probed again now. */
 export function reportReachable(reached: boolean): void {
   // A new probe cancels the one under way, so a run of failures must not keep restarting it.
   if (reached === online || Date.now() - lastRecheck < 10_000) return;

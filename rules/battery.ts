@@ -3,7 +3,7 @@ import { dayMs, hourMs, minuteMs } from './calendar.ts';
 /** A reading below this percentage is low. */
 export const lowBatteryPct = 20;
 
-/** The least time between two alerts about one remote, and the age past which a reading raises none. */
+/** A remote alerts at most once in this time. A reading older than this raises no alert. */
 export const batteryReminderMs = 168 * hourMs;
 
 /** A rise of this many points reads as a new battery. */

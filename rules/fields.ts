@@ -8,7 +8,7 @@ const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 /** No language stacks this many accents on a letter, and normalising a long run of them takes quadratic time. */
 const stackedAccents = /\p{M}{31}/u;
 
-/** The base of what identifies something, such as a document, a plate or a serial. */
+/** Text with full-width characters made plain. Documents, plates and serials start from it. */
 export const plainText = z.string().overwrite(plainWidth);
 
 const checkedText = (base: z.ZodString, min: number, max: number) =>

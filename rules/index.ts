@@ -14,7 +14,7 @@ export * from './visits.ts';
 export * from './width.ts';
 export * from './wording.ts';
 
-// These build schemas. Named exports let the app run them, and zod, on first use; `export *` would do so at its start.
+// These files use zod. Exporting by name lets the app load them on first use; `export *` would load them at its start.
 export {
   remoteSchema,
   residentChangesSchema,

@@ -17,7 +17,7 @@ const unknownField = problem({
   en: 'Unknown field. Nothing was sent, since it would have reached every unit.',
 });
 
-/** What goes to every unit may hold no unknown field, since that may be a misspelt attempt to name one. */
+/** Refuses unknown fields: a misspelt `unit_id` would send a private message to every unit. */
 function notice<Shape extends z.ZodRawShape>(shape: Shape) {
   return z.looseObject(shape).superRefine((given: Record<string, unknown>, context) => {
     if ('unit_id' in shape && given.unit_id) return;

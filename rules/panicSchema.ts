@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const degrees = (limit: number) => z.number().min(-limit).max(limit).optional().catch(undefined);
 
-/** Nothing in the body can refuse an alarm. Half a place is no place, and 0, 0 is what a receiver with no fix reports. */
+/** A bad body never stops an alarm. Coordinates are dropped when one is missing, or when they are 0, 0 (no GPS fix). */
 export const panicSchema = z
   .object({ lat: degrees(90), lng: degrees(180) })
   .catch({})

@@ -7,5 +7,5 @@ export const maxPhotoMegapixels = 50;
 /** The longest side, in pixels, that the app sends and the server keeps. */
 export const photoSide = 1600;
 
-/** For each resident. It is over a dozen full occurrences, and keeps one account from filling the disk. */
+/** Each resident's daily allowance. It covers over a dozen occurrences, and keeps one account from filling the disk. */
 export const photosPerDay = 40;

@@ -1,4 +1,4 @@
-/** Text as searches compare it: without case, accents, extra spaces or the curl that phones give apostrophes. */
+/** Text as searches compare it: lower case, with no accents or extra spaces, and with straight apostrophes. */
 export function searchKey(text: string): string {
   // One character at a time, since normalising a long run of accents takes quadratic time.
   return text

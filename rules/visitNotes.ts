@@ -13,7 +13,7 @@ export interface VisitCounts {
   cut_visits: number;
 }
 
-/** Without such a visit the total is unknown, and "0 min" would be untrue. */
+/** The total time is known only if some visit has both an entry and an exit. Otherwise "0 min" would be untrue. */
 export const hasTimedVisits = ({ visits, still_inside, no_exit, long_stays }: VisitCounts) =>
   visits > still_inside + no_exit + long_stays;
 

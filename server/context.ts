@@ -45,7 +45,7 @@ export type AddRoutes = (routes: Routes, context: Context) => void | Promise<voi
 export type Job = { name: string; run(context: Context, log: FastifyBaseLogger): Promise<void> } & (
   | { /** In UTC. */ cron: string }
   | {
-      /** For what cannot wait a minute. Every server runs it, so it must claim its work in the database. */
+      /** For jobs that run more often than once a minute. Every server runs these, so each must claim its work in the database. */
       everyMs: number;
     }
 );

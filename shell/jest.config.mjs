@@ -50,7 +50,7 @@ const unit = {
 };
 
 export default {
-  // What draws nothing meets the same stand-ins under either preset, so it runs under one.
+  // Packages with no screens behave the same under both presets, so they run as iOS only.
   projects: [phone('ios', everything), phone('android', drawing), unit],
   maxWorkers: 2,
   testTimeout: 120_000,

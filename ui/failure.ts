@@ -18,7 +18,7 @@ export function asFailure(error: unknown): Failure {
 export const fieldFailure = (name: string, message: string) =>
   Object.assign(new Error(message), { fields: { [name]: message } });
 
-/** The same for a message that shows over the form's button, as any does that names no field of the form. */
+/** An error to throw from a form's save, which shows above the form's button. */
 export const formFailure = (message: string) => fieldFailure('', message);
 
 /** The server said no, so nothing was saved. After any other failure, the request may have gone through. */

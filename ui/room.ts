@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The screen's width as text feels it: doubling the text halves it. */
+/** The screen's width divided by the text scale: with text at 200%, half as much fits. */
 export function useTextRoom(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;

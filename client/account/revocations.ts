@@ -27,7 +27,7 @@ async function tryToRevoke(token: string): Promise<void> {
   await changeTokens((tokens) => tokens.filter((other) => other !== token));
 }
 
-/** Has the server revoke a token. Until it has, the token is kept for `revokeLeftovers` and for nothing else. */
+/** Asks the server to revoke a token. Until that works, the token is stored so that `revokeLeftovers` can try again. */
 export async function revoke(token: string): Promise<void> {
   await changeTokens((tokens) => [...tokens, token]).catch(() => undefined);
   await tryToRevoke(token).catch(() => undefined);

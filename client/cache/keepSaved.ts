@@ -57,7 +57,7 @@ function keep(key: string, belongs: (query: Query) => boolean) {
   const save = () => {
     clearTimeout(due);
     due = undefined;
-    // Any sooner, it would write over the copy that is still being read.
+    // Saving starts only after the restore, or it would overwrite the copy that is still being read.
     if (isRestored) void persistQueryClientSave(options);
     else if (!stopped) due = setTimeout(save, saveDelayMs);
   };
@@ -75,7 +75,7 @@ function keep(key: string, belongs: (query: Query) => boolean) {
   };
 }
 
-/** A resident's saved lists, and on top of them what alerts have brought and the resident has read since. */
+/** Restores a resident's saved lists, then adds the records that alerts fetched and the reads not yet sent. */
 function keepLists(residentId: string) {
   const lists = keep(`lists.${residentId}`, isResidents);
   const restored = lists.restored

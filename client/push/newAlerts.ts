@@ -19,7 +19,7 @@ async function checkInbox(residentId: string, offer: (alert: PushedAlert) => unk
   const key = `announced.${residentId}`;
   const { items } = await listAlerts({ limit: pageSize }, { residentId });
   const saved = await cacheStore.getItem(key);
-  // What was there before this device first looked is for the inbox alone.
+  // Alerts from before this device's first check show in the inbox, and get no notification.
   const known = new Set<string>(saved ? JSON.parse(saved) : items.map(({ id }) => id));
   if (!saved && heardId) known.delete(heardId);
 
@@ -62,7 +62,7 @@ export function checkForAlerts(offer: Offer, options: CheckOptions = {}): Promis
     const inboxes = residents
       .filter(isEnabled)
       .map(({ id }) => checkInbox(id, (alert) => offer(alert, residents), heardId));
-    // The turn lasts until every inbox is done, even when one fails early.
+    // Waits for every inbox, even when one fails, so that the next check does not overlap this one.
     await Promise.allSettled(inboxes);
     await Promise.all(inboxes);
   });

@@ -34,7 +34,7 @@ function showAsRead({ id, resident_id, type }: Read, lists: Query[]): void {
     }));
 }
 
-/** Lays the reads that the server has yet to get over lists that have just come from it, or from the saved copy. */
+/** Shows alerts as read in newly loaded lists, while those reads have not reached the server. */
 export function showUnsentReads(lists = listsAt('/alerts')): void {
   for (const read of unsentReads()) showAsRead(read, lists);
 }

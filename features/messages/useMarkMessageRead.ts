@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 /** Marks a message's alert read once the message is in front of the resident, however they came to it. */
 export function useMarkMessageRead(messageId: string): void {
   const onScreen = useIsOnScreen();
-  // Every card of a thread asks, and one answer serves them all: it follows the server by itself.
+  // All cards of a thread share this query. Socket frames keep it fresh, so a new card need not fetch it.
   const { data } = useListAlerts(
     { type: 'message', unread: 'true', limit: 200 },
     { query: { staleTime: 60_000 } },

@@ -44,7 +44,7 @@ async function keepTrying(
     if (progress.phase === 'failed' && progress.refused) void offerToCall(condominium.concierge_phone);
     if (progress.phase !== 'retrying') return void refreshLists('/panic');
     await new Promise((resume) => setTimeout(resume, pauseMs));
-    // The pause lasts for as long as the app is off the screen, and an alarm must not go out long after its minute.
+    // Timers stop while the app is off screen, so check the deadline again: an alarm must not go out much later.
     overdue = Date.now() > press.pressedAt + panicRetryMs + pauseMs;
   }
 }
@@ -71,7 +71,7 @@ export async function raiseAlarm(resident: ResidentRecord): Promise<void> {
   const repeats = before?.phase === 'failed' && pressedAt - before.pressedAt < sameEmergencyMs;
   await deliver(resident, { key: repeats ? before.key : randomId(), pressedAt });
 
-  // If that one was stored and is already closed, nobody has heard this press.
+  // If the earlier alarm was stored and is already closed, this press needs a new alarm.
   const after = attemptOf(resident.id);
   if (repeats && after?.phase === 'stored' && after.event.status === 'closed') await raiseAlarm(resident);
 }

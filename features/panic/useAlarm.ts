@@ -33,7 +33,7 @@ function lastStepAt(event: PanicEvent, attempt: Attempt | undefined): number {
   return Math.max(pressedAt, Date.parse(event.closed_at ?? event.acknowledged_at ?? event.created_at));
 }
 
-/** Where the resident's alarm stands: this phone's attempt until the server has it, and the server's word from then on. */
+/** The state of the resident's alarm: this phone's attempt at first, then the server's record once it exists. */
 export function useAlarm(): Alarm {
   const resident = useResident();
   const attempt = useAttempts((attempts) => attempts[resident.id]);
@@ -42,7 +42,7 @@ export function useAlarm(): Alarm {
   useFrames(({ type }) => type === 'panic_status' && void refreshLists('/panic'));
   useEffect(() => void resumeAlarm(resident), [resident]);
 
-  // Finding the attempt in the list settles it, though every reply to it was lost.
+  // If the server's list holds the attempt, it was sent, even if every reply was lost.
   const listed = attempt && data?.items.find((event) => event.idempotency_key === attempt.key);
   useEffect(() => {
     if (listed && attempt.phase !== 'stored')

@@ -1,4 +1,4 @@
 import { refreshLists } from '@concierge/client';
 
-/** A save does not wait for it. */
+/** Refreshes the vehicle lists without making a save wait. */
 export const refreshVehicles = () => void refreshLists('/vehicles');

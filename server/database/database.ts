@@ -14,7 +14,7 @@ export interface Database {
   /** Where the job scheduler keeps its own tables. */
   jobStore: ConstructorOptions;
   listen(channel: string, listener: Listener): Promise<void>;
-  /** The housekeeping that PostgreSQL does by itself, and the embedded database only when asked. */
+  /** Vacuums the embedded database. PostgreSQL does that by itself. */
   upkeep?(): Promise<void>;
   /** Called often on a database in a folder, so that no checkpoint has much to write. */
   checkpointIfDue?(): Promise<void>;

@@ -28,7 +28,7 @@ export function claimFolder(folder: string): () => void {
   }
 }
 
-/** Has `fill` build the database under another name, so that a process killed halfway leaves no broken one. */
+/** `fill` builds the database in a draft folder, which is then renamed. A crash halfway leaves no broken database. */
 export async function createCluster(folder: string, fill: (draft: string) => Promise<void>): Promise<void> {
   const draft = `${clusterIn(folder)}.partial`;
   const discard = () => rmSync(draft, { recursive: true, force: true });

@@ -35,7 +35,7 @@ function preparing(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      // Not pg's own promise: V8 puts its closure in the old heap, which keeps every result until a full collection.
+      // With pg's own promise, V8 keeps every result in memory until a full garbage collection.
       const query = (text: string, values: unknown[]) =>
         new Promise((resolve, reject) => {
           const name = values.length ? nameOf(text) : undefined;

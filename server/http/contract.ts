@@ -32,7 +32,7 @@ export function describeRoute(
   feature: string,
   audience: Audience,
 ): FastifySchema {
-  // A route that is not in the document declares no replies, so the refusals' shape would be taken for all of them.
+  // A hidden route declares no replies. Given the error shape, it would use that shape for every reply.
   if (schema?.hide) return schema;
   const response = { ...(schema?.response as object), default: errorReply };
   return {
@@ -44,7 +44,7 @@ export function describeRoute(
   } as FastifySchema;
 }
 
-/** A filter that a form or a URL template left blank was not chosen. */
+/** Treats a blank query value as one that was left out. */
 const withoutBlanks = (query: object) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
@@ -54,7 +54,7 @@ export async function applyContract(app: FastifyInstance): Promise<void> {
     const given = httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {});
     const { data, error } = schema.safeParse(given, { reportInput: true });
     if (!error) return { value: data };
-    // A malformed id in a path names nothing, unless the caller is choosing it.
+    // A malformed id in a path gives 404. In a `PUT` the caller chooses the id, so there it gives 422.
     return { error: httpPart === 'params' && method !== 'PUT' ? notFound() : invalidIssues(error.issues) };
   });
   app.setSerializerCompiler(serializerCompiler);

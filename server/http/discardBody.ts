@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
 
-/** A proxy, which has the whole body at hand, passes on the largest in much less. */
+/** A proxy needs far less than this to pass on the largest body. */
 const maxWaitMs = 2_000;
 
 /**

@@ -14,7 +14,7 @@ export const heavyLimits = {
 /** How long an upload or a download may stand still before it is cut. */
 const stalledMs = 30_000;
 
-/** 0 turns it off. The sample data's requests have no connection to cut. */
+/** Closes the connection after `ms` without traffic; 0 means never. The sample data's requests have no connection. */
 const cutWhenStalled = (reply: FastifyReply, ms: number) => reply.raw.socket?.setTimeout?.(ms);
 
 const busy = () =>
@@ -78,7 +78,7 @@ export class HeavyWork {
     if (!admitted) throw callerLeft();
     const { account, reply, left } = admitted;
 
-    // p-queue would give an aborted task's place to the next while it still ran, so it hears only of waiting ones.
+    // p-queue starts the next task as soon as one is aborted, even if that one still runs. So abort only waiting tasks.
     const waiting = new AbortController();
     const drop = () => waiting.abort(left.reason);
     const options = { signal: waiting.signal };

@@ -49,7 +49,7 @@ export async function claimRecordId(tx: Tx, request: FastifyRequest, content: ob
   const first = await tx
     .insertInto('saved_drafts')
     .values({ id: newRecordId(request, {}), record_id: recordId })
-    // An update that changes nothing waits for a try that is still running, and returns its row.
+    // On a conflict, the update changes nothing, but it waits for an earlier try to commit and returns that try's row.
     .onConflict((conflict) => conflict.column('id').doUpdateSet((row) => ({ id: row.ref('excluded.id') })))
     .returning('record_id')
     .executeTakeFirstOrThrow();

@@ -2,7 +2,7 @@ import type { Duplex } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
 import { closeCodes } from '../realtime/connection.ts';
 
-/** Longer than a code's sender may take. */
+/** How long requests may go on at shutdown. It is longer than sending a code may take. */
 export const graceMs = 10_000;
 const socketGraceMs = 1_000;
 

@@ -16,12 +16,12 @@ export interface Events {
   records_changed: { topics: Topic[]; viewers: Viewers };
   /** For the sockets of one resident record. */
   resident_frame: { residentId: string; frame: TicketFrame };
-  /** What these identifiers reach, or their sessions, changed. */
+  /** The sign-ins made with these e-mails or phones, or the residents that they reach, changed. */
   accounts_changed: { identifiers: string[] };
   condominium_changed: { id: string };
   /** For the provider's console: a record in one of the lists that staff act on is new or changed. */
   staff_list_changed: { list: StaffList; id: string };
-  /** Never published: this server lost the database for a while and may have missed events. */
+  /** Local to one server: it has lost the database, and may be missing events. */
   gap: undefined;
 }
 

@@ -5,7 +5,7 @@ import PQueue from 'p-queue';
 /** A request takes a turn of the event loop to be accepted, one to be read and one to be signed in. */
 const turnsOfARequest = 3;
 
-/** So that connections which never stop coming do not stop the work. */
+/** The work goes on after this many turns, even if connections keep coming. */
 const mostTurns = 1_000;
 
 let connectionsAccepted = 0;

@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 const regular = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } as const;
 const semibold = { ...regular, fontFamily: fontFamilies.semibold };
 
-/** The app's ground: its font, the navigators' colours, and a phone-width column in a wide browser window. */
+/** Wraps the whole app: its font, the navigators' colours, and a phone-width column in a wide browser window. */
 export function Frame({ children }: PropsWithChildren) {
   const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
   const colors = useColors();

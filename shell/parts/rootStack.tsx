@@ -19,7 +19,7 @@ export function RootStack() {
       <Stack.Protected guard={status === 'ready'} redirectTo="sign-in">
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>
-      {/* It leaves by itself. A guard here would make every signed-in start render the navigators twice. */}
+      {/* Sign-in redirects by itself. A guard here would render the navigators twice at each signed-in start. */}
       <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
     </Stack>
   );

@@ -18,7 +18,7 @@ export interface DayOptions {
   onPick?: (day: Day) => void;
 }
 
-/** The calendar library passes its day component nothing of ours. */
+/** A context, since the calendar library passes none of our props to its day component. */
 export const DayContext = createContext<DayOptions & { today: Day; language: Language }>({
   today: '',
   language: 'pt',

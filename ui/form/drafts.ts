@@ -34,7 +34,7 @@ export interface FailedSave extends FormPlace {
   error: unknown;
 }
 
-/** The failures that the resident has yet to see in their form, or to close. */
+/** Failed saves that the resident has not yet seen in their form or dismissed. */
 export const useFailedSaves = create<FailedSave[]>(() => []);
 
 /** By draft key: the saves under way, and those failures. A form that is opened again shows how its save ends. */
@@ -47,7 +47,7 @@ export function dismissFailedSave(key: string): void {
 
 let signOuts = 0;
 
-/** At a sign-out: the saves still under way end in silence. */
+/** Called at sign-out, so that saves still under way show no message when they end. */
 export function forgetSaves(): void {
   signOuts++;
   unfinishedSaves.clear();

@@ -13,7 +13,7 @@ interface Action {
 export interface FormNotice {
   message: string;
   action?: Action;
-  /** Takes the place of the form's button. The main one lies where that did, so a repeated tap is harmless. */
+  /** Buttons shown in place of the form's own. The main one takes its position, so a repeated tap is harmless. */
   choice?: { main: Action; other: Action };
 }
 

@@ -10,7 +10,7 @@ interface DraftedForm {
   edits: () => FieldValues;
 }
 
-/** A form's side of its stored draft. `onRestore` gets the edits that an earlier screen left, and its unfinished save. */
+/** Connects a form to its stored draft. `onRestore` gets the edits that an earlier screen left, and its unfinished save. */
 export function useDraft(
   key: string,
   form: DraftedForm,
@@ -18,7 +18,7 @@ export function useDraft(
 ) {
   const [earlierSave] = useState(() => unfinishedSaves.get(key));
   const [state, setState] = useState<'none' | 'stored' | 'restored'>('none');
-  /** The edits are those that the server may already have. They are sent again even when the resident undoes them. */
+  /** The server may already have these edits, so their fields are sent again even if the resident undoes them. */
   const sent = useRef<Draft>({ id: randomId(), edits: {} });
 
   const restore = useEffectEvent((draft: Draft) => {

@@ -36,7 +36,7 @@ function resolverOf<Input extends FieldValues, Output>(
   };
 }
 
-/** Gives each field that the resident has left alone the value that the record has now. A save is let finish first. */
+/** Updates untouched fields when the record changes. During a save, it waits for the save to end. */
 function useFollowRecord<Input extends FieldValues, Output>(
   { getValues, setValue, resetDefaultValues, control }: UseFormReturn<Input, unknown, Output>,
   record: DefaultValues<Input>,

@@ -35,7 +35,7 @@ export interface SaveFormOptions<Input extends FieldValues, Output, Result> exte
   done: string;
   /** Runs after a save, once the form is in sight; never when it has been closed. Goes back by default. */
   leave?: (result: NoInfer<Result>) => void;
-  /** For a form that creates a record: what to do with the one that a try whose reply was lost has made. */
+  /** For a form that creates a record: how to open or edit that record when a save worked but its reply was lost. */
   created?: {
     link: (id: string) => string;
     /** Makes that record match the form, if it can be edited. */

@@ -50,11 +50,11 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
         onAccessibilityTap={onActivate}
         onPressIn={() => {
           press();
-          // The hold gives the receiver a head start.
+          // Starts looking for the position during the hold, to have it sooner.
           setTimeout(trackPlace().stop, panicHoldMs + panicLocationWaitMs);
         }}
         onPressOut={release}
-        // A shaking hand must not end the hold, nor a browser's long-press menu, which this handler keeps shut.
+        // The hold must survive a shaking hand. This handler also stops a browser's long-press menu from opening.
         onLongPress={haptics.tap}
         cancelable={false}
         blockNativeResponder

@@ -3,7 +3,7 @@ import type { Day } from '@concierge/rules';
 import { Group, LinkRow, useDates } from '@concierge/ui';
 import { strings } from '../strings';
 
-/** The calendar marks them all. */
+/** Only this many days are named here. The calendar marks all of them. */
 const mostDays = 5;
 
 /** The latest days with an exit and no entry. The person came on them, though they have no row among the visits. */

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { VisitorCard } from '../components/visitorCard';
 import { strings } from '../strings';
 
-/** Opens on those who can get in, whom past visitors would soon bury. */
+/** Opens on the visitors who can get in, since past visitors soon outnumber them. */
 export function VisitorsScreen() {
   const t = useStrings(strings);
   const add = useAddAction(t('add'), links.newVisitor);

@@ -9,7 +9,7 @@ import { raiseAlerts } from '../alerts/raise.ts';
 import { correctAlerts, withdrawAlerts } from '../alerts/revise.ts';
 import { unitInBody } from '../buildings/lookups.ts';
 
-/** Stores a package, alerts a unit when it first has it waiting, and keeps that alert true. */
+/** Stores a package and alerts its unit once. A later correction updates or withdraws that alert. */
 export async function savePackage(tx: Tx, id: string, given: z.output<typeof packageSchema>, now: Date) {
   const { unit_id, carrier } = given;
   const { time_zone } = await unitInBody(tx, unit_id);
@@ -40,7 +40,7 @@ export async function savePackage(tx: Tx, id: string, given: z.output<typeof pac
   if (before?.unit_id === unit_id) await correctAlerts(tx, 'package_arrived', id, params);
   else if (before) await withdrawAlerts(tx, 'package_arrived', id);
 
-  // A package that was logged under the wrong unit, or as collected by mistake, is news too.
+  // The unit is also alerted when a package moves to it from the wrong unit, or was marked collected by mistake.
   const wasWaitingHere = before?.unit_id === unit_id && !before.picked_up_at;
   if (!picked_up_at && !wasWaitingHere) {
     const alert = { unit_id, ref_id: id, params, happened_at: received_at };

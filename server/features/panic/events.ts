@@ -26,7 +26,7 @@ export const panicForStaff = (db: Db, id: string) =>
 /** A store reviewer's alarm reaches nobody. */
 const isReal = ({ unit_id }: { unit_id: string }) => unit_id !== reviewSample.unitId;
 
-/** The first try may have been stored before the phone had a fix, with only its reply lost. */
+/** A retry can bring coordinates that the stored alarm lacks, or better ones. */
 async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, { lat, lng }: NewPanic) {
   if (lat === undefined || (lat === stored.lat && lng === stored.lng)) return stored;
   if (isReal(stored)) await tellStaff(tx, 'panic-events', stored);

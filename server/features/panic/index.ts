@@ -10,7 +10,7 @@ import { advancePanic, panicForStaff, panicsForStaff, raisePanic } from './event
 import { panicShape, staffPanicShape } from './shapes.ts';
 import { unansweredAlarms } from './unanswered.ts';
 
-/** A longer key is stored cut, since no header may keep an alarm from going. */
+/** A longer key is cut to this length. Refusing it would stop the alarm. */
 const maxKeyLength = 255;
 
 export const panic: Feature = {
@@ -34,7 +34,7 @@ export const panic: Feature = {
       async (request, reply) => {
         const alarm = {
           ...request.body,
-          // A retry may have found a better place, and is still the same alarm.
+          // The id ignores the body, since a retry with better coordinates is still the same alarm.
           id: newRecordId(request, {}),
           resident_id: request.resident.id,
           unit_id: request.resident.unit_id,

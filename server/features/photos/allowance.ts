@@ -14,7 +14,7 @@ function refuseBeyond(used: number, renewsAt: string, now: Date): void {
   throw new ApiError(429, 'rate_limited', wording, { retryAfterSeconds: Math.ceil(waitMs / 1000) });
 }
 
-/** Refuses photos that would not fit, before any is decoded. Requests that pass together are judged by `spendAllowance`. */
+/** Refuses photos past the day's allowance before any is decoded. `spendAllowance` checks again as they are stored. */
 export async function checkAllowance(db: Db, residentId: string, photos: number, now: Date): Promise<void> {
   const today = await db
     .selectFrom('photo_allowances')

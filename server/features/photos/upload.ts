@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Routes } from '../../context.ts';
 import { invalid, tooLarge } from '../../http/errors.ts';
 
-/** A form holds no more, and a longer list in JSON is not worth checking. */
+/** The most fields that a form may hold. A longer list in a JSON body is refused before its items are checked. */
 const maxFields = 20;
 
 export const photoField = z

@@ -54,7 +54,7 @@ export async function book(
     .execute();
   if (held.length >= maxFutureReservations) throw limitReached();
 
-  // Two plain inserts that overlap can deadlock. With `do nothing`, one of them gives way.
+  // Two plain inserts that overlap can deadlock. With `do nothing`, one of them inserts nothing.
   await tx
     .insertInto('reservations')
     .values({

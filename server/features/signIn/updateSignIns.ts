@@ -43,7 +43,7 @@ function recordsAfter(
 }
 
 /**
- * Keeps sign-ins with their people, and tells their devices. Call it in the transaction that has just written these
+ * Keeps sign-ins with their people, and tells their devices. Call it just after writing these
  * resident records. A sign-in gains its people's new units, loses a person whose e-mail or phone was replaced, and ends
  * when it has nobody left.
  */

@@ -17,7 +17,7 @@ export const maxSocketsPerAccount = 20;
 export interface Client {
   socket: WebSocket;
   session: Session;
-  /** A ticket's socket gets ids only. A token's gets whole alerts and no frames but the two of the public API. */
+  /** Opened with a ticket, a socket gets every frame, with ids only. With a token, it gets whole alerts and panic statuses. */
   byTicket: boolean;
   language: Language;
 }

@@ -20,7 +20,7 @@ declare module '../../database/tables.ts' {
       created_by: string | null;
       /** When the household that it belonged to left the unit. */
       household_left_at: OptionalInstant;
-      /** The id that it would have got as a new vehicle, from the request that moved it here from another unit. */
+      /** Identifies the request that moved it here from another unit, so that a retry of that request finds it. */
       moved_by_request: string | null;
     };
   }
