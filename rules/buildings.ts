@@ -5,13 +5,13 @@ import {
   documentField,
   emailField,
   idField,
-  line,
+  lineField,
   nameField,
   phoneField,
   plainText,
 } from './fields.ts';
 
-export const unitSchema = z.object({ condominium_id: idField, label: line(80, 1, plainText) });
+export const unitSchema = z.object({ condominium_id: idField, label: lineField(80, 1, plainText) });
 
 export const residentSchema = z.object({
   unit_id: idField,
@@ -34,7 +34,7 @@ export const residentSchema = z.object({
 /** A misspelt field is refused, or a move-out could seem to have been recorded. */
 export const residentChangesSchema = z.strictObject(residentSchema.partial().shape);
 
-export const serialField = line(64, 1, plainText);
+export const serialField = lineField(64, 1, plainText);
 
 /** Serials match whatever their letter case. */
 export const serialKey = (serial: string) => serial.toUpperCase();
@@ -42,7 +42,7 @@ export const serialKey = (serial: string) => serial.toUpperCase();
 export const remoteSchema = z.object({
   unit_id: idField,
   serial: serialField,
-  label: blankable(line(60)),
-  battery_type: blankable(line(30)).optional().describe('Such as `CR2032`. Left out, it stays as it is'),
+  label: blankable(lineField(60)),
+  battery_type: blankable(lineField(30)).optional().describe('Such as `CR2032`. Left out, it stays as it is'),
   retired: z.boolean().nullish().describe('Left out, it stays as it is'),
 });

@@ -35,7 +35,7 @@ export const paragraph = (max: number, min = 1) =>
   );
 
 /** One line of text, with runs of white space folded. */
-export const line = (max: number, min = 1, base = z.string()) =>
+export const lineField = (max: number, min = 1, base = z.string()) =>
   checkedText(
     base.overwrite((typed) => typed.replace(/\s+/g, ' ')),
     min,
@@ -93,7 +93,7 @@ export const instantField = z
   .refine(inSupportedYears, unsupportedYear)
   .describe("ISO 8601. Without an offset it is the condominium's local time.");
 
-export const nameField = line(120);
+export const nameField = lineField(120);
 
 export const documentField = plainText
   .overwrite((text) => text.replace(/[\s./\-\u2010-\u2015]/g, '').toUpperCase())

@@ -32,7 +32,7 @@ export {
   identifierField,
   idField,
   instantField,
-  line,
+  lineField,
   nameField,
   paragraph,
   phoneField,

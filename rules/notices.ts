@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dayMs } from './calendar.ts';
-import { blankable, idField, instantField, line, paragraph } from './fields.ts';
+import { blankable, idField, instantField, lineField, paragraph } from './fields.ts';
 import { problem } from './wording.ts';
 
 /** Each role is one thread. */
@@ -31,21 +31,21 @@ export const messageSchema = notice({
   condominium_id: idField,
   unit_id: idField.nullish().describe('Null or left out for every unit'),
   sender_role: z.enum(senderRoles),
-  subject: line(200),
+  subject: lineField(200),
   body: paragraph(10_000),
   sent_at: stamp,
 });
 
 export const incidentSchema = notice({
   condominium_id: idField,
-  title: line(200),
+  title: lineField(200),
   body: paragraph(10_000),
   occurred_at: instantField,
 });
 
 export const packageSchema = z.object({
   unit_id: idField,
-  carrier: blankable(line(80)),
+  carrier: blankable(lineField(80)),
   received_at: stamp,
   picked_up_at: instantField.nullish().describe('Left out, it stays as it is; null undoes a collection'),
 });

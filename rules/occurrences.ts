@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { blankable, line, paragraph } from './fields.ts';
+import { blankable, lineField, paragraph } from './fields.ts';
 
 export const occurrenceTypes = ['suggestion', 'complaint', 'request', 'other'] as const;
 export type OccurrenceType = (typeof occurrenceTypes)[number];
@@ -12,7 +12,7 @@ export const maxOccurrencePhotos = 3;
 
 export const occurrenceSchema = z.object({
   type: z.enum(occurrenceTypes),
-  subject: line(80, 3),
+  subject: lineField(80, 3),
   body: paragraph(2000, 10),
 });
 

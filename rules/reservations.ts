@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, instantField, line } from './fields.ts';
+import { idField, instantField, lineField } from './fields.ts';
 import { problem } from './wording.ts';
 
 /** How many confirmed reservations that have not begun a resident may hold. */
@@ -17,7 +17,7 @@ const hourOr = (usual: number, hour: z.ZodInt) =>
 export const commonAreaSchema = z
   .object({
     condominium_id: idField,
-    name: line(80),
+    name: lineField(80),
     slot_hours: z.int().min(1).max(24),
     max_days_ahead: z.int().min(0).max(730),
     cancel_cutoff_hours: z.int().min(0).max(8760),

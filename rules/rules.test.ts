@@ -9,7 +9,7 @@ import {
   formatMinutes,
   identifierField,
   instantField,
-  line,
+  lineField,
   monthEnd,
   monthStart,
   normalizePhone,
@@ -63,8 +63,9 @@ test.each([
 ])('the full-width %s is %s', (typed, stored, field) => expect(field.parse(typed)).toBe(stored));
 
 test('a line folds white space, composes accents and explains what it refuses', () => {
-  expect(line(20).parse(' Joa\u0303o\n Silva ')).toBe('João Silva');
-  const why = (text) => explainFields(line(5).safeParse(text, { reportInput: true }).error.issues).body.en;
+  expect(lineField(20).parse(' Joa\u0303o\n Silva ')).toBe('João Silva');
+  const why = (text) =>
+    explainFields(lineField(5).safeParse(text, { reportInput: true }).error.issues).body.en;
   expect([undefined, ' ', 'abcdef', 'a\0', '\ud800'].map(why)).toEqual([
     'Fill in this field.',
     'Fill in this field.',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { line, plainText } from './fields.ts';
+import { lineField, plainText } from './fields.ts';
 import { problem } from './wording.ts';
 
 export const vehicleTypes = ['car', 'motorcycle'] as const;
@@ -18,9 +18,9 @@ export const plateField = plainText
 
 export const vehicleSchema = z.object({
   plate: plateField,
-  make: line(40),
-  model: line(60),
-  color: line(30),
+  make: lineField(40),
+  model: lineField(60),
+  color: lineField(30),
   type: z.enum(vehicleTypes),
 });
 

@@ -1,7 +1,7 @@
-import { line, searchKey } from '@concierge/rules';
+import { lineField, searchKey } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 
-export const nameSearchField = line(120, 0)
+export const nameSearchField = lineField(120, 0)
   .optional()
   .describe('Words of a name, in any case, with or without accents');
 

@@ -1,8 +1,8 @@
-import { documentField, line, normalizePhone, plainText } from '@concierge/rules';
+import { documentField, lineField, normalizePhone, plainText } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import { hasWords } from './nameSearch.ts';
 
-export const personSearchField = line(254, 0, plainText)
+export const personSearchField = lineField(254, 0, plainText)
   .optional()
   .describe('Words of a name, or a phone, e-mail or document, however it is spelt');
 

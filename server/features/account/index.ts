@@ -1,4 +1,4 @@
-import { line } from '@concierge/rules';
+import { lineField } from '@concierge/rules';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { noContent } from '../../http/shapes.ts';
@@ -49,7 +49,7 @@ export const account: Feature = {
         schema: {
           operationId: 'setPushToken',
           summary: "Record the push channel's token, or null when notifications are denied",
-          body: z.object({ push_token: line(4096).nullable() }),
+          body: z.object({ push_token: lineField(4096).nullable() }),
           response: noContent,
         },
       },

@@ -1,7 +1,7 @@
 import {
   blankable,
   defaultTimeZone,
-  line,
+  lineField,
   nameField,
   phoneField,
   plainText,
@@ -26,7 +26,7 @@ const mobileField = phoneField.refine(
 const condominiumBody = condominiumShape.omit({ id: true }).extend({
   name: nameField,
   // Concierge lines are often 0800 or 4004 numbers, which have no international form, so this is kept as typed.
-  concierge_phone: line(30, 1, plainText).refine(
+  concierge_phone: lineField(30, 1, plainText).refine(
     (text) => /^\+?([ ().-]*\d){3,15}$/.test(text),
     problem({ pt: 'Use um número de telefone.', en: 'Use a phone number.' }),
   ),

@@ -1,8 +1,8 @@
-import { blankable, line, mainEntrance } from '@concierge/rules';
+import { blankable, lineField, mainEntrance } from '@concierge/rules';
 import { z } from 'zod';
 import { id, instant } from '../../http/shapes.ts';
 
-const areaField = blankable(line(120));
+const areaField = blankable(lineField(120));
 const areaNaming = `A common area's id or name, or \`${mainEntrance}\``;
 
 export const newPass = z.object({ area: areaField.describe(`${areaNaming}, which is the default`) });
