@@ -23,15 +23,6 @@ export const strings = defineStrings('profile', {
       title: 'Notify me about',
       unit: 'These switches are for {{unit}}, {{condominium}}.',
       note: 'A type that is off makes no notification, e-mail or SMS. Its alerts still reach your inbox.',
-      visitor_registered: 'New visitors',
-      remote_battery_low: 'Low remote battery',
-      unread: {
-        email: 'If unread for {{minutes}} minutes, also e-mailed to {{to}}',
-        sms: 'If unread for {{minutes}} minutes, also texted to {{to}}',
-      },
-      package_arrived: 'Packages',
-      plate_rotation: 'Plate rotation',
-      message: 'Messages',
     },
     signOutOthers: {
       label: 'Sign out other devices',
@@ -67,15 +58,6 @@ export const strings = defineStrings('profile', {
       title: 'Quero ser notificado sobre',
       unit: 'Estas opções valem para {{unit}}, {{condominium}}.',
       note: 'Um tipo desligado não gera notificação, e-mail nem SMS, mas continua aparecendo em Avisos.',
-      unread: {
-        email: 'Se não for lido em {{minutes}} minutos, vai também por e-mail para {{to}}',
-        sms: 'Se não for lido em {{minutes}} minutos, vai também por SMS para {{to}}',
-      },
-      visitor_registered: 'Novos visitantes',
-      remote_battery_low: 'Bateria fraca do controle',
-      package_arrived: 'Encomendas',
-      plate_rotation: 'Rodízio de veículos',
-      message: 'Mensagens',
     },
     signOutOthers: {
       label: 'Desconectar outros aparelhos',
