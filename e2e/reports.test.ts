@@ -54,6 +54,23 @@ test.describe('from Home', () => {
     await expectAccessible(page);
   });
 
+  test("the browser's Back and Forward show the period that each screen was left on", async ({ page }) => {
+    await tap(button(page, 'Reports'), chip(page, 'Last month'));
+    await expect(heading(page)).toHaveText('June 2026');
+    await button(page, /Maria/).first().click();
+    await expect(page.getByRole('heading', { name: 'Maria Conceição' })).toBeVisible();
+    await button(page, 'Previous period').click();
+    await expect(heading(page)).toHaveText('May 2026');
+
+    await page.goBack();
+    await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();
+    await expect(heading(page)).toHaveText('June 2026');
+    await expect(page).toHaveURL(/reports\?period=/);
+    await page.goForward();
+    await expect(heading(page)).toHaveText('May 2026');
+    await expect(page).toHaveURL(/from=2026-05-01&to=2026-05-31/);
+  });
+
   test("a visitor's calendar leads to the months that hold the rest of their days", async ({ page }) => {
     await tap(button(page, 'Reports'), button(page, /Maria/).first(), button(page, '2 days in June'));
     await expect(page.getByRole('img', { name: /June 2026/ })).toHaveText(['19', '26']);

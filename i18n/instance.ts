@@ -23,6 +23,5 @@ export function currentLanguage(): Language {
 }
 
 export function useLanguage(): Language {
-  useTranslation(undefined, { i18n, useSuspense: false });
-  return currentLanguage();
+  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language as Language;
 }

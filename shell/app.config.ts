@@ -25,7 +25,7 @@ export default {
   },
   locales,
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     // All code loads at the start, so that a screen not yet visited, such as Panic, still opens offline.
     ['expo-router', { asyncRoutes: false, sitemap: false }],

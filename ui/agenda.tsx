@@ -2,7 +2,7 @@ import { common, useStrings } from '@concierge/i18n';
 import type { Day } from '@concierge/rules';
 import { radius, space, type Tone, useColors } from '@concierge/theme';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { useDates } from './dates';
 import { Icon } from './icon';
 import { Card, Column, Row } from './layout';
@@ -19,9 +19,9 @@ export function Subheading({ children }: { children: string }) {
   );
 }
 
-export const DayHeading = memo(function DayHeading({ day }: { day: Day }) {
+export function DayHeading({ day }: { day: Day }) {
   return <Subheading>{useDates().relativeDay(day)}</Subheading>;
-});
+}
 
 export interface Status {
   label: string;

@@ -1,9 +1,7 @@
 import { haptics } from '@concierge/device';
 import { fontFamilies, useColors } from '@concierge/theme';
-import { memo } from 'react';
 import { Pressable } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
-import { usePainted } from './afterPaint';
 import { Column } from './layout';
 
 export interface Bar {
@@ -22,7 +20,8 @@ const mostBarsWithValues = 14;
 
 const percent = (share: number) => `${Math.round(share * 10_000) / 100}%` as const;
 
-const BarButtons = memo(function BarButtons({ bars }: { bars: Bar[] }) {
+/** They lie unseen over the bars. */
+function BarButtons({ bars }: { bars: Bar[] }) {
   const colors = useColors();
   // A bar takes half of an empty neighbour's room, since a month's bars are thin.
   const taken = (index: number) => (bars[index]?.value === 0 ? 0.5 : 0);
@@ -47,21 +46,6 @@ const BarButtons = memo(function BarButtons({ bars }: { bars: Bar[] }) {
           })}
         />
       ),
-  );
-});
-
-/** The buttons lie unseen over the bars, so they follow after new bars are drawn. Until then the old ones take no tap. */
-function LateBarButtons({ bars }: { bars: Bar[] }) {
-  const painted = usePainted(bars);
-  return (
-    <Column
-      position="absolute"
-      width="100%"
-      height={height}
-      pointerEvents={painted === bars ? 'auto' : 'none'}
-    >
-      <BarButtons bars={painted} />
-    </Column>
   );
 }
 
@@ -121,7 +105,7 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
           })}
         </Svg>
       </Column>
-      <LateBarButtons bars={bars} />
+      <BarButtons bars={bars} />
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { type ColorName, radius, space, useColors } from '@concierge/theme';
-import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconDefinition } from './icon';
 import { Column } from './layout';
@@ -65,14 +64,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   color?: ColorName;
 }
 
-export const IconButton = memo(function IconButton({
-  icon,
-  label,
-  onPress,
-  disabled,
-  bare,
-  color = 'accent',
-}: IconButtonProps) {
+export function IconButton({ icon, label, onPress, disabled, bare, color = 'accent' }: IconButtonProps) {
   const disc = disabled ? 'fill' : 'accentTint';
   return (
     <Touchable
@@ -93,4 +85,4 @@ export const IconButton = memo(function IconButton({
       </Column>
     </Touchable>
   );
-});
+}

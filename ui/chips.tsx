@@ -3,7 +3,7 @@ import { common, useStrings } from '@concierge/i18n';
 import { space } from '@concierge/theme';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { type ComponentRef, type PropsWithChildren, useCallback, useEffect, useRef } from 'react';
+import { type ComponentRef, type PropsWithChildren, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from './button';
 import { Icon, type IconDefinition } from './icon';
@@ -60,19 +60,20 @@ interface ChipRowProps extends PropsWithChildren {
   reveal?: 'start' | 'end';
 }
 
+function scrollTo(row: ComponentRef<typeof ScrollView> | null, end: ChipRowProps['reveal']): void {
+  if (end === 'start') row?.scrollTo({ x: 0 });
+  if (end === 'end') row?.scrollToEnd();
+}
+
 /** Runs to the screen's edges from inside the page's margins. */
 export function ChipRow({ onClear, reveal, children }: ChipRowProps) {
   const t = useStrings(common);
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scroll = useCallback(() => {
-    if (reveal === 'start') row.current?.scrollTo({ x: 0 });
-    if (reveal === 'end') row.current?.scrollToEnd();
-  }, [reveal]);
-  useEffect(scroll, [scroll]);
+  useEffect(() => scrollTo(row.current, reveal), [reveal]);
   return (
     <ScrollView
       ref={row}
-      onContentSizeChange={scroll}
+      onContentSizeChange={() => scrollTo(row.current, reveal)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

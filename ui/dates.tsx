@@ -10,7 +10,7 @@ import {
   minuteMs,
   wallClock,
 } from '@concierge/rules';
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 /** The condominium's time zone, which the shell provides. */
 export const TimeZoneContext = createContext(defaultTimeZone);
@@ -46,24 +46,21 @@ export function useDates() {
   const language = useLanguage();
   const t = useStrings(common);
   const today = useSyncExternalStore(everyMinute, () => read(thisMinute(), timeZone).day);
-  return useMemo(
-    () => ({
-      timeZone,
-      today,
-      dayOf: (instant: string) => read(instant, timeZone).day,
-      /** `22:30` */
-      time: (instant: string) => read(instant, timeZone).time,
-      /** `10 Mar 2026, 22:30` */
-      instant: (instant: string) => formatInstant(instant, timeZone, language),
-      /** `10 March 2026` */
-      day: (day: Day, style?: DayStyle) => formatDay(day, language, style),
-      /** `Today`, `Yesterday` or `Tuesday, 10 March`, with the year when it is not this one. */
-      relativeDay: (day: Day, style: DayStyle = { weekday: true }) => {
-        const near = nearDays[daysBetween(today, day) + 1];
-        const year = day.slice(0, 4) !== today.slice(0, 4);
-        return near ? t(near) : capitalize(formatDay(day, language, { year, ...style }));
-      },
-    }),
-    [timeZone, today, language, t],
-  );
+  return {
+    timeZone,
+    today,
+    dayOf: (instant: string) => read(instant, timeZone).day,
+    /** `22:30` */
+    time: (instant: string) => read(instant, timeZone).time,
+    /** `10 Mar 2026, 22:30` */
+    instant: (instant: string) => formatInstant(instant, timeZone, language),
+    /** `10 March 2026` */
+    day: (day: Day, style?: DayStyle) => formatDay(day, language, style),
+    /** `Today`, `Yesterday` or `Tuesday, 10 March`, with the year when it is not this one. */
+    relativeDay: (day: Day, style: DayStyle = { weekday: true }) => {
+      const near = nearDays[daysBetween(today, day) + 1];
+      const year = day.slice(0, 4) !== today.slice(0, 4);
+      return near ? t(near) : capitalize(formatDay(day, language, { year, ...style }));
+    },
+  };
 }

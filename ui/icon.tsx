@@ -1,7 +1,6 @@
 import { type ColorName, type Tone, useColors } from '@concierge/theme';
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
-import { memo } from 'react';
 import { Column } from './layout';
 
 export type { IconDefinition };
@@ -13,13 +12,13 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside it, or its control's label, carry the meaning. */
-export const Icon = memo(function Icon({ icon, size = 18, color = 'accent' }: IconProps) {
+export function Icon({ icon, size = 18, color = 'accent' }: IconProps) {
   return (
     <Column aria-hidden>
       <FontAwesomeIcon icon={icon} size={size} color={useColors()[color]} />
     </Column>
   );
-});
+}
 
 /** An icon on a tint of its colour. */
 export function IconBadge({ icon, size = 40, tone = 'accent' }: Omit<IconProps, 'color'> & { tone?: Tone }) {

@@ -1,5 +1,4 @@
 export * from './addButton';
-export * from './afterPaint';
 export * from './agenda';
 export * from './banner';
 export * from './barChart';

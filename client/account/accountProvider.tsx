@@ -1,5 +1,5 @@
 import { useSession } from '@concierge/state';
-import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { keepSaved } from '../cache/keepSaved';
 import { accountPath, queryClient, refreshLists } from '../cache/queryClient';
 import { getGetMeQueryOptions, useGetMe } from '../generated';
@@ -57,7 +57,7 @@ export function AccountProvider({ children }: PropsWithChildren) {
   else if (standing && (!chosen || chosen.id === residentId)) status = standing.status;
   else if (started && !standing && me.errorUpdateCount > 0) status = 'unreachable';
 
-  const account = useMemo(() => ({ status, residents: residents ?? [], retry }), [status, residents]);
+  const account = { status, residents: residents ?? [], retry };
   return (
     <AccountContext value={account}>
       <ResidentContext value={resident}>{children}</ResidentContext>

@@ -5,7 +5,7 @@ import {
 } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import type { Period } from '@concierge/rules';
-import { type ListQuery, useLoadedFilter, usePainted } from '@concierge/ui';
+import { type ListQuery, useLoadedFilter } from '@concierge/ui';
 
 export type ReportView = 'visits' | 'visitors';
 
@@ -14,9 +14,7 @@ export interface VisitFilter extends Period {
   visitor_id?: string;
 }
 
-const lacksData = ({ state }: { state: { data: unknown } }) => state.data === undefined;
-
-function useReportQueries(filter: VisitFilter, enabled: boolean | typeof lacksData) {
+function useReportQueries(filter: VisitFilter, enabled: boolean) {
   // Searches would crowd whole periods out of the saved copy.
   const options = { query: { enabled, meta: { saved: !filter.q } } };
   return {
@@ -28,12 +26,7 @@ function useReportQueries(filter: VisitFilter, enabled: boolean | typeof lacksDa
 
 /** Loads the report for the wanted filter, and gives the last filter whose report is in. */
 export function useLoadedReport(wanted: VisitFilter): VisitFilter {
-  // A result that is at hand is drawn first, and refreshed after.
-  const key = JSON.stringify(wanted);
-  const drawn = usePainted(key) === key;
-  const loading = Object.values(useReportQueries(wanted, drawn || lacksData)).some(
-    (query) => query.isPending,
-  );
+  const loading = Object.values(useReportQueries(wanted, true)).some((query) => query.isPending);
   return useLoadedFilter(wanted, loading);
 }
 

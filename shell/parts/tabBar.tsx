@@ -15,7 +15,6 @@ import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { Tabs } from 'expo-router/js-tabs';
-import { memo } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -36,8 +35,7 @@ const tab = (title: string, icon: IconDefinition, count = 0) => ({
   ),
 });
 
-/** Apart from `TabBar`, which renders whenever the unread alerts are fetched, even if their count stays. */
-const Navigator = memo(function Navigator({ count }: { count: number }) {
+function Navigator({ count }: { count: number }) {
   const t = useStrings(strings);
   const insets = useSafeAreaInsets();
   return (
@@ -59,7 +57,7 @@ const Navigator = memo(function Navigator({ count }: { count: number }) {
       <Tabs.Screen name="(profile)" options={tab(t('tabs.profile'), faUser)} />
     </Tabs>
   );
-});
+}
 
 export function TabBar() {
   const { id, condominium } = useResident();

@@ -10,7 +10,7 @@ import {
 } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Banner } from '../banner';
 import { Chip, ChipRow } from '../chips';
 import { useDates } from '../dates';
@@ -26,7 +26,7 @@ import type { PeriodControl } from './usePeriod';
 
 type PresetsProps = Pick<PeriodControl, 'preset' | 'choose'> & { onPick: () => void };
 
-const Presets = memo(function Presets({ preset, choose, onPick }: PresetsProps) {
+function Presets({ preset, choose, onPick }: PresetsProps) {
   const t = useStrings(strings);
   return (
     <ChipRow
@@ -44,7 +44,7 @@ const Presets = memo(function Presets({ preset, choose, onPick }: PresetsProps) 
       ))}
     </ChipRow>
   );
-});
+}
 
 interface DateFilterProps {
   control: PeriodControl;
@@ -61,7 +61,7 @@ interface DateFilterProps {
 }
 
 /** Presets, then the period in words between arrows. The words open the calendar. */
-export const DateFilter = memo(function DateFilter({
+export function DateFilter({
   control: { period, preset, choose },
   shown,
   historyFrom,
@@ -73,7 +73,7 @@ export const DateFilter = memo(function DateFilter({
   const language = useLanguage();
   const dates = useDates();
   const [picking, setPicking] = useState(false);
-  const pick = useCallback(() => setPicking(true), []);
+  const pick = () => setPicking(true);
   const wordsOf = ({ from = historyFrom, to }: Period) =>
     formatPeriod({ from: from && from <= to ? from : undefined, to }, language);
   const words = capitalize(wordsOf(shown));
@@ -136,4 +136,4 @@ export const DateFilter = memo(function DateFilter({
       </Sheet>
     </Column>
   );
-});
+}

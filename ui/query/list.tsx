@@ -1,9 +1,8 @@
 import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { usePainted } from '../afterPaint';
 import { DayHeading } from '../agenda';
 import { Column } from '../layout';
 import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
@@ -41,10 +40,7 @@ interface ListProps<Item> {
 const keyOfRow = ({ key }: ListRow<unknown>) => key;
 const kindOfRow = ({ kind }: ListRow<unknown>) => kind;
 
-/**
- * The scaffold of every list. Goes inside `<Screen scroll={false}>`. Its rows render only when the data changes, as long
- * as `keyOf`, `dayOf` and `renderItem` stay the same functions.
- */
+/** The scaffold of every list. Goes inside `<Screen scroll={false}>`. */
 export function List<Item>({
   query,
   keyOf,
@@ -59,16 +55,11 @@ export function List<Item>({
   const { data, offline } = useQueryView(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   useRefreshOnReturn(() => Promise.all([query.refetch({ cancelRefetch: false }), onRefresh?.()]));
-  const rows = useMemo(() => listRows(itemsOf(data), keyOf, dayOf), [data, keyOf, dayOf]);
-  // When another result comes, the rows in sight are drawn first, and those beyond the edges after.
-  const replaced = usePainted(rows[0]?.key) !== rows[0]?.key;
-  const renderRow = useCallback(
-    ({ item: row, index }: { item: ListRow<Item>; index: number }) => (
-      <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
-        {row.kind === 'day' ? <DayHeading day={row.day} /> : renderItem(row.item)}
-      </Column>
-    ),
-    [renderItem],
+  const rows = listRows(itemsOf(data), keyOf, dayOf);
+  const renderRow = ({ item: row, index }: { item: ListRow<Item>; index: number }) => (
+    <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
+      {row.kind === 'day' ? <DayHeading day={row.day} /> : renderItem(row.item)}
+    </Column>
   );
   const list = useRef<FlashListRef<ListRow<Item>>>(null);
   const searched = useRef(searchKey);
@@ -89,8 +80,7 @@ export function List<Item>({
         getItemType={kindOfRow}
         renderItem={renderRow}
         // 250 is a phone's default. A browser's would draw twice as many rows out of sight.
-        drawDistance={replaced ? 0 : 250}
-        maxItemsInRecyclePool={replaced ? 0 : undefined}
+        drawDistance={250}
         ListHeaderComponent={
           <Column gap="gap" paddingTop="gap" paddingBottom={header ? 'inner' : 0}>
             {header}

@@ -1,14 +1,10 @@
 import { useListAlertsInfinite } from '@concierge/client';
-import { afterPaint } from '@concierge/ui';
-import { useEffect, useState } from 'react';
 
 /**
  * Draws nothing. Keeps the unfiltered inbox loaded, and so saved, for a resident who first opens it offline. The shell
- * mounts it once, beside the tabs, and it waits for the first screen.
+ * mounts it once, beside the tabs.
  */
 export function SavedInbox() {
-  const [enabled, setEnabled] = useState(false);
-  useEffect(() => afterPaint(() => setEnabled(true)), []);
-  useListAlertsInfinite({}, { query: { enabled, notifyOnChangeProps: [] } });
+  useListAlertsInfinite({}, { query: { notifyOnChangeProps: [] } });
   return null;
 }

@@ -7,7 +7,7 @@ import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowU
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faTable } from '@fortawesome/free-solid-svg-icons/faTable';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { strings } from '../strings';
 import type { ReportView, VisitFilter } from '../useVisitReport';
 
@@ -62,11 +62,10 @@ function FormatChoice({ filter, view, subject, onShared }: ShareReportProps & { 
 export function ShareReport(props: ShareReportProps) {
   const t = useStrings(strings);
   const [open, setOpen] = useState(false);
-  const show = useCallback(() => setOpen(true), []);
   const close = () => setOpen(false);
   return (
     <>
-      <IconButton icon={faArrowUpFromBracket} label={t('share.title')} onPress={show} />
+      <IconButton icon={faArrowUpFromBracket} label={t('share.title')} onPress={() => setOpen(true)} />
       <Sheet title={t('share.title')} open={open} onClose={close}>
         <FormatChoice {...props} onShared={close} />
       </Sheet>

@@ -2,20 +2,13 @@ import { useStrings } from '@concierge/i18n';
 import { Chip, Icon, Row, Text, Touchable } from '@concierge/ui';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { strings } from '../strings';
 import type { ReportView } from '../useVisitReport';
 
 const views: ReportView[] = ['visits', 'visitors'];
 
 /** By visit or by visitor, and the way to Entries, since the end of a long list is far off. */
-export const ViewChoice = memo(function ViewChoice({
-  view,
-  onEntries,
-}: {
-  view: ReportView;
-  onEntries: () => void;
-}) {
+export function ViewChoice({ view, onEntries }: { view: ReportView; onEntries: () => void }) {
   const t = useStrings(strings);
   return (
     <Row columnGap="gap" flexWrap="wrap" marginBottom={-4}>
@@ -38,4 +31,4 @@ export const ViewChoice = memo(function ViewChoice({
       </Touchable>
     </Row>
   );
-});
+}

@@ -11,7 +11,6 @@ import {
   weekdayOf,
 } from '@concierge/rules';
 import { BarChart, Column, Text } from '@concierge/ui';
-import { memo } from 'react';
 import { strings } from '../strings';
 
 interface VisitsChartProps {
@@ -22,7 +21,7 @@ interface VisitsChartProps {
 
 const mostTicks = 4;
 
-export const VisitsChart = memo(function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
+export function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
   const t = useStrings(strings);
   const language = useLanguage();
   const { size, buckets } = bucketDays(period, days);
@@ -55,4 +54,4 @@ export const VisitsChart = memo(function VisitsChart({ period, days, onNarrow }:
       />
     </Column>
   );
-});
+}

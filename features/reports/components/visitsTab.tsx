@@ -4,7 +4,6 @@ import { links } from '@concierge/rules';
 import { DateFilter, List, type PeriodControl, useDates } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
-import { memo, useCallback } from 'react';
 import { strings } from '../strings';
 import { type ReportView, useLoadedReport, useVisitReport, type VisitFilter } from '../useVisitReport';
 import { EntriesLink } from './entriesLink';
@@ -19,7 +18,7 @@ type ReportItem = VisitRecord | VisitorTotals;
 const isVisit = (row: ReportItem) => 'arrived_at' in row;
 const keyOf = (row: ReportItem) => (isVisit(row) ? row.id : row.person_id);
 
-interface ReportProps {
+interface VisitsTabProps {
   control: PeriodControl;
   filter: VisitFilter;
   view: ReportView;
@@ -28,29 +27,24 @@ interface ReportProps {
 }
 
 /** Both views are rows of one list, so switching between them leaves the filter and the chart where they are. */
-const Report = memo(function Report({ control, filter, view, searching, onEndSearch }: ReportProps) {
+export function VisitsTab({ control, filter: wanted, view, searching, onEndSearch }: VisitsTabProps) {
   const t = useStrings(strings);
   const dates = useDates();
   const { moved_in_on } = useResident();
+  const filter = useLoadedReport(wanted);
   const { summary, savedAt, visits, people } = useVisitReport(filter);
   const { linkTo } = control;
   const openEntries = (narrowing?: { name_only: 'true' }) =>
     router.navigate(linkTo(links.entries, { ...narrowing, ...(filter.q && { person: filter.q }) }));
-  const dayOf = useCallback(
-    (row: ReportItem) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined),
-    [dates],
-  );
-  const renderItem = useCallback(
-    (row: ReportItem) => {
-      const open = () => router.navigate(linkTo(links.visitorReport(row.person_id)));
-      return isVisit(row) ? (
-        <VisitCard visit={row} title={row.visitor_name} onPress={open} />
-      ) : (
-        <PersonCard person={row} onPress={open} />
-      );
-    },
-    [linkTo],
-  );
+  const dayOf = (row: ReportItem) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined);
+  const renderItem = (row: ReportItem) => {
+    const open = () => router.navigate(linkTo(links.visitorReport(row.person_id)));
+    return isVisit(row) ? (
+      <VisitCard visit={row} title={row.visitor_name} onPress={open} />
+    ) : (
+      <PersonCard person={row} onPress={open} />
+    );
+  };
 
   const header = (
     <>
@@ -99,9 +93,4 @@ const Report = memo(function Report({ control, filter, view, searching, onEndSea
       footer={summary && <EntriesLink detail={t('entries.detail')} onPress={openEntries} />}
     />
   );
-});
-
-/** Apart from the report, which so does not render again as each part of the next one arrives. */
-export function VisitsTab({ filter, ...props }: ReportProps) {
-  return <Report {...props} filter={useLoadedReport(filter)} />;
 }

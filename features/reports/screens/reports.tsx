@@ -2,7 +2,7 @@ import { useStrings } from '@concierge/i18n';
 import { Column, IconButton, Row, Screen, Segments, usePeriod, useSettledText } from '@concierge/ui';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 import { IncidentsTab } from '../components/incidentsTab';
 import { NameSearch } from '../components/nameSearch';
 import { ShareReport } from '../components/shareReport';
@@ -11,7 +11,7 @@ import { strings } from '../strings';
 
 const tabs = ['visits', 'incidents'] as const;
 
-const TabChoice = memo(function TabChoice({ tab }: { tab: (typeof tabs)[number] }) {
+function TabChoice({ tab }: { tab: (typeof tabs)[number] }) {
   const t = useStrings(strings);
   return (
     <Segments
@@ -20,7 +20,7 @@ const TabChoice = memo(function TabChoice({ tab }: { tab: (typeof tabs)[number] 
       onChange={(next) => router.setParams({ tab: next })}
     />
   );
-});
+}
 
 export function ReportsScreen() {
   const t = useStrings(strings);
@@ -30,13 +30,12 @@ export function ReportsScreen() {
   const control = usePeriod();
   // Not in the route, which a browser would keep in its history. Undefined while the search is closed.
   const [typed, setTyped] = useState<string>();
-  const search = useCallback(() => setTyped(''), []);
   const searching = typed !== undefined;
   const filter = { ...control.period, q: useSettledText(typed ?? '') || undefined };
 
   const actions = (
     <Row>
-      {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={search} />}
+      {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={() => setTyped('')} />}
       <ShareReport filter={filter} view={view} subject={t(`view.${view}`)} />
     </Row>
   );
