@@ -63,12 +63,14 @@ test('the tests run on the versions that the package installs', () => {
 });
 
 test(
-  'the installed demo serves the app, signs in, exports a PDF, and its printed command alerts once',
+  'the installed demo serves the app and its page, signs in, exports a PDF, and its printed command alerts once',
   { timeout: 180_000 },
   async (t) => {
     const { printed } = concierge(t, ['demo']);
     const url = await printed(/Open (\S+)\/app\//);
     await assertServesApp(url);
+    const page = await printed(/Start at (\S+)/);
+    for (const file of ['', '/page.js', '/page.css', '/fonts/400Regular.ttf']) await get(page + file);
 
     const post = (path, body) =>
       fetch(url + path, {
@@ -109,7 +111,9 @@ test(
       CONCIERGE_SMTP_URL: 'smtp://127.0.0.1:2525',
       CONCIERGE_MAIL_FROM: 'portaria@example.com',
     });
-    await assertServesApp(await printed(/Listening on (\S+)/));
+    const url = await printed(/Listening on (\S+)/);
+    await assertServesApp(url);
+    assert.equal((await fetch(`${url}/demo`)).status, 404);
     child.kill('SIGTERM');
     assert.equal((await ended).code, 0);
   },

@@ -5,12 +5,14 @@ import { underSystemBars } from './systemBars.ts';
 /** The themes differ in their colours alone, so the other rules run once. */
 const rulesByScheme = { dark: { runOnly: ['color-contrast', 'link-in-text-block'] }, light: {} };
 
-/**
- * Checks that nothing on screen lies under the notch or the home bar, and that axe finds no serious or critical
- * violation, in dark or in light.
- */
+/** Checks that nothing on a screen of the app lies under the notch or the home bar, and that axe passes it. */
 export async function expectAccessible(page) {
   await expect.poll(() => underSystemBars(page), 'under the notch or the home bar').toEqual([]);
+  await expectNoViolations(page);
+}
+
+/** Checks that axe finds no serious or critical violation, in dark or in light. */
+export async function expectNoViolations(page) {
   for (const [colorScheme, rules] of Object.entries(rulesByScheme)) {
     await page.emulateMedia({ colorScheme });
     // Colours measured in the middle of a fade are wrong, so a failure is measured again.
