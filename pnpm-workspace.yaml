@@ -101,6 +101,7 @@ catalog:
   lru-cache: 11.6.10
   luxon: 3.7.2
   nodemailer: 11.4.4
+  nodemon: 3.1.15
   orval: 8.48.0
   p-limit: 7.3.3
   p-queue: 10.0.0
@@ -146,6 +147,8 @@ overrides:
   # The persister is a release behind, and would bring the app a second copy of both.
   '@tanstack/query-core': 5.109.0
   '@tanstack/query-persist-client-core': 5.109.0
+  # Its older release would install a second copy of every tool that logs through debug.
+  nodemon>supports-color: 8.1.1
 
 patchedDependencies:
   '@react-native-community/netinfo@12.0.1': patches/@react-native-community__netinfo@12.0.1.patch

@@ -1,73 +1,51 @@
-// Runs every check, or those whose names are given: `npm test -- server browser`.
-import { availableParallelism } from 'node:os';
+// Runs every check, or the checks and test files that are named, after building what they need. Runs on Node 20.
+//   npm test -- server browser
+//   npm test -- server/features/remotes/batteryAlert.test.ts -t 'seven days'
+import { planChecks } from './checks.mjs';
 import { run } from './run.mjs';
+import { setUp } from './steps.mjs';
 
-const postgresUrl = process.env.TEST_DATABASE_URL;
-const embedded = { TEST_DATABASE_URL: '' };
-
-/** It rewrites stale files, so it runs before anything reads them. */
-const generated = [{ name: 'generated', folder: '.', command: 'node tools/generate.mjs --check' }];
-
-/** Each of these keeps about one core busy, so they run side by side. */
-const light = [
-  { name: 'lint', folder: '.', command: 'eslint --max-warnings 0 .' },
-  { name: 'lint-rules', folder: 'tools', command: 'node --test eslint.test.mjs' },
-  { name: 'types', folder: '.', command: 'tsc -p . && tsc -p server && tsc -p bench' },
-  { name: 'install', folder: 'tools', command: 'node --test install.test.mjs' },
-  { name: 'prebuild', folder: 'tools', command: 'node --no-warnings --test prebuild.test.mjs' },
-  { name: 'format', folder: '.', command: 'prettier --check --log-level warn .' },
-  { name: 'rules', folder: 'rules', command: 'vitest run' },
-];
-
-/** Each of these uses every core but also waits, so two run at once. */
-const heavy = [
-  { name: 'server', folder: 'server', command: 'vitest run', env: embedded },
-  {
-    name: 'postgres',
-    folder: 'server',
-    command: 'vitest run',
-    skip: !postgresUrl && 'set TEST_DATABASE_URL to run the server suite on PostgreSQL too',
-  },
-  { name: 'native', folder: 'shell', command: 'npm run -s test', env: embedded },
-  { name: 'bundles', folder: 'shell', command: 'npm run -s export:native' },
-];
-
-const browser = [{ name: 'browser', folder: 'e2e', command: 'npm run -s test', env: embedded }];
-
-const names = [...generated, ...light, ...heavy, ...browser].map(({ name }) => name);
-const wanted = process.argv.slice(2);
-if (wanted.some((name) => !names.includes(name))) {
-  console.error(`The checks are: ${names.join(', ')}.`);
+let stages;
+try {
+  // npm starts scripts in the root, and says in INIT_CWD where it was called.
+  stages = planChecks(process.argv.slice(2), process.env.INIT_CWD ?? process.cwd());
+} catch (error) {
+  console.error(error.message);
   process.exit(1);
 }
+const allChecks = stages.flatMap(({ checks }) => checks);
+await setUp(allChecks.flatMap(({ needs = [] }) => needs));
 
 const results = { passed: [], failed: [], skipped: [] };
+const failureReports = [];
 
-async function runAll(checks, atOnce) {
-  const queue = checks.filter(({ name }) => wanted.length === 0 || wanted.includes(name));
+async function runCheck({ name, folder, command, skip, args, env }, prefix) {
+  if (skip) {
+    console.log(`== ${name}: skipped; ${skip}`);
+    return results.skipped.push(name);
+  }
+  console.log(`== ${name}: running`);
+  const onLine = (line) => console.log(prefix + line);
+  const { ok, output, seconds } = await run(folder, command, { args, env, onLine });
+  const outcome = ok ? 'passed' : 'failed';
+  console.log(`== ${name}: ${outcome} in ${seconds} s`);
+  results[outcome].push(name);
+  if (!ok && prefix) failureReports.push(`\n== ${name}: its output again, in one piece\n${output}`);
+}
+
+for (const { checks, atOnce } of stages) {
+  const sideBySide = Math.min(atOnce, checks.length) > 1;
+  const width = Math.max(...checks.map(({ name }) => name.length));
+  const queue = [...checks];
   const work = async () => {
-    for (let check = queue.shift(); check; check = queue.shift()) {
-      if (check.skip) {
-        console.log(`== ${check.name}: skipped; ${check.skip}\n`);
-        results.skipped.push(check.name);
-        continue;
-      }
-      console.log(`== ${check.name}: running`);
-      const { ok, output, seconds } = await run(check.folder, check.command, check.env);
-      const outcome = ok ? 'passed' : 'failed';
-      console.log(`${output.trimEnd()}\n== ${check.name}: ${outcome} in ${seconds} s\n`);
-      results[outcome].push(check.name);
-    }
+    for (let check = queue.shift(); check; check = queue.shift())
+      await runCheck(check, sideBySide ? `${check.name.padEnd(width)} | ` : '');
   };
   await Promise.all(Array.from({ length: atOnce }, work));
 }
 
-await runAll(generated, 1);
-await runAll(light, availableParallelism());
-await runAll(heavy, 2);
-await runAll(browser, 1);
-
 const { passed, failed, skipped } = results;
+console.log(failureReports.join(''));
 if (failed.length > 0) console.log(`Failed: ${failed.join(', ')}`);
 if (skipped.length > 0) console.log(`Skipped: ${skipped.join(', ')}`);
 console.log(`checks: ${passed.length} passed, ${failed.length} failed, ${skipped.length} skipped`);
