@@ -85,6 +85,11 @@ export async function* writePdf<Row>(
 ): AsyncGenerator<Buffer> {
   const say = speaker(language);
   const pdf = openPdf(heading, language);
+  // A font reads its layout tables when it meets its first text, which holds the process. Each gets a step for that.
+  for (const font of ['regular', 'strong']) {
+    await letRequestsRun();
+    pdf.font(font).widthOfString(heading.title);
+  }
   await letRequestsRun();
   const { measure, drawHead, drawRow } = tableOn(pdf, table);
 
