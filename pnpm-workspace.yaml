@@ -47,6 +47,7 @@ catalog:
   '@tanstack/react-query-persist-client': 5.109.0
   '@testing-library/react-native': 14.2.0
   '@types/luxon': ^3.7.0
+  '@types/negotiator': 0.6.5
   '@types/node': ^24.0.0
   '@types/pdfkit': 0.17.7
   '@types/pg': ^8.15.0
@@ -100,6 +101,7 @@ catalog:
   libphonenumber-js: 1.13.19
   lru-cache: 11.6.10
   luxon: 3.7.2
+  negotiator: 1.1.0
   nodemailer: 11.4.4
   nodemon: 3.1.15
   orval: 8.48.0

@@ -1,16 +1,12 @@
 import { type Language, languages } from '@concierge/rules';
 import type { FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 
-const weightOf = (entry: string) => Number(/;\s*q=([\d.]+)/i.exec(entry)?.[1] ?? 1);
-
-/** The one of our languages that `Accept-Language` prefers, if it names any. */
+/** The one of our languages that `Accept-Language` prefers, if it names any. `*` names none. */
 export function namedLanguage(request: FastifyRequest): Language | undefined {
-  return (request.headers['accept-language'] ?? '')
-    .toLowerCase()
-    .split(',', 20)
-    .filter((entry) => weightOf(entry) > 0)
-    .sort((a, b) => weightOf(b) - weightOf(a))
-    .map((entry) => languages.find((language) => language === /[a-z]+/.exec(entry)?.[0]))
+  return new Negotiator(request)
+    .languages()
+    .map((tag) => languages.find((language) => language === tag.toLowerCase().split(/[-_]/)[0]))
     .find(Boolean);
 }
 
