@@ -6,7 +6,7 @@ import { problem } from './wording.ts';
 const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
 /** No language stacks this many accents on a letter, and normalising a long run of them takes quadratic time. */
-const stackedAccents = /\p{M}{31}/u;
+const stackedAccents = /(?:^|\P{M})\p{M}{31}/u;
 
 /** Text with full-width characters made plain. Documents, plates and serials start from it. */
 export const plainText = z.string().overwrite(plainWidth);
