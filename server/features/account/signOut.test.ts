@@ -63,6 +63,15 @@ test("a finder's changes are undone only when asked, in every unit, and their nu
   expect(await reached(await server.signIn(ana.phone))).toEqual(only(ana, beach));
 });
 
+test('a sign-in that the finder made with the old number does not gain the record when it is put back', async () => {
+  const ana = await addPerson();
+  await changeContact(ana.api, newPhone());
+  const waiting = await server.signIn(ana.phone);
+  expect(await restore(ana)).toMatchObject({ signed_out: 2 });
+  await server.runJob('forget-orphan-sign-ins');
+  expect(await reached(waiting)).toBe(401);
+});
+
 test('a change of over 30 days ago stays, and is then forgotten', async () => {
   const ana = await addPerson();
   const own = newPhone();

@@ -75,9 +75,9 @@ export const signOutResidentRoute: AddRoutes = (routes, { db, clock }) => {
     ({ params, body }) =>
       db.transaction().execute(async (tx) => {
         const records = await lockPerson(tx, params.id);
-        const signed_out = await endSignIns(tx, records);
         if (body.restore_contacts)
           for (const record of records) await undoContactChanges(tx, record, clock.now());
+        const signed_out = await endSignIns(tx, records);
         await forgetCodes(tx, records);
         const contacts = await tx
           .selectFrom('residents')

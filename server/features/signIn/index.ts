@@ -3,11 +3,9 @@ import type { Context, Feature } from '../../context.ts';
 import { noContent } from '../../http/shapes.ts';
 import { countedForMs } from './codeLimits.ts';
 import { codeRoutes } from './codeRoutes.ts';
-import { holding } from './people.ts';
+import { holding, isWaiting } from './people.ts';
 import { tellSignIns } from './sessions.ts';
 import { updateSignIns, waitForRecordMs } from './updateSignIns.ts';
-
-const isWaiting = sql<boolean>`cardinality(sessions.resident_ids) = 0`;
 
 /**
  * Ends the sign-ins that have reached nobody for too long. It also links any sign-in that was verified at the very

@@ -11,6 +11,9 @@ export const holding = (identifier: string | Expression<string>) =>
 export const reachedBy = (sessionId: string) =>
   sql<boolean>`residents.id in (select unnest(resident_ids) from sessions where id = ${sessionId}) and ${hasAccess}`;
 
+/** Keeps the `sessions` that have reached nobody yet. */
+export const isWaiting = sql<boolean>`cardinality(sessions.resident_ids) = 0`;
+
 /** Resident records with the fields that identify a person. The name is the provider's, as residents can edit theirs. */
 export const personRecords = (db: Db) =>
   db

@@ -4,7 +4,7 @@ import type { Db, Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { hashSecret, newSecret } from '../../http/secrets.ts';
 import { publish } from '../../realtime/events.ts';
-import { holding, peopleIn, personRecords } from './people.ts';
+import { holding, isWaiting, peopleIn, personRecords } from './people.ts';
 
 /** As many of the longest e-mail addresses as fit in one event. */
 const identifiersPerEvent = 28;
@@ -45,12 +45,14 @@ export function startSignIn(db: Db, identifier: string, now: Date, onlyRecordId?
   });
 }
 
-/** Ends for good the sign-ins that belong to any of these records, and says how many. */
+/** Ends the sign-ins that belong to these records, and the waiting ones that would gain them. Says how many. */
 export async function endSignIns(tx: Tx, records: { id: string }[], exceptSessionId?: string) {
+  const ids = sql`${records.map(({ id }) => id)}::uuid[]`;
+  const contacts = sql`array(select unnest(array[email, phone]) from residents where id = any(${ids}))`;
   const inLockOrder = tx
     .selectFrom('sessions')
     .select('id')
-    .where(sql<boolean>`resident_ids && ${records.map(({ id }) => id)}::uuid[]`)
+    .where(sql<boolean>`(resident_ids && ${ids} or (identifier = any(${contacts}) and ${isWaiting}))`)
     .where('id', 'is distinct from', exceptSessionId ?? null)
     .orderBy('id')
     .forUpdate();
