@@ -67,7 +67,7 @@ async function changeContact(tx: Tx, { session, resident }: FastifyRequest, conf
       .set({ identifier: confirmed, resident_ids: records.map(({ id }) => id), shared: false })
       .where('id', '=', session.id)
       .execute();
-    // Its sockets are still known by the old one.
+    // This sign-in's open sockets are still listed under the old e-mail or phone.
     await tellSignIns(tx, [session]);
   }
   const touched = [...changing, ...holders.own].map((after) => ({ after }));

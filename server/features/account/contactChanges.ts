@@ -22,8 +22,8 @@ export async function noteContactChange(tx: Tx, records: PersonRecord[], new_val
 }
 
 /**
- * Undoes the resident's own changes of the last 30 days, back to any value that the provider has set since. A value that
- * has meanwhile been given to someone else would let them in, so the contact is left blank instead.
+ * Undoes the resident's own changes of the last 30 days, newest first, and stops at a value that the provider set. If the
+ * old value has since gone to someone else, it would let them in, so the contact is left blank instead.
  */
 export async function undoContactChanges(tx: Tx, record: PersonRecord, now: Date): Promise<void> {
   const changes = await tx

@@ -13,8 +13,8 @@ export const lockProvidedResident = (tx: Tx, residentId: string) => lockName(tx,
 export const lockRoster = (tx: Tx, condominiumId: string) => lockName(tx, `roster ${condominiumId}`);
 
 /**
- * Selects and locks these residents, with everyone in the units that they are in or are going to. Two who leave at once,
- * for other condominiums, must not each count on the other staying.
+ * Selects and locks these residents, with everyone in the units that they are in or are going to. Otherwise two housemates
+ * who move to other condominiums at once would each see the other as staying, and no handover would be recorded.
  */
 export function lockHouseholds(tx: Tx, residents: { id: string; unit_id: string }[]) {
   const ids = sql`${residents.map(({ id }) => id)}::uuid[]`;

@@ -16,7 +16,7 @@ export interface GivenResident extends AskedStay, EditableDetails {
 }
 
 /**
- * Stores the provider's view of residents of one condominium, under `lockRoster`. Gives what holds for each, in the
+ * Stores the provider's view of residents of one condominium, under `lockRoster`. Gives the outcome for each, in the
  * order given; `changed` is also true for one who is new.
  */
 export async function saveResidents(

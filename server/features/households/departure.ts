@@ -14,7 +14,10 @@ export interface Leaver {
   unit_id: string;
 }
 
-/** Marks the visitors or vehicles of households that left: all but the newcomers' own, and the gate's since they came. */
+/**
+ * Marks the visitors or vehicles of the households that left. It spares what the newcomers registered, and what the gate
+ * registered after they arrived.
+ */
 const markLeftBehind = (tx: Tx, table: 'visitors' | 'vehicles', handovers: Handover[], now: Date) =>
   sql`
     update ${sql.table(table)} as record set household_left_at = ${now}
@@ -24,7 +27,7 @@ const markLeftBehind = (tx: Tx, table: 'visitors' | 'vehicles', handovers: Hando
       else created_by <> all(newcomer_ids)
     end`.execute(tx);
 
-/** Expired ones too, or new dates would let them in again. */
+/** Cancels expired visitors too, or new dates would let them in again. */
 async function cancelVisitors(tx: Tx, leavers: Leaver[], now: Date) {
   const { rows } = await sql<{ id: string }>`
     update visitors set status = 'cancelled', cancelled_at = ${now}
@@ -35,7 +38,7 @@ async function cancelVisitors(tx: Tx, leavers: Leaver[], now: Date) {
   await tellStaff(tx, 'visitors', ...rows);
 }
 
-/** While a move-out went unrecorded, the newcomers were told of records that they now cannot open. */
+/** Hides the alerts that newcomers got about the old household's records before its move-out was recorded. */
 async function withdrawAlerts(tx: Tx, unitIds: string[]) {
   await sql`
     update alerts set withdrawn = true from residents

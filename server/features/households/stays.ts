@@ -49,7 +49,7 @@ export async function prepareStays(
   return planStays(asked, { stays, byDocument: await staysByDocument(tx, withNewDate), timeZone, now });
 }
 
-/** Stores the changes to stored stays, and new ones in the order given. */
+/** Updates the stays that have an id, and inserts the others in the order given. */
 async function saveStays(tx: Tx, stays: Stay[]) {
   const { added = [], changed = [] } = Object.groupBy(stays, ({ id }) =>
     id === undefined ? 'added' : 'changed',

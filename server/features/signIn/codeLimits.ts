@@ -5,10 +5,10 @@ import { tooSoon } from '../../http/errors.ts';
 
 export const codeLifeMs = 10 * minuteMs;
 export const maxTries = 5;
-/** Enough for a phone that left the Wi-Fi after asking, and too few for a stranger to use up someone's code. */
+/** Tries from another address than the one that asked. A phone may leave the Wi-Fi, but a stranger must not use all 5. */
 export const maxTriesElsewhere = 2;
 
-/** A code can still be guessed for its lifetime after the day in which it was asked for. */
+/** Daily limits count a code for a day after its last possible guess. */
 export const countedForMs = dayMs + codeLifeMs;
 
 export interface Asker {
@@ -51,8 +51,8 @@ export async function checkCodeLimits(tx: Tx, { identifier, address, asked_by }:
 }
 
 /**
- * Whether the hour's allowance for sign-in codes that no resident used is spent. Counting only those sent to strangers
- * would let a caller learn from the count who is one.
+ * Whether 60 sign-in codes in the last hour went unused by any resident. Residents' unused codes count too, or a caller
+ * could tell from this limit who is a resident.
  */
 export async function strangersAllowanceSpent(tx: Tx, now: Date): Promise<boolean> {
   const wasted = codes(tx).where(sql<boolean>`asked_by is null and not failed and not (known and used)`);

@@ -21,21 +21,21 @@ const recordsWithIds = (tx: Tx, ids: string[]) =>
 const contactsOf = ({ email, phone }: PersonRecord) => [email, phone].filter((text) => text !== null);
 
 /** One of name and document may be corrected. When both change, the record has been given to someone else. */
-const changedHands = ({ before }: RecordChange, record: PersonRecord) =>
+const isNowSomeoneElse = ({ before }: RecordChange, record: PersonRecord) =>
   before !== undefined &&
   before.document !== record.document &&
   searchKey(before.provided.name ?? before.name) !== searchKey(record.name);
 
-/** The records that a sign-in belongs to after a change, given those it had and the changed ones with its identifier. */
+/** The records that a sign-in belongs to after a change. `holders` are the changed ones with its e-mail or phone. */
 function recordsAfter(
   identifier: string,
   had: PersonRecord[],
   holders: PersonRecord[],
-  lostIds: Set<string>,
+  reassignedIds: Set<string>,
 ) {
   const holds = (record: PersonRecord) => contactsOf(record).includes(identifier);
-  const own = had.filter(({ id }) => !lostIds.has(id));
-  // The whole person goes, or putting the old number back would return that unit as a "later" one.
+  const own = had.filter(({ id }) => !reassignedIds.has(id));
+  // All of that person's units go. If one stayed, putting the old number back would let the sign-in regain the rest.
   const replaced = peopleIn(own.filter((record) => record.current && !holds(record)));
   const kept = own.filter((record) => holds(record) && !replaced.has(personKey(record)));
   const people = peopleIn(kept);
@@ -75,8 +75,8 @@ export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date):
     Map.groupBy(current, ({ email }) => email),
     Map.groupBy(current, ({ phone }) => phone),
   ];
-  const lostIds = new Set(
-    changed.filter((record) => changedHands(changeOf.get(record.id)!, record)).map(({ id }) => id),
+  const reassignedIds = new Set(
+    changed.filter((record) => isNowSomeoneElse(changeOf.get(record.id)!, record)).map(({ id }) => id),
   );
 
   const updates = signIns.flatMap((signIn) => {
@@ -85,7 +85,9 @@ export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date):
     const stillWaiting = now.getTime() - Date.parse(signIn.created_at) <= waitForRecordMs;
     if (had.length === 0 && stillWaiting && holders.length === 0) return [];
     const records =
-      had.length === 0 && stillWaiting ? holders : recordsAfter(signIn.identifier, had, holders, lostIds);
+      had.length === 0 && stillWaiting
+        ? holders
+        : recordsAfter(signIn.identifier, had, holders, reassignedIds);
     const shared = signIn.shared || peopleIn(records).size > 1;
     return { id: signIn.id, shared, resident_ids: [...new Set(records.map(({ id }) => id))] };
   });

@@ -24,8 +24,14 @@ interface Edit {
   valid_until: Date;
 }
 
-/** Call it before an edit is stored. Where the edit would rewrite the past, it records the visitor as they stand. */
-export async function keepPast(tx: Tx, id: string, edit: Edit, zone: string, now: Date): Promise<void> {
+/** Copies the visitor to `earlier_registrations` when an edit would change past reports. Call it before the edit. */
+export async function saveEarlierRegistration(
+  tx: Tx,
+  id: string,
+  edit: Edit,
+  zone: string,
+  now: Date,
+): Promise<void> {
   const { counts_from, ...before } = await tx
     .selectFrom('visitors')
     .select(['id as visitor_id', 'unit_id', 'person_id', 'name', 'valid_from', 'valid_until', 'counts_from'])
@@ -48,7 +54,7 @@ export async function keepPast(tx: Tx, id: string, edit: Edit, zone: string, now
       replaced_at: now,
     })
     .execute();
-  // A start that is typed anew is taken at its word. One that is left alone does not claim the days since.
+  // A new start date counts as typed. With the old one, the edit counts from today, as the copy holds the days before.
   await tx
     .updateTable('visitors')
     .set({ counts_from: startMoves ? null : today })

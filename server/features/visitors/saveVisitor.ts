@@ -10,7 +10,7 @@ import { raiseAlerts } from '../alerts/raise.ts';
 import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { cannotMove, unitInBody } from '../buildings/lookups.ts';
 import { voidPassesOf } from '../passes/voidPasses.ts';
-import { keepPast } from './history.ts';
+import { saveEarlierRegistration } from './history.ts';
 import { selectVisitors } from './lookups.ts';
 import { recordPerson, refreshName } from './people.ts';
 import type { Visitor } from './shapes.ts';
@@ -136,7 +136,7 @@ export async function changeVisitor(tx: Tx, id: string, changes: Partial<Fields>
   const columns = toColumns({ ...before, ...changes, recurring }, time_zone, now);
   const isSomeoneElse = !isSamePerson(before, columns);
   const person_id = await recordPerson(tx, before.unit_id, columns);
-  await keepPast(tx, id, { ...columns, person_id }, time_zone, now);
+  await saveEarlierRegistration(tx, id, { ...columns, person_id }, time_zone, now);
   await tx
     .updateTable('visitors')
     .set({ ...columns, person_id })
