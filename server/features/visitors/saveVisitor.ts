@@ -56,9 +56,9 @@ type Origin = { id: string; unit_id: string; created_by: string | null };
 /** Gives the new visitor, or nothing when the id is taken. */
 async function addVisitor(tx: Tx, origin: Origin, given: Fields, zone: string, now: Date) {
   await lockUnit(tx, origin.unit_id);
-  const columns = toColumns(given, zone, now);
   if (await tx.selectFrom('visitors').select('id').where('id', '=', origin.id).executeTakeFirst())
     return undefined;
+  const columns = toColumns(given, zone, now);
   const person_id = await recordPerson(tx, origin.unit_id, given);
   const provided = origin.created_by ? null : jsonb(given);
   const isNew = await tx

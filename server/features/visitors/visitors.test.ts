@@ -199,6 +199,17 @@ test("what the gate repeats leaves a resident's edit alone, and a return after e
   expect(await allItems(api, '/alerts')).toMatchObject([{ body: expect.stringContaining('25 Mar') }, {}]);
 });
 
+test("the gate's PUT may leave out `recurring` for a visitor of over 30 days, who stays recurring", async () => {
+  const { addVisitor } = await homeWithGate(server);
+  const visitor = await addVisitor(validityOfDays('2026-03-20', '2026-08-31'));
+  for (const recurring of [undefined, null])
+    expect(await visitor.update({ recurring, name: 'João Lima' })).toMatchObject({
+      name: 'João Lima',
+      recurring: true,
+    });
+  await expect(visitor.update({ recurring: false })).rejects.toThrow(/422.*30 days/);
+});
+
 test('a date past the last supported year is refused by its cause', async () => {
   const { api } = await homeWithGate(server);
   const { body } = await api.post('/visitors', {
