@@ -9,7 +9,7 @@ import { reviewSample } from '../reviewer/sampleIds.ts';
 import { addressOf } from '../signIn/address.ts';
 import { codeSender, isForeignPhone, refuseUnsent } from '../signIn/codeMessages.ts';
 import { type CodeRequest, issueCode, redeemCode } from '../signIn/codes.ts';
-import { holding, personRecords, samePerson } from '../signIn/people.ts';
+import { holdsContact, personRecords, samePerson } from '../signIn/people.ts';
 import { tellSignIns } from '../signIn/sessions.ts';
 import { updateSignIns } from '../signIn/updateSignIns.ts';
 import { noteContactChange } from './contactChanges.ts';
@@ -42,7 +42,7 @@ const changeRequest = (request: FastifyRequest, identifier: string): CodeRequest
 /** The current records that have this e-mail or phone: the resident's own, and other people's. */
 async function holdersOf(db: Db, identifier: string, residentId: string) {
   const person = await personRecords(db).where('id', '=', residentId).executeTakeFirstOrThrow();
-  const holders = await personRecords(db).where(holding(identifier)).execute();
+  const holders = await personRecords(db).where(holdsContact(identifier)).execute();
   const { own = [], others = [] } = Object.groupBy(holders, (holder) =>
     samePerson(holder, person) ? 'own' : 'others',
   );

@@ -2,7 +2,7 @@ import { contactKind, contactKinds, dayMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tx } from '../../database/tables.ts';
-import { holding, type PersonRecord, personRecords, samePerson } from '../signIn/people.ts';
+import { holdsContact, type PersonRecord, personRecords, samePerson } from '../signIn/people.ts';
 import { changeOwnRecords } from './ownRecords.ts';
 
 const undoableSince = (now: Date) => new Date(now.getTime() - 30 * dayMs).toISOString();
@@ -15,7 +15,7 @@ export async function noteContactChange(tx: Tx, records: PersonRecord[], new_val
     kind,
     old_value: record[kind],
     new_value,
-    old_holders: sql<string>`(select coalesce(jsonb_agg(id), '[]') from residents where ${holding(record[kind] ?? '')})`,
+    old_holders: sql<string>`(select coalesce(jsonb_agg(id), '[]') from residents where ${holdsContact(record[kind] ?? '')})`,
     changed_at: now,
   }));
   await tx.insertInto('contact_changes').values(changes).execute();
@@ -42,7 +42,7 @@ export async function undoContactChanges(tx: Tx, record: PersonRecord, now: Date
     const { old_value, old_holders } = restored;
     if (old_value === record[kind]) continue;
     const holders = await personRecords(tx)
-      .where(holding(old_value ?? ''))
+      .where(holdsContact(old_value ?? ''))
       .execute();
     const givenAway = holders.some(
       (holder) => !samePerson(holder, record) && !old_holders.includes(holder.id),

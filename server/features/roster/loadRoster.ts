@@ -5,7 +5,7 @@ import { jsonb } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
-import { holding } from '../signIn/people.ts';
+import { holdsContact } from '../signIn/people.ts';
 import { unitKey } from './cells.ts';
 import { loadResidents, type Target } from './loadResidents.ts';
 import { onLines, tally } from './output.ts';
@@ -67,7 +67,7 @@ async function sharedIdentifiers(tx: Tx, condominiumId: string) {
     select identifier,
       string_agg(distinct label || case when condominium_id = ${condominiumId} then '' else ' (' || condominiums.name || ')' end, ', ') as units
     from repeated
-    cross join lateral (select unit_id from residents where ${holding(sql.ref('identifier'))} offset 0) as residents
+    cross join lateral (select unit_id from residents where ${holdsContact(sql.ref('identifier'))} offset 0) as residents
     join units on units.id = residents.unit_id
     join condominiums on condominiums.id = units.condominium_id
     group by identifier

@@ -11,7 +11,7 @@ import {
   maxTriesElsewhere,
   strangersAllowanceSpent,
 } from './codeLimits.ts';
-import { holding } from './people.ts';
+import { holdsContact } from './people.ts';
 
 export interface CodeRequest extends Asker {
   /** A code works only for the purpose it was sent for. */
@@ -33,7 +33,7 @@ export function issueCode(context: Context, request: CodeRequest, code = randomC
     const now = context.clock.now();
     await checkCodeLimits(tx, request, now);
     const allowanceSpent = await strangersAllowanceSpent(tx, now);
-    const holder = tx.selectFrom('residents').select('id').where(holding(identifier));
+    const holder = tx.selectFrom('residents').select('id').where(holdsContact(identifier));
     const { id, known } = await tx
       .insertInto('one_time_codes')
       .values(({ exists }) => ({

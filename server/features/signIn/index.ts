@@ -3,7 +3,7 @@ import type { Context, Feature } from '../../context.ts';
 import { noContent } from '../../http/shapes.ts';
 import { countedForMs } from './codeLimits.ts';
 import { codeRoutes } from './codeRoutes.ts';
-import { holding, isWaiting } from './people.ts';
+import { holdsContact, isWaiting } from './people.ts';
 import { tellSignIns } from './sessions.ts';
 import { updateSignIns, waitForRecordMs } from './updateSignIns.ts';
 
@@ -21,7 +21,7 @@ function settleWaitingSignIns({ db, clock }: Context) {
       .execute();
     const holders = await tx
       .selectFrom('sessions')
-      .innerJoin('residents', (join) => join.on(holding(sql.ref('sessions.identifier'))))
+      .innerJoin('residents', (join) => join.on(holdsContact(sql.ref('sessions.identifier'))))
       .select('residents.id')
       .where(isWaiting)
       .execute();

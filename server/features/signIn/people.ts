@@ -4,7 +4,7 @@ import type { Db } from '../../database/tables.ts';
 import { hasAccess } from '../households/access.ts';
 
 /** Keeps the current `residents` who have this e-mail or phone. A new sign-in with it would reach them. */
-export const holding = (identifier: string | Expression<string>) =>
+export const holdsContact = (identifier: string | Expression<string>) =>
   sql<boolean>`(residents.email = ${identifier} or residents.phone = ${identifier}) and ${hasAccess}`;
 
 /** Keeps the current `residents` that a sign-in belongs to. */

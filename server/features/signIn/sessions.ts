@@ -4,7 +4,7 @@ import type { Db, Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { hashSecret, newSecret } from '../../http/secrets.ts';
 import { publish } from '../../realtime/events.ts';
-import { holding, isWaiting, peopleIn, personRecords } from './people.ts';
+import { holdsContact, isWaiting, peopleIn, personRecords } from './people.ts';
 
 /** As many of the longest e-mail addresses as fit in one event. */
 const identifiersPerEvent = 28;
@@ -23,7 +23,7 @@ export function startSignIn(db: Db, identifier: string, now: Date, onlyRecordId?
   return db.transaction().execute(async (tx) => {
     // The lock makes a change of this contact either come first, or find this sign-in and end it.
     const records = await personRecords(tx)
-      .where(holding(identifier))
+      .where(holdsContact(identifier))
       .$if(onlyRecordId !== undefined, (query) => query.where('id', '=', onlyRecordId ?? ''))
       .orderBy('id')
       .forShare()
