@@ -22,8 +22,8 @@
         <ul id="accounts" class="card rows"></ul>
       </section>
 
-      <section aria-labelledby="messages-title" class="messages">
-        <h2 id="messages-title">Messages sent</h2>
+      <section aria-labelledby="messages-title">
+        <h2 id="messages-title">Messages sent <span id="message-count" class="detail"></span></h2>
         <p id="no-messages" class="card detail">
           None yet. Ask the app for a sign-in code, and it appears here. No e-mail or SMS leaves this machine.
         </p>

@@ -118,7 +118,7 @@ main {
 }
 /* A long list must not push the buttons out of reach. */
 [role='log'] {
-  max-height: 22rem;
+  max-height: 26rem;
   overflow-y: auto;
   border-radius: 14px;
 }
