@@ -60,10 +60,11 @@ export async function readFilter(
   const person = query.visitor_id ? await findPerson(db, resident, query.visitor_id, now) : undefined;
   const conditions = [sql`true`];
   if (person) conditions.push(sql`person_id = ${person.id}`);
+  // `is true` makes it one hashed lookup. As a join it can turn quadratic where the planner has no statistics.
   if (query.q)
-    conditions.push(sql`person_id in (
+    conditions.push(sql`(person_id in (
       select id from people where unit_id = ${resident.unit_id} and ${hasWords(sql.ref('all_names'), query.q)}
-    )`);
+    )) is true`);
   const askedStart = query.from && startOfDay(query.from, resident.time_zone);
   return {
     ...range,
