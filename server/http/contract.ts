@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import type { Audience } from '../context.ts';
 import { invalidIssues, notFound } from './errors.ts';
+import { Page } from './paging.ts';
 
 const errorReply = z
   .object({
@@ -48,6 +49,14 @@ export function describeRoute(
 const withoutBlanks = (query: object) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
+/** A reply keeps only the fields of its schema. A page that was read with the schema's own item has no others. */
+const replyWriter: typeof serializerCompiler = (route) => {
+  const checkAndWrite = serializerCompiler(route);
+  const items: unknown = route.schema instanceof z.ZodObject && route.schema.shape.items;
+  const itemShape = items instanceof z.ZodArray && items.element;
+  return (reply) => (reply instanceof Page && reply.shape === itemShape ? reply.json : checkAndWrite(reply));
+};
+
 /** Makes the routes' zod schemas check requests, shape replies and write the OpenAPI document. */
 export async function applyContract(app: FastifyInstance): Promise<void> {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart, method }) => (input) => {
@@ -57,7 +66,7 @@ export async function applyContract(app: FastifyInstance): Promise<void> {
     // A malformed id in a path gives 404. In a `PUT` the caller chooses the id, so there it gives 422.
     return { error: httpPart === 'params' && method !== 'PUT' ? notFound() : invalidIssues(error.issues) };
   });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(replyWriter);
 
   // Many HTTP clients name a content type on calls that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

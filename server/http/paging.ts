@@ -1,6 +1,7 @@
 import { idField, instantField } from '@concierge/rules';
-import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 import { z } from 'zod';
+import type { Db } from '../database/tables.ts';
 import { invalid } from './errors.ts';
 
 export const pagingQuery = z.object({
@@ -12,7 +13,7 @@ export type Paging = z.output<typeof pagingQuery>;
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), next_cursor: z.string().nullable() });
 
-/** The position that `toPage` wrote into a cursor, checked like any other input. */
+/** The position that `readPage` wrote into a cursor, checked like any other input. */
 export function readCursor<Position>(
   cursor: string | undefined,
   shape: z.ZodType<Position>,
@@ -25,27 +26,77 @@ export function readCursor<Position>(
   }
 }
 
-const writeCursor = (position: unknown[] | undefined) =>
-  position ? Buffer.from(JSON.stringify(position)).toString('base64url') : null;
+const writeCursor = (position: unknown[]) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
-/** Makes a page of rows that were fetched with `limit + 1`. */
-export function toPage<Row>(rows: Row[], limit: number, locate: (row: Row) => unknown[]) {
-  const items = rows.slice(0, limit);
-  const last = rows.length > limit ? items.at(-1) : undefined;
-  return { items, next_cursor: writeCursor(last && locate(last)) };
+/** One page of a list. The database wrote the items' JSON, which is sent on as it is unless a route reads `items`. */
+export class Page<Shape extends z.ZodObject> {
+  readonly shape: Shape;
+  readonly next_cursor: string | null;
+  readonly #itemsJson: string;
+
+  constructor(shape: Shape, itemsJson: string, nextCursor: string | null) {
+    this.shape = shape;
+    this.next_cursor = nextCursor;
+    this.#itemsJson = itemsJson;
+  }
+
+  get items(): z.output<Shape>[] {
+    return JSON.parse(this.#itemsJson);
+  }
+
+  get json(): string {
+    return `{"items":${this.#itemsJson},"next_cursor":${JSON.stringify(this.next_cursor)}}`;
+  }
+}
+
+const isInstant = (field: z.core.$ZodType): boolean =>
+  field instanceof z.ZodNullable
+    ? isInstant(field.unwrap())
+    : z.globalRegistry.get(field)?.format === 'date-time';
+
+const fieldLists = new WeakMap<z.ZodObject, string>();
+
+/** The shape's fields as a select list, with instants spelled as `toISOString` spells them. */
+function fieldsOf(shape: z.ZodObject) {
+  const fields =
+    fieldLists.get(shape) ??
+    Object.entries(shape.shape)
+      .map(([name, field]) =>
+        isInstant(field) ? `to_char("${name}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${name}"` : `"${name}"`,
+      )
+      .join(', ');
+  fieldLists.set(shape, fields);
+  return sql.raw(fields);
+}
+
+/**
+ * Runs a query that is in order and ends at `limit + 1` rows. Items hold the shape's fields and no others. If the
+ * extra row is there, the cursor holds the last item's values of `positionColumns`.
+ */
+export async function readPage<Shape extends z.ZodObject>(
+  db: Db,
+  shape: Shape,
+  query: Expression<z.output<Shape>>,
+  positionColumns: string[],
+  limit: number,
+): Promise<Page<Shape>> {
+  const ofLastItem = positionColumns.map(
+    (name) => sql`(array_agg(page.${sql.id(name)}))[${limit}] as ${sql.id(name)}`,
+  );
+  const { rows } = await sql`
+    select array_to_json((array_agg(item))[:${limit}])::text as items, count(*) as found, ${sql.join(ofLastItem)}
+    from ${query} as page, lateral (select ${fieldsOf(shape)}) as item`.execute(db);
+  const [{ items, found, ...position }] = rows as [{ items: string | null; found: number }];
+  return new Page(shape, items ?? '[]', found > limit ? writeCursor(Object.values(position)) : null);
 }
 
 export const timeAndId = z.tuple([instantField, idField]);
 
 /** A time column, and the id column that breaks its ties. */
-export type SortColumns<Schema, From extends keyof Schema> = [
+type SortColumns<Schema, From extends keyof Schema> = [
   time: StringReference<Schema, From>,
   id: StringReference<Schema, From>,
 ];
-
-/** A row's values of the sort columns, which a result names without their table. */
-export const positionOf = (row: unknown, columns: string[]) =>
-  columns.map((column) => (row as Record<string, unknown>)[column.slice(column.indexOf('.') + 1)]);
 
 /** Narrows a query to one page, newest first, and one row more, which shows whether another page follows. */
 export function pageQuery<Schema, From extends keyof Schema, Row>(
@@ -64,12 +115,19 @@ export function pageQuery<Schema, From extends keyof Schema, Row>(
     .limit(limit + 1);
 }
 
-/** One page of a query, newest first. Select both columns. */
-export async function newestFirst<Schema, From extends keyof Schema, Row>(
+/** One page of a query, newest first. Select the shape's fields and both sort columns. */
+export function newestFirst<
+  Shape extends z.ZodObject,
+  Schema,
+  From extends keyof Schema,
+  Row extends z.output<Shape>,
+>(
+  db: Db,
+  shape: Shape,
   query: SelectQueryBuilder<Schema, From, Row>,
   columns: SortColumns<Schema, From>,
   paging: Paging,
 ) {
-  const rows = await pageQuery(query, columns, paging).execute();
-  return toPage(rows, paging.limit, (row) => positionOf(row, columns));
+  const withoutTable = columns.map((column) => column.slice(column.indexOf('.') + 1));
+  return readPage(db, shape, pageQuery(query, columns, paging), withoutTable, paging.limit);
 }

@@ -1,4 +1,4 @@
-import { alertTypes, instantField } from '@concierge/rules';
+import { type AlertType, alertTypes, instantField } from '@concierge/rules';
 import type { Expression, SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -11,7 +11,12 @@ import { publish } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';
 import { alertsSeenBy } from '../households/access.ts';
 import { alertShape } from './shapes.ts';
-import { wordAlert } from './wording.ts';
+import { type AlertParams, wordAlert } from './wording.ts';
+
+/** An alert before it is worded. */
+const storedAlertShape = alertShape
+  .omit({ title: true, body: true })
+  .extend({ params: z.custom<AlertParams[AlertType]>() });
 
 export const alerts: Feature = {
   resident(routes, { db, clock }) {
@@ -61,7 +66,7 @@ export const alerts: Feature = {
         let chosen = inboxOf(resident).selectAll();
         if (query.type) chosen = chosen.where('type', '=', query.type);
         if (query.unread) chosen = chosen.where('read_at', 'is', null);
-        const page = await newestFirst(chosen, ['created_at', 'id'], query);
+        const page = await newestFirst(db, storedAlertShape, chosen, ['created_at', 'id'], query);
         const unread = await inboxOf(resident)
           .select(({ fn }) => ['type', fn.countAll<number>().as('count')])
           .where('read_at', 'is', null)
@@ -69,7 +74,7 @@ export const alerts: Feature = {
           .execute();
         const language = languageOf(request);
         return {
-          ...page,
+          next_cursor: page.next_cursor,
           items: page.items.map((alert) => wordAlert(alert, language)),
           unread_count: unread.reduce((sum, { count }) => sum + count, 0),
           unread_by_type: Object.fromEntries(unread.map(({ type, count }) => [type, count])),

@@ -89,6 +89,13 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: listOf(condominiumRecordShape) },
       },
     },
-    ({ query }) => newestFirst(db.selectFrom('condominiums').selectAll(), ['created_at', 'id'], query),
+    ({ query }) =>
+      newestFirst(
+        db,
+        condominiumRecordShape,
+        db.selectFrom('condominiums').selectAll(),
+        ['created_at', 'id'],
+        query,
+      ),
   );
 };

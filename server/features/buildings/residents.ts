@@ -92,7 +92,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     ({ query }) => {
       let listed = residentRecords(db).where(inScope('unit_id', query));
       if (query.q) listed = listed.where(matchesPerson(searched, query.q));
-      return newestFirst(listed, ['created_at', 'id'], query);
+      return newestFirst(db, residentShape, listed, ['created_at', 'id'], query);
     },
   );
 

@@ -50,7 +50,7 @@ export const unitRoutes: AddRoutes = (routes, { db, clock }) => {
         .selectFrom('units')
         .selectAll()
         .where((row) => row.and({ condominium_id: query.condominium_id }));
-      return newestFirst(units, ['created_at', 'id'], query);
+      return newestFirst(db, unitShape, units, ['created_at', 'id'], query);
     },
   );
 };

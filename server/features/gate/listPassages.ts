@@ -8,7 +8,12 @@ import { newestFirst, pageQuery } from '../../http/paging.ts';
 import { condominiumInBody, inScope, unitInBody } from '../buildings/lookups.ts';
 import { visibleRange } from '../households/access.ts';
 import { personIdOf } from '../visitors/people.ts';
-import type { PassagesQuery, providerPassagesQuery } from './shapes.ts';
+import {
+  accessLogShape,
+  type PassagesQuery,
+  providerAccessLogShape,
+  type providerPassagesQuery,
+} from './shapes.ts';
 
 /** Keeps the `access_logs` of people whom an operator recorded with no registration. They make no visit. */
 export const byNameAlone = sql<boolean>`person_id is null and remote_id is null and method = 'operator'`;
@@ -29,7 +34,7 @@ export function pageForResident({ db, clock }: Context, resident: CurrentResiden
   const passages = matchingPassages(db, visibleRange(query, resident, clock.now()), query)
     .where('unit_id', '=', resident.unit_id)
     .where('voided_at', 'is', null);
-  return newestFirst(passages, ['at', 'id'], query);
+  return newestFirst(db, accessLogShape, passages, ['at', 'id'], query);
 }
 
 export async function pageForProvider({ db, clock }: Context, query: z.output<typeof providerPassagesQuery>) {
@@ -44,5 +49,11 @@ export async function pageForProvider({ db, clock }: Context, query: z.output<ty
     select passage.* from units, lateral ${pageQuery(ofUnit, ['at', 'id'], query)} as passage
     where ${inScope('units.id', query)}
   )`;
-  return newestFirst(db.selectFrom(candidates.as('passages')).selectAll(), ['at', 'id'], query);
+  return newestFirst(
+    db,
+    providerAccessLogShape,
+    db.selectFrom(candidates.as('passages')).selectAll(),
+    ['at', 'id'],
+    query,
+  );
 }

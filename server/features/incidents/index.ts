@@ -32,7 +32,7 @@ export const incidents: Feature = {
           .where(
             withinRange('occurred_at', resolveRange(query, resident.time_zone, clock.now()), query.cursor),
           );
-        return newestFirst(filed, ['occurred_at', 'id'], query);
+        return newestFirst(db, incidentShape, filed, ['occurred_at', 'id'], query);
       },
     );
   },

@@ -49,7 +49,7 @@ export const messages: Feature = {
       },
       ({ query, resident }) => {
         const chosen = messagesFor(db, resident).where((row) => row.and({ sender_role: query.sender_role }));
-        return newestFirst(chosen, ['sent_at', 'id'], query);
+        return newestFirst(db, messageShape, chosen, ['sent_at', 'id'], query);
       },
     );
 

@@ -30,7 +30,8 @@ export const occurrences: Feature = {
           response: { 200: listOf(occurrenceShape) },
         },
       },
-      ({ query, resident }) => newestFirst(occurrencesOf(db, resident), ['created_at', 'id'], query),
+      ({ query, resident }) =>
+        newestFirst(db, occurrenceShape, occurrencesOf(db, resident), ['created_at', 'id'], query),
     );
 
     routes.get(
@@ -89,7 +90,7 @@ export const occurrences: Feature = {
         const found = allOccurrences(db)
           .where(inScope('unit_id', query))
           .where((row) => row.and({ status: query.status }));
-        return newestFirst(found, ['created_at', 'id'], query);
+        return newestFirst(db, occurrenceShape, found, ['created_at', 'id'], query);
       },
     );
 

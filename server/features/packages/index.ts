@@ -36,7 +36,8 @@ export const packages: Feature = {
           response: { 200: listOf(packageShape) },
         },
       },
-      ({ query, resident }) => newestFirst(packagesFor(resident), ['received_at', 'id'], query),
+      ({ query, resident }) =>
+        newestFirst(db, packageShape, packagesFor(resident), ['received_at', 'id'], query),
     );
 
     routes.get(

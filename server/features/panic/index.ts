@@ -55,7 +55,7 @@ export const panic: Feature = {
           response: { 200: listOf(panicShape) },
         },
       },
-      ({ query, resident }) => newestFirst(alarmsOf(resident), ['created_at', 'id'], query),
+      ({ query, resident }) => newestFirst(db, panicShape, alarmsOf(resident), ['created_at', 'id'], query),
     );
 
     routes.get(
@@ -88,7 +88,13 @@ export const panic: Feature = {
         const chosen = panicsForStaff(db)
           .where(inScope('panic_events.unit_id', query))
           .where((row) => row.and({ 'panic_events.status': query.status }));
-        return newestFirst(chosen, ['panic_events.created_at', 'panic_events.id'], query);
+        return newestFirst(
+          db,
+          staffPanicShape,
+          chosen,
+          ['panic_events.created_at', 'panic_events.id'],
+          query,
+        );
       },
     );
 

@@ -56,7 +56,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       let chosen = allRemotes(db, now).where(inScope('unit_id', query));
       if (query.condition)
         chosen = chosen.where(conditionAt(now), '=', query.condition).where('retired', '=', false);
-      return newestFirst(chosen, ['created_at', 'id'], query);
+      return newestFirst(db, remoteShape, chosen, ['created_at', 'id'], query);
     },
   );
 };

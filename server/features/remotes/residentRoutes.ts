@@ -25,7 +25,7 @@ export const residentRoutes: AddRoutes = (routes, context) => {
     },
     ({ query, resident }) => {
       const inUse = remotesOf(db, resident, clock.now()).where('retired', '=', false);
-      return newestFirst(inUse, ['created_at', 'id'], query);
+      return newestFirst(db, remoteShape, inUse, ['created_at', 'id'], query);
     },
   );
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import { jsonPageSender } from '../../http/jsonPage.ts';
 import { languageOf } from '../../http/language.ts';
-import { listOf, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';
 import { pageOfPeople } from './people.ts';
@@ -16,7 +15,6 @@ const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };
 export const reports: Feature = {
   resident(routes, context) {
     const { db, heavyWork } = context;
-    const sendVisits = jsonPageSender(db, visitShape);
 
     routes.get(
       '/visit-records',
@@ -28,9 +26,9 @@ export const reports: Feature = {
           response: { 200: listOf(visitShape) },
         },
       },
-      async ({ query, resident }, reply) => {
+      async ({ query, resident }) => {
         const visits = selectListedVisits(db, await readFilter(context, resident, query), query.cursor);
-        return sendVisits(reply, visits, ['arrived_at', 'visits.id'], query);
+        return newestFirst(db, visitShape, visits, ['arrived_at', 'visits.id'], query);
       },
     );
 

@@ -2,13 +2,13 @@ import { idField } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
-import { type Paging, readCursor, toPage } from '../../http/paging.ts';
+import { type Paging, readCursor, readPage } from '../../http/paging.ts';
 import { historyStart, visitorsSeenBy } from '../households/access.ts';
 import { registrationPeriods } from '../visitors/history.ts';
 import { statusAt } from '../visitors/lookups.ts';
 import { visitorIdOf } from '../visitors/people.ts';
 import type { Filter } from './filter.ts';
-import type { PersonRow } from './shapes.ts';
+import { type PersonRow, personShape } from './shapes.ts';
 import {
   countedVisits,
   localDay,
@@ -91,12 +91,12 @@ export function selectPeople(db: Db, filter: Filter) {
 // The key must come back exactly as stored, so it is checked and not cleaned.
 const position = z.tuple([z.int32().min(0), z.string().regex(/^\P{Cc}*$/u), idField]);
 
-export async function pageOfPeople(db: Db, filter: Filter, { cursor, limit }: Paging) {
+export function pageOfPeople(db: Db, filter: Filter, { cursor, limit }: Paging) {
   const after = readCursor(cursor, position);
   let people = selectPeople(db, filter).limit(limit + 1);
   if (after)
     people = people.where(
       sql<boolean>`(${order}) > (${-after[0]}::int, ${after[1]}::text, ${after[2]}::uuid)`,
     );
-  return toPage(await people.execute(), limit, (row) => [row.visits, row.name_key, row.person_id]);
+  return readPage(db, personShape, people, ['visits', 'name_key', 'person_id'], limit);
 }

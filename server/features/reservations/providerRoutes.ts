@@ -53,7 +53,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
         .selectFrom('common_areas')
         .selectAll()
         .where((row) => row.and({ condominium_id: query.condominium_id }));
-      return newestFirst(areas, ['created_at', 'id'], query);
+      return newestFirst(db, commonAreaShape, areas, ['created_at', 'id'], query);
     },
   );
 
@@ -71,7 +71,13 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       const reservations = allReservations(db)
         .where(inScope('unit_id', query))
         .where((row) => row.and({ area_id: query.area_id, status: query.status }));
-      return newestFirst(reservations, ['reservations.starts_at', 'reservations.id'], query);
+      return newestFirst(
+        db,
+        reservationShape,
+        reservations,
+        ['reservations.starts_at', 'reservations.id'],
+        query,
+      );
     },
   );
 

@@ -35,7 +35,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     ({ query, resident }) => {
       if (!resident.qr_access_enabled) requireReservations(resident);
-      return newestFirst(areasOf(db, resident), ['created_at', 'id'], query);
+      return newestFirst(db, commonAreaShape, areasOf(db, resident), ['created_at', 'id'], query);
     },
   );
 
@@ -70,7 +70,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     ({ query, resident }) => {
       requireReservations(resident);
       const own = reservationsOf(db, resident).where((row) => row.and({ status: query.status }));
-      return newestFirst(own, ['reservations.starts_at', 'reservations.id'], query);
+      return newestFirst(db, reservationShape, own, ['reservations.starts_at', 'reservations.id'], query);
     },
   );
 

@@ -25,7 +25,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       const vehicles = allVehicles(db)
         .where(inScope('unit_id', query))
         .where((row) => row.and({ status: query.status, plate_key: query.plate && plateKey(query.plate) }));
-      return newestFirst(vehicles, ['created_at', 'id'], query);
+      return newestFirst(db, vehicleShape, vehicles, ['created_at', 'id'], query);
     },
   );
 

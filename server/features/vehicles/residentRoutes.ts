@@ -19,6 +19,8 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     ({ query, resident }) =>
       newestFirst(
+        db,
+        vehicleShape,
         vehiclesOf(db, resident, clock.now()).where('status', '<>', 'removed'),
         ['created_at', 'id'],
         query,

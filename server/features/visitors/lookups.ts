@@ -5,6 +5,7 @@ import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { newestFirst, type Paging } from '../../http/paging.ts';
 import { visitorsSeenBy } from '../households/access.ts';
+import { visitorShape } from './shapes.ts';
 
 export const statusAt = (now: Date) =>
   sql<VisitorStatus>`case when visitors.status = 'cancelled' then 'cancelled'
@@ -30,5 +31,5 @@ export function pageOfVisitors(
 ) {
   let listed = selectVisitors(db, now).where(scope);
   if (query.status) listed = listed.where(statusAt(now), '=', query.status);
-  return newestFirst(listed, ['created_at', 'id'], query);
+  return newestFirst(db, visitorShape, listed, ['created_at', 'id'], query);
 }
