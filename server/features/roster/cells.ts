@@ -15,7 +15,7 @@ import {
   searchKey,
 } from '@concierge/rules';
 import { z } from 'zod';
-import type { ColumnKind } from './columns.ts';
+import { type ColumnKind, findColumns } from './columns.ts';
 
 const because = (en: string) => problem({ pt: en, en });
 
@@ -59,8 +59,12 @@ const intact = z
     because('The spreadsheet turned this into a number. Format the column as text and type it again.'),
   );
 
+/** Taken as a label, `idem`, `?` or `não tem` would put everyone who has it into one unit. */
+const namesOneUnit = (text: string) =>
+  /[\p{L}\d]/u.test(text) && !/^(idem|[oa] mesm[oa]|nao \D+|sem unidade)\.?$/.test(searchKey(text));
+
 export const cellFields = {
-  unit: intact.pipe(unitSchema.shape.label),
+  unit: intact.pipe(unitSchema.shape.label).refine(namesOneUnit, because("Write the unit's number or name.")),
   name: nameField,
   document: intact.pipe(documentField),
   email: blankable(emailField),
@@ -100,7 +104,7 @@ export function phonesIn(text: string): string[] {
   if (whole) return [whole];
   if (!text || !intact.safeParse(text).success) return [];
   const phones: string[] = [];
-  // Words and signs part two numbers, and so does a space after a whole one.
+  // Numbers are separated by words or signs, or by a space after a complete number.
   for (const part of text.split(/[^\d ()+.\-\u2010-\u2015]+|(?<=\d{4}[ .-]?\d{4}) +(?:- +)?(?=[\d(+])/)) {
     const areaCode = /^\+55(\d\d)/.exec(phones.at(-1) ?? '')?.[1] ?? '';
     const phone = normalizePhone(part.replace(/\D/g, '').length < 10 ? areaCode + part : part);
@@ -118,3 +122,15 @@ export const isSpreadsheetError = (text: string) => /^(#[A-ZÚ/0]+[!?]|#N\/[AD]|
 /** A total or a remark under the table, which would otherwise become a vacant unit. */
 export const isFootnote = (text: string) =>
   /^(total|subtotal|fonte|source|obs|gerado|emitido|#)|:/i.test(text);
+
+/** What a word is the heading of, such as `block` for `Torre` and `unit` for `Casa`. */
+const kindOfWord = (word: string) => findColumns([word])[0]?.kind;
+
+/** Three words in a row, and none in the cell that units or blocks are called by: `Atualizado em março`. */
+export const isSentence = (text: string) =>
+  /(\p{L}{2,} +){2}\p{L}{2,}/u.test(text) &&
+  !text.split(' ').some((word) => kindOfWord(word) === 'unit' || kindOfWord(word) === 'block');
+
+/** A block with no unit after it: `Torre B`. */
+export const isBlockAlone = (text: string) =>
+  /^\S+ +(\p{L}+|\d{1,2})$/u.test(text) && kindOfWord(text.split(' ')[0] ?? '') === 'block';

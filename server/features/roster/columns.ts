@@ -54,7 +54,7 @@ const repeatable: ColumnKind[] = ['serial', 'label', 'battery_type', 'email', 'p
 const longestHeading = 80;
 const mostColumns = 300;
 
-/** Marks `Proprietário/Inquilino`, which holds the names unless another column does. */
+/** The rank of a column headed `Proprietário/Inquilino`. It holds the names, or the role if there is a name column. */
 const eitherPartyRank = 100;
 
 /** `Nº do Apto.` and `apto` are one heading. */
@@ -80,7 +80,7 @@ function readHeading(heading: string, position: number): Column | undefined {
 /** Whether a heading says by itself that the column is about whoever lives there, as `CPF do morador` does. */
 export const isAboutResident = ({ heading }: { heading: string }) => /morador|resident/i.test(heading);
 
-/** Gives a party to the columns that only their place in the header assigns. */
+/** Decides from their order whether columns are the owner's or the tenant's, where their headings do not say. */
 function assignParties(columns: Column[]): void {
   const names = columns.filter(({ kind }) => kind === 'name');
   const [owner, tenant] = partyWords.map(([party]) => names.find((name) => name.party === party));

@@ -1,6 +1,14 @@
 import { type Day, serialKey } from '@concierge/rules';
 import { inSlices } from '../../time/turns.ts';
-import { cellFields, isBatteryLevel, isFootnote, nameBlock, unitKey } from './cells.ts';
+import {
+  cellFields,
+  isBatteryLevel,
+  isBlockAlone,
+  isFootnote,
+  isSentence,
+  nameBlock,
+  unitKey,
+} from './cells.ts';
 import { findColumns } from './columns.ts';
 import { type Entry, mergeRepeats, Problems } from './entries.ts';
 import { peopleReader } from './readPeople.ts';
@@ -65,7 +73,7 @@ function readRemotes(row: RowReader) {
   });
 }
 
-/** A remote that a former resident's row still lists is wherever another row has it. */
+/** Lists each remote once. One on a former resident's row counts only if no other row has it. */
 function mergeRemotes(remotes: RosterRemote[], former: RosterPerson[], problems: Problems): RosterRemote[] {
   const keyOf = ({ serial }: RosterRemote) => serialKey(serial);
   const formerLines = new Set(former.map(({ line }) => line));
@@ -102,11 +110,20 @@ export async function readRoster(csv: string, today: Day): Promise<Roster> {
         );
       const [listed, held] = [readPeople(row), readRemotes(row)];
       const opening = cells.find(Boolean) ?? '';
-      if (!listed.some(({ document }) => document) && isFootnote(opening)) {
+      const isBare = listed.length + held.length === 0;
+      if (isBare && isBlockAlone(row.cell('unit').text)) {
+        // Read as a vacant unit, it would leave the 101 of each block under it as one unit.
+        problems.add(line, [
+          `${quoted(opening)} is a block, not a unit. Put blocks in a column of their own.`,
+        ]);
+        continue;
+      }
+      const hasResident = listed.some(({ document }) => document);
+      if ((!hasResident && isFootnote(opening)) || (isBare && isSentence(row.cell('unit').text))) {
         problems.add(line, [`${quoted(opening)} looks like a note, not a unit. Delete this row.`]);
         continue;
       }
-      const label = readUnit(row, listed.length + held.length > 0);
+      const label = readUnit(row, !isBare);
       if (row.problems.length > 0)
         problems.add(line, [...row.problems, ...listed.flatMap((one) => one.problems)]);
       else if (label) {

@@ -117,6 +117,30 @@ test.each([
   expect((await load(await server.addCondominium(), csv)).body.fields.file).toMatch(cause);
 });
 
+test.each([
+  ['Lista conferida pelo síndico em 10/03/2026', /looks like a note/],
+  ['TORRE B', /is a block, not a unit/],
+  ['idem;Rui;11122233302', /Write the unit's number/],
+  ['não tem;Rui;11122233302', /Write the unit's number/],
+  ['?;Rui;11122233302', /Write the unit's number/],
+])('the row %j makes no unit', async (row, cause) => {
+  const { body } = await load(await server.addCondominium(), `Apto;Nome;CPF\n101;Ana;11122233301\n${row}`);
+  expect(body.fields).toEqual({ 'line 3': expect.stringMatching(cause) });
+});
+
+test('vacant units may have names', async () => {
+  const units = [
+    '102',
+    'Cobertura',
+    'Casa do zelador',
+    'Torre B 201',
+    'Torre B201',
+    'Edifício Ipê Amarelo 12',
+  ];
+  const { body } = await load(await server.addCondominium(), ['Apto;Nome', ...units].join('\n'));
+  expect(body.units.added).toBe(units.length);
+});
+
 test('a total under the block column does not become a unit', async () => {
   const { body } = await load(await server.addCondominium(), `${example}Total;508`);
   expect(body.fields).toEqual({ 'line 7': expect.stringContaining('looks like a note') });
