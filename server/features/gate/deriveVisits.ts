@@ -1,4 +1,5 @@
-// Keeps `visits` and `lone_exits` equal to what `pairReads` makes of each person's whole history.
+// Keeps `visits` and `lone_exits` equal to what `pairReads` makes of each person's whole history. A new or voided
+// passage can change only the visits near it, so only that stretch of time is paired again.
 import { dayMs, secondGateMs } from '@concierge/rules';
 import { type Selectable, sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
@@ -31,7 +32,7 @@ type Passage = Pick<Row<'access_logs'>, 'id' | 'unit_id' | 'person_name' | 'dire
 
 const secondGate = sql`${sql.lit(`${secondGateMs} milliseconds`)}::interval`;
 
-/** Nothing earlier bears on a lone exit or on a plain entry, so pairing can start afresh at the last of either. */
+/** A stretch starts at the last visit or lone exit before the change. Earlier reads cannot affect what follows it. */
 const stretchStart = sql`coalesce(greatest(
   (select arrived_at from visits where person_id = span.person_id and arrived_at < span.first and not after_exit
    order by arrived_at desc limit 1),
@@ -41,7 +42,7 @@ const stretchStart = sql`coalesce(greatest(
 /** How far to look for the end of a stretch. Finding none is safe: it then runs to the person's last passage. */
 const lookAheadPassages = 50;
 
-/** An entry with nothing in the ten minutes up to it begins a visit whatever came earlier, so the change ends there. */
+/** A stretch ends at the next entry with no other read in the ten minutes before it, which always begins a visit. */
 const stretchEnd = sql`coalesce((
   select at from (
     select id, at, direction from access_logs

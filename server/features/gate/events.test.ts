@@ -236,3 +236,21 @@ test("a remote's presses from before it changed hands never reach its new unit",
   expect(await entries(api)).toEqual(['Carro in', 'RC-1 in']);
   expect(await entries(neighbour.api)).toEqual(['Moto do vizinho in']);
 });
+
+test('a CPF sent as a number finds its visitor without its leading zero, under an id of any size', async () => {
+  const { api, addVisitor, report } = await homeWithGate(server);
+  await addVisitor({ name: 'Maria', document: '012.345.678-90' });
+  await report([
+    read('19T08:00', { id: 2 ** 60, document: 1234567890 }),
+    read('19T12:00', { document: '012.345.678-90', direction: 'out' }),
+  ]);
+  expect(await stays(api)).toEqual([240]);
+});
+
+test('two people who pass together are two passages, on a gate that sends serial 0 for no remote', async () => {
+  const { api, unit, report } = await homeWithGate(server);
+  await report(
+    ['Ana', 'Rui'].map((person_name) => read('19T08:00', { serial: 0, person_name, unit: unit.label })),
+  );
+  expect((await entries(api)).sort()).toEqual(['Ana in', 'Rui in']);
+});

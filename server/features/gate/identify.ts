@@ -3,7 +3,7 @@ import { documentField, searchKey, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { remoteLabel } from '../remotes/lookups.ts';
-import { unitKey } from '../roster/cells.ts';
+import { restoreCpfZeros, unitKey } from '../roster/cells.ts';
 import { findRegistrations } from '../visitors/atGate.ts';
 import type { GateEvent } from './shapes.ts';
 
@@ -25,7 +25,7 @@ const nobody = { visitor_id: null, person_id: null, remote_id: null };
 const given = (events: GateEvent[], field: 'unit_id' | 'unit' | 'visitor_id' | 'document' | 'serial') =>
   [...new Set(events.map((event) => event[field]))].filter((value) => value !== null);
 
-/** One that no form would take stays as it came, and finds nobody. */
+/** Cleans a document as the visitor form does. One that the form would refuse is left as it is, and finds nobody. */
 const cleanDocument = (text: string) => documentField.safeParse(text).data ?? text;
 
 /** Gives a function that finds the unit that an event names, which is null when it names none. */
@@ -57,11 +57,15 @@ async function findRemotes(db: Db, condominiumId: string, serials: string[]) {
   return new Map(remotes.map((remote) => [remote.serial_key, remote]));
 }
 
-/** Who and where as the event words them. No later registration or edit changes it, so it recognises a replay. */
-function wording({ visitor_id, document, serial, person_name }: GateEvent, unitId: string | null) {
+/** Who and where, as the gate sent them. A passage's id is made from this, so later edits cannot hide a replay. */
+function termsSent({ visitor_id, document, serial, person_name }: GateEvent, unitId: string | null) {
   if (visitor_id) return [visitor_id];
-  if (serial && !document) return [serialKey(serial)];
-  return [unitId, document && cleanDocument(document), person_name && searchKey(person_name)];
+  return [
+    unitId,
+    document && cleanDocument(document),
+    serial && serialKey(serial),
+    person_name && searchKey(person_name),
+  ];
 }
 
 /**
@@ -73,12 +77,18 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
   const remotes = await findRemotes(db, condominiumId, given(events, 'serial'));
   const registrations = await findRegistrations(db, condominiumId, {
     ids: given(events, 'visitor_id'),
-    documents: given(events, 'document').map(cleanDocument),
+    documents: given(events, 'document')
+      .map(cleanDocument)
+      .flatMap((document) => [document, restoreCpfZeros(document)]),
   });
 
   function asVisitor({ visitor_id, document, person_name, at }: GateEvent, unitId: string | null) {
     if (visitor_id) return registrations.byId(visitor_id, at);
-    return document ? registrations.byDocument(cleanDocument(document), at, unitId, person_name) : undefined;
+    if (!document) return undefined;
+    const find = (cleaned: string) => registrations.byDocument(cleaned, at, unitId, person_name);
+    const found = find(cleanDocument(document));
+    // A reader that keeps a CPF as a number drops its leading zeros.
+    return 'unknown' in found ? find(restoreCpfZeros(cleanDocument(document))) : found;
   }
 
   function asRemote(
@@ -87,7 +97,7 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
   ): Passer | Problem | undefined {
     const remote = serial && remotes.get(serialKey(serial));
     if (!remote) return undefined;
-    // A press from before the remote changed hands is not the new holders' to see, nor their label the old ones'.
+    // A press from before the remote changed unit belongs to the old unit, and does not show the new unit's label.
     const unit_id = remote.reassigned_at && at < remote.reassigned_at ? unitId : remote.unit_id;
     if (!unit_id)
       return { problem: 'unit: This remote was in another unit at that time. Give `unit` or `unit_id`.' };
@@ -114,6 +124,6 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
     const unit = unitOf(event);
     return 'problem' in unit
       ? { who: unit }
-      : { who: whoPassed(event, unit.id), wording: wording(event, unit.id) };
+      : { who: whoPassed(event, unit.id), terms: termsSent(event, unit.id) };
   };
 }

@@ -30,9 +30,9 @@ async function toPassages(db: Db, condominiumId: string, events: (GateEvent & { 
   for await (const slice of inSlices(events))
     for (const event of slice) {
       const { index, direction, gate, method, at } = event;
-      const { who, wording } = identify(event);
-      const id = idFromText(JSON.stringify([condominiumId, wording, gate, direction, at]));
-      if ('problem' in who) unidentified.push({ index, id: wording ? id : null, problem: who.problem });
+      const { who, terms } = identify(event);
+      const id = idFromText(JSON.stringify([condominiumId, terms, gate, direction, at]));
+      if ('problem' in who) unidentified.push({ index, id: terms ? id : null, problem: who.problem });
       else {
         const numbered_id = event.id == null ? null : idFromText(`${condominiumId} ${event.id}`);
         const person_key = searchKey(who.person_name);
@@ -42,7 +42,7 @@ async function toPassages(db: Db, condominiumId: string, events: (GateEvent & { 
   return { passages, unidentified };
 }
 
-/** An event that was clear when it was stored is still a replay after its document or remote has gone to someone else. */
+/** Rejects the events that identify nobody, except replays: their document or remote may have changed hands since. */
 async function rejectUnlessStored(db: Db, batch: Batch, unidentified: Unidentified[]) {
   for await (const slice of inSlices(unidentified)) {
     const ids = slice.flatMap(({ id }) => id ?? []);
@@ -56,7 +56,7 @@ async function rejectUnlessStored(db: Db, batch: Batch, unidentified: Unidentifi
   }
 }
 
-/** Each passage once, with a person's together and in time order, so that a slice pairs few stretches. */
+/** Drops repeats, and sorts by person and time, so that each slice has few people's visits to derive. */
 function inStoringOrder(passages: NewPassage[]): NewPassage[] {
   const byKey = new Map<string, NewPassage>();
   for (const passage of passages) {

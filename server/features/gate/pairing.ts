@@ -10,7 +10,7 @@ export interface Read {
 export interface Stay<Passage> {
   entry: Passage;
   exit?: Passage;
-  /** An exit came moments before the entry, so the reads on both sides decided that the entry is real. */
+  /** The entry came within seconds of an exit. It could have been stray, so pairing must not start from it. */
   afterExit: boolean;
 }
 
@@ -25,10 +25,14 @@ function byInstant<Passage extends Read>(reads: Passage[]) {
   }));
 }
 
+/** Whether a read comes within seconds of one in the other direction. */
 const turnsBack = (previous: Read | undefined, read: Read) =>
   previous !== undefined && previous.direction !== read.direction && msBetween(previous, read) <= strayReadMs;
 
-/** Of a read that turns back. When the next read is an exit, the person was inside: an exit is false, an entry true. */
+/**
+ * Judges a read that came seconds after one in the other direction. If the next read is an exit, the person was
+ * inside in between: an exit here was stray, and an entry was real.
+ */
 function isStray(read: Read, next: Read | undefined): boolean {
   const stayedInside = next?.direction === 'out' && msBetween(read, next) <= believableStayMs;
   return read.direction === 'out' ? stayedInside : !stayedInside;

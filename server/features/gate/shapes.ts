@@ -75,7 +75,10 @@ const inAnyCase = <const Values extends readonly string[]>(values: Values) =>
 
 export const eventRow = z
   .object({
-    id: textOrNumber.nullish().describe("The gate's own number for the event. It need not be unique"),
+    id: z
+      .union([z.string(), z.number()])
+      .nullish()
+      .describe("The gate's own number for the event. It need not be unique"),
     at: instantField,
     direction: inAnyCase(directions).describe('In any letter case'),
     gate: textOrNumber.transform(String).pipe(lineField(80)),
@@ -86,7 +89,7 @@ export const eventRow = z
     person_name: blankable(nameField),
     unit_id: blankable(idField),
     unit: optionalText(unitSchema.shape.label).describe("The unit's label"),
-    // The reading is checked apart, so that a bad level loses no passage.
+    // The reading is checked on its own, so that a bad level does not reject the passage.
     battery_pct: z.unknown().optional().describe('With `serial`, also a battery reading'),
     low: z.unknown().optional().describe('With `serial`, also a battery reading'),
   })

@@ -7,7 +7,7 @@ import { lockUnits } from '../buildings/locks.ts';
 import { deriveAround } from './deriveVisits.ts';
 
 export interface NewPassage extends Omit<Selectable<Tables['access_logs']>, 'voided_at'> {
-  /** The id that it has if release 1.0.0 stored it, which went by the gate's number for the event. */
+  /** Release 1.0.0 made a passage's id from the gate's own `id`. This is that id, to recognise replays of those. */
   numbered_id: string | null;
 }
 
