@@ -84,10 +84,23 @@ describe('readings as devices send them', () => {
     [{ battery_pct: -1, low: true }, null],
     [{ battery_pct: 255, low: 1 }, null],
     [{ battery_pct: '', low: 'true' }, null],
+    [{ low: 'True' }, null],
+    [{ battery_pct: 15, low: '' }, 15],
+    [{ battery_pct: '15', low: 'N/A' }, 15],
   ])('%j alerts once, with level %s', async (fields, battery_pct) => {
     expect(await send({ serial: ' ab-123 ', ...fields })).toEqual({ accepted: 1, ignored: 0, rejected: [] });
     expect(await state()).toMatchObject({ battery_pct, low: true });
     expect(await inbox()).toHaveLength(1);
+  });
+
+  test.each(['', 'N/A', 2])('with no level, `low: %j` is rejected and not taken for OK', async (low) => {
+    const { rejected } = await send({ serial: 'AB-123', low });
+    expect(rejected).toEqual([{ index: 0, reason: expect.stringContaining('true or false') }]);
+  });
+
+  test('60 and then 15 in one millisecond show no replaced battery', async () => {
+    for (const battery_pct of [60, 15]) await send({ serial: 'AB-123', battery_pct });
+    expect(await state()).toMatchObject({ battery_pct: 15, replaced_at: null });
   });
 
   test('a serial may be a number', async () => {
@@ -137,7 +150,7 @@ describe('bad rows', () => {
     );
     expect(rejected.map(({ reason }) => reason)).toEqual([
       'battery_pct: 0.4 may mean 40%. Give a level from 0 to 100.',
-      'battery_pct: Give a level from 0 to 100, or `low`.',
+      'battery_pct: Give a level from 0 to 100, or `low` as true or false.',
       "at: Before 2005: the device's clock has been reset.",
       expect.stringMatching(/^at: 27 hours, 5 minutes ahead of the server's clock; the limit is 24 hours/),
       expect.stringMatching(/^at: 400 days ahead/),

@@ -9,11 +9,11 @@ import type { remoteDetailShape } from './shapes.ts';
 const latest = (...instants: (Date | string | number | null)[]) =>
   new Date(Math.max(...instants.map((instant) => new Date(instant ?? 0).getTime()))).toISOString();
 
-/** A remote's readings since an instant, each marked if it is the first of a new battery. */
+/** A remote's readings since an instant. `replaced` marks a rise in level that the next week did not take back. */
 const markedReadings = (remoteId: string, since: string) => sql`
   select at, battery_pct, low, case when rose then not exists (
     select from battery_readings as later
-    where later.remote_id = ${remoteId} and later.at > reading.at
+    where later.remote_id = ${remoteId} and later.at >= reading.at
       and later.at <= reading.at + ${relapse.withinMs}::int * interval '1 millisecond'
       and (later.low or later.battery_pct <= old_pct + ${relapse.marginPct})
   ) else false end as replaced

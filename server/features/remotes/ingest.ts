@@ -13,7 +13,7 @@ const compiledRow = z.compile(readingRow);
 
 type Received = Omit<Reading, 'at'>;
 
-/** Of readings with one remote and stamp, the first. */
+/** Drops each reading that has the same remote and stamp as one before it. */
 function withoutRepeats(readings: Received[]): Received[] {
   const seen = new Set<string>();
   return readings.filter(({ remote_id, stamp }) => {
@@ -24,15 +24,15 @@ function withoutRepeats(readings: Received[]): Received[] {
 }
 
 /**
- * Gives each reading the time at which it counts, and puts the newest first. However the batch is then sliced, or cut
- * short by a crash, a reading that a later one in the same request outdates never becomes the state and never alerts.
+ * Gives each reading the time at which it counts, and puts the newest first. A batch is stored in slices, so with the
+ * oldest first, 15% could raise an alert before the 100% that follows it was stored.
  */
 function timedNewestFirst(readings: Received[], arrival: Date): Reading[] {
   const ordered = readings
     .map((reading) => ({ reading, ms: reading.stamp ? Date.parse(reading.stamp) : arrival.getTime() }))
     .sort((a, b) => a.ms - b.ms)
     .reverse();
-  // Several of one remote that all count as of their arrival keep their order, a millisecond apart.
+  // Readings of one remote that would all get the arrival time are set a millisecond apart, to keep their order.
   const latestFreeMs = new Map<string, number>();
   return ordered.map(({ reading, ms }) => {
     const at = Math.min(ms, latestFreeMs.get(reading.remote_id) ?? arrival.getTime());

@@ -4,7 +4,7 @@ import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { hasMovedIn, historyStart, livesThereSince } from '../households/access.ts';
 
-/** A remote's name, in a query on `remotes`. One that a resident gave goes when the last of that household leaves. */
+/** A remote's name, in a query on `remotes`. A resident's name for it holds until their household leaves. */
 export const remoteLabel = sql<string | null>`case
   when remotes.resident_label is null then remotes.label
   when exists (

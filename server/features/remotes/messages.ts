@@ -23,8 +23,8 @@ export const channelsInUse = ({ batteryMessages, senders }: Context) =>
   batteryMessages.filter((channel) => senders[channel]);
 
 /**
- * Takes some due messages by putting off their next try, so no other server sends them and no transaction stays open.
- * If sending fails, or this server dies, they come due again.
+ * Claims some due messages by moving `due_at` ahead, so that no other server sends them and no lock is held while
+ * sending. If sending fails, or this server dies, they come due again.
  */
 async function claimDue(db: Db, now: Date): Promise<string[]> {
   const { rows } = await sql<{ alert_id: string }>`
@@ -37,7 +37,7 @@ async function claimDue(db: Db, now: Date): Promise<string[]> {
   return rows.map(({ alert_id }) => alert_id);
 }
 
-/** What a message says and whom it is for, unless its alert or its remote has stopped calling for one. */
+/** What a message says and whom it is for. Finds nothing once it is not needed, as when the alert has been read. */
 const findIfStillWanted = (db: Db, alertId: string, now: Date) =>
   db
     .selectFrom('battery_messages')
@@ -53,7 +53,7 @@ const findIfStillWanted = (db: Db, alertId: string, now: Date) =>
     .where(sql<boolean>`(first_tried_at < ${new Date(now.getTime() - dayMs)}) is not true`)
     .where('alerts.read_at', 'is', null)
     .where(sql<boolean>`remotes.low and not remotes.retired and remotes.unit_id = units.id`)
-    // After a long outage, the weekly reminder speaks for the alert before it.
+    // Only the remote's latest alert is sent, so a week-long outage does not end in two messages.
     .whereRef('remotes.last_alert_at', '=', 'alerts.created_at')
     .whereRef('residents.unit_id', '=', 'units.id')
     .where(livesThereSince(sql.ref('alerts.created_at')))

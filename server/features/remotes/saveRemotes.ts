@@ -9,7 +9,7 @@ import { tellUnits } from '../../realtime/events.ts';
 export type GivenRemote = z.output<typeof remoteSchema> & { id: string };
 
 /**
- * Stores remotes of one condominium, under `lockRoster`, and leaves alone any id that another condominium holds.
+ * Stores remotes of one condominium, and skips any id that belongs to another. Call it holding `lockRoster`.
  * A resident's name for a remote stays until the provider gives it a new label or another unit.
  * Returns how many were new or changed.
  */
