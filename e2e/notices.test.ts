@@ -79,6 +79,26 @@ test('a corrected message corrects its alert, which is read once its thread is o
   await expect.poll(unread).toEqual(['Assembleia']);
 });
 
+test('a message that is read offline marks its alert read', async ({
+  page,
+  server,
+  home,
+  openApp,
+  network,
+}) => {
+  const notice = { sender_role: 'janitor', subject: 'Sem água', body: 'Das 9h às 13h.' };
+  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+  await openApp(home.resident);
+  await expect.poll(saved).toContain('announced.');
+  const { id } = await server.put('messages', { condominium_id: home.condominium.id, ...notice });
+  await expect.poll(saved).toMatch(/^(?=.*Das 9h)(?=.*Message from the janitor)/);
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
+  await network.cut();
+  await page.goto(`/app${links.message(id)}`);
+  await expect(shown(page, 'Das 9h às 13h.')).toBeVisible();
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox');
+});
+
 test('a package shows as collected while it is open, and one that was for another unit says so', async ({
   page,
   server,

@@ -1,4 +1,4 @@
-import { readAlert, useListAlerts } from '@concierge/client';
+import { readAlert, useListAlerts, useListAlertsInfinite } from '@concierge/client';
 import { useIsOnScreen } from '@concierge/ui';
 import { useEffect } from 'react';
 
@@ -10,7 +10,10 @@ export function useMarkMessageRead(messageId: string): void {
     { type: 'message', unread: 'true', limit: 200 },
     { query: { staleTime: 60_000 } },
   );
-  const alert = data?.items.find(({ ref_id, read_at }) => ref_id === messageId && !read_at);
+  // Offline it may never have loaded, but the inbox is always saved.
+  const inbox = useListAlertsInfinite({}, { query: { enabled: false } }).data?.pages ?? [];
+  const alerts = [...(data?.items ?? []), ...inbox.flatMap(({ items }) => items)];
+  const alert = alerts.find(({ ref_id, read_at }) => ref_id === messageId && !read_at);
   useEffect(() => {
     if (alert && onScreen) readAlert(alert);
   }, [alert, onScreen]);
