@@ -83,16 +83,18 @@ export interface FetchedRecord {
   path: string;
   data: unknown;
   fetchedAt: number;
+  /** `data` holds only some fields, which correct the record's row in a list. */
+  isPartial?: boolean;
 }
 
 /** Puts a detail that was fetched outside the cache into it. What has been fetched since then stays. */
-export function putRecord({ path, data, fetchedAt }: FetchedRecord): void {
+export function putRecord({ path, data, fetchedAt, isPartial }: FetchedRecord): void {
   if ((queryClient.getQueryState([path])?.dataUpdatedAt ?? 0) > fetchedAt) return;
   const row = newestRow(path);
+  if (isPartial && !row) return;
   const isRowNewer = row && row.dataUpdatedAt > fetchedAt;
-  queryClient.setQueryData([path], isRowNewer ? { ...(data as Row), ...row.data } : data, {
-    updatedAt: fetchedAt,
-  });
+  const record = isRowNewer ? { ...(data as Row), ...row.data } : { ...row?.data, ...(data as Row) };
+  queryClient.setQueryData([path], record, { updatedAt: fetchedAt });
 }
 
 /**

@@ -2,6 +2,7 @@ import { cacheStore } from '@concierge/device';
 import type { AlertType } from '@concierge/rules';
 import { useSession } from '@concierge/state';
 import { queryClient } from '../cache/queryClient';
+import { isWorthRetrying } from '../cache/retries';
 import { type FetchedRecord, putRecord } from '../cache/shareRecords';
 import { request } from '../http/request';
 import type { PushedAlert } from './pushChannel';
@@ -22,6 +23,19 @@ const storageKey = (residentId: string) => `alert-records.${residentId}`;
 const stored = async (residentId: string): Promise<FetchedRecord[]> =>
   JSON.parse((await cacheStore.getItem(storageKey(residentId))) ?? '[]');
 
+const pathOf = ({ type, ref_id }: PushedAlert) => `${listPaths[type]}/${ref_id}`;
+
+/** If the record cannot be fetched, gives the fields that the alert itself carries, such as a battery's level. */
+async function fetchRecord(alert: PushedAlert): Promise<FetchedRecord[]> {
+  const [path, fetchedAt] = [pathOf(alert), Date.now()];
+  try {
+    return [{ path, fetchedAt, data: await request({ url: path }, { residentId: alert.resident_id }) }];
+  } catch (error) {
+    if (!alert.record || !isWorthRetrying(error)) return [];
+    return [{ path, fetchedAt: Date.parse(alert.created_at), data: alert.record, isPartial: true }];
+  }
+}
+
 /**
  * Fetches what a resident's new alerts are about, so that one tapped offline opens on the record as it is now, and not
  * on an older copy. They are stored apart from the saved lists, since the app may be closed or in another unit.
@@ -32,17 +46,10 @@ export async function saveAlertRecords(residentId: string, newestFirst: PushedAl
   // A record that is on screen follows the server by itself.
   const isShown = (path: string) =>
     isChosen() && queryClient.getQueryCache().find({ queryKey: [path], type: 'active' });
-  const paths = newestFirst
-    .flatMap(({ type, ref_id }) => (ref_id ? `${listPaths[type]}/${ref_id}` : []))
-    .filter((path) => !isShown(path))
-    .slice(0, mostRecords);
-  if (paths.length === 0) return;
+  const alerts = newestFirst.filter((alert) => alert.ref_id && !isShown(pathOf(alert))).slice(0, mostRecords);
+  if (alerts.length === 0) return;
 
-  const fetchedAt = Date.now();
-  const replies = await Promise.allSettled(
-    paths.map(async (path) => ({ path, fetchedAt, data: await request({ url: path }, { residentId }) })),
-  );
-  const records = replies.flatMap((reply) => (reply.status === 'fulfilled' ? [reply.value] : []));
+  const records = (await Promise.all(alerts.map(fetchRecord))).flat();
   const kept = [...records, ...(await stored(residentId))].slice(0, mostRecords);
   if (useSession.getState().token !== token) return;
   if (isChosen()) records.forEach(putRecord);

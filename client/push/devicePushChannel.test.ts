@@ -169,31 +169,43 @@ test('the notification of a package that was for another unit leaves the tray', 
   await waitFor(() => expect(phone.tray).toEqual([]));
 });
 
-test('an alert that came to a closed app opens offline on its level, not on the saved copy', async () => {
-  const { id, serial } = await server.addRemote(home.unit, { label: 'Car' });
-  const report = (battery_pct) => server.reportBattery(home.condominium, [{ serial, battery_pct }]);
-  await report(20);
-  await openApp(home.resident, links.remote(id));
-  await screen.findByText('Battery OK');
-  await waitFor(async () =>
-    expect(await cacheStore.getItem(`lists.${home.resident.id}`)).toContain('"history"'),
-  );
-  await waitFor(() => expect(phone.scheduledTasks.size).toBe(1));
-  await runBackgroundTasks();
-  await killApp();
+test.each(['fetched', 'not fetched'])(
+  'an alert to a closed app opens offline on its level, with its remote %s',
+  async (remote) => {
+    const { id, serial } = await server.addRemote(home.unit, { label: 'Car' });
+    const report = (battery_pct) => server.reportBattery(home.condominium, [{ serial, battery_pct }]);
+    await report(20);
+    await openApp(home.resident, links.remote(id));
+    await screen.findByText('Battery OK');
+    await waitFor(async () =>
+      expect(await cacheStore.getItem(`lists.${home.resident.id}`)).toContain('"history"'),
+    );
+    await waitFor(() => expect(phone.scheduledTasks.size).toBe(1));
+    await runBackgroundTasks();
+    await killApp();
 
-  await report(12);
-  await runBackgroundTasks();
-  await killApp();
-  const offline = jest.spyOn(Axios.prototype, '_request').mockRejectedValue(new AxiosError('Network Error'));
-  try {
-    tapNotification(phone.notified[0]);
-    await startApp();
-    expect(await screen.findByText(/Showing saved data/)).toBeOnTheScreen();
-    expect(screen.getAllByLabelText(/12%/)).not.toEqual([]);
-    expect(screen.queryByText('Battery OK')).toBeNull();
-  } finally {
-    offline.mockRestore();
-  }
-  await waitFor(async () => expect((await home.api.get('/alerts')).body.unread_count).toBe(0));
-});
+    await report(12);
+    const send = Axios.prototype._request;
+    const flaky = jest.spyOn(Axios.prototype, '_request').mockImplementation(function (config, ...rest) {
+      const fails = remote === 'not fetched' && config.url === `/remotes/${id}`;
+      return fails ? Promise.reject(new AxiosError('Network Error')) : send.call(this, config, ...rest);
+    });
+    await runBackgroundTasks();
+    flaky.mockRestore();
+    await killApp();
+    const offline = jest
+      .spyOn(Axios.prototype, '_request')
+      .mockRejectedValue(new AxiosError('Network Error'));
+    try {
+      tapNotification(phone.notified[0]);
+      await startApp();
+      expect(await screen.findByText(/Showing saved data/)).toBeOnTheScreen();
+      expect(screen.getAllByLabelText(/12%/)).not.toEqual([]);
+      expect(screen.queryByText('Battery OK')).toBeNull();
+      expect(screen.getByRole('button', { name: /^Call/ })).toBeOnTheScreen();
+    } finally {
+      offline.mockRestore();
+    }
+    await waitFor(async () => expect((await home.api.get('/alerts')).body.unread_count).toBe(0));
+  },
+);

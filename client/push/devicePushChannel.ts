@@ -29,12 +29,17 @@ export function devicePushChannel(channelName: string): PushChannel {
           clearTimeout(retry);
           retry = setTimeout(() => check(options, failures + 1), retryDelayMs(failures + 1, error));
         });
-      const checkKnownUnits = () =>
-        check({ residents: queryClient.getQueryData(getGetMeQueryOptions().queryKey)?.residents });
+      const knownUnits = () => queryClient.getQueryData(getGetMeQueryOptions().queryKey)?.residents;
+      const checkKnownUnits = () => check({ residents: knownUnits() });
+      // Only that inbox has news. For a unit that is not known yet, the check asks the server for the account.
+      const checkInboxOf = ({ id, resident_id }: { id: string; resident_id: string }) => {
+        const resident = knownUnits()?.find((known) => known.id === resident_id);
+        check({ heardId: id, residents: resident && [resident] });
+      };
       const stops = [
         onForeground(check),
         onFrame((frame) => {
-          if (frame.type === 'alert') check({ heardId: frame.alert.id });
+          if (frame.type === 'alert') checkInboxOf(frame.alert);
           const isRevised = frame.type === 'changed' && frame.topics.includes('alerts');
           if (isRevised || frame.type === 'ready' || frame.type === 'alerts_read') checkKnownUnits();
         }),

@@ -12,6 +12,10 @@ export const alertShape = z
     title: z.string(),
     body: z.string(),
     ref_id: id.nullable().describe('The visitor, remote, package, vehicle or message'),
+    record: z
+      .record(z.string(), z.unknown())
+      .optional()
+      .describe("Some fields of that record when the alert was raised: a remote's level and condition"),
     read_at: instant.nullable(),
     created_at: instant,
   })

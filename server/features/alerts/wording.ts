@@ -8,9 +8,9 @@ const wordings: { [Type in AlertType]: (params: AlertParams[Type]) => AlertWords
 
 /** Adds the title and body to a stored alert, in the reader's language. */
 export function wordAlert<Type extends AlertType, Rest>(
-  alert: Rest & { type: Type; params: AlertParams[Type] },
+  alert: Rest & { type: Type; params: AlertParams[Type] & { record?: Record<string, unknown> } },
   language: Language,
 ) {
   const { title, body } = wordings[alert.type](alert.params);
-  return { ...alert, title: title[language], body: body[language] };
+  return { ...alert, title: title[language], body: body[language], record: alert.params.record };
 }

@@ -13,7 +13,10 @@ export interface Reading {
   low: boolean;
 }
 
-/** Stores readings, moves states forward and alerts. Returns how many readings were new, and in which units. */
+/**
+ * Stores readings, sets each remote's state from its newest, and raises the alerts that are due. Returns how many
+ * readings were new, and in which units.
+ */
 export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
   // Locking in one order makes concurrent batches take turns, so each sees the alerts of the one before.
   const remoteIds = [...new Set(readings.map(({ remote_id }) => remote_id))];
@@ -41,14 +44,17 @@ export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
       'unit_id', unit_id,
       'ref_id', id,
       'params', json_build_object(
-        'serial', serial, 'label', ${remoteLabel}, 'battery_pct', battery_pct, 'battery_type', battery_type
+        'serial', serial, 'label', ${remoteLabel}, 'battery_pct', battery_pct, 'battery_type', battery_type,
+        'record', json_build_object(
+          'battery_pct', battery_pct, 'low', true, 'condition', 'low', 'last_seen', last_seen
+        )
       )
     )) as due
     from moved as remotes
     where low and not retired and last_seen >= ${weekAgo} and (last_alert_at is null or last_alert_at <= ${weekAgo})
   `.execute(tx);
 
-  // The limit is used up only for remotes whose alert reached somebody.
+  // The week between alerts starts only for remotes whose alert reached somebody.
   const raised = await raiseAlerts(tx, 'remote_battery_low', rows[0]?.due ?? [], now);
   if (raised.length > 0)
     await sql`

@@ -1,0 +1,8 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+
+/**
+ * Some fields of that record when the alert was raised: a remote's level and condition
+ */
+export type AlertRecord = {[key: string]: unknown};
