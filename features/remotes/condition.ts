@@ -24,7 +24,7 @@ function conditionOf({ retired, condition, last_seen }: Remote, now: number) {
 }
 
 /**
- * Tells how a remote is doing, and what says so: `tone` colours its words and icon, `paint` its gauge, and `pct` is the
+ * Gives a remote's condition and how to draw it: `tone` colours its words and icon, `paint` its gauge, and `pct` is the
  * level to show. A silent remote has none, since its last may be far off by now.
  */
 export function useConditionOf() {

@@ -9,7 +9,7 @@ import { ChartLegend } from './chartLegend';
 import { EventMark } from './chartMarks';
 import { ChartReadings } from './chartReadings';
 
-/** A remote's readings over time. A touch picks one; the newest is in focus until then. */
+/** A remote's readings over time. The newest is highlighted until a touch picks another. */
 export function BatteryChart({ history }: { history: History }) {
   const { t, day, when, levelOf } = useRemoteWords();
   const [width, setWidth] = useState(300);

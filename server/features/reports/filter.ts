@@ -23,7 +23,7 @@ export interface Filter extends DateRange {
   cutByHistory: boolean;
   person?: { id: string; name: string };
   search?: string;
-  /** A condition on `person_id`. It keeps all of a person's rows or none, so no total holds part of someone. */
+  /** A condition on `person_id`. It keeps all of a person's visits or none, so their totals are never partial. */
   people: RawBuilder<boolean>;
 }
 

@@ -38,7 +38,7 @@ export async function loadResidents(
   ];
   const recordOf = matchResidents([...residents, ...former, ...nonResident], stored);
 
-  // A blank cell, or a column that this file lacks, takes nothing away.
+  // A blank cell, or a column that this file lacks, keeps the stored value.
   const staying = residents.map((person): GivenResident => {
     const { unit_id, name, document, email, phone, moved_in_on } = person;
     const before = recordOf.get(person);

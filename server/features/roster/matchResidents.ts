@@ -15,7 +15,7 @@ export type PlacedPerson = RosterPerson & { unit_id: string };
 const contactsOf = ({ email, phone }: EditableDetails) =>
   email && phone ? [email, phone] : [email ?? phone ?? 'no contact'];
 
-/** What to look a person up by, the surest first. Two people who share a key of one level are the same. */
+/** The keys that identify a person, the surest first. A row and a record with the same key are one person. */
 const levels: ((person: EditableDetails & { document: string }) => string[])[] = [
   ({ document, name }) => [isPlaceholderDocument(document) ? `${document} ${searchKey(name)}` : document],
   // The document was corrected.

@@ -62,7 +62,7 @@ function readDetails(row: RowReader, cellsOf: CellsOf) {
   return { name, document, email, phone, hadSeveral, problems: reader.problems };
 }
 
-/** Whose cells are whose: one set for most rows, and two where a row names both an owner and a tenant. */
+/** Groups a row's cells by person: one group for most rows, and two where it names an owner and a tenant. */
 function splitByPerson(row: RowReader): { party?: Party; cellsOf: CellsOf }[] {
   const names = row.cells('name').filter(({ text }) => text && !saysYes(text));
   const cellsOf = (belongs: (cell: Cell) => boolean) => (kind: ColumnKind) =>

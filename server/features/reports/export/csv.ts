@@ -8,7 +8,7 @@ import { speaker } from './wording.ts';
 /** What Excel expects between columns, where the language is spoken. */
 const delimiters: Record<Language, string> = { pt: ';', en: ',' };
 
-/** Lines above or under the table would spoil sorting and sums, so the PDF's heading goes into one cell at its side. */
+/** The totals and notes go in one extra cell, since rows above or under the table would spoil sorting and sums. */
 function aboutColumn<Row>([firstRow]: Row[], { period, figures, notes }: Heading, language: Language) {
   const totals = [period, ...figures.map(({ label, value }) => `${label}: ${value}`)].join(' · ');
   const about = [`${totals}.`, ...notes].join(' ');

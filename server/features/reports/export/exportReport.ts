@@ -23,7 +23,7 @@ const tooManyRows = () =>
     en: `The report has more than ${maxExportRows.toLocaleString('en')} rows. Choose a shorter period.`,
   });
 
-/** The file is made whole before it is sent, so that a slow reader holds neither a connection nor a turn in the queue. */
+/** The whole file is built before it is sent, so a slow download does not tie up the database or the heavy-work queue. */
 async function collect(parts: AsyncIterable<string | Buffer>, signal: AbortSignal): Promise<Buffer> {
   const all = [];
   for await (const part of parts) {
@@ -53,7 +53,7 @@ export async function exportReport(
       const content = await collect(writeCsv(table, heading, language), signal);
       return { name, type: 'text/csv; charset=utf-8', content };
     }
-    // Loaded on first use, which keeps start-up short, and in two steps, since each holds the process.
+    // Loaded on first use, to keep start-up short. Loading blocks other requests, so it is split in two.
     await import('./fonts.ts');
     await letRequestsRun();
     const { writePdf } = await import('./pdf.ts');

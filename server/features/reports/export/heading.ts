@@ -26,7 +26,7 @@ function periodOf(filter: Filter, language: Language) {
   return days.length === 1 ? speaker(language)('until', ...days) : [...new Set(days)].join(' – ');
 }
 
-/** More than this many would push the table off the first page. The figure above them has the count. */
+/** How many of the people inside are named. More would push the table off the first page. */
 const mostNamedInside = 30;
 
 /** Everything that a file says around its table: the figures and notes of the screen. */

@@ -76,7 +76,7 @@ function tableOn<Row>(pdf: Pdf, { pdf: columns, note }: Table<Row>) {
   };
 }
 
-/** Rows are dealt to pages first, so that each page knows the total. */
+/** Rows are split into pages before drawing, so that each page can print the number of pages. */
 export async function* writePdf<Row>(
   table: Table<Row>,
   heading: Heading,
@@ -85,7 +85,7 @@ export async function* writePdf<Row>(
 ): AsyncGenerator<Buffer> {
   const say = speaker(language);
   const pdf = openPdf(heading, language);
-  // A font reads its layout tables when it meets its first text, which holds the process. Each gets a step for that.
+  // A font's first use is slow and blocks other requests, so they get a turn between fonts.
   for (const font of ['regular', 'strong']) {
     await letRequestsRun();
     pdf.font(font).widthOfString(heading.title);

@@ -71,7 +71,7 @@ export function visitsTable(
         title: say('stay'),
         share: 0.135,
         align: 'right',
-        // The column holds what the period does, so that it adds up to the totals.
+        // Only the minutes inside the period, so that the column adds up to the total.
         cell: (visit) => ({
           text: visit.minutes_in_range === null ? '–' : formatMinutes(visit.minutes_in_range),
           detail: isCut(visit) ? say('outOf', formatMinutes(visit.minutes ?? 0)) : undefined,
