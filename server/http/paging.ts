@@ -76,7 +76,7 @@ function fieldsOf(shape: z.ZodObject) {
 export async function readPage<Shape extends z.ZodObject>(
   db: Db,
   shape: Shape,
-  query: Expression<z.output<Shape>>,
+  query: Expression<Required<z.output<Shape>>>,
   positionColumns: string[],
   limit: number,
 ): Promise<Page<Shape>> {
@@ -120,7 +120,7 @@ export function newestFirst<
   Shape extends z.ZodObject,
   Schema,
   From extends keyof Schema,
-  Row extends z.output<Shape>,
+  Row extends Required<z.output<Shape>>,
 >(
   db: Db,
   shape: Shape,

@@ -15,7 +15,7 @@ import { type AlertParams, wordAlert } from './wording.ts';
 
 /** An alert before it is worded. */
 const storedAlertShape = alertShape
-  .omit({ title: true, body: true })
+  .omit({ title: true, body: true, record: true })
   .extend({ params: z.custom<AlertParams[AlertType]>() });
 
 export const alerts: Feature = {
