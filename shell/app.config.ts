@@ -7,7 +7,7 @@ export default {
   name: 'Concierge',
   slug: 'condominium-concierge',
   scheme: 'concierge',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -15,17 +15,9 @@ import {
 const reshaped = {
   '1.0.0': {
     residents: ['moved_in_on', 'earlier_move_ins', 'moved_out'],
-
     vehicles: ['left_behind'],
-
-    sessions: [],
-
-    remotes: [],
-
     visitors: ['host_left', 'person_id', 'person_name', 'person_key'],
-
     alerts: ['params'],
-
     access_logs: ['person_name', 'person_key'],
   },
 };

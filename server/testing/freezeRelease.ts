@@ -1,5 +1,7 @@
 // Records this version's migrations, and sample rows in their schema, for database/releases.test.ts.
+import { randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dayMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { addSampleData } from '../demo/addSampleData.ts';
 import { sample } from '../demo/cast.ts';
@@ -16,15 +18,23 @@ await ok(ana.post('/panic', { lat: -23.55, lng: -46.63 }));
 await ok(ana.post('/ws-tickets'));
 const { items: visitors } = await ok(ana.get('/visitors'));
 await ok(ana.post(`/visitors/${visitors.find(({ status }) => status === 'active').id}/passes`, {}));
+const again = { valid_from: server.clock.now(), valid_until: new Date(Date.now() + dayMs) };
+await ok(ana.patch(`/visitors/${visitors.find(({ status }) => status === 'expired').id}`, again));
+const car = { plate: 'FRZ1A10', make: 'Fiat', model: 'Argo', color: 'Prata', type: 'car' };
+await ok(ana.post('/vehicles', car, { 'draft-id': randomUUID() }));
+const identifier = '+5511900000305';
+await ok(ana.post('/me/contact/code', { identifier }));
+await ok(ana.post('/me/contact/verify', { identifier, code: server.lastCode(identifier) }));
+await ok(server.provider.post(`/condominiums/${sample.condominiumId}/gate-key`));
 await server.db
   .updateTable('photos')
   .set({ jpeg: await picture(8, 8).jpeg().toBuffer() })
   .execute();
 
-// In the order they were made, which is one that their foreign keys allow.
+// `people_to_pair` holds rows only during an upgrade.
 const { rows: tables } = await sql`
   select relname as name, exists (select from pg_constraint where confrelid = pg_class.oid) as referenced
-  from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace and relname !~ '^kysely_'
+  from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace and relname !~ '^(kysely_|people_to_pair)'
   order by oid`.execute(server.db);
 
 const lines = [{ migrations: migrationHashes }];

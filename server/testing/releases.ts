@@ -46,10 +46,13 @@ export async function openReleasedDatabase(version, edit = () => {}) {
   edit(tables);
   const database = await openTestDatabase();
   await migrate(database.db, Object.keys(migrations).at(-1));
-  for (const [table, rows] of Object.entries(tables))
-    await sql`
+  // Foreign keys are checked at the end of a statement, so in a single one the tables may come in any order.
+  const inserts = Object.entries(tables).map(
+    ([table, rows]) => sql`${sql.id(`fill_${table}`)} as (
       insert into ${sql.table(table)} overriding system value
-      select * from jsonb_populate_recordset(null::${sql.table(table)}, ${jsonb(rows)})`.execute(database.db);
+      select * from jsonb_populate_recordset(null::${sql.table(table)}, ${jsonb(rows)}))`,
+  );
+  await sql`with ${sql.join(inserts)} select`.execute(database.db);
   await sql`
     select setval(oid, 1000000) from pg_class
     where relkind = 'S' and relnamespace = 'public'::regnamespace`.execute(database.db);
