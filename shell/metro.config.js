@@ -12,8 +12,6 @@ const unused = [
   { by: /[\\/]zod[\\/]/, module: /locales\/index\.c?js$/ },
   // A CSS parser of half a megabyte, for a logo inside a QR code.
   { by: /[\\/]react-native-qrcode-svg[\\/]/, module: /^react-native-svg\/css$/ },
-  // A developer's list of routes, which app.config.ts turns off and whose styles every start would build.
-  { by: /[\\/]expo-router[\\/]/, module: /^\.\/views\/Sitemap$/ },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -19,8 +19,9 @@ export function RootStack() {
       <Stack.Protected guard={status === 'ready'} redirectTo="sign-in">
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>
-      {/* Sign-in redirects by itself. A guard here would render the navigators twice at each signed-in start. */}
-      <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
+      <Stack.Protected guard={status !== 'ready'} redirectTo="(tabs)">
+        <Stack.Screen name="sign-in" options={{ contentStyle: { paddingBottom: insets.bottom } }} />
+      </Stack.Protected>
     </Stack>
   );
 }

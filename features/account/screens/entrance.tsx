@@ -1,8 +1,5 @@
 import { useAccount } from '@concierge/client';
-import { links } from '@concierge/rules';
 import { LoadingState } from '@concierge/ui';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { BlockedScreen } from './blocked';
 import { PickUnitScreen } from './pickUnit';
 import { SignInScreen } from './signIn';
@@ -10,9 +7,6 @@ import { SignInScreen } from './signIn';
 /** Whichever step stands between the account and Home. */
 export function EntranceScreen() {
   const { status } = useAccount();
-  useEffect(() => {
-    if (status === 'ready') router.dismissTo(links.home);
-  }, [status]);
   switch (status) {
     case 'signed_out':
       return <SignInScreen />;
