@@ -1,7 +1,7 @@
 import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { DayHeading } from '../agenda';
 import { Column } from '../layout';
@@ -40,6 +40,23 @@ interface ListProps<Item> {
 const keyOfRow = ({ key }: ListRow<unknown>) => key;
 const kindOfRow = ({ kind }: ListRow<unknown>) => kind;
 
+/**
+ * Fetches the next page once the last row is near. FlashList says so only once for the same rows, so that is
+ * remembered: a page that could not be fetched then is fetched as soon as it can be.
+ */
+function useNextPage<Item>(query: ListQuery<Item>, lastRowKey: string | undefined): () => void {
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const { offline } = useQueryView(query);
+  const [reachedKey, setReachedKey] = useState<string>();
+  const isAtEnd = lastRowKey !== undefined && lastRowKey === reachedKey;
+  // A page asked for during a refetch would cancel it, and one asked for after a failure would loop.
+  const shouldFetch = isAtEnd && hasNextPage && !isFetching && !error && !offline;
+  useEffect(() => {
+    if (shouldFetch) void fetchNextPage?.();
+  }, [shouldFetch, fetchNextPage]);
+  return () => setReachedKey(lastRowKey);
+}
+
 /** The scaffold of every list. Goes inside `<Screen scroll={false}>`. */
 export function List<Item>({
   query,
@@ -67,8 +84,7 @@ export function List<Item>({
     if (searched.current !== searchKey) list.current?.scrollToOffset({ offset: 0, animated: false });
     searched.current = searchKey;
   }, [searchKey]);
-  // A page asked for during a refetch would cancel it, and one asked for after a failure would loop.
-  const canLoadMore = query.hasNextPage && !query.isFetching && !query.error && !offline;
+  const onEndReached = useNextPage(query, rows.at(-1)?.key);
   const isCut = query.hasNextPage && data !== undefined && (offline || !!query.error);
   return (
     <>
@@ -99,7 +115,7 @@ export function List<Item>({
             </>
           )
         }
-        onEndReached={canLoadMore ? () => query.fetchNextPage?.() : undefined}
+        onEndReached={onEndReached}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         // The default would keep the old first row in place and hide a new one above it.
