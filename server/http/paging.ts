@@ -29,14 +29,16 @@ export function readCursor<Position>(
 const writeCursor = (position: unknown[]) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
 /** One page of a list. The database wrote the items' JSON, which is sent on as it is unless a route reads `items`. */
-export class Page<Shape extends z.ZodObject> {
+export class Page<Shape extends z.ZodObject, Alongside> {
   readonly shape: Shape;
   readonly next_cursor: string | null;
+  readonly alongside: Alongside;
   readonly #itemsJson: string;
 
-  constructor(shape: Shape, itemsJson: string, nextCursor: string | null) {
+  constructor(shape: Shape, itemsJson: string, nextCursor: string | null, alongside: Alongside) {
     this.shape = shape;
     this.next_cursor = nextCursor;
+    this.alongside = alongside;
     this.#itemsJson = itemsJson;
   }
 
@@ -71,23 +73,29 @@ function fieldsOf(shape: z.ZodObject) {
 
 /**
  * Runs a query that is in order and ends at `limit + 1` rows. Items hold the shape's fields and no others. If the
- * extra row is there, the cursor holds the last item's values of `positionColumns`.
+ * extra row is there, the cursor holds the last item's values of `positionColumns`. `alongside` is any value that the
+ * reply needs too, such as a count. It is read in the same statement, so the two agree.
  */
-export async function readPage<Shape extends z.ZodObject>(
+export async function readPage<Shape extends z.ZodObject, Alongside = null>(
   db: Db,
   shape: Shape,
   query: Expression<Required<z.output<Shape>>>,
   positionColumns: string[],
   limit: number,
-): Promise<Page<Shape>> {
+  alongside: Expression<Alongside> = sql`null`,
+): Promise<Page<Shape, Alongside>> {
   const ofLastItem = positionColumns.map(
     (name) => sql`(array_agg(page.${sql.id(name)}))[${limit}] as ${sql.id(name)}`,
   );
+  // A lateral select without a table is no join, so the rows reach `array_agg` in the query's order.
   const { rows } = await sql`
-    select array_to_json((array_agg(item))[:${limit}])::text as items, count(*) as found, ${sql.join(ofLastItem)}
+    select array_to_json((array_agg(item))[:${limit}])::text as items, count(*) as found, ${alongside} as also,
+      ${sql.join(ofLastItem)}
     from ${query} as page, lateral (select ${fieldsOf(shape)}) as item`.execute(db);
-  const [{ items, found, ...position }] = rows as [{ items: string | null; found: number }];
-  return new Page(shape, items ?? '[]', found > limit ? writeCursor(Object.values(position)) : null);
+  const [{ items, found, also, ...position }] = rows as [
+    { items: string | null; found: number; also: Alongside },
+  ];
+  return new Page(shape, items ?? '[]', found > limit ? writeCursor(Object.values(position)) : null, also);
 }
 
 export const timeAndId = z.tuple([instantField, idField]);
@@ -121,13 +129,15 @@ export function newestFirst<
   Schema,
   From extends keyof Schema,
   Row extends Required<z.output<Shape>>,
+  Alongside = null,
 >(
   db: Db,
   shape: Shape,
   query: SelectQueryBuilder<Schema, From, Row>,
   columns: SortColumns<Schema, From>,
   paging: Paging,
+  alongside?: Expression<Alongside>,
 ) {
   const withoutTable = columns.map((column) => column.slice(column.indexOf('.') + 1));
-  return readPage(db, shape, pageQuery(query, columns, paging), withoutTable, paging.limit);
+  return readPage(db, shape, pageQuery(query, columns, paging), withoutTable, paging.limit, alongside);
 }

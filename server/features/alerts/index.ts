@@ -18,6 +18,12 @@ const storedAlertShape = alertShape
   .omit({ title: true, body: true, record: true })
   .extend({ params: z.custom<AlertParams[AlertType]>() });
 
+const unreadByType = (resident: CurrentResident) =>
+  sql<Partial<Record<AlertType, number>>>`(
+    select coalesce(json_object_agg(type, count), '{}')
+    from (select type, count(*) from alerts where ${alertsSeenBy(resident)} and read_at is null group by type) as unread
+  )`;
+
 export const alerts: Feature = {
   resident(routes, { db, clock }) {
     const inboxOf = (resident: CurrentResident) => db.selectFrom('alerts').where(alertsSeenBy(resident));
@@ -66,18 +72,20 @@ export const alerts: Feature = {
         let chosen = inboxOf(resident).selectAll();
         if (query.type) chosen = chosen.where('type', '=', query.type);
         if (query.unread) chosen = chosen.where('read_at', 'is', null);
-        const page = await newestFirst(db, storedAlertShape, chosen, ['created_at', 'id'], query);
-        const unread = await inboxOf(resident)
-          .select(({ fn }) => ['type', fn.countAll<number>().as('count')])
-          .where('read_at', 'is', null)
-          .groupBy('type')
-          .execute();
+        const page = await newestFirst(
+          db,
+          storedAlertShape,
+          chosen,
+          ['created_at', 'id'],
+          query,
+          unreadByType(resident),
+        );
         const language = languageOf(request);
         return {
           next_cursor: page.next_cursor,
           items: page.items.map((alert) => wordAlert(alert, language)),
-          unread_count: unread.reduce((sum, { count }) => sum + count, 0),
-          unread_by_type: Object.fromEntries(unread.map(({ type, count }) => [type, count])),
+          unread_count: Object.values(page.alongside).reduce((sum, count) => sum + count, 0),
+          unread_by_type: page.alongside,
         };
       },
     );
