@@ -1,5 +1,5 @@
 export * from './account/session';
-export { isEnabled, isShared, type ResidentRecord } from './account/standing';
+export { isEnabled, isShared, type ResidentRecord } from './account/residentRecords';
 export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
 export * from './account/usePrivacyUrl';
 export { refreshLists } from './cache/queryClient';

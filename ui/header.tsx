@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useShortScreen, useTextRoom } from './room';
+import { useShortScreen, useTextWidth } from './textWidth';
 
 export interface HeaderProps {
   title: string;
@@ -31,7 +31,7 @@ const letterWidth = 18;
 export function Header({ title, subtitle, large, action, onBack = goBack }: HeaderProps) {
   const t = useStrings(common);
   // A unit's number ends its name, so a long name is set smaller instead of being cut short.
-  const fitsLarge = title.length * letterWidth < useTextRoom();
+  const fitsLarge = title.length * letterWidth < useTextWidth();
   const short = useShortScreen();
   const roomyTop = large ? 'margin' : 'inner';
   return (

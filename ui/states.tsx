@@ -8,7 +8,7 @@ import { explainFailure } from './failure';
 import { IconBadge, type IconDefinition } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { useLargeText, useShortScreen } from './room';
+import { useLargeText, useShortScreen } from './textWidth';
 
 export interface EmptyStateProps {
   icon: IconDefinition;

@@ -4,7 +4,7 @@ import { Children, createContext, type PropsWithChildren, use } from 'react';
 import { Icon, IconBadge, type IconDefinition } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useLargeText, useTextRoom } from './room';
+import { useLargeText, useTextWidth } from './textWidth';
 import { Touchable } from './touchable';
 
 const FillsRowContext = createContext(false);
@@ -39,8 +39,8 @@ export function Tile({ icon, label, onPress }: { icon: IconDefinition; label: st
 
 /** Three tiles a row, or fewer as the room for text shrinks. The first row takes the remainder, so the last is full. */
 export function TileGrid({ children }: PropsWithChildren) {
-  const room = useTextRoom();
-  const columns = room >= 355 ? 3 : room >= 250 ? 2 : 1;
+  const textWidth = useTextWidth();
+  const columns = textWidth >= 355 ? 3 : textWidth >= 250 ? 2 : 1;
   const tiles = Children.toArray(children);
   const rows = [];
   for (let end = tiles.length; end > 0; end -= columns)

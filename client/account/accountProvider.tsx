@@ -4,7 +4,7 @@ import { keepSaved } from '../cache/keepSaved';
 import { accountPath, queryClient, refreshLists } from '../cache/queryClient';
 import { getGetMeQueryOptions, useGetMe } from '../generated';
 import { openSocket } from '../live/socket';
-import { isEnabled, standingOf } from './standing';
+import { isEnabled, accountStatusOf } from './residentRecords';
 import { AccountContext, type AccountStatus, ResidentContext } from './useAccount';
 
 /** How long a start waits to hear of a suspension before it trusts the saved account. Panic must not wait long. */
@@ -35,11 +35,11 @@ const retry = () => refreshLists(accountPath);
 export function AccountProvider({ children }: PropsWithChildren) {
   const { ready, token, residentId, chooseResident } = useSession();
   const started = useStarted(token);
-  // The start has only just asked.
+  // `useStart` has just fetched the account, so this need not fetch it again.
   const me = useGetMe({ query: { enabled: started, staleTime: patienceMs } });
   const residents = started ? me.data?.residents : undefined;
-  const standing = residents && standingOf(residents, residentId);
-  const chosen = standing?.resident;
+  const access = residents && accountStatusOf(residents, residentId);
+  const chosen = access?.resident;
 
   useEffect(() => {
     if (chosen && chosen.id !== residentId) chooseResident(chosen.id);
@@ -54,8 +54,8 @@ export function AccountProvider({ children }: PropsWithChildren) {
 
   let status: AccountStatus = 'loading';
   if (ready && !token) status = 'signed_out';
-  else if (standing && (!chosen || chosen.id === residentId)) status = standing.status;
-  else if (started && !standing && me.errorUpdateCount > 0) status = 'unreachable';
+  else if (access && (!chosen || chosen.id === residentId)) status = access.status;
+  else if (started && !access && me.errorUpdateCount > 0) status = 'unreachable';
 
   const account = { status, residents: residents ?? [], retry };
   return (

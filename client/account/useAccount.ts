@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ResidentRecord } from './standing';
+import type { ResidentRecord } from './residentRecords';
 
 export type AccountStatus = 'loading' | 'signed_out' | 'unreachable' | 'not_enabled' | 'pick_unit' | 'ready';
 

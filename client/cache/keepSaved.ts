@@ -23,7 +23,7 @@ const changesData = (event: QueryCacheNotifyEvent) =>
 const saveDelayMs = 400;
 
 /** Restores the queries saved under a key, and saves them as they change. */
-function keep(key: string, belongs: (query: Query) => boolean) {
+function persistQueries(key: string, belongs: (query: Query) => boolean) {
   const { token } = useSession.getState();
   let stopped = false;
   const options = {
@@ -77,7 +77,7 @@ function keep(key: string, belongs: (query: Query) => boolean) {
 
 /** Restores a resident's saved lists, then adds the records that alerts fetched and the reads not yet sent. */
 function keepLists(residentId: string) {
-  const lists = keep(`lists.${residentId}`, isResidents);
+  const lists = persistQueries(`lists.${residentId}`, isResidents);
   const restored = lists.restored
     .then(() => restoreAlertRecords(residentId))
     .catch(() => undefined)
@@ -91,7 +91,7 @@ function keepLists(residentId: string) {
  */
 export function keepSaved() {
   const listsOf = (id: string | null) => (id ? keepLists(id) : undefined);
-  const account = keep('account', isAccount);
+  const account = persistQueries('account', isAccount);
   let lists = listsOf(useSession.getState().residentId);
 
   const unsubscribe = useSession.subscribe(({ token, residentId }, before) => {

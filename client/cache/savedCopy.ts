@@ -30,14 +30,14 @@ function settled(query: SavedQuery): SavedQuery {
 
 /** Writes out the first page of each list, most recently fetched first, for as long as they fit. */
 export function writeSavedCopy(client: PersistedClient): string {
-  let room = savedCopyChars;
+  let charsLeft = savedCopyChars;
   const queries = client.clientState.queries
     .map(settled)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
+      if (size > charsLeft) return false;
+      charsLeft -= size;
       return true;
     });
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });

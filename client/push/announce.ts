@@ -1,6 +1,6 @@
 import { type Notice, notifications } from '@concierge/device';
 import { alertTypes } from '@concierge/rules';
-import type { ResidentRecord } from '../account/standing';
+import type { ResidentRecord } from '../account/residentRecords';
 import type { PushedAlert } from './pushChannel';
 
 /** What it takes to open an alert. */

@@ -1,7 +1,7 @@
 import { cacheStore, notifications } from '@concierge/device';
 import { useSession } from '@concierge/state';
 import pLimit from 'p-limit';
-import { isEnabled, type ResidentRecord } from '../account/standing';
+import { isEnabled, type ResidentRecord } from '../account/residentRecords';
 import { getMe, listAlerts } from '../generated';
 import { saveAlertRecords } from './alertRecords';
 import type { PushedAlert } from './pushChannel';

@@ -1,6 +1,6 @@
 import { type Notice, notifications, useNotificationPermission } from '@concierge/device';
 import { useEffect, useEffectEvent } from 'react';
-import { isEnabled } from '../account/standing';
+import { isEnabled } from '../account/residentRecords';
 import { useAccount } from '../account/useAccount';
 import { getMe, setPushToken } from '../generated';
 import { type AlertPointer, announce, isAlertPointer } from './announce';

@@ -9,7 +9,7 @@ export const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url))
 /** A database that does not answer must not keep the process alive. What was acknowledged is already on disk. */
 const stopWithinMs = graceMs + 10_000;
 
-/** Connections that may wait to be accepted. One that finds no room, in a burst, tries again only after a second. */
+/** How many connections may wait to be accepted. Past this, a client's system waits a second before it tries again. */
 const backlog = 4_096;
 
 function stopOnSignal(server: Server): void {

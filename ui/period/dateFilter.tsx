@@ -52,7 +52,7 @@ interface DateFilterProps {
   shown: Period;
   /** Says so when the period reaches back before this day. */
   historyFrom?: Day;
-  /** The server's word that it does. On a day of handover, history starts within that day. */
+  /** True when the server cut the period to the resident's history. After a handover, that can start within a day. */
   cutByHistory?: boolean;
   /** A period with a saved copy, to offer while the chosen one cannot be loaded. */
   saved?: Period;

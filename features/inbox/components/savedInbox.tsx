@@ -1,7 +1,7 @@
 import { useListAlertsInfinite } from '@concierge/client';
 
 /**
- * Draws nothing. Keeps the unfiltered inbox loaded, and so saved, for a resident who first opens it offline. The shell
+ * Draws nothing. Loads the unfiltered inbox, so that it has a saved copy even if first opened offline. The shell
  * mounts it once, beside the tabs.
  */
 export function SavedInbox() {

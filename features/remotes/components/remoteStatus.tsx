@@ -1,6 +1,6 @@
 import type { Remote, RemoteDetail } from '@concierge/client';
 import { daysBetween } from '@concierge/rules';
-import { BlockRow, Column, Group, Text, useDates, useTextRoom, ValueRow } from '@concierge/ui';
+import { BlockRow, Column, Group, Text, useDates, useTextWidth, ValueRow } from '@concierge/ui';
 import { useConditionOf } from '../condition';
 import { useAlertRows } from '../useAlertRows';
 import { useRemoteWords } from '../useRemoteWords';
@@ -14,7 +14,7 @@ export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
   const { t, levelOf, stateOf } = useRemoteWords();
   const dates = useDates();
   const { name, tone } = useConditionOf()(remote);
-  const stacked = useTextRoom() < 350;
+  const stacked = useTextWidth() < 350;
   const textAlign = stacked ? 'center' : 'left';
   const alertRows = useAlertRows(remote);
   const heard = name === 'low' || name === 'ok';

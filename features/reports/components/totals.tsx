@@ -1,7 +1,7 @@
 import type { VisitorTotals, VisitSummary } from '@concierge/client';
 import { useLanguage, useStrings } from '@concierge/i18n';
 import { formatMinutes, hasTimedVisits, longStayName } from '@concierge/rules';
-import { Column, Row, Text, useTextRoom } from '@concierge/ui';
+import { Column, Row, Text, useTextWidth } from '@concierge/ui';
 import { strings } from '../strings';
 
 interface FigureProps {
@@ -15,14 +15,14 @@ interface FigureProps {
 
 function Figure({ label, caption = label, value, large }: FigureProps) {
   const language = useLanguage();
-  const room = useTextRoom();
+  const textWidth = useTextWidth();
   const text = typeof value === 'number' ? value.toLocaleString(language) : value;
   return (
     <Column
       accessible
       role="group"
       aria-label={`${label}: ${text}`}
-      minWidth={room < 350 && !large ? '45%' : 0}
+      minWidth={textWidth < 350 && !large ? '45%' : 0}
     >
       <Text kind={large ? 'figure' : 'title'}>{text}</Text>
       <Text kind="caption">{caption}</Text>

@@ -50,7 +50,7 @@ export const roster: Feature = {
           const listed = await readRoster(body.csv, today);
 
           const tx = await db.startTransaction().execute();
-          let keep = false;
+          let shouldCommit = false;
           try {
             const reply = await loadRoster(tx, listed, {
               condominiumId,
@@ -59,10 +59,10 @@ export const roster: Feature = {
               now,
             });
             left.throwIfAborted();
-            keep = !body.dry_run;
+            shouldCommit = !body.dry_run;
             return reply;
           } finally {
-            await (keep ? tx.commit() : tx.rollback()).execute();
+            await (shouldCommit ? tx.commit() : tx.rollback()).execute();
           }
         }),
     );

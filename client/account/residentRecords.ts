@@ -8,10 +8,10 @@ export const isEnabled = (resident: ResidentRecord) => resident.condominium.stat
 export const isShared = (residents: ResidentRecord[]) => residents.some((record) => record.shared_sign_in);
 
 /**
- * Where an account stands, given its records and the one last chosen. An only record needs no choosing, unless it may
+ * An account's status, given its records and the one last chosen. An only record needs no choosing, unless it may
  * be someone else's.
  */
-export function standingOf(residents: ResidentRecord[], chosenId: string | null) {
+export function accountStatusOf(residents: ResidentRecord[], chosenId: string | null) {
   if (!residents.some(isEnabled)) return { status: 'not_enabled' } as const;
   const isObvious = residents.length === 1 && !isShared(residents);
   const resident = isObvious ? residents[0] : residents.find(({ id }) => id === chosenId);

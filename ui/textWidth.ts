@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** The screen's width divided by the text scale: with text at 200%, half as much fits. */
-export function useTextRoom(): number {
+export function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }
@@ -13,5 +13,5 @@ export function useShortScreen(): boolean {
 
 /** True when words need the whole width, so that what sits beside them must stack or go. */
 export function useLargeText(): boolean {
-  return useTextRoom() < 280;
+  return useTextWidth() < 280;
 }
