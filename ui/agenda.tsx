@@ -7,7 +7,7 @@ import { useDates } from './dates';
 import { Icon } from './icon';
 import { Card, Column, Row } from './layout';
 import { Text } from './text';
-import { useLargeText } from './textWidth';
+import { useLargeText } from './screenSize';
 import { Touchable } from './touchable';
 
 /** A quiet heading over a group or a run of cards. */

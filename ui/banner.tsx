@@ -9,7 +9,7 @@ import { IconButton } from './button';
 import { Icon, type IconDefinition } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { useLargeText } from './textWidth';
+import { useLargeText } from './screenSize';
 import { Touchable } from './touchable';
 
 interface BannerProps {

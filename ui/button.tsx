@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Icon, type IconDefinition } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { useLargeText } from './textWidth';
+import { useLargeText } from './screenSize';
 import { Touchable } from './touchable';
 
 const variants = {

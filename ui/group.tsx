@@ -14,7 +14,7 @@ import { Platform, StyleSheet, Switch, type ViewStyle } from 'react-native';
 import { Subheading } from './agenda';
 import { Icon, IconBadge, type IconDefinition } from './icon';
 import { Card, Column, Row } from './layout';
-import { useLargeText } from './textWidth';
+import { useLargeText } from './screenSize';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useShortScreen, useTextWidth } from './textWidth';
+import { useShortScreen, useTextWidth } from './screenSize';
 
 export interface HeaderProps {
   title: string;

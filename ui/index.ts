@@ -39,7 +39,7 @@ export type { QueryState } from './query/queryState';
 export * from './query/queryFallback';
 export * from './query/useIsOnScreen';
 export * from './query/useRefreshOnReturn';
-export * from './textWidth';
+export * from './screenSize';
 export * from './screen';
 export * from './searchField';
 export * from './segments';

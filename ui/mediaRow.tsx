@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Column } from './layout';
-import { useLargeText } from './textWidth';
+import { useLargeText } from './screenSize';
 
 /** A picture beside its words, or over them when the text is large. */
 export function MediaRow({ media, children }: PropsWithChildren<{ media: ReactNode }>) {

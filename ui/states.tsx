@@ -8,7 +8,7 @@ import { explainFailure } from './failure';
 import { IconBadge, type IconDefinition } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { useLargeText, useShortScreen } from './textWidth';
+import { useLargeText, useShortScreen } from './screenSize';
 
 export interface EmptyStateProps {
   icon: IconDefinition;

@@ -4,7 +4,7 @@ import { Children, createContext, type PropsWithChildren, use } from 'react';
 import { Icon, IconBadge, type IconDefinition } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useLargeText, useTextWidth } from './textWidth';
+import { useLargeText, useTextWidth } from './screenSize';
 import { Touchable } from './touchable';
 
 const FillsRowContext = createContext(false);
