@@ -10,10 +10,12 @@ test('a pull refreshes a list and a detail, and spins until the answer is in', a
   const { unit, resident } = await server.addHome();
   const { id } = await server.put('packages', { unit_id: unit.id, carrier: 'Correios' });
   async function pullToSee(carrier) {
-    // Written behind the server's back, so that no frame tells of it.
-    await server.db.updateTable('packages').set({ carrier }).where('id', '=', id).execute();
-    await act(() => refreshControl().onRefresh());
-    expect(refreshControl().refreshing).toBe(true);
+    // Written behind the server's back, so that no frame tells of it. The open transaction holds up the answer.
+    await server.db.transaction().execute(async (tx) => {
+      await tx.updateTable('packages').set({ carrier }).where('id', '=', id).execute();
+      await act(() => refreshControl().onRefresh());
+      expect(refreshControl().refreshing).toBe(true);
+    });
     await screen.findByText(carrier);
     await waitFor(() => expect(refreshControl().refreshing).toBe(false));
   }
