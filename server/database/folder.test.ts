@@ -51,7 +51,7 @@ test.skipIf(postgresUrl)(
     await ask('insert into calm values (2)');
     await checkpointIfDue();
     expect(await ask(lastCheckpoint)).toEqual(afterUpkeep);
-    await ask(`create table bulk as select repeat('x', 1000) from generate_series(1, 10000)`);
+    await ask(`create table bulk as select repeat('x', 1000) from generate_series(1, 20000)`);
     await checkpointIfDue();
     expect(await ask(lastCheckpoint)).not.toEqual(afterUpkeep);
   },

@@ -12,7 +12,7 @@ import { lockFolder } from './folderLock.ts';
 import { SyncingFs } from './syncingFs.ts';
 
 /** A checkpoint holds the process while it writes what has changed, so one is due after this much log. */
-const checkpointDue = `select pg_current_wal_lsn() - redo_lsn > 8e6 as due from pg_control_checkpoint()`;
+const checkpointDue = `select pg_current_wal_lsn() - redo_lsn > 16e6 as due from pg_control_checkpoint()`;
 
 export const clusterIn = (folder: string) => join(folder, 'postgres');
 

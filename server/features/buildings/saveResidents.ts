@@ -42,6 +42,7 @@ export async function saveResidents(
     return { before, after, edited: !isDeepStrictEqual(before, after) };
   });
   // A new record takes its history start here, which spares a large import a second write of every row.
+  const newIds = new Set(records.flatMap(({ before, after }) => (before ? [] : after.id)));
   const edits = records.flatMap(({ after, edited }) =>
     edited ? { ...after, history_from: plan.historyStarts.get(after.id) } : [],
   );
@@ -52,7 +53,8 @@ export async function saveResidents(
     on conflict (id) do update set (unit_id, document, name, email, phone, provided) =
       (excluded.unit_id, excluded.document, excluded.name, excluded.email, excluded.phone, excluded.provided)
   `.execute(tx);
-  await carryOutStays(tx, plan, now);
+  const historyStarts = new Map([...plan.historyStarts].filter(([id]) => !newIds.has(id)));
+  await carryOutStays(tx, { ...plan, historyStarts }, now);
 
   const changes = records.filter(({ edited }, index) => edited || plan.outcomes[index]?.changed);
   await updateSignIns(tx, changes, now);

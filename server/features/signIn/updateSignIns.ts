@@ -50,14 +50,14 @@ function recordsAfter(
 export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date): Promise<void> {
   const changeOf = new Map(changes.map((change) => [change.after.id, change]));
   const ids = [...changeOf.keys()];
-  const changed = await recordsWithIds(tx, ids);
   const signIns = await tx
     .selectFrom('sessions')
     .select(['id', 'identifier', 'resident_ids', 'shared', 'created_at'])
     .where(
       sql<boolean>`id in (
         select id from unnest(${ids}::uuid[]) as changed join sessions on resident_ids @> array[changed]
-        union select id from sessions where identifier = any(${changed.flatMap(contactsOf)}::text[])
+        union select id from sessions
+        where identifier in (select unnest(array[email, phone]) from residents where id = any(${ids}::uuid[]))
       )`,
     )
     .orderBy('id')
@@ -65,6 +65,7 @@ export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date):
     .execute();
   if (signIns.length === 0) return;
 
+  const changed = await recordsWithIds(tx, ids);
   const belongedTo = await recordsWithIds(
     tx,
     signIns.flatMap(({ resident_ids }) => resident_ids),
