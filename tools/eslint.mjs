@@ -79,6 +79,8 @@ export default [
       ],
     },
   },
+  // Nothing imports a test, so none can be part of a cycle.
+  { files: ['**/*.test.*'], rules: { 'import/no-cycle': 'off' } },
   { files: ['e2e/harness/**'], rules: { 'no-empty-pattern': 'off' } },
   ...Object.entries(layers).map(([name, allowed]) => ({
     files: [`${name}/**`],
