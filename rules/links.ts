@@ -1,3 +1,5 @@
+import type { OccurrenceType } from './occurrences.ts';
+
 /** Every screen's address. Features reach each other through these and never by import. */
 export const links = {
   home: '/',
@@ -20,6 +22,8 @@ export const links = {
 
   occurrences: '/occurrences',
   newOccurrence: '/occurrences/new',
+  filledOccurrence: (fields: { type: OccurrenceType; subject: string; body: string }) =>
+    `/occurrences/new?${new URLSearchParams(fields).toString()}`,
   occurrence: (id: string) => `/occurrences/${id}`,
 
   reservations: '/reservations',

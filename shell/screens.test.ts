@@ -87,6 +87,11 @@ const screens = [
   ['Occurrences', () => links.occurrences, 'Bicycle rack'],
   ['Occurrence', () => links.occurrence(made.occurrence.id), 'Could it have a roof?'],
   ['New occurrence', () => links.newOccurrence, 'Gallery'],
+  [
+    'Filled-in occurrence',
+    () => links.filledOccurrence({ type: 'request', subject: 'A', body: 'B' }),
+    'Gallery',
+  ],
   ['Reservations', () => links.reservations, 'Confirmed'],
   ['Reservation', () => links.reservation(made.reservation.id), 'Cancel reservation'],
   ['Common areas', () => links.newReservation, 'Salão de festas'],
@@ -106,8 +111,8 @@ test.each(screens)('%s renders', async (_name, link, text) => {
 });
 
 test('the list above has every link', () => {
-  const shape = (link) => link.replace(/[\da-f-]{36}|janitor/, ':id');
-  const all = Object.values(links).map((link) => (typeof link === 'string' ? link : link(':id')));
+  const shape = (link) => link.replace(/[\da-f-]{36}|janitor/, ':id').replace(/\?.*/, '?');
+  const all = Object.values(links).map((link) => (typeof link === 'string' ? link : shape(link(':id'))));
   expect(screens.map(([, link]) => shape(link()))).toEqual(expect.arrayContaining(all));
 });
 

@@ -3,14 +3,23 @@ import { formFile } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { links, maxOccurrencePhotos, occurrenceSchema } from '@concierge/rules';
 import { formFailure, useSaveForm } from '@concierge/ui';
+import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 import { strings } from './strings';
 
 /** The photos are URIs on this device. */
 const schema = occurrenceSchema.extend({ photos: z.array(z.string()).max(maxOccurrencePhotos) });
 
+/** What `links.filledOccurrence` starts the form with. */
+const filledIn = z.object({
+  type: occurrenceSchema.shape.type.catch('suggestion'),
+  subject: z.string().catch(''),
+  body: z.string().catch(''),
+});
+
 export function useOccurrenceForm() {
   const t = useStrings(strings);
+  const start = filledIn.parse(useLocalSearchParams());
   const fileOf = async (uri: string, index: number) => {
     const file = await formFile(uri);
     if (!file) throw formFailure(t('photos.gone', { number: index + 1 }));
@@ -18,8 +27,8 @@ export function useOccurrenceForm() {
   };
   return useSaveForm({
     schema,
-    defaultValues: { type: 'suggestion', subject: '', body: '', photos: [] },
-    link: links.newOccurrence,
+    defaultValues: { ...start, photos: [] },
+    link: start.subject ? links.filledOccurrence(start) : links.newOccurrence,
     title: t('add'),
     async save(values, { request }) {
       await createOccurrence({ ...values, photos: await Promise.all(values.photos.map(fileOf)) }, request);

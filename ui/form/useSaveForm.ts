@@ -145,6 +145,7 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
 
   return {
     ...form,
+    link,
     submit,
     notice: firstRecordId ? noticeOfFirstRecord(firstRecordId) : showsRestored ? restoredNotice : undefined,
     /** Stores what is typed, in case the system ends the app. */

@@ -1,5 +1,5 @@
 import { useStrings } from '@concierge/i18n';
-import { links, maxOccurrencePhotos as most } from '@concierge/rules';
+import { maxOccurrencePhotos as most } from '@concierge/rules';
 import { Column, FieldFrame, Icon, Photo, PhotoButtons, Row, Touchable } from '@concierge/ui';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useController } from 'react-hook-form';
@@ -37,7 +37,7 @@ export function PhotosField({ form }: { form: ReturnType<typeof useOccurrenceFor
         </Row>
       )}
       <PhotoButtons
-        link={links.newOccurrence}
+        link={form.link}
         form={form}
         most={most - photos.length}
         // Shrinking photos takes a while, and the draft may change meanwhile.
