@@ -10,8 +10,12 @@ import {
   phoneField,
   plainText,
 } from './fields.ts';
+import { plainWidth } from './plainSpelling.ts';
 
-export const unitSchema = z.object({ condominium_id: idField, label: lineField(80, 1, plainText) });
+export const unitSchema = z.object({
+  condominium_id: idField,
+  label: lineField(80, 1, z.string().overwrite(plainWidth)),
+});
 
 export const residentSchema = z.object({
   unit_id: idField,

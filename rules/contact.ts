@@ -1,15 +1,20 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { plainSpelling } from './plainSpelling.ts';
 
 /** The E.164 form of a phone number in any usual Brazilian spelling, or of a foreign one written with `+`. */
 export function normalizePhone(typed: string): string | undefined {
-  if (/[^\d\s()+.\-\u2010-\u2015\u202a-\u202e]/.test(typed)) return undefined;
-  const phone = parsePhoneNumberFromString(typed.replace(/[^\d+]/g, ''), 'BR');
+  const plain = plainSpelling(typed);
+  if (/[^\d ()+.-]/.test(plain)) return undefined;
+  const phone = parsePhoneNumberFromString(plain.replace(/[^\d+]/g, ''), 'BR');
   if (!phone?.isValid()) return undefined;
   if (phone.country !== 'BR') return phone.number;
   // Mobile numbers gained a leading 9, which old lists and WhatsApp still leave out.
-  const national = phone.nationalNumber.replace(/^([1-9]{2})([89]\d{7})$/, '$19$2');
+  const national = phone.nationalNumber.replace(/^([1-9]{2})([6-9]\d{7})$/, '$19$2');
   return national.length >= 10 ? `+55${national}` : undefined;
 }
+
+/** False for a stored Brazilian number that is not a mobile's, where a text would be lost without a word. */
+export const canGetSms = (phone: string) => !phone.startsWith('+55') || /^\+55\d\d9\d{8}$/.test(phone);
 
 /** `(11) 98765-4321` for a Brazilian number, the international form for any other. */
 export function formatPhone(stored: string): string {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { normalizePhone } from './contact.ts';
-import { plainWidth } from './width.ts';
+import { plainSpelling } from './plainSpelling.ts';
 import { problem } from './wording.ts';
 
 const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
@@ -8,8 +8,8 @@ const controlCharacters = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 /** No language stacks this many accents on a letter, and normalising a long run of them takes quadratic time. */
 const stackedAccents = /(?:^|\P{M})\p{M}{31}/u;
 
-/** Text with full-width characters made plain. Documents, plates and serials start from it. */
-export const plainText = z.string().overwrite(plainWidth);
+/** What phones, documents, plates, serials, e-mails and codes start from. */
+export const plainText = z.string().overwrite(plainSpelling);
 
 const checkedText = (base: z.ZodString, min: number, max: number) =>
   base
@@ -47,7 +47,7 @@ export const blankable = <Field extends z.ZodType<string, string>>(field: Field)
   z
     .string()
     .nullish()
-    .transform((text) => text?.trim() || null)
+    .transform((text) => (text && plainSpelling(text).trim() ? text.trim() : null))
     .pipe(field.nullable());
 
 export const idField = z.guid().toLowerCase();
@@ -96,7 +96,7 @@ export const instantField = z
 export const nameField = lineField(120);
 
 export const documentField = plainText
-  .overwrite((text) => text.replace(/[\s./\-\u2010-\u2015]/g, '').toUpperCase())
+  .overwrite((text) => text.replace(/[ ./-]/g, '').toUpperCase())
   .refine(
     (text) => /^[A-Z0-9]{5,20}$/.test(text),
     problem({ pt: 'Use de 5 a 20 letras ou números.', en: 'Use 5 to 20 letters or digits.' }),

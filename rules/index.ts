@@ -9,9 +9,9 @@ export * from './people.ts';
 export * from './periodBuckets.ts';
 export * from './periods.ts';
 export * from './photos.ts';
+export * from './plainSpelling.ts';
 export * from './search.ts';
 export * from './visits.ts';
-export * from './width.ts';
 export * from './wording.ts';
 
 // These files use zod. Exporting by name lets the app load them on first use; `export *` would load them at its start.

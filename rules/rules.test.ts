@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   addDays,
+  canGetSms,
   codeField,
   documentField,
   explainFields,
@@ -27,11 +28,23 @@ test.each([
   ['+55 011 98765-4321', '+5511987654321'],
   ['\u202a+55 11 98765\u20114321\u202c', '+5511987654321'],
   ['11 8765-4321', '+5511987654321'],
+  ['(11) 6765-4321', '+5511967654321'],
+  ['+55 21 7654-3210', '+5521976543210'],
+  ['11 5765-4321', '+551157654321'],
   ['5532221234', '+555532221234'],
   ['+351 912 345 678', '+351912345678'],
   ['98765-4321', undefined],
   ['11 98765-4321 / 11 3222-1234', undefined],
 ])('the phone %j is %s', (typed, stored) => expect(normalizePhone(typed)).toBe(stored));
+
+test.each([
+  ['(11) 98765-4321', true],
+  ['(11) 6765-4321', true],
+  ['+351 912 345 678', true],
+  ['(11) 3456-7890', false],
+  ['(11) 5765-4321', false],
+  ['0800 777 1234', false],
+])('%s can get an SMS: %s', (typed, can) => expect(canGetSms(phoneField.parse(typed))).toBe(can));
 
 test.each([
   ['123.456.789-00', '12345678900'],

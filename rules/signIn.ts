@@ -3,7 +3,7 @@ import { identifierField, plainText } from './fields.ts';
 import { problem } from './wording.ts';
 
 export const codeField = plainText
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .overwrite((text) => text.replace(/[ -]/g, ''))
   .refine(
     (text) => /^\d{6}$/.test(text),
     problem({ pt: 'Digite os 6 números do código.', en: 'Enter the 6 digits of the code.' }),

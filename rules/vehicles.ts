@@ -10,7 +10,7 @@ export type VehicleStatus = (typeof vehicleStatuses)[number];
 
 /** The older `ABC1234` or the Mercosul `ABC1D23`, typed in any case, with or without spaces and hyphens. */
 export const plateField = plainText
-  .overwrite((text) => text.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase())
+  .overwrite((text) => text.replace(/[ -]/g, '').toUpperCase())
   .refine(
     (text) => /^[A-Z]{3}\d[A-Z\d]\d\d$/.test(text),
     problem({ pt: 'Use uma placa como ABC1234 ou ABC1D23.', en: 'Use a plate such as ABC1234 or ABC1D23.' }),

@@ -1,5 +1,6 @@
 import {
   blankable,
+  canGetSms,
   defaultTimeZone,
   lineField,
   nameField,
@@ -17,9 +18,8 @@ import { followTimeZone } from '../households/stays.ts';
 import { lockRoster } from './locks.ts';
 import { condominiumRecordShape, condominiumShape } from './shapes.ts';
 
-/** A Brazilian landline has ten digits, and would lose a text without a word. */
 const mobileField = phoneField.refine(
-  (phone) => !/^\+55\d{10}$/.test(phone),
+  canGetSms,
   problem({ pt: 'Use um celular, que recebe SMS.', en: 'Use a mobile number, which can receive texts.' }),
 );
 

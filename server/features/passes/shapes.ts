@@ -1,4 +1,4 @@
-import { blankable, lineField, mainEntrance } from '@concierge/rules';
+import { blankable, lineField, mainEntrance, plainText } from '@concierge/rules';
 import { z } from 'zod';
 import { id, instant } from '../../http/shapes.ts';
 
@@ -19,7 +19,7 @@ export const passShape = z
   .meta({ id: 'AccessPass' });
 
 export const scan = z.object({
-  code: z.string().trim(),
+  code: plainText.trim(),
   area: areaField.describe(`${areaNaming}. Left out, a pass for any area is accepted`),
 });
 
