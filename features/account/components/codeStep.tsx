@@ -40,7 +40,7 @@ export function CodeStep({ identifier, onBack }: { identifier: string; onBack: (
         onComplete={form.submit}
       />
       <Column>
-        <ResendButton identifier={identifier} onSent={() => form.reset({ identifier, code: '' })} />
+        <ResendButton identifier={identifier} />
         <Button variant="plain" label={t('code.change')} onPress={onBack} />
       </Column>
     </Screen>

@@ -4,10 +4,10 @@ import { Button, toast } from '@concierge/ui';
 import { useEffect, useState } from 'react';
 import { strings } from '../strings';
 
-/** Long enough for a code to arrive, so that a second one does not void the first on its way. */
+/** Long enough for most codes to arrive. */
 const pauseSeconds = 30;
 
-export function ResendButton({ identifier, onSent }: { identifier: string; onSent: () => void }) {
+export function ResendButton({ identifier }: { identifier: string }) {
   const t = useStrings(strings);
   const [seconds, setSeconds] = useState(pauseSeconds);
   useEffect(() => {
@@ -22,7 +22,6 @@ export function ResendButton({ identifier, onSent }: { identifier: string; onSen
       onSuccess: () => {
         setSeconds(pauseSeconds);
         toast.done(t('code.resent'));
-        onSent();
       },
     },
   });

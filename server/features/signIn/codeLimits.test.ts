@@ -153,12 +153,33 @@ describe('one address cannot lock out a resident at another', () => {
   });
 });
 
-test('a new code replaces the last, and works after the phone has left the Wi-Fi', async () => {
-  const { phone } = await addPerson();
-  await home.ask(phone);
-  const first = lastCode(phone);
-  while (lastCode(phone) === first) await home.ask(phone);
-  expect([await home.verify(phone, first), await at('192.0.2.9').verify(phone)]).toEqual([422, 200]);
+describe('asking again while the first SMS is slow', () => {
+  async function twoCodes() {
+    const phone = newPhone();
+    await home.ask(phone);
+    const first = lastCode(phone);
+    clock.advance(minuteMs);
+    while (lastCode(phone) === first) await home.ask(phone);
+    return { phone, codes: [first, lastCode(phone)] };
+  }
+
+  test.each([0, 1])('code %i signs in, and that ends the other', async (typed) => {
+    const { phone, codes } = await twoCodes();
+    expect(await home.verify(phone, codes[typed])).toBe(200);
+    expect(await home.verify(phone, codes[1 - typed])).toBe(422);
+  });
+
+  test('each code keeps its own 10 minutes, and works after the phone has left the Wi-Fi', async () => {
+    const { phone, codes } = await twoCodes();
+    clock.advance(9 * minuteMs);
+    expect([await home.verify(phone, codes[0]), await at('192.0.2.9').verify(phone)]).toEqual([422, 200]);
+  });
+
+  test('five wrong guesses end both codes', async () => {
+    const { phone, codes } = await twoCodes();
+    await home.miss(phone, 5);
+    expect([await home.verify(phone, codes[0]), await home.verify(phone, codes[1])]).toEqual([422, 422]);
+  });
 });
 
 test('an address gets 1,000 unused codes an hour, and any number that are used', async () => {

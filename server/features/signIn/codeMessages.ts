@@ -1,4 +1,4 @@
-import { contactKind, type Language, type Wording } from '@concierge/rules';
+import { canGetSms, contactKind, type Language, type Wording } from '@concierge/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context.ts';
 import { ApiError, invalid } from '../../http/errors.ts';
@@ -28,14 +28,20 @@ const noChannel: Record<'email' | 'sms', Wording> = {
   },
 };
 
+const landline: Wording = {
+  pt: 'Telefone fixo não recebe SMS. Use um celular ou um e-mail.',
+  en: 'A landline cannot get an SMS. Use a mobile or an e-mail.',
+};
+
 export const isForeignPhone = (identifier: string) =>
   contactKind(identifier) === 'phone' && !identifier.startsWith('+55');
 
-/** Refuses an identifier that the provider has no sender for. The function that it gives says whether a code was sent. */
+/** Refuses an identifier that no code can reach. The function that it gives says whether a code was sent. */
 export function codeSender({ senders }: Context, request: FastifyRequest, identifier: string) {
   const channel = contactKind(identifier) === 'email' ? 'email' : 'sms';
   const send = senders[channel];
   if (!send) throw invalid({ identifier: noChannel[channel] });
+  if (channel === 'sms' && !canGetSms(identifier)) throw invalid({ identifier: landline });
   return async ({ code }: IssuedCode): Promise<boolean> => {
     const { subject, text } = messages[languageOf(request)](code);
     try {

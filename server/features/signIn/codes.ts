@@ -24,7 +24,7 @@ const hashCode = ({ providerKey }: Context, code: string) =>
 
 const randomCode = () => randomInt(1_000_000).toString().padStart(6, '0');
 
-/** Records a new code, which replaces the ones that this address asked for before. It is not sent yet. */
+/** Records a new code, which is not sent yet. Earlier ones still work, since they may be on their way. */
 export function issueCode(context: Context, request: CodeRequest, code = randomCode()) {
   const { identifier, asked_by } = request;
   return context.db.transaction().execute(async (tx) => {
@@ -52,8 +52,8 @@ export function issueCode(context: Context, request: CodeRequest, code = randomC
 export type IssuedCode = Awaited<ReturnType<typeof issueCode>>;
 
 /**
- * Uses up a code, or one of its tries. The guess is tried on the newest code of each address that asked for one, since
- * all of them reach the same inbox.
+ * Uses up a code, or else a try of every code that the guess was compared with. So each code faces the same number of
+ * guesses, however many are working at once.
  */
 export async function redeemCode(
   context: Context,
@@ -61,27 +61,26 @@ export async function redeemCode(
   code: string,
 ): Promise<void> {
   const { db, clock } = context;
-  const newest = db
-    .selectFrom('one_time_codes')
-    .select(({ fn }) => fn.max('serial').as('serial'))
-    .where((row) => row.and({ identifier, purpose, failed: false }))
-    .where('created_at', '>', new Date(clock.now().getTime() - codeLifeMs).toISOString())
-    .groupBy('address');
   const hasTries = sql<boolean>`tries < ${maxTries} and (address = ${address} or tries_elsewhere < ${maxTriesElsewhere})`;
   const tried = await db.transaction().execute(async (tx) => {
     await lockName(tx, `codes to ${identifier}`);
-    return tx
+    const unused = tx
       .updateTable('one_time_codes')
+      .where((row) => row.and({ identifier, purpose, failed: false, used: false }))
+      .where('created_at', '>', new Date(clock.now().getTime() - codeLifeMs).toISOString());
+    const compared = await unused
       .set({
         tries: sql`tries + 1`,
         tries_elsewhere: sql`tries_elsewhere + (address <> ${address})::int`,
         used: sql`code_hash = ${hashCode(context, code)}`,
       })
-      .where((row) => row.and({ identifier, used: false }))
-      .where('serial', 'in', newest)
       .where(hasTries)
-      .returning(['used', sql<boolean>`${hasTries}`.as('hasTries')])
+      .returning(['used', 'address', sql<boolean>`${hasTries}`.as('hasTries')])
       .execute();
+    // Whoever asked for the right code has no more need of their others.
+    const right = compared.find(({ used }) => used);
+    if (right) await unused.set({ tries: maxTries }).where('address', '=', right.address).execute();
+    return compared;
   });
   if (tried.some(({ used }) => used)) return;
   throw invalid({

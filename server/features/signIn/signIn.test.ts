@@ -54,6 +54,24 @@ test.each(['(55) 99123-4567', '+55 55 99123 4567', '055991234567', '555599123456
   },
 );
 
+test.each([
+  ['(11) 6765-4321', '(11) 96765-4321'],
+  ['(21) 97654-3210', '\u2068(21) 7654\u00ad-3210\u2069'],
+])('the mobile listed as %s signs in as %j', async (phone, typed) => {
+  const { resident } = await server.addHome({ resident: { phone } });
+  expect(await reached(await server.signIn(typed))).toEqual([resident.id]);
+});
+
+test("a landline is told that it cannot get an SMS, whether or not it is a resident's", async () => {
+  await server.addHome({ resident: { phone: '(11) 3456-7890' } });
+  const sentBefore = server.sent.length;
+  for (const typed of ['(11) 3456-7890', '(11) 2345-6789'])
+    expect((await ask(typed)).body.fields).toEqual({
+      identifier: 'A landline cannot get an SMS. Use a mobile or an e-mail.',
+    });
+  expect(server.sent).toHaveLength(sentBefore);
+});
+
 test.each(['98765-4321', 'ana@', '', 'ana@example.com\nbcc: b@example.com'])(
   '%j gets a field error',
   async (typed) => {
