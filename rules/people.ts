@@ -1,6 +1,15 @@
 import { searchKey } from './search.ts';
 
-const leadingTitles = /^((dona|seu|srt?a?|dra?|senhora?|doutora?) )+/;
+// The server uses these two in SQL as well.
+export const betweenNameWords = /[\s.,;:()/-]+/;
+export const leadingTitles = /^((dona|seu|srt?a?|dra?|senhora?|doutora?) )+/;
+
+/** A name without its case, accents, punctuation and titles. */
+function wholeName(name: string): string {
+  const key = searchKey(name);
+  const words = key.replaceAll("'", '').split(betweenNameWords);
+  return words.filter(Boolean).join(' ').replace(leadingTitles, '') || key;
+}
 
 /** Whether a cleaned document is what residents type when they lack the real one: `00000`, `12345` or `NAOSEI`. */
 export const isPlaceholderDocument = (document: string) =>
@@ -14,15 +23,17 @@ export interface Named {
 
 /**
  * The part of a name that tells apart those who share a document: the first name, or with a placeholder the whole name.
- * Case, accents, punctuation and titles do not count. It is stored, so a change here needs a migration.
+ * It is stored, so a change here needs a migration.
  */
 export function identityOf({ name, document }: Named): string {
-  const key = searchKey(name);
-  const words = key.replaceAll("'", '').split(/[\s.,;:()/-]+/);
-  const whole = words.filter(Boolean).join(' ').replace(leadingTitles, '') || key;
+  const whole = wholeName(name);
   return isPlaceholderDocument(document) ? whole : whole.replace(/ .*/, '');
 }
 
 /** Whether two registrations of one unit are the same person. */
 export const isSamePerson = (one: Named, other: Named) =>
   one.document === other.document && identityOf(one) === identityOf(other);
+
+/** An edit that keeps the whole name and changes the document is still about the same person. */
+export const isDocumentCorrection = (before: Named, after: Named) =>
+  before.document !== after.document && wholeName(before.name) === wholeName(after.name);

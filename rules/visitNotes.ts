@@ -65,6 +65,8 @@ export const beganEarlierNote = counted({
   en: '# {visit|visits} began before the period.',
 });
 
+export const daysToCheckNote = counted({ pt: '# {dia|dias} a conferir', en: '# {day|days} to check' });
+
 export const nameOnlyNote = counted({
   pt: 'Um operador liberou # {pessoa|pessoas} só pelo nome, fora deste relatório.',
   en: 'An operator let in # {person|people} by name alone, who {is|are} not in this report.',

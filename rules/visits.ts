@@ -46,8 +46,26 @@ export const visitStateNames: Record<VisitState, Wording> = {
 export const attendanceNames: Record<Attendance, Wording> = {
   came: { pt: 'Veio', en: 'Came' },
   expected: { pt: 'Visita esperada', en: 'Expected' },
-  did_not_come: { pt: 'Não veio', en: 'Did not come' },
+  // The gate may have been down, so this does not say that they stayed away.
+  did_not_come: { pt: 'Sem entrada registrada', en: 'No entry recorded' },
   no_exit: visitStateNames.no_exit,
 };
 
 export const longStayName: Wording = { pt: 'Mais de 24 h', en: 'Over 24 h' };
+
+/** Why a day of a visitor's statement is to check. */
+export const checkReasons = ['no_exit', 'no_entry', 'long_stay', 'name_only', 'unit_unsure'] as const;
+export type CheckReason = (typeof checkReasons)[number];
+
+export const checkReasonNames: Record<CheckReason, Wording> = {
+  no_exit: visitStateNames.no_exit,
+  no_entry: attendanceNames.did_not_come,
+  long_stay: { pt: 'Estadia de mais de 24 h', en: 'Stay over 24 h' },
+  name_only: { pt: 'Entrada liberada só pelo nome', en: 'Let in by name alone' },
+  unit_unsure: { pt: 'Pode ter ido a outra unidade', en: 'May have gone to another unit' },
+};
+
+export const unitUnsureHint: Wording = {
+  pt: 'Entrar com o QR code tiraria a dúvida.',
+  en: 'Entering by QR code would settle it.',
+};

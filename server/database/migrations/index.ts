@@ -17,3 +17,4 @@ export { m0015Passages } from './0015Passages.ts';
 export { m0016Inbox } from './0016Inbox.ts';
 export { m0017Alarms } from './0017Alarms.ts';
 export { m0018Saves } from './0018Saves.ts';
+export { m0021SharedReads } from './0021SharedReads.ts';

@@ -6,7 +6,10 @@ import { tellUnits } from '../../realtime/events.ts';
 import { lockUnits } from '../buildings/locks.ts';
 import { deriveAround } from './deriveVisits.ts';
 
-export interface NewPassage extends Omit<Selectable<Tables['access_logs']>, 'voided_at'> {
+export interface NewPassage extends Omit<
+  Selectable<Tables['access_logs']>,
+  'voided_at' | 'standing' | 'shared_with' | 'standing_by_dates'
+> {
   /** Release 1.0.0 made a passage's id from the gate's own `id`. This is that id, to recognise replays of those. */
   numbered_id: string | null;
 }

@@ -1,9 +1,13 @@
 import type { AccessMethod, Direction } from '@concierge/rules';
+import type { Generated } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
+
+/** Whether a passage was its unit's business: it was, it may have been, or another read accounts for it. */
+export type Standing = 'sure' | 'unsure' | 'explained';
 
 declare module '../../database/tables.ts' {
   interface Tables {
-    /** Passages. Only `voided_at` ever changes. */
+    /** Passages. What the gate said of them never changes. */
     access_logs: {
       /** Derived from the event as the gate sent it. */
       id: string;
@@ -21,6 +25,12 @@ declare module '../../database/tables.ts' {
       method: AccessMethod;
       at: Instant;
       voided_at: OptionalInstant;
+      /** Always `sure`, except on the copies of a shared read, where settleSharedReads.ts keeps it. */
+      standing: Generated<Standing>;
+      /** A read that may be for several units is stored once for each. These are the people who have a copy. */
+      shared_with: string[] | null;
+      /** A copy's standing when no other read tells whose it was. */
+      standing_by_dates: Standing | null;
     };
     /** Derived from `access_logs`, and written only by deriveVisits.ts. */
     visits: {

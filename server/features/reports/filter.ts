@@ -21,6 +21,8 @@ export interface Filter extends DateRange {
   /** The first day that was asked for, before the resident's history cut the range. */
   askedFrom?: Day;
   cutByHistory: boolean;
+  /** Only then do rows and files tell today's status and who is inside. */
+  includesToday: boolean;
   person?: { id: string; name: string };
   search?: string;
   /** A condition on `person_id`. It keeps all of a person's visits or none, so their totals are never partial. */
@@ -43,7 +45,8 @@ function findPerson(db: Db, resident: CurrentResident, visitorId: string, now: D
           ))) offset 0
         ) or exists (
           select from access_logs
-          where person_id = people.id and voided_at is null and at >= ${historyStart(resident)} offset 0
+          where person_id = people.id and voided_at is null and standing <> 'explained'
+            and at >= ${historyStart(resident)} offset 0
         )
       )`,
     )
@@ -72,6 +75,7 @@ export async function readFilter(
     now,
     askedFrom: query.from,
     cutByHistory: range.from > range.to || (!!askedStart && askedStart < historyStart(resident)),
+    includesToday: range.start <= now && now < range.end,
     person,
     search: query.q || undefined,
     people: sql`${sql.join(conditions, sql` and `)}`,

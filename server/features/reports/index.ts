@@ -2,10 +2,21 @@ import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { languageOf } from '../../http/language.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { pageOfDaysToCheck } from './daysToCheck.ts';
 import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';
 import { pageOfPeople } from './people.ts';
-import { exportQuery, filterQuery, personShape, summaryShape, visitShape } from './shapes.ts';
+import {
+  dayToCheckShape,
+  exportQuery,
+  filterQuery,
+  personShape,
+  statementQuery,
+  statementShape,
+  summaryShape,
+  visitShape,
+} from './shapes.ts';
+import { readStatement } from './statement.ts';
 import { summarize } from './summary.ts';
 import { selectListedVisits } from './visits.ts';
 
@@ -56,6 +67,32 @@ export const reports: Feature = {
         },
       },
       async ({ query, resident }) => pageOfPeople(db, await readFilter(context, resident, query), query),
+    );
+
+    routes.get(
+      '/visit-records/statement',
+      {
+        schema: {
+          operationId: 'getVisitorStatement',
+          summary: "One person's days, with their times and what is to check",
+          querystring: statementQuery,
+          response: { 200: statementShape },
+        },
+      },
+      async ({ query, resident }) => readStatement(db, await readFilter(context, resident, query)),
+    );
+
+    routes.get(
+      '/visit-records/to-check',
+      {
+        schema: {
+          operationId: 'listDaysToCheck',
+          summary: "Everyone's days to check, newest first",
+          querystring: pagedFilterQuery,
+          response: { 200: listOf(dayToCheckShape) },
+        },
+      },
+      async ({ query, resident }) => pageOfDaysToCheck(db, await readFilter(context, resident, query), query),
     );
 
     routes.get(

@@ -167,7 +167,7 @@ test('a cleaner registered anew each month is one person under her latest name',
   expect(await names('q=souza')).toEqual(asRecorded);
 });
 
-test('the visitor report shows who did not come and who is expected, but not the cancelled', async () => {
+test('the visitor report shows who has no entry and who is expected, and the cancelled up to that moment', async () => {
   const { api, get, addVisitor } = await homeWithGate(server);
   const invite = (name, from, until) =>
     addVisitor({ name, valid_from: `2026-03-${from}T00:00`, valid_until: `2026-03-${until}T00:00` });
@@ -178,8 +178,9 @@ test('the visitor report shows who did not come and who is expected, but not the
   await api.delete(`/visitors/${(await invite('Cancelled', 14, 25)).id}`);
   const rows = async (range) =>
     (await get(`/visit-records/by-visitor?${range}`)).items.map((row) => `${row.name} ${row.attendance}`);
-  expect(await rows(on(14, 20))).toEqual(['Absent did_not_come', 'Due expected']);
-  expect(await rows(on(15, 19))).toEqual(['Due did_not_come']);
+  expect(await rows(on(14, 20))).toEqual(['Absent did_not_come', 'Cancelled did_not_come', 'Due expected']);
+  expect(await rows(on(15, 19))).toEqual(['Cancelled did_not_come', 'Due did_not_come']);
+  expect(await rows(on(23, 24))).toEqual(['Due expected']);
   expect(await get(`/visit-records/summary?${on(14, 20)}`)).toMatchObject({
     visits: 0,
     visitors: 0,

@@ -1,15 +1,21 @@
-import { accessMethods, attendances, idField, visitorStatuses, visitStates } from '@concierge/rules';
+import {
+  accessMethods,
+  attendances,
+  checkReasons,
+  idField,
+  visitorStatuses,
+  visitStates,
+} from '@concierge/rules';
 import { z } from 'zod';
 import { dateRangeQuery } from '../../http/dateRange.ts';
 import { nameSearchField } from '../../http/nameSearch.ts';
 import { day, id, instant } from '../../http/shapes.ts';
+import { visitorShape } from '../visitors/shapes.ts';
 
-export const filterQuery = dateRangeQuery.extend({
-  visitor_id: idField
-    .optional()
-    .describe("Covers all of that person's registrations. It takes a `person_id` too"),
-  q: nameSearchField,
-});
+const visitorId = idField.describe("Covers all of that person's registrations. It takes a `person_id` too");
+
+export const filterQuery = dateRangeQuery.extend({ visitor_id: visitorId.optional(), q: nameSearchField });
+export const statementQuery = dateRangeQuery.extend({ visitor_id: visitorId });
 
 export const exportQuery = filterQuery.extend({
   format: z.enum(['csv', 'pdf']).default('csv'),
@@ -58,7 +64,7 @@ const counts = {
   lone_exits: z.int().describe('Exits with no entry. They are not visits, but the person came'),
   long_stays: z.int().describe('Stays over 24 hours'),
   long_stay_minutes: z.int().describe('Their minutes inside the range'),
-  inside_now: z.int().describe('People inside at this moment, whatever the range'),
+  days_to_check: z.int().describe('Days that leave a doubt, counted once for each person'),
 };
 
 export const summaryShape = z
@@ -67,6 +73,7 @@ export const summaryShape = z
     visitors: z.int().describe('People with visits'),
     median_minutes: z.int().nullable().describe('Of whole stays'),
     total_minutes: totalMinutes,
+    inside_now: z.int().describe('People inside at this moment, whatever the range'),
     inside: z
       .array(
         z
@@ -99,16 +106,66 @@ export const personShape = z
     name: z.string().describe('The name on their latest registration'),
     status: z
       .enum(visitorStatuses)
-      .describe('Active while any registration is; otherwise that of the latest'),
+      .describe(
+        "Active while any registration is; otherwise that of the latest. As of the range's end, unless it includes today",
+      ),
     attendance: z
       .enum(attendances)
       .describe('`no_exit`: they entered before the range, at `last_arrived_at`, and no exit is recorded'),
     ...counts,
-    days: z.int().describe('Days of the range on which they arrived'),
+    days: z.int().describe('Days on which a visit began, or with a lone exit and no visit'),
+    inside_now: z.int().describe('1 while they are inside, if the range includes today'),
     minutes: totalMinutes,
     last_arrived_at: instant.nullable(),
+    last_left_at: instant.nullable().describe('The exit of the visit that began at `last_arrived_at`'),
     last_lone_exit_at: instant.nullable(),
     inside_since: instant.nullable(),
   })
   .meta({ id: 'VisitorTotals' });
 export type PersonRow = z.infer<typeof personShape>;
+
+const check = z.array(z.enum(checkReasons)).describe('Why the day is to check; empty when it is not');
+
+export const dayToCheckShape = z
+  .object({ person_id: personId, name: z.string(), date: day, check })
+  .meta({ id: 'DayToCheck' });
+export type DayToCheck = z.infer<typeof dayToCheckShape>;
+
+const statementDayShape = z
+  .object({
+    date: day,
+    counted: z.boolean().describe("It is one of the statement's `days`"),
+    minutes: totalMinutes,
+    check,
+    visits: z.array(visitShape).describe('Those whose `day` this is, oldest first'),
+    lone_exits: z.array(instant).describe('Exits with no entry'),
+    name_only: z
+      .array(z.object({ name: z.string(), at: instant }).meta({ id: 'EntryByName' }))
+      .describe('Entries that an operator recorded under a name that may be theirs'),
+    long_stay_left_at: instant.nullable().describe('The exit of a stay over 24 hours whose last day this is'),
+  })
+  .meta({ id: 'StatementDay' });
+export type StatementDay = z.infer<typeof statementDayShape>;
+
+export const statementShape = z
+  .object({
+    ...personShape.pick({
+      person_id: true,
+      name: true,
+      days: true,
+      minutes: true,
+      days_to_check: true,
+      long_stay_minutes: true,
+      inside_since: true,
+    }).shape,
+    ...summaryShape.pick({ from: true, to: true, history_from: true, cut_by_history: true }).shape,
+    visitor: visitorShape
+      .nullable()
+      .describe('An active registration of theirs, or else the one that ended last'),
+    last_visit_on: day.nullable().describe('The last day that the gate read them, whatever the range'),
+    earlier_visit_on: day.nullable().describe('The last such day before the range'),
+    later_visit_on: day.nullable().describe('The first such day after the range'),
+    rows: z.array(statementDayShape).describe('The days on which they came or may have, oldest first'),
+  })
+  .meta({ id: 'VisitorStatement' });
+export type Statement = z.infer<typeof statementShape>;

@@ -1,9 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
-import { withinRange } from '../../http/dateRange.ts';
 import { hasWords } from '../../http/nameSearch.ts';
-import { byNameAlone } from '../gate/listPassages.ts';
 import { firstDay } from '../households/access.ts';
+import { daysToCheck, entriesByNameAlone } from './daysToCheck.ts';
 import type { Filter } from './filter.ts';
 import type { Summary } from './shapes.ts';
 import {
@@ -16,7 +15,10 @@ import {
 } from './visits.ts';
 
 /** The figures that cannot be added up from a report's rows. */
-export type Extras = Pick<Summary, 'median_minutes' | 'lone_exits' | 'name_only' | 'inside'>;
+export type Extras = Pick<
+  Summary,
+  'median_minutes' | 'lone_exits' | 'name_only' | 'days_to_check' | 'inside'
+>;
 
 type Totals = Extras &
   Pick<Summary, 'visitors' | 'days' | 'stay_days' | 'lone_exit_days'> &
@@ -25,13 +27,9 @@ type Totals = Extras &
 /** A report on one person has none of these. */
 function peopleLetInByName(db: Db, filter: Filter) {
   if (filter.person) return sql.lit(0);
-  const entries = db
-    .selectFrom('access_logs')
-    .select(({ fn }) => fn.count('person_key').distinct().as('people'))
-    .where('unit_id', '=', filter.resident.unit_id)
-    .where(byNameAlone)
-    .where(sql<boolean>`direction = 'in' and voided_at is null`)
-    .where(withinRange('at', filter));
+  const entries = entriesByNameAlone(db, filter).select(({ fn }) =>
+    fn.count('person_key').distinct().as('people'),
+  );
   return filter.search ? entries.where(hasWords(sql.ref('person_key'), filter.search)) : entries;
 }
 
@@ -40,6 +38,7 @@ const selectExtras = (db: Db, filter: Filter) => sql`
   floor(percentile_cont(0.5) within group (order by minutes))::int as median_minutes,
   (select count(*) from ${loneExitsInRange(db, filter)} as exits) as lone_exits,
   ${peopleLetInByName(db, filter)} as name_only,
+  (select count(*) from ${daysToCheck(db, filter)} as days) as days_to_check,
   (select coalesce(json_agg(inside order by arrived_at desc, person_id), '[]')
    from ${visitsInsideNow(db, filter)} as inside) as inside`;
 

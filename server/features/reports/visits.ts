@@ -98,7 +98,8 @@ export type ExportedVisit = InferResult<ReturnType<typeof selectExportedVisits>>
 /** The matching visits, with what totals need of each. */
 export const countedVisits = (db: Db, filter: Filter) =>
   matchingVisits(db, filter)
-    .select(['person_id', 'arrived_at', countedDay(filter).as('day'), lastMoment(filter).as('last_moment')])
+    .select(['person_id', 'arrived_at', 'left_at'])
+    .select([countedDay(filter).as('day'), lastMoment(filter).as('last_moment')])
     .select(figuresOf(filter));
 
 const countOf = (condition: string) => `count(*) filter (where ${condition})`;

@@ -3,18 +3,13 @@ import { sql } from 'kysely';
 import type { Tx } from '../../database/tables.ts';
 import { startOfDay } from '../../time/zones.ts';
 
-/** When each person was free to come: their registrations that are not cancelled, and the past days of earlier ones. */
-export const registrationPeriods = sql<{
-  visitor_id: string;
-  unit_id: string;
-  person_id: string;
-  valid_from: string;
-  valid_until: string;
-}>`(
-  select id as visitor_id, unit_id, person_id, greatest(valid_from, counts_from) as valid_from, valid_until
-  from visitors where status <> 'cancelled' and greatest(valid_from, counts_from) < valid_until
+/** When each person was free to come: their registrations, up to any cancelling, and the past days of earlier ones. */
+export const registrationPeriods = sql`(
+  select id as visitor_id, unit_id, person_id, name, greatest(valid_from, counts_from) as valid_from,
+    least(valid_until, cancelled_at) as valid_until, valid_until as planned_until
+  from visitors where greatest(valid_from, counts_from) < least(valid_until, cancelled_at)
   union all
-  select visitor_id, unit_id, person_id, counts_from, counts_until
+  select visitor_id, unit_id, person_id, name, counts_from, counts_until, counts_until
   from earlier_registrations where counts_from < counts_until
 )`;
 
@@ -43,7 +38,7 @@ export async function saveEarlierRegistration(
   const endRewritesPast = endMoves && (hasExpired || edit.valid_until <= now);
   if (edit.person_id === before.person_id && !startMoves && !endRewritesPast) return;
 
-  // Today is not past yet: a date that is corrected a minute after it was typed must leave no "did not come".
+  // Today is not past yet: a date that is corrected a minute after it was typed must leave no row in a report.
   const today = startOfDay(dayOf(now, zone), zone);
   await tx
     .insertInto('earlier_registrations')

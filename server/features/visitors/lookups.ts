@@ -4,6 +4,7 @@ import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { newestFirst, type Paging } from '../../http/paging.ts';
+import { matchesPerson } from '../../http/personSearch.ts';
 import { visitorsSeenBy } from '../households/access.ts';
 import { visitorShape } from './shapes.ts';
 
@@ -23,13 +24,25 @@ export const visitorInPath = (db: Db, resident: CurrentResident, id: string, now
     .where(visitorsSeenBy(resident, now))
     .executeTakeFirstOrThrow(notFound);
 
+/** A name finds all of a person's registrations, however each spells it. */
+const isFoundBy = (typed: string) =>
+  matchesPerson(
+    {
+      nameKey: sql`(select all_names from people where people.id = visitors.person_id)`,
+      document: sql.ref('visitors.document'),
+      phone: sql.ref('visitors.phone'),
+    },
+    typed,
+  );
+
 export function pageOfVisitors(
   db: Db,
   scope: RawBuilder<boolean>,
-  query: Paging & { status?: VisitorStatus },
+  query: Paging & { status?: VisitorStatus; q?: string },
   now: Date,
 ) {
   let listed = selectVisitors(db, now).where(scope);
   if (query.status) listed = listed.where(statusAt(now), '=', query.status);
+  if (query.q) listed = listed.where(isFoundBy(query.q));
   return newestFirst(db, visitorShape, listed, ['created_at', 'id'], query);
 }

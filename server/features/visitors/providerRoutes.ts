@@ -1,24 +1,11 @@
-import { sql } from 'kysely';
 import type { AddRoutes } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf } from '../../http/paging.ts';
-import { matchesPerson, personSearchField } from '../../http/personSearch.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { pageOfVisitors, selectVisitors } from './lookups.ts';
 import { cancelVisitor, changeVisitor, putVisitor } from './saveVisitor.ts';
-import { gateVisitor, staffChanges, statusQuery, visitorShape } from './shapes.ts';
-
-/** A name finds all of a person's registrations, however each spells it. */
-const isFoundBy = (typed: string) =>
-  matchesPerson(
-    {
-      nameKey: sql`(select all_names from people where people.id = visitors.person_id)`,
-      document: sql.ref('visitors.document'),
-      phone: sql.ref('visitors.phone'),
-    },
-    typed,
-  );
+import { gateVisitor, staffChanges, visitorShape, visitorsQuery } from './shapes.ts';
 
 export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
   routes.get(
@@ -27,14 +14,11 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       schema: {
         operationId: 'listAllVisitors',
         summary: 'List visitors',
-        querystring: providerListQuery.extend({ ...statusQuery.shape, q: personSearchField }),
+        querystring: providerListQuery.extend(visitorsQuery.shape),
         response: { 200: listOf(visitorShape) },
       },
     },
-    ({ query }) => {
-      const scope = sql<boolean>`${inScope('unit_id', query)} and ${query.q ? isFoundBy(query.q) : sql`true`}`;
-      return pageOfVisitors(db, scope, query, clock.now());
-    },
+    ({ query }) => pageOfVisitors(db, inScope('unit_id', query), query, clock.now()),
   );
 
   routes.get(

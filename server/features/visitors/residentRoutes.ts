@@ -8,7 +8,7 @@ import { lockResident } from '../buildings/locks.ts';
 import { visitorsSeenBy } from '../households/access.ts';
 import { pageOfVisitors, selectVisitors, visitorInPath } from './lookups.ts';
 import { cancelVisitor, changeVisitor, inviteVisitor } from './saveVisitor.ts';
-import { statusQuery, visitorChanges, visitorShape } from './shapes.ts';
+import { visitorChanges, visitorShape, visitorsQuery } from './shapes.ts';
 
 const lookupLimit = 200;
 
@@ -19,7 +19,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       schema: {
         operationId: 'listVisitors',
         summary: "The unit's visitors",
-        querystring: pagingQuery.extend(statusQuery.shape),
+        querystring: pagingQuery.extend(visitorsQuery.shape),
         response: { 200: listOf(visitorShape) },
       },
     },

@@ -1,5 +1,6 @@
 import { idField, visitorSchema, visitorStatuses } from '@concierge/rules';
 import { z } from 'zod';
+import { personSearchField } from '../../http/personSearch.ts';
 import { id, instant } from '../../http/shapes.ts';
 
 export const visitorShape = z
@@ -23,4 +24,4 @@ export const visitorChanges = visitorSchema.partial();
 export const gateVisitor = visitorSchema.extend({ unit_id: idField });
 export const staffChanges = visitorChanges.extend({ status: z.literal('cancelled').optional() });
 
-export const statusQuery = z.object({ status: z.enum(visitorStatuses).optional() });
+export const visitorsQuery = z.object({ status: z.enum(visitorStatuses).optional(), q: personSearchField });

@@ -11,8 +11,9 @@ import {
 } from '@concierge/rules';
 import type { Filter } from '../filter.ts';
 import type { PersonRow } from '../shapes.ts';
+import { sum } from '../sums.ts';
 import { visitTotals } from '../visits.ts';
-import { type Cell, sheetTime, sum, type Table, type Totals } from './table.ts';
+import { type Cell, sheetTime, type Table, type Totals } from './table.ts';
 import { speaker } from './wording.ts';
 
 function totalsOf(rows: PersonRow[]) {

@@ -34,9 +34,6 @@ export interface Table<Row> {
   csv: CsvColumn<Row>[];
 }
 
-export const sum = <Row>(rows: Row[], of: (row: Row) => number | boolean | null) =>
-  rows.reduce((total, row) => total + Number(of(row)), 0);
-
 /** A local time that spreadsheets read as one in every locale. */
 export function sheetTime(instant: string | null, zone: string) {
   if (!instant) return null;

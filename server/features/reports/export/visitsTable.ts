@@ -9,12 +9,11 @@ import {
   visitStateNames,
 } from '@concierge/rules';
 import type { Filter } from '../filter.ts';
+import { countedMinutes, longStayMinutes, sum } from '../sums.ts';
 import type { ExportedVisit } from '../visits.ts';
-import { type Cell, sheetTime, sum, type Table } from './table.ts';
+import { type Cell, sheetTime, type Table } from './table.ts';
 import { speaker } from './wording.ts';
 
-const countedMinutes = (visit: ExportedVisit) => (visit.over_24_hours ? null : visit.minutes_in_range);
-const longStayMinutes = (visit: ExportedVisit) => (visit.over_24_hours ? visit.minutes_in_range : null);
 const isCut = ({ minutes, minutes_in_range }: ExportedVisit) => minutes !== minutes_in_range;
 
 export function visitsTable(

@@ -1,0 +1,27 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+
+export type ListDaysToCheckParams = {
+  /** The first local day. Left out, since history starts */
+  from?: string;
+  /** The last local day, included. Left out, today */
+  to?: string;
+  /**
+   * Covers all of that person's registrations. It takes a `person_id` too
+   * @pattern ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+   */
+  visitor_id?: string;
+  /**
+   * Words of a name, in any case, with or without accents
+   * @minLength 0
+   * @maxLength 120
+   */
+  q?: string;
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};

@@ -1,0 +1,11 @@
+interface Timed {
+  minutes_in_range: number | null;
+  over_24_hours: boolean;
+}
+
+/** A visit's part of the total time. Stays over 24 hours are totalled apart. */
+export const countedMinutes = (visit: Timed) => (visit.over_24_hours ? null : visit.minutes_in_range);
+export const longStayMinutes = (visit: Timed) => (visit.over_24_hours ? visit.minutes_in_range : null);
+
+export const sum = <Row>(rows: Row[], of: (row: Row) => number | boolean | null) =>
+  rows.reduce((total, row) => total + Number(of(row)), 0);
