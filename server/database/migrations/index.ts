@@ -18,3 +18,4 @@ export { m0016Inbox } from './0016Inbox.ts';
 export { m0017Alarms } from './0017Alarms.ts';
 export { m0018Saves } from './0018Saves.ts';
 export { m0021SharedReads } from './0021SharedReads.ts';
+export { m0024AnsweredAlarms } from './0024AnsweredAlarms.ts';

@@ -1,5 +1,5 @@
 import { panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
@@ -8,6 +8,12 @@ import type { Clock } from '../../time/clock.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
 
 type NewPanic = Omit<Insertable<Tables['panic_events']>, 'status' | 'created_at'>;
+
+/** An open alarm that no acknowledgement covers. */
+export const awaitsOperator = sql<boolean>`(panic_events.status = 'sent' and panic_events.answered_at is null)`;
+
+/** Puts a resident's alarms and their acknowledgements in one order, whatever the servers' clocks say. */
+const lockAlarmsOf = (tx: Tx, residentId: string) => lockName(tx, `panic ${residentId}`);
 
 export const panicsForStaff = (db: Db) =>
   db
@@ -40,7 +46,7 @@ async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, {
 
 /** Stores an alarm, or finds the one that this id already made. Only stored alarms count towards the limit. */
 export async function raisePanic(tx: Tx, alarm: NewPanic, clock: Clock) {
-  await lockName(tx, `panic ${alarm.resident_id}`);
+  await lockAlarmsOf(tx, alarm.resident_id);
   const now = clock.now();
   const earlier = tx.selectFrom('panic_events').selectAll().where('resident_id', '=', alarm.resident_id);
   const same = await earlier.where('id', '=', alarm.id).executeTakeFirst();
@@ -68,12 +74,12 @@ export async function raisePanic(tx: Tx, alarm: NewPanic, clock: Clock) {
 
 /** Moves an alarm forward, and tells its resident and every console. Repeating the move changes nothing. */
 export async function advancePanic(tx: Tx, id: string, status: 'acknowledged' | 'closed', now: Date) {
-  const before = await tx
+  const alarm = tx
     .selectFrom('panic_events')
-    .select(['resident_id', 'status'])
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+    .select(['resident_id', 'unit_id', 'status'])
+    .where('id', '=', id);
+  await lockAlarmsOf(tx, (await alarm.executeTakeFirstOrThrow(notFound)).resident_id);
+  const before = await alarm.executeTakeFirstOrThrow();
   const steps = panicStatuses.indexOf(status) - panicStatuses.indexOf(before.status);
   if (steps < 0)
     throw invalid({ status: { pt: 'Este alarme já foi encerrado.', en: 'This alarm is already closed.' } });
@@ -85,6 +91,15 @@ export async function advancePanic(tx: Tx, id: string, status: 'acknowledged' | 
       .set(`${status}_at`, now)
       .where('id', '=', id)
       .execute();
+    // Help is on its way to this person, so none of the alarms that they have raised here so far is unanswered.
+    if (status === 'acknowledged')
+      await tx
+        .updateTable('panic_events')
+        .set({ answered_at: now })
+        .where((row) => row.and({ resident_id: before.resident_id, unit_id: before.unit_id }))
+        .where('status', '<>', 'closed')
+        .where('answered_at', 'is', null)
+        .execute();
     await tellStaff(tx, 'panic-events', { id });
     await publish(tx, 'resident_frame', {
       residentId: before.resident_id,

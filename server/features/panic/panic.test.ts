@@ -1,7 +1,8 @@
-import { hourMs } from '@concierge/rules';
+import { hourMs, minuteMs } from '@concierge/rules';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
-import { allItems, ok, openSocket, testProviderKey } from '../../testing/index.ts';
+import { expect, onTestFinished, test } from 'vitest';
+import { allItems, ok, openSocket, startTestServer, testProviderKey } from '../../testing/index.ts';
+import { openReleasedDatabase } from '../../testing/releases.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
@@ -131,3 +132,55 @@ test("an alarm is its sender's alone, even within the unit", async () => {
   expect((await housemate.api.get(`/panic/${id}`)).status).toBe(404);
   expect((await ok(press(housemate.api, 'one'))).id).not.toBe(id);
 });
+
+const pressLater = (api) => (server.clock.advance(minuteMs), ok(press(api)));
+const answered = async (api) =>
+  (await allItems(api, '/panic')).map(({ answered_at }) => !!answered_at).reverse();
+
+test.each([0, 1])(
+  'acknowledging alarm %i of two covers both, and no later one nor a housemate’s',
+  async (taken) => {
+    const { api, unit } = await server.addHome();
+    const housemate = await server.addResident(unit);
+    const alarms = [await pressLater(api), await pressLater(api)];
+    await pressLater(housemate.api);
+    await ok(advance(alarms[taken], 'acknowledged'));
+    // In the same millisecond as the acknowledgement, which is then repeated.
+    await ok(press(api));
+    await ok(advance(alarms[taken], 'acknowledged'));
+    expect([await answered(api), await answered(housemate.api)]).toEqual([[true, true, false], [false]]);
+  },
+);
+
+test('closing an alarm covers none, and two operators can take two alarms at once', async () => {
+  const { api } = await server.addHome();
+  const [closed, ...open] = [await pressLater(api), await pressLater(api), await pressLater(api)];
+  await ok(advance(closed, 'closed'));
+  expect(await answered(api)).toEqual([false, false, false]);
+  await Promise.all(open.map((alarm) => ok(advance(alarm, 'acknowledged'))));
+  expect(await answered(api)).toEqual([false, true, true]);
+});
+
+test.each(['1.0.0', '1.1.0'])(
+  'an acknowledgement stored by %s covers the alarms before it',
+  async (version) => {
+    const at = (minute) => `2026-03-10T12:0${minute}:00.000Z`;
+    const database = await openReleasedDatabase(version, (tables) => {
+      const { id: resident_id, unit_id } = tables.residents[0];
+      const alarm = (minute, acknowledged_at = null) => ({
+        id: crypto.randomUUID(),
+        resident_id,
+        unit_id,
+        status: acknowledged_at ? 'acknowledged' : 'sent',
+        created_at: at(minute),
+        acknowledged_at,
+        ...(version === '1.1.0' && { reminders: 0 }),
+      });
+      tables.panic_events = [alarm(0, at(2)), alarm(1), alarm(3)];
+    });
+    const upgraded = await startTestServer({ database });
+    onTestFinished(upgraded.close);
+    const alarms = await upgraded.db.selectFrom('panic_events').selectAll().orderBy('created_at').execute();
+    expect(alarms.map(({ answered_at }) => answered_at)).toEqual([at(2), at(2), null]);
+  },
+);

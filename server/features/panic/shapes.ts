@@ -16,6 +16,9 @@ const event = z.object({
 export const panicShape = event
   .extend({
     idempotency_key: z.string().nullable().describe('Lets a sender whose reply was lost recognise its alarm'),
+    answered_at: instant
+      .nullable()
+      .describe("When an operator first acknowledged any of the resident's alarms while this one was open"),
   })
   .meta({ id: 'PanicEvent' });
 

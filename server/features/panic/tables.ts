@@ -16,6 +16,8 @@ declare module '../../database/tables.ts' {
       created_at: Instant;
       acknowledged_at: OptionalInstant;
       closed_at: OptionalInstant;
+      /** When an operator first acknowledged any of the resident's alarms while this one was open. */
+      answered_at: OptionalInstant;
       /** How often the duty phone has been told that nobody answers, and when it is next. */
       reminders: Generated<number>;
       remind_at: OptionalInstant;
