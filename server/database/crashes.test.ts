@@ -8,7 +8,7 @@ import { byPhone, prepareServe, runCli, scratchFolder, startServe } from '../tes
 import { gateOf } from '../testing/visits.ts';
 
 /** PostgreSQL outlives the server, so a few rounds show as much there. */
-const rounds = postgresUrl ? 2 : 5;
+const rounds = postgresUrl ? 3 : 20;
 
 test(
   `${rounds} rounds of kill -9 under mixed writes lose none that was acknowledged`,

@@ -113,7 +113,7 @@ test.each(operations.map((operation) => [operation.name, operation]))(
       );
     await fc.assert(fc.asyncProperty(fc.array(change, { minLength: 1, maxLength: 2 }), tryWith), {
       seed: 5,
-      numRuns: Number(process.env.FUZZ_RUNS ?? 4) * places.length,
+      numRuns: Number(process.env.FUZZ_RUNS ?? 8) * places.length,
     });
   },
 );
