@@ -44,7 +44,7 @@ export function readRelease(version) {
 export async function openReleasedDatabase(version, edit = () => {}) {
   const { migrations, tables } = readRelease(version);
   edit(tables);
-  const database = await openTestDatabase();
+  const database = await openTestDatabase({ migrated: false });
   await migrate(database.db, Object.keys(migrations).at(-1));
   // Foreign keys are checked at the end of a statement, so in a single one the tables may come in any order.
   const inserts = Object.entries(tables).map(
