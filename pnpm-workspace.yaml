@@ -5,6 +5,7 @@ packages:
   - e2e
   - features
   - i18n
+  - navigation
   - rules
   - server
   - shell

@@ -18,7 +18,7 @@ const compileFor = (platform) => ({
 
 const rootsOf = (folders) => folders.map((name) => `<rootDir>/../${name}`);
 const drawing = ['shell', 'features', 'ui'];
-const everything = [...drawing, 'client', 'state', 'device', 'i18n'];
+const everything = [...drawing, 'navigation', 'client', 'state', 'device', 'i18n'];
 
 const phone = (platform, folders) => ({
   preset: `jest-expo/${platform}`,

@@ -10,7 +10,7 @@ test('a test file gets its own runner, and only the builds that it reads', () =>
   for (const [file, command, needs] of [
     ['server/jobs.test.ts', 'vitest', []],
     ['rules/rules.test.ts', 'vitest', []],
-    ['ui/contrast.unit.test.ts', 'jest', []],
+    ['ui/base/contrast.unit.test.ts', 'jest', []],
     ['e2e/start.test.ts', 'playwright', ['web', 'demo']],
     ['tools/eslint.test.mjs', 'node', []],
     ['tools/install.test.mjs', 'node', ['server', 'demo', 'web']],

@@ -4,9 +4,10 @@ import { hermesRules } from './hermes.mjs';
 
 /** Each package, and the packages of ours that it may import. */
 const layers = {
-  shell: ['features', 'ui', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
-  features: ['ui', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
-  ui: ['theme', 'i18n', 'device', 'rules'],
+  shell: ['features', 'ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  features: ['ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  ui: ['navigation', 'theme', 'i18n', 'device', 'rules'],
+  navigation: ['device', 'rules'],
   client: ['state', 'device', 'rules'],
   state: ['device', 'rules'],
   device: [],

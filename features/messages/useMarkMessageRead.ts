@@ -1,5 +1,5 @@
 import { readAlert, useListAlerts, useListAlertsInfinite } from '@concierge/client';
-import { useIsOnScreen } from '@concierge/ui';
+import { useIsOnScreen } from '@concierge/navigation';
 import { useEffect } from 'react';
 
 /** Marks a message's alert read once the message is in front of the resident, however they came to it. */

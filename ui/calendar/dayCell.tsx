@@ -1,9 +1,9 @@
 import { type Day, formatDay, type Language } from '@concierge/rules';
 import { touchTarget } from '@concierge/theme';
 import { createContext, use } from 'react';
-import { Column } from '../layout';
-import { Text } from '../text';
-import { Touchable } from '../touchable';
+import { Column } from '../base/layout';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 import { type DayMark, markLooks } from './marks';
 
 export interface DayOptions {

@@ -1,5 +1,5 @@
-import { Column, Row } from '../layout';
-import { Text } from '../text';
+import { Column, Row } from '../base/layout';
+import { Text } from '../base/text';
 
 export const markLooks = {
   solid: { backgroundColor: 'accent' },

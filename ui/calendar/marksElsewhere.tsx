@@ -2,10 +2,10 @@ import { useLanguage, useStrings } from '@concierge/i18n';
 import { type Day, formatMonth, monthNames, monthStart } from '@concierge/rules';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { Icon } from '../icon';
-import { Row } from '../layout';
-import { Text } from '../text';
-import { Touchable } from '../touchable';
+import { Icon } from '../base/icon';
+import { Row } from '../base/layout';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 import { strings } from './strings';
 
 interface MarksElsewhereProps {

@@ -1,10 +1,10 @@
 import { useLanguage, useStrings } from '@concierge/i18n';
 import { capitalize, type Day, monthEnd, monthNames } from '@concierge/rules';
 import { type ReactNode, useState } from 'react';
-import { Column, Row } from '../layout';
-import { Stepper } from '../stepper';
-import { Text } from '../text';
-import { Touchable } from '../touchable';
+import { Column, Row } from '../base/layout';
+import { Stepper } from '../controls/stepper';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 import { strings } from './strings';
 
 interface CellProps {

@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Calendar } from '../calendar/calendar';
-import { useDates } from '../dates';
-import { Icon } from '../icon';
-import { Sheet } from '../sheet';
-import { Text } from '../text';
-import { Touchable } from '../touchable';
+import { useDates } from '../calendar/dates';
+import { Icon } from '../base/icon';
+import { Sheet } from '../dialogs/sheet';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 import { FieldFrame, type FieldProps, useFieldStyle } from './fieldFrame';
 
 /** A field whose value is a `YYYY-MM-DD` day, picked on the calendar in a sheet. */

@@ -1,8 +1,8 @@
 import { fontFamilies, radius, useColors } from '@concierge/theme';
 import type { PropsWithChildren } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { Column } from '../layout';
-import { Text } from '../text';
+import { Column } from '../base/layout';
+import { Text } from '../base/text';
 
 /** What every field takes. */
 export interface FieldProps<Values extends FieldValues, Output = Values> {

@@ -4,9 +4,9 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { Picker } from '@react-native-picker/picker';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform, type TextStyle } from 'react-native';
-import { Icon } from '../icon';
-import { Column } from '../layout';
-import type { Option } from '../segments';
+import { Icon } from '../base/icon';
+import { Column } from '../base/layout';
+import type { Option } from '../controls/segments';
 import { FieldFrame, type FieldProps, useFieldStyle } from './fieldFrame';
 
 interface SelectProps<Value extends string> {

@@ -1,9 +1,9 @@
 import { useOnline } from '@concierge/device';
 import { common, useStrings } from '@concierge/i18n';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
-import { Banner } from '../banner';
-import { Button } from '../button';
-import { Column } from '../layout';
+import { Banner } from '../feedback/banner';
+import { Button } from '../controls/button';
+import { Column } from '../base/layout';
 
 interface Action {
   label: string;

@@ -1,5 +1,5 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { Group, ToggleRow } from '../group';
+import { Group, ToggleRow } from '../content/group';
 import { FieldFrame, type FieldProps } from './fieldFrame';
 
 export function ToggleField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {

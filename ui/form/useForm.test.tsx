@@ -1,3 +1,4 @@
+import { goBack } from '@concierge/navigation';
 import { setLanguage } from '@concierge/i18n';
 import { codeRequestSchema } from '@concierge/rules';
 import { ThemeRoot } from '@concierge/theme';
@@ -5,7 +6,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoRoot, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Alert, DeviceEventEmitter, Platform } from 'react-native';
-import { goBack, Screen, SubmitButton, TextField, useForm } from '..';
+import { Screen, SubmitButton, TextField, useForm } from '..';
 
 async function openForm(save) {
   function Form() {

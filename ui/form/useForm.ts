@@ -12,7 +12,7 @@ import {
   useFormState,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { asFailure, explainFailure } from '../failure';
+import { asFailure, explainFailure } from '../feedback/failure';
 import { editsIn, fieldsIn } from './edits';
 import { useLeaveGuard } from './useLeaveGuard';
 

@@ -1,10 +1,10 @@
 import { common, useStrings } from '@concierge/i18n';
+import { goBack } from '@concierge/navigation';
 import { router, useIsFocused } from 'expo-router';
 import { use, useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import { asFailure, isRefusal } from '../failure';
-import { goBack } from '../header';
-import { toast } from '../toast';
+import { asFailure, isRefusal } from '../feedback/failure';
+import { toast } from '../feedback/toast';
 import { draftKey, ResidentIdContext, startSave } from './drafts';
 import { fieldsIn } from './edits';
 import type { FormNotice } from './submitButton';

@@ -1,11 +1,11 @@
 import { useLanguage, useStrings } from '@concierge/i18n';
 import { type Day, formatPeriod, type Period } from '@concierge/rules';
 import { useState } from 'react';
-import { Button } from '../button';
+import { Button } from '../controls/button';
 import { Calendar } from '../calendar/calendar';
-import { useDates } from '../dates';
-import { Column } from '../layout';
-import { Text } from '../text';
+import { useDates } from '../calendar/dates';
+import { Column } from '../base/layout';
+import { Text } from '../base/text';
 import { strings } from './strings';
 
 /** One tap picks a day, a second stretches it to a range, and a third starts again. */

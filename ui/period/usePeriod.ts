@@ -2,8 +2,8 @@ import { useStrings } from '@concierge/i18n';
 import { type Period, type PeriodChoice, readPeriod, widerPreset } from '@concierge/rules';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import type { ButtonProps } from '../button';
-import { useDates } from '../dates';
+import type { ButtonProps } from '../controls/button';
+import { useDates } from '../calendar/dates';
 import { strings } from './strings';
 
 /** The screen's period, which lives in its route so that it survives going back and a reload. */

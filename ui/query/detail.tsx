@@ -1,9 +1,9 @@
+import { useRefreshOnReturn } from '@concierge/navigation';
 import type { ReactNode } from 'react';
-import { Page } from '../screen';
+import { Page } from '../screen/screen';
 import { QueryFallback } from './queryFallback';
 import { SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
-import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 interface DetailProps<Data> {
   query: QueryState<Data>;

@@ -1,16 +1,16 @@
+import { useRefreshOnReturn } from '@concierge/navigation';
 import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { DayHeading } from '../agenda';
-import { Column } from '../layout';
-import { EmptyState, type EmptyStateProps, LoadingState } from '../states';
+import { DayHeading } from '../content/agenda';
+import { Column } from '../base/layout';
+import { EmptyState, type EmptyStateProps, LoadingState } from '../feedback/states';
 import { itemsOf, type ListData, type ListRow, listRows } from './listRows';
 import { QueryFallback } from './queryFallback';
 import { CutNotice, SavedDataBanner, usePullToRefresh } from './queryParts';
 import { type QueryState, useQueryView } from './queryState';
-import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 export interface ListQuery<Item> extends QueryState<ListData<Item>> {
   hasNextPage?: boolean;

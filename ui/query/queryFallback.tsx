@@ -1,7 +1,7 @@
 import { useStrings } from '@concierge/i18n';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-import { asFailure, explainFailure } from '../failure';
-import { EmptyState, ErrorState, LoadingState } from '../states';
+import { asFailure, explainFailure } from '../feedback/failure';
+import { EmptyState, ErrorState, LoadingState } from '../feedback/states';
 import { type QueryState, useQueryView } from './queryState';
 import { strings } from './strings';
 

@@ -4,9 +4,9 @@ import { useColors } from '@concierge/theme';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { Banner } from '../banner';
-import { asFailure, explainFailure } from '../failure';
-import { Column } from '../layout';
+import { Banner } from '../feedback/banner';
+import { asFailure, explainFailure } from '../feedback/failure';
+import { Column } from '../base/layout';
 import { type QueryState, useQueryView } from './queryState';
 import { strings } from './strings';
 

@@ -1,5 +1,5 @@
 import { useOnline } from '@concierge/device';
-import { asFailure } from '../failure';
+import { asFailure } from '../feedback/failure';
 
 /** The part of a TanStack Query result that the scaffolds read. */
 export interface QueryState<Data> {

@@ -1,5 +1,6 @@
 import { refreshLists, useResident } from '@concierge/client';
 import { useOnline } from '@concierge/device';
+import { useRefreshOnReturn } from '@concierge/navigation';
 import {
   Banner,
   Column,
@@ -10,7 +11,6 @@ import {
   useFeatures,
   useMoveInNotice,
   usePullToRefresh,
-  useRefreshOnReturn,
 } from '@concierge/ui';
 import { FeatureParts } from '../components/featureParts';
 import { FeatureTile } from '../components/featureTile';

@@ -2,7 +2,7 @@ import { dial } from '@concierge/device';
 import { common, useStrings } from '@concierge/i18n';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { Button, type ButtonProps } from './button';
-import { toast } from './toast';
+import { toast } from '../feedback/toast';
 
 /** On a device that cannot call, shows the number instead. */
 export function CallConcierge({ phone, variant }: { phone: string } & Pick<ButtonProps, 'variant'>) {

@@ -12,11 +12,11 @@ import {
 } from 'react';
 import { Platform, StyleSheet, Switch, type ViewStyle } from 'react-native';
 import { Subheading } from './agenda';
-import { Icon, IconBadge, type IconDefinition } from './icon';
-import { Card, Column, Row } from './layout';
-import { useLargeText } from './screenSize';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { Icon, IconBadge, type IconDefinition } from '../base/icon';
+import { Card, Column, Row } from '../base/layout';
+import { useLargeText } from '../base/screenSize';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 
 /** True where the ground is already a card, so that a group's rows line up with what is around them. */
 export const OnCardContext = createContext(false);

@@ -6,10 +6,10 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { type ComponentRef, type PropsWithChildren, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from './button';
-import { Icon, type IconDefinition } from './icon';
-import { Row } from './layout';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { Icon, type IconDefinition } from '../base/icon';
+import { Row } from '../base/layout';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 
 interface ChipProps {
   label: string;

@@ -1,12 +1,11 @@
 import { common, useStrings } from '@concierge/i18n';
-import { links } from '@concierge/rules';
+import { goBack } from '@concierge/navigation';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { IconButton } from './button';
-import { Column, Row } from './layout';
-import { Text } from './text';
-import { useShortScreen, useTextWidth } from './screenSize';
+import { IconButton } from '../controls/button';
+import { Column, Row } from '../base/layout';
+import { Text } from '../base/text';
+import { useShortScreen, useTextWidth } from '../base/screenSize';
 
 export interface HeaderProps {
   title: string;
@@ -16,12 +15,6 @@ export interface HeaderProps {
   /** At the right: usually an `IconButton`. */
   action?: ReactNode;
   onBack?: () => void;
-}
-
-/** Leaves the screen, for Home when nothing lies under it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(links.home);
 }
 
 /** About the width of one letter of a large title. */

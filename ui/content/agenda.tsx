@@ -3,12 +3,12 @@ import type { Day } from '@concierge/rules';
 import { radius, space, type Tone, useColors } from '@concierge/theme';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { type PropsWithChildren, type ReactNode } from 'react';
-import { useDates } from './dates';
-import { Icon } from './icon';
-import { Card, Column, Row } from './layout';
-import { Text } from './text';
-import { useLargeText } from './screenSize';
-import { Touchable } from './touchable';
+import { useDates } from '../calendar/dates';
+import { Icon } from '../base/icon';
+import { Card, Column, Row } from '../base/layout';
+import { Text } from '../base/text';
+import { useLargeText } from '../base/screenSize';
+import { Touchable } from '../base/touchable';
 
 /** A quiet heading over a group or a run of cards. */
 export function Subheading({ children }: { children: string }) {

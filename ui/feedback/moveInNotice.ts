@@ -1,6 +1,6 @@
 import { common, useStrings } from '@concierge/i18n';
 import type { Day } from '@concierge/rules';
-import { useDates } from './dates';
+import { useDates } from '../calendar/dates';
 
 /** Tells someone who is yet to move in why the unit looks empty. Undefined from that day on. */
 export function useMoveInNotice(movedInOn: Day): string | undefined {

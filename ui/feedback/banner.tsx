@@ -5,12 +5,12 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { IconButton } from './button';
-import { Icon, type IconDefinition } from './icon';
-import { Row } from './layout';
-import { Text } from './text';
-import { useLargeText } from './screenSize';
-import { Touchable } from './touchable';
+import { IconButton } from '../controls/button';
+import { Icon, type IconDefinition } from '../base/icon';
+import { Row } from '../base/layout';
+import { Text } from '../base/text';
+import { useLargeText } from '../base/screenSize';
+import { Touchable } from '../base/touchable';
 
 interface BannerProps {
   message: string;

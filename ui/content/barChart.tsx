@@ -2,7 +2,7 @@ import { haptics } from '@concierge/device';
 import { fontFamilies, useColors } from '@concierge/theme';
 import { Pressable } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
-import { Column } from './layout';
+import { Column } from '../base/layout';
 
 export interface Bar {
   value: number;

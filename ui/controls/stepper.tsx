@@ -1,9 +1,9 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { PropsWithChildren } from 'react';
-import { Icon, type IconDefinition } from './icon';
-import { Row } from './layout';
-import { Touchable } from './touchable';
+import { Icon, type IconDefinition } from '../base/icon';
+import { Row } from '../base/layout';
+import { Touchable } from '../base/touchable';
 
 /** An arrow without `onPress` has nowhere to go, and is disabled. */
 interface Step {

@@ -1,11 +1,11 @@
 import { radius, space, useColors } from '@concierge/theme';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { Children, createContext, type PropsWithChildren, use } from 'react';
-import { Icon, IconBadge, type IconDefinition } from './icon';
-import { Column, Row } from './layout';
-import { Text } from './text';
-import { useLargeText, useTextWidth } from './screenSize';
-import { Touchable } from './touchable';
+import { Icon, IconBadge, type IconDefinition } from '../base/icon';
+import { Column, Row } from '../base/layout';
+import { Text } from '../base/text';
+import { useLargeText, useTextWidth } from '../base/screenSize';
+import { Touchable } from '../base/touchable';
 
 const FillsRowContext = createContext(false);
 

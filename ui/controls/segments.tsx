@@ -1,7 +1,7 @@
 import { radius, useColors } from '@concierge/theme';
-import { Row } from './layout';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { Row } from '../base/layout';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 
 export interface Option<Value extends string = string> {
   value: Value;

@@ -13,11 +13,11 @@ import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { router } from 'expo-router';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
-import { Banner } from './banner';
-import { Button } from './button';
-import { formFailure } from './failure';
-import { ResidentIdContext } from './form/drafts';
-import { Column, Row } from './layout';
+import { Banner } from '../feedback/banner';
+import { Button } from '../controls/button';
+import { formFailure } from '../feedback/failure';
+import { ResidentIdContext } from '../form/drafts';
+import { Column, Row } from '../base/layout';
 
 /** Holds the link of the screen that has the camera or the gallery open. Android may end the app meanwhile. */
 const openPickerKey = (residentId: string) => `openPicker.${residentId}`;

@@ -3,10 +3,10 @@ import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconDefinition } from './icon';
-import { Column } from './layout';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { Icon, type IconDefinition } from '../base/icon';
+import { Column } from '../base/layout';
+import { Text } from '../base/text';
+import { Touchable } from '../base/touchable';
 
 interface PhotoProps {
   /** From the client's `usePhotos`, or a picked photo's. Without one the icon shows. */

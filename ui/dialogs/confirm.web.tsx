@@ -3,11 +3,11 @@ import { space } from '@concierge/theme';
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './button';
-import { Card, Column } from './layout';
+import { Button } from '../controls/button';
+import { Card, Column } from '../base/layout';
 import { Overlay } from './overlay';
 import type { Question } from './question';
-import { Text } from './text';
+import { Text } from '../base/text';
 
 type Asked = Question & { resolve: (agreed: boolean) => void };
 

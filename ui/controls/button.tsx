@@ -1,10 +1,10 @@
 import { type ColorName, radius, space, useColors } from '@concierge/theme';
 import { ActivityIndicator } from 'react-native';
-import { Icon, type IconDefinition } from './icon';
-import { Column } from './layout';
-import { Text } from './text';
-import { useLargeText } from './screenSize';
-import { Touchable } from './touchable';
+import { Icon, type IconDefinition } from '../base/icon';
+import { Column } from '../base/layout';
+import { Text } from '../base/text';
+import { useLargeText } from '../base/screenSize';
+import { Touchable } from '../base/touchable';
 
 const variants = {
   primary: { ink: 'onAccent', ground: 'accent' },

@@ -1,7 +1,7 @@
 import { type AlertType, alertTypes, type Follows, type Language, type Wording } from '@concierge/rules';
 import type { AccentName } from '@concierge/theme';
 import { type ComponentType, createContext, use } from 'react';
-import type { IconDefinition } from './icon';
+import type { IconDefinition } from '../base/icon';
 
 /** What a condominium can turn on and off. */
 export interface CondominiumSwitches {

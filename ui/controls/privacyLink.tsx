@@ -1,8 +1,8 @@
 import { common, useStrings } from '@concierge/i18n';
 import { Linking } from 'react-native';
-import { Text } from './text';
-import { toast } from './toast';
-import { Touchable } from './touchable';
+import { Text } from '../base/text';
+import { toast } from '../feedback/toast';
+import { Touchable } from '../base/touchable';
 
 /** Opens the provider's privacy policy in the browser. Draws nothing without one. */
 export function PrivacyLink({ url }: { url: string | undefined }) {

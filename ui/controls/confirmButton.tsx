@@ -1,9 +1,9 @@
 import { useOnline } from '@concierge/device';
 import { useState } from 'react';
 import { Button } from './button';
-import { confirm } from './confirm';
-import type { Question } from './question';
-import { toast } from './toast';
+import { confirm } from '../dialogs/confirm';
+import type { Question } from '../dialogs/question';
+import { toast } from '../feedback/toast';
 
 interface ConfirmButtonProps {
   label: string;

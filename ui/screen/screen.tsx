@@ -2,9 +2,9 @@ import { space, useColors } from '@concierge/theme';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FailedSaves } from './form/failedSaves';
+import { FailedSaves } from '../form/failedSaves';
 import { Header, type HeaderProps } from './header';
-import { Column } from './layout';
+import { Column } from '../base/layout';
 
 /** A scrolling page with the page's margins, whose children are sections. */
 export function Page(props: Pick<ComponentProps<typeof ScrollView>, 'children' | 'refreshControl' | 'ref'>) {

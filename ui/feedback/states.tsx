@@ -3,12 +3,12 @@ import { type Tone, useColors } from '@concierge/theme';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { ActivityIndicator } from 'react-native';
-import { Button, type ButtonProps } from './button';
+import { Button, type ButtonProps } from '../controls/button';
 import { explainFailure } from './failure';
-import { IconBadge, type IconDefinition } from './icon';
-import { Column } from './layout';
-import { Text } from './text';
-import { useLargeText, useShortScreen } from './screenSize';
+import { IconBadge, type IconDefinition } from '../base/icon';
+import { Column } from '../base/layout';
+import { Text } from '../base/text';
+import { useLargeText, useShortScreen } from '../base/screenSize';
 
 export interface EmptyStateProps {
   icon: IconDefinition;

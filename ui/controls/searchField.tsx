@@ -5,8 +5,8 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 import { IconButton } from './button';
-import { Icon } from './icon';
-import { Row } from './layout';
+import { Icon } from '../base/icon';
+import { Row } from '../base/layout';
 
 interface SearchFieldProps {
   /** The placeholder and the screen-reader name. */

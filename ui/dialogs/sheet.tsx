@@ -3,11 +3,11 @@ import { space, useColors } from '@concierge/theme';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './button';
-import { OnCardContext } from './group';
-import { Column, Row } from './layout';
+import { IconButton } from '../controls/button';
+import { OnCardContext } from '../content/group';
+import { Column, Row } from '../base/layout';
 import { Overlay, type OverlayProps } from './overlay';
-import { Text } from './text';
+import { Text } from '../base/text';
 
 function Handle() {
   return (

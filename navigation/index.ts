@@ -1,0 +1,3 @@
+export * from './goBack';
+export * from './useIsOnScreen';
+export * from './useRefreshOnReturn';
