@@ -6,7 +6,7 @@ export { remotes } from './remotes/index.ts';
 export { sockets } from './sockets/index.ts';
 export { photos } from './photos/index.ts';
 export { roster } from './roster/index.ts';
-export { reference } from './reference/index.ts';
+export { apiDocsPage } from './apiDocsPage/index.ts';
 export { reservations } from './reservations/index.ts';
 export { vehicles } from './vehicles/index.ts';
 export { visitors } from './visitors/index.ts';

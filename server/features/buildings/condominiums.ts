@@ -10,7 +10,7 @@ import {
 } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { isTimeZone } from '../../time/zones.ts';

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
-import { pagingQuery } from '../../http/paging.ts';
+import { pagingQuery } from '../../lists/paging.ts';
 
 /** The query of the provider's lists. */
 export const providerListQuery = pagingQuery.extend({

@@ -1,6 +1,6 @@
 import { unitSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
-import { listOf, newestFirst } from '../../http/paging.ts';
+import { listOf, newestFirst } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { cannotMove, condominiumInBody, providerListQuery } from './lookups.ts';
 import { unitShape } from './shapes.ts';

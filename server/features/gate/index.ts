@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { batchBodyLimit, batchRows } from '../../http/batch.ts';
-import { listOf } from '../../http/paging.ts';
+import { listOf } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { ingestEvents } from './ingest.ts';
 import { pageForProvider, pageForResident } from './listPassages.ts';

@@ -13,9 +13,9 @@ import {
 } from '@concierge/rules';
 import { z } from 'zod';
 import { batchReply } from '../../http/batch.ts';
-import { dateRangeQuery } from '../../http/dateRange.ts';
-import { nameSearchField } from '../../http/nameSearch.ts';
-import { pagingQuery } from '../../http/paging.ts';
+import { dateRangeQuery } from '../../lists/dateRange.ts';
+import { nameSearchField } from '../../lists/nameSearch.ts';
+import { pagingQuery } from '../../lists/paging.ts';
 import { id, instant, queryFlag } from '../../http/shapes.ts';
 
 export const accessLogShape = z

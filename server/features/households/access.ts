@@ -4,7 +4,7 @@ import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { searchKeyOf } from '../../database/searchKey.ts';
-import { type DateRange, type dateRangeQuery, resolveRange } from '../../http/dateRange.ts';
+import { type DateRange, type dateRangeQuery, resolveRange } from '../../lists/dateRange.ts';
 
 /** Keeps the `residents` who have not left. Someone whose move-in is still to come can already sign in. */
 export const hasAccess = sql<boolean>`(residents.history_from is not null)`;

@@ -1,8 +1,8 @@
 import { incidentSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import { dateRangeQuery, resolveRange, withinRange } from '../../http/dateRange.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { dateRangeQuery, resolveRange, withinRange } from '../../lists/dateRange.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
 import { tellCondominium } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';

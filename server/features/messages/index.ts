@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CurrentResident, Feature } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
 import { historyStart } from '../households/access.ts';
 import { saveMessage } from './saveMessage.ts';

@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { claimRecordId, newRecordId } from '../../http/idempotency.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { cleanPhotos } from '../photos/clean.ts';

@@ -2,7 +2,7 @@ import { packageSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { CurrentResident, Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
 import { historyStart } from '../households/access.ts';
 import { savePackage } from './savePackage.ts';

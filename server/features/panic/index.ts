@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CurrentResident, Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { newRecordId } from '../../http/idempotency.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { advancePanic, panicForStaff, panicsForStaff, raisePanic } from './events.ts';

@@ -2,7 +2,7 @@ import { remoteConditions, remoteSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { batchBodyLimit, batchReply, batchRows } from '../../http/batch.ts';
-import { listOf, newestFirst } from '../../http/paging.ts';
+import { listOf, newestFirst } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { cannotMove, inScope, providerListQuery, unitInBody } from '../buildings/lookups.ts';

@@ -3,8 +3,8 @@ import { type CheckReason, checkReasons, dayField, idField } from '@concierge/ru
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
-import { withinRange } from '../../http/dateRange.ts';
-import { type Paging, readCursor, readPage } from '../../http/paging.ts';
+import { withinRange } from '../../lists/dateRange.ts';
+import { type Paging, readCursor, readPage } from '../../lists/paging.ts';
 import { byNameAlone } from '../gate/listPassages.ts';
 import { historyStart } from '../households/access.ts';
 import { mayBeOneName, nameWords } from '../visitors/nameWords.ts';

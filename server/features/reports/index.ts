@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { languageOf } from '../../http/language.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { pageOfDaysToCheck } from './daysToCheck.ts';
 import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';

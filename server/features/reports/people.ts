@@ -2,7 +2,7 @@ import { idField } from '@concierge/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
-import { type Paging, readCursor, readPage } from '../../http/paging.ts';
+import { type Paging, readCursor, readPage } from '../../lists/paging.ts';
 import { historyStart } from '../households/access.ts';
 import { statusAt } from '../visitors/lookups.ts';
 import { visitorIdOf } from '../visitors/people.ts';

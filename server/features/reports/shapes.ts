@@ -7,8 +7,8 @@ import {
   visitStates,
 } from '@concierge/rules';
 import { z } from 'zod';
-import { dateRangeQuery } from '../../http/dateRange.ts';
-import { nameSearchField } from '../../http/nameSearch.ts';
+import { dateRangeQuery } from '../../lists/dateRange.ts';
+import { nameSearchField } from '../../lists/nameSearch.ts';
 import { day, id, instant } from '../../http/shapes.ts';
 import { visitorShape } from '../visitors/shapes.ts';
 

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
-import { hasWords } from '../../http/nameSearch.ts';
+import { hasWords } from '../../lists/nameSearch.ts';
 import { firstDay } from '../households/access.ts';
 import { daysToCheck, entriesByNameAlone } from './daysToCheck.ts';
 import type { Filter } from './filter.ts';

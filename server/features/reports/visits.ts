@@ -2,7 +2,7 @@
 import { believableStayMs, type Day, longestStayMs, minuteMs, type VisitState } from '@concierge/rules';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
-import { withinRange } from '../../http/dateRange.ts';
+import { withinRange } from '../../lists/dateRange.ts';
 import { historyStart } from '../households/access.ts';
 import type { Filter } from './filter.ts';
 

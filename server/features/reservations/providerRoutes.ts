@@ -1,7 +1,7 @@
 import { commonAreaSchema, idField } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { listOf, newestFirst } from '../../http/paging.ts';
+import { listOf, newestFirst } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { tellCondominium } from '../../realtime/events.ts';
 import { cannotMove, condominiumInBody, inScope, providerListQuery } from '../buildings/lookups.ts';

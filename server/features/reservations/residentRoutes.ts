@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
 import { claimRecordId } from '../../http/idempotency.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { book } from './book.ts';
 import {

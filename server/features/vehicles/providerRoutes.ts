@@ -1,7 +1,7 @@
 import { plateField, plateKey, vehicleStatuses } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { listOf, newestFirst } from '../../http/paging.ts';
+import { listOf, newestFirst } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { allVehicles, moveVehicles, oneVehicle } from './records.ts';

@@ -1,7 +1,7 @@
 import { vehicleSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
 import { claimRecordId } from '../../http/idempotency.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { addVehicle, allVehicles, editVehicle, oneVehicle, requestRemoval, vehiclesOf } from './records.ts';
 import { vehicleShape } from './shapes.ts';

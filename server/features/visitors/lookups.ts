@@ -3,8 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
-import { newestFirst, type Paging } from '../../http/paging.ts';
-import { matchesPerson } from '../../http/personSearch.ts';
+import { newestFirst, type Paging } from '../../lists/paging.ts';
+import { matchesPerson } from '../../lists/personSearch.ts';
 import { visitorsSeenBy } from '../households/access.ts';
 import { visitorShape } from './shapes.ts';
 

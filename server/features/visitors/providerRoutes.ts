@@ -1,6 +1,6 @@
 import type { AddRoutes } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
-import { listOf } from '../../http/paging.ts';
+import { listOf } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
 import { pageOfVisitors, selectVisitors } from './lookups.ts';

@@ -2,7 +2,7 @@ import { visitorSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { claimRecordId } from '../../http/idempotency.ts';
-import { listOf, pagingQuery } from '../../http/paging.ts';
+import { listOf, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockResident } from '../buildings/locks.ts';
 import { visitorsSeenBy } from '../households/access.ts';

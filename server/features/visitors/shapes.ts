@@ -1,6 +1,6 @@
 import { idField, visitorSchema, visitorStatuses } from '@concierge/rules';
 import { z } from 'zod';
-import { personSearchField } from '../../http/personSearch.ts';
+import { personSearchField } from '../../lists/personSearch.ts';
 import { id, instant } from '../../http/shapes.ts';
 
 export const visitorShape = z

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { serverForFile } from '../testing/suite.ts';
-import { applyContract } from './contract.ts';
+import { applyContract } from '../http/contract.ts';
 import { listOf, newestFirst } from './paging.ts';
-import { id, instant } from './shapes.ts';
+import { id, instant } from '../http/shapes.ts';
 
 const { db } = await serverForFile();
 

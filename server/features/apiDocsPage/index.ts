@@ -2,7 +2,7 @@ import swaggerUi from '@fastify/swagger-ui';
 import type { Feature } from '../../context.ts';
 
 /** The browsable API reference at `/docs`, and the OpenAPI document at `/docs/json`, from this server's own files. */
-export const reference: Feature = {
+export const apiDocsPage: Feature = {
   async anyone(routes) {
     await routes.register(swaggerUi, {
       routePrefix: '/docs',
