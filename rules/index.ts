@@ -5,7 +5,7 @@ export * from './contact.ts';
 export * from './formats.ts';
 export * from './links.ts';
 export * from './panic.ts';
-export * from './people.ts';
+export * from './identity.ts';
 export * from './periodBuckets.ts';
 export * from './periods.ts';
 export * from './photos.ts';

@@ -37,7 +37,7 @@ test('anything else is refused, so that a typing mistake passes nothing', () => 
 
 test("one file runs with its flags, and its runner's verdict is in the closing line", async () => {
   const check = (...flags) =>
-    run('.', 'node', { args: ['tools/check.mjs', join(root, 'rules/people.test.ts'), ...flags] });
+    run('.', 'node', { args: ['tools/check.mjs', join(root, 'rules/identity.test.ts'), ...flags] });
   const passed = await check();
   assert.match(passed.output, /Test Files.+1 passed[^]+\nchecks: 1 passed, 0 failed, 0 skipped\n$/);
   assert.equal(passed.ok, true);

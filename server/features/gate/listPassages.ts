@@ -7,7 +7,7 @@ import { hasWords } from '../../lists/nameSearch.ts';
 import { newestFirst, pageQuery } from '../../lists/paging.ts';
 import { condominiumInBody, inScope, unitInBody } from '../buildings/lookups.ts';
 import { visibleRange } from '../households/access.ts';
-import { personIdOf } from '../visitors/people.ts';
+import { personIdOf } from '../visitors/personRecords.ts';
 import {
   accessLogShape,
   type PassagesQuery,

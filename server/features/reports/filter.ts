@@ -9,7 +9,7 @@ import { hasWords } from '../../lists/nameSearch.ts';
 import { startOfDay } from '../../time/zones.ts';
 import { historyStart, visibleRange, visitorsSeenBy } from '../households/access.ts';
 import { registrationPeriods } from '../visitors/history.ts';
-import { personIdOf } from '../visitors/people.ts';
+import { personIdOf } from '../visitors/personRecords.ts';
 import type { filterQuery } from './shapes.ts';
 
 type Query = z.output<typeof filterQuery>;

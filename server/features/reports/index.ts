@@ -5,7 +5,7 @@ import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { pageOfDaysToCheck } from './daysToCheck.ts';
 import { exportReport } from './export/exportReport.ts';
 import { readFilter } from './filter.ts';
-import { pageOfPeople } from './people.ts';
+import { pageOfPeople } from './byVisitor.ts';
 import {
   dayToCheckShape,
   exportQuery,

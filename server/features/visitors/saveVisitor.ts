@@ -12,7 +12,7 @@ import { cannotMove, unitInBody } from '../buildings/lookups.ts';
 import { voidPassesOf } from '../passes/voidPasses.ts';
 import { saveEarlierRegistration } from './history.ts';
 import { selectVisitors } from './lookups.ts';
-import { recordPerson, refreshName } from './people.ts';
+import { recordPerson, refreshName } from './personRecords.ts';
 import type { Visitor } from './shapes.ts';
 
 type Fields = z.output<typeof visitorSchema>;

@@ -6,7 +6,7 @@ import { tooLarge } from '../../../http/errors.ts';
 import { letRequestsRun } from '../../../time/turns.ts';
 import { condominiumInPath } from '../../buildings/lookups.ts';
 import type { Filter } from '../filter.ts';
-import { selectPeople } from '../people.ts';
+import { selectPeople } from '../byVisitor.ts';
 import type { exportQuery } from '../shapes.ts';
 import { readExtras } from '../summary.ts';
 import { selectExportedVisits } from '../visits.ts';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isPlaceholderDocument, isSamePerson } from './people.ts';
+import { isPlaceholderDocument, isSamePerson } from './identity.ts';
 
 test.each([
   ['Maria Souza', 'MARIA DA SILVA', true],

@@ -37,3 +37,13 @@ export const isSamePerson = (one: Named, other: Named) =>
 /** An edit that keeps the whole name and changes the document is still about the same person. */
 export const isDocumentCorrection = (before: Named, after: Named) =>
   before.document !== after.document && wholeName(before.name) === wholeName(after.name);
+
+/** Whether two names may be one person's: the first name is the same, and one's words are all in the other. */
+export function mayBeOneName(one: string, other: string): boolean {
+  const [ours, theirs] = [wholeName(one).split(' '), wholeName(other).split(' ')];
+  const holds = (all: string[], some: string[]) => some.every((word) => all.includes(word));
+  return ours[0] === theirs[0] && (holds(ours, theirs) || holds(theirs, ours));
+}
+
+/** Spreadsheets and readers drop the leading zeros of a CPF that they take for a number. */
+export const restoreCpfZeros = (text: string) => (/^\d{8,10}$/.test(text) ? text.padStart(11, '0') : text);

@@ -5,7 +5,7 @@ import type { Db } from '../../database/tables.ts';
 import { type Paging, readCursor, readPage } from '../../lists/paging.ts';
 import { historyStart } from '../households/access.ts';
 import { statusAt } from '../visitors/lookups.ts';
-import { visitorIdOf } from '../visitors/people.ts';
+import { visitorIdOf } from '../visitors/personRecords.ts';
 import { daysToCheck } from './daysToCheck.ts';
 import type { Filter } from './filter.ts';
 import { invitationsInRange } from './invitations.ts';
