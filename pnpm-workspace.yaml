@@ -4,6 +4,7 @@ packages:
   - device
   - e2e
   - features
+  - forms
   - i18n
   - navigation
   - rules

@@ -17,7 +17,7 @@ const compileFor = (platform) => ({
 });
 
 const rootsOf = (folders) => folders.map((name) => `<rootDir>/../${name}`);
-const drawing = ['shell', 'features', 'ui'];
+const drawing = ['shell', 'features', 'forms', 'ui'];
 const everything = [...drawing, 'navigation', 'client', 'state', 'device', 'i18n'];
 
 const phone = (platform, folders) => ({

@@ -4,8 +4,9 @@ import { hermesRules } from './hermes.mjs';
 
 /** Each package, and the packages of ours that it may import. */
 const layers = {
-  shell: ['features', 'ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
-  features: ['ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  shell: ['features', 'forms', 'ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  features: ['forms', 'ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
+  forms: ['ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'],
   ui: ['navigation', 'theme', 'i18n', 'device', 'rules'],
   navigation: ['device', 'rules'],
   client: ['state', 'device', 'rules'],

@@ -36,7 +36,19 @@ async function step(title, inputs, output, work) {
 }
 
 const lock = ['pnpm-lock.yaml', 'pnpm-workspace.yaml', 'patches'];
-const app = ['shell', 'features', 'ui', 'navigation', 'client', 'state', 'device', 'theme', 'i18n', 'rules'];
+const app = [
+  'shell',
+  'features',
+  'forms',
+  'ui',
+  'navigation',
+  'client',
+  'state',
+  'device',
+  'theme',
+  'i18n',
+  'rules',
+];
 
 const installPackages = () =>
   step('Installing packages', lock, 'node_modules/.pnpm', () =>

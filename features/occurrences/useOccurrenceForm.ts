@@ -1,8 +1,9 @@
 import { createOccurrence, refreshLists } from '@concierge/client';
 import { formFile } from '@concierge/device';
+import { useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { links, maxOccurrencePhotos, occurrenceSchema } from '@concierge/rules';
-import { formFailure, useSaveForm } from '@concierge/ui';
+import { formFailure } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 import { strings } from './strings';

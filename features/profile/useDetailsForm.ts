@@ -1,7 +1,7 @@
 import { refreshLists, updateMe, useResident } from '@concierge/client';
+import { useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { contactKinds, formatPhone, links, profileSchema } from '@concierge/rules';
-import { useSaveForm } from '@concierge/ui';
 import { strings } from './strings';
 import { useContactChange } from './useContactChange';
 

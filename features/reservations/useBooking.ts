@@ -5,9 +5,10 @@ import {
   refreshLists,
   type Slot,
 } from '@concierge/client';
+import { useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { type Day, links } from '@concierge/rules';
-import { asFailure, useSaveForm } from '@concierge/ui';
+import { asFailure } from '@concierge/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,5 +1,6 @@
+import { forgetSaves } from '@concierge/forms';
 import { useSession } from '@concierge/state';
-import { forgetSaves, toast } from '@concierge/ui';
+import { toast } from '@concierge/ui';
 
 /** However a sign-in ends, the next person to hold the phone sees none of its messages. */
 export function clearMessagesAtSignOut(): void {

@@ -2,15 +2,9 @@ import { useLiveUpdates, useResident } from '@concierge/client';
 import { SavedInbox } from '@concierge/features/inbox/components/savedInbox';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
 import { useUnread } from '@concierge/features/inbox/useUnread';
+import { FailedSaves, ResidentIdContext, useReturnToPhoto } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
-import {
-  Icon,
-  type IconDefinition,
-  ResidentIdContext,
-  TimeZoneContext,
-  useFeatures,
-  useReturnToPhoto,
-} from '@concierge/ui';
+import { Icon, type IconDefinition, ScreenNoticesContext, TimeZoneContext, useFeatures } from '@concierge/ui';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
@@ -68,7 +62,9 @@ export function TabBar() {
   return (
     <TimeZoneContext value={condominium.time_zone}>
       <ResidentIdContext value={id}>
-        <Navigator count={total} />
+        <ScreenNoticesContext value={<FailedSaves />}>
+          <Navigator count={total} />
+        </ScreenNoticesContext>
       </ResidentIdContext>
       <SavedInbox />
     </TimeZoneContext>

@@ -1,8 +1,7 @@
 import { space, useColors } from '@concierge/theme';
-import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
+import { type ComponentProps, createContext, type PropsWithChildren, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FailedSaves } from '../form/failedSaves';
 import { Header, type HeaderProps } from './header';
 import { Column } from '../base/layout';
 
@@ -24,6 +23,9 @@ export function Page(props: Pick<ComponentProps<typeof ScrollView>, 'children' |
   );
 }
 
+/** Messages from elsewhere in the app, which screens show at their foot. */
+export const ScreenNoticesContext = createContext<ReactNode>(null);
+
 interface ScreenProps extends Partial<HeaderProps>, PropsWithChildren {
   /** Set false around a `List` or a `Detail`, which scroll by themselves. */
   scroll?: boolean;
@@ -37,12 +39,13 @@ interface ScreenProps extends Partial<HeaderProps>, PropsWithChildren {
 export function Screen({ title, scroll = true, footer, undisturbed, children, ...header }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const colors = useColors();
+  const notices = use(ScreenNoticesContext);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <Column flex={1} minHeight={0} paddingTop={insets.top} role="main">
         {title !== undefined && <Header title={title} {...header} />}
         {scroll ? <Page>{children}</Page> : children}
-        {title !== undefined && !undisturbed && <FailedSaves />}
+        {title !== undefined && !undisturbed && notices}
         {footer && (
           <Column
             paddingHorizontal="margin"

@@ -1,7 +1,8 @@
 import { startSession, verifyCode } from '@concierge/client';
+import { useForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { codeCheckSchema, formatPhone } from '@concierge/rules';
-import { Button, CodeField, Column, Screen, SubmitButton, useForm } from '@concierge/ui';
+import { Button, CodeField, Column, Screen, SubmitButton } from '@concierge/ui';
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';

@@ -1,7 +1,8 @@
 import { requestCode, usePrivacyUrl } from '@concierge/client';
+import { useForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { codeRequestSchema } from '@concierge/rules';
-import { PrivacyLink, Screen, SubmitButton, TextField, useForm } from '@concierge/ui';
+import { PrivacyLink, Screen, SubmitButton, TextField } from '@concierge/ui';
 import { faBellConcierge } from '@fortawesome/free-solid-svg-icons/faBellConcierge';
 import { strings } from '../strings';
 import { Intro } from './intro';

@@ -1,6 +1,7 @@
+import { PhotoButtons } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { maxOccurrencePhotos as most } from '@concierge/rules';
-import { Column, FieldFrame, Icon, Photo, PhotoButtons, Row, Touchable } from '@concierge/ui';
+import { Column, FieldFrame, Icon, Photo, Row, Touchable } from '@concierge/ui';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useController } from 'react-hook-form';
 import { strings } from '../strings';

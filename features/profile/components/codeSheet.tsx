@@ -1,6 +1,7 @@
+import { useForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { codeCheckSchema, contactKind, formatPhone } from '@concierge/rules';
-import { CodeField, LoadingState, Sheet, SubmitButton, Text, useForm } from '@concierge/ui';
+import { CodeField, LoadingState, Sheet, SubmitButton, Text } from '@concierge/ui';
 import { useIsFocused } from 'expo-router';
 import { strings } from '../strings';
 

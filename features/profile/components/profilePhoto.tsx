@@ -1,8 +1,9 @@
 import { refreshLists, usePhotos, useResident, useSetMyPhoto } from '@concierge/client';
 import { formFile, useOnline } from '@concierge/device';
+import { PhotoButtons } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
-import { Card, LoadingState, MediaRow, Photo, PhotoButtons, Text, toast } from '@concierge/ui';
+import { Card, LoadingState, MediaRow, Photo, Text, toast } from '@concierge/ui';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { strings } from '../strings';
 

@@ -1,7 +1,8 @@
 import { nameRemote, refreshLists, type Remote } from '@concierge/client';
+import { useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { links, remoteSchema } from '@concierge/rules';
-import { Screen, SubmitButton, TextField, useSaveForm } from '@concierge/ui';
+import { Screen, SubmitButton, TextField } from '@concierge/ui';
 import { strings } from '../strings';
 
 export function NameForm({ remote }: { remote: Remote }) {

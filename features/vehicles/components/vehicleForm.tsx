@@ -1,14 +1,8 @@
 import type { CreateVehicleBody } from '@concierge/client';
+import { type SaveFormOptions, useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { vehicleSchema, vehicleTypes } from '@concierge/rules';
-import {
-  PickerField,
-  type SaveFormOptions,
-  Screen,
-  SubmitButton,
-  TextField,
-  useSaveForm,
-} from '@concierge/ui';
+import { PickerField, Screen, SubmitButton, TextField } from '@concierge/ui';
 import { strings } from '../strings';
 
 type VehicleFormProps = Omit<

@@ -1,4 +1,5 @@
 import type { Visitor } from '@concierge/client';
+import { type SaveFormOptions, useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import {
   type Day,
@@ -7,16 +8,7 @@ import {
   visitorFormEndingFromToday,
   type visitorFormSchema,
 } from '@concierge/rules';
-import {
-  DateField,
-  type SaveFormOptions,
-  Screen,
-  SubmitButton,
-  TextField,
-  ToggleField,
-  useDates,
-  useSaveForm,
-} from '@concierge/ui';
+import { DateField, Screen, SubmitButton, TextField, ToggleField, useDates } from '@concierge/ui';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';

@@ -8,16 +8,13 @@ import {
 } from '@concierge/device';
 import { common, useStrings } from '@concierge/i18n';
 import { photoSide } from '@concierge/rules';
+import { Banner, Button, Column, formFailure, Row } from '@concierge/ui';
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { router } from 'expo-router';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
-import { Banner } from '../feedback/banner';
-import { Button } from '../controls/button';
-import { formFailure } from '../feedback/failure';
-import { ResidentIdContext } from '../form/drafts';
-import { Column, Row } from '../base/layout';
+import { ResidentIdContext } from './drafts';
 
 /** Holds the link of the screen that has the camera or the gallery open. Android may end the app meanwhile. */
 const openPickerKey = (residentId: string) => `openPicker.${residentId}`;

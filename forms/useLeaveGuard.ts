@@ -1,7 +1,7 @@
 import { common, useStrings } from '@concierge/i18n';
+import { confirm } from '@concierge/ui';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { confirm } from '../dialogs/confirm';
 
 /** Asks before the screen is left, while `unsaved` holds. */
 export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): void {

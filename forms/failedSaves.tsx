@@ -1,9 +1,7 @@
 import { common, useStrings } from '@concierge/i18n';
+import { asFailure, Banner, Column } from '@concierge/ui';
 import { router, useIsFocused } from 'expo-router';
 import { use } from 'react';
-import { Banner } from '../feedback/banner';
-import { asFailure } from '../feedback/failure';
-import { Column } from '../base/layout';
 import { dismissFailedSave, draftKey, type FailedSave, ResidentIdContext, useFailedSaves } from './drafts';
 
 function FailedSaveBanner({ save }: { save: FailedSave }) {

@@ -1,13 +1,11 @@
 import { common, useStrings } from '@concierge/i18n';
 import { goBack } from '@concierge/navigation';
+import { asFailure, type FormNotice, isRefusal, toast } from '@concierge/ui';
 import { router, useIsFocused } from 'expo-router';
 import { use, useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import { asFailure, isRefusal } from '../feedback/failure';
-import { toast } from '../feedback/toast';
 import { draftKey, ResidentIdContext, startSave } from './drafts';
 import { fieldsIn } from './edits';
-import type { FormNotice } from './submitButton';
 import { useDraft } from './useDraft';
 import { type FormOptions, messagesByField, useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';

@@ -1,5 +1,6 @@
 import { currentLanguage } from '@concierge/i18n';
 import { explainFields } from '@concierge/rules';
+import { asFailure, explainFailure } from '@concierge/ui';
 import { toNestErrors } from '@hookform/resolvers';
 import { useEffect, useRef, useState } from 'react';
 import {
@@ -12,7 +13,6 @@ import {
   useFormState,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { asFailure, explainFailure } from '../feedback/failure';
 import { editsIn, fieldsIn } from './edits';
 import { useLeaveGuard } from './useLeaveGuard';
 

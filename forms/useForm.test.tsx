@@ -2,11 +2,12 @@ import { goBack } from '@concierge/navigation';
 import { setLanguage } from '@concierge/i18n';
 import { codeRequestSchema } from '@concierge/rules';
 import { ThemeRoot } from '@concierge/theme';
+import { Screen, SubmitButton, TextField } from '@concierge/ui';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Alert, DeviceEventEmitter, Platform } from 'react-native';
-import { Screen, SubmitButton, TextField, useForm } from '..';
+import { useForm } from '.';
 
 async function openForm(save) {
   function Form() {

@@ -1,11 +1,12 @@
 import { setLanguage } from '@concierge/i18n';
 import { vehicleSchema } from '@concierge/rules';
 import { ThemeRoot } from '@concierge/theme';
+import { Screen, SubmitButton, TextField } from '@concierge/ui';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { create } from 'zustand';
-import { Screen, SubmitButton, TextField, useSaveForm } from '..';
+import { useSaveForm } from '.';
 
 /** Gives the function that changes the record under the open form. */
 async function openForm(options) {
