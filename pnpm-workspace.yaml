@@ -101,6 +101,7 @@ catalog:
   jsqr: 1.4.0
   kysely: 0.29.10
   libphonenumber-js: 1.13.19
+  limiter: 4.1.0
   lru-cache: 11.6.10
   luxon: 3.7.2
   negotiator: 1.1.0
