@@ -18,10 +18,12 @@ const storedAlertShape = alertShape
   .omit({ title: true, body: true, record: true })
   .extend({ params: z.custom<AlertParams[AlertType]>() });
 
+const isUnread = sql<boolean>`read_at is null and settled_at is null`;
+
 const unreadByType = (resident: CurrentResident) =>
   sql<Partial<Record<AlertType, number>>>`(
     select coalesce(json_object_agg(type, count), '{}')
-    from (select type, count(*) from alerts where ${alertsSeenBy(resident)} and read_at is null group by type) as unread
+    from (select type, count(*) from alerts where ${alertsSeenBy(resident)} and ${isUnread} group by type) as unread
   )`;
 
 export const alerts: Feature = {
@@ -33,12 +35,14 @@ export const alerts: Feature = {
 
     const markRead = (resident: CurrentResident, which: Expression<SqlBool>) =>
       db.transaction().execute(async (tx) => {
+        // Settling alerts locks them in the same order.
+        const chosen = sql`
+          select id from alerts where ${alertsSeenBy(resident)} and read_at is null and ${which}
+          order by id for no key update`;
         const { numUpdatedRows } = await tx
           .updateTable('alerts')
           .set({ read_at: clock.now() })
-          .where(alertsSeenBy(resident))
-          .where('read_at', 'is', null)
-          .where(which)
+          .where(sql<boolean>`id = any(array(${chosen}))`)
           .executeTakeFirstOrThrow();
         if (numUpdatedRows > 0)
           await publish(tx, 'resident_frame', {
@@ -71,7 +75,7 @@ export const alerts: Feature = {
         const { query, resident } = request;
         let chosen = inboxOf(resident).selectAll();
         if (query.type) chosen = chosen.where('type', '=', query.type);
-        if (query.unread) chosen = chosen.where('read_at', 'is', null);
+        if (query.unread) chosen = chosen.where(isUnread);
         const page = await newestFirst(
           db,
           storedAlertShape,
@@ -135,7 +139,8 @@ export const alerts: Feature = {
       },
       async ({ body: { up_to, type }, resident }, reply) => {
         const seen = up_to ? sql`created_at <= ${resolveInstant(up_to, resident.time_zone)}` : sql`true`;
-        await markRead(resident, type ? sql`${seen} and type = ${type}` : sql`${seen}`);
+        const ofType = type ? sql`type = ${type}` : sql`true`;
+        await markRead(resident, sql`${isUnread} and ${seen} and ${ofType}`);
         return reply.code(204).send(undefined);
       },
     );

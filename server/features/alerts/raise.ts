@@ -16,6 +16,12 @@ export interface NewAlert<Type extends AlertType> {
   happened_at?: string;
 }
 
+/** Sends these alerts to their residents' sockets on commit. */
+export async function announceAlerts(tx: Tx, ids: string[]): Promise<void> {
+  for (let start = 0; start < ids.length; start += idsPerEvent)
+    await publish(tx, 'alerts_raised', { ids: ids.slice(start, start + idsPerEvent) });
+}
+
 /**
  * Puts each alert in the inbox of everyone who lives in its unit today, if the condominium is active, and sends it to
  * their sockets on commit. Returns the alerts that it wrote.
@@ -37,7 +43,9 @@ export async function raiseAlerts<Type extends AlertType>(
     order by residents.id, given.once_key
     on conflict do nothing
     returning id, ref_id`.execute(tx);
-  for (let start = 0; start < rows.length; start += idsPerEvent)
-    await publish(tx, 'alerts_raised', { ids: rows.slice(start, start + idsPerEvent).map(({ id }) => id) });
+  await announceAlerts(
+    tx,
+    rows.map(({ id }) => id),
+  );
   return rows;
 }

@@ -15,8 +15,12 @@ export const alertShape = z
     record: z
       .record(z.string(), z.unknown())
       .optional()
-      .describe("Some fields of that record when the alert was raised: a remote's level and condition"),
-    read_at: instant.nullable(),
+      .describe("Some fields of that record as of a standing alert: a remote's level and condition"),
+    read_at: instant.nullable().describe('When it was read, or else settled. Null while it is unread'),
+    settled_at: instant.nullable().describe('Set while a battery alert needs nothing more of the resident'),
+    stood_again_at: instant
+      .nullable()
+      .describe('When a low reading last made a settled battery alert stand again'),
     created_at: instant,
   })
   .meta({ id: 'Alert' });

@@ -17,6 +17,9 @@ declare module '../../database/tables.ts' {
       /** Its record is another unit's or an earlier household's, so the inbox no longer shows it. */
       withdrawn: Generated<boolean>;
       read_at: OptionalInstant;
+      /** What it warned of is over, so it is not unread, whatever `read_at` says. */
+      settled_at: OptionalInstant;
+      stood_again_at: OptionalInstant;
       created_at: Instant;
     };
   }

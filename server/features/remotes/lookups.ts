@@ -27,16 +27,16 @@ const remoteStates = (db: Db, now: Date) =>
     .select(['battery_pct', 'low', 'last_seen', remoteLabel.as('label'), conditionAt(now).as('condition')]);
 
 /** Every remote, as the provider sees it. */
-export const allRemotes = (db: Db, now: Date) => remoteStates(db, now).select('last_alert_at');
+export const allRemotes = (db: Db, now: Date) =>
+  remoteStates(db, now).select(['last_alert_at', 'battery_changed_at']);
 
-/** The remotes that a resident holds, in their present state. An alert to earlier holders is left out. */
+/** The remotes that a resident holds, in their present state. What earlier holders were told or said is left out. */
 export function remotesOf(db: Db, resident: CurrentResident, now: Date) {
   const heldSince = sql<string>`greatest(${historyStart(resident)}::timestamptz, reassigned_at)`;
+  const whileHeld = <Column extends string>(column: Column) =>
+    sql<string | null>`case when ${sql.ref(column)} >= ${heldSince} then ${sql.ref(column)} end`.as(column);
   return remoteStates(db, now)
-    .select([
-      heldSince.as('held_since'),
-      sql<string | null>`case when last_alert_at >= ${heldSince} then last_alert_at end`.as('last_alert_at'),
-    ])
+    .select([heldSince.as('held_since'), whileHeld('last_alert_at'), whileHeld('battery_changed_at')])
     .where('unit_id', '=', resident.unit_id)
     .where(sql.lit(hasMovedIn(resident, now)));
 }

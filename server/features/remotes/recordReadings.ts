@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
 import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
-import { remoteLabel } from './lookups.ts';
+import { lowRemoteParams, settleAlerts, standAlertsAgain } from './reviseAlerts.ts';
 
 export interface Reading {
   remote_id: string;
@@ -13,8 +13,19 @@ export interface Reading {
   low: boolean;
 }
 
+/** What a batch brought. Each list is null when it is empty. */
+interface News {
+  /** The remote of each new reading. */
+  stored: string[] | null;
+  /** The remotes that have alerted before, and are not low now. */
+  good: string[] | null;
+  /** The low remotes that have alerted within the week, and the alerts for those that have not. */
+  low_again: string[] | null;
+  due: NewAlert<'remote_battery_low'>[] | null;
+}
+
 /**
- * Stores readings, sets each remote's state from its newest, and raises the alerts that are due. Returns how many
+ * Stores readings, sets each remote's state from its newest, and raises or settles its alerts. Returns how many
  * readings were new, and in which units.
  */
 export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
@@ -26,7 +37,7 @@ export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
   );
 
   const weekAgo = new Date(now.getTime() - batteryReminderMs);
-  const { rows } = await sql<{ stored: string[] | null; due: NewAlert<'remote_battery_low'>[] | null }>`
+  const { rows } = await sql<News>`
     with stored as (
       insert into battery_readings (remote_id, at, stamp, battery_pct, low)
       select * from jsonb_to_recordset(${jsonb(readings)})
@@ -34,25 +45,23 @@ export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
       on conflict do nothing
       returning *
     ), moved as (
-      update remotes set battery_pct = newest.battery_pct, low = newest.low, last_seen = newest.at
+      update remotes set battery_pct = newest.battery_pct, low = newest.low, last_seen = newest.at,
+        battery_changed_at = case when newest.at < battery_changed_at then battery_changed_at end
       from (select distinct on (remote_id) * from stored order by remote_id, at desc) as newest
       where remotes.id = any(${remoteIds}::uuid[]) and remotes.id = newest.remote_id
         and (last_seen is null or last_seen <= newest.at)
-      returning remotes.*
+      -- A reading from before the battery was changed says nothing about the new one.
+      returning remotes.*, remotes.low and not retired and last_seen >= ${weekAgo} and battery_changed_at is null as warns
     )
-    select (select json_agg(remote_id) from stored) as stored, json_agg(json_build_object(
-      'unit_id', unit_id,
-      'ref_id', id,
-      'params', json_build_object(
-        'serial', serial, 'label', ${remoteLabel}, 'battery_pct', battery_pct, 'battery_type', battery_type,
-        'record', json_build_object(
-          'battery_pct', battery_pct, 'low', true, 'condition', 'low', 'last_seen', last_seen
-        )
-      )
-    )) as due
-    from moved as remotes
-    where low and not retired and last_seen >= ${weekAgo} and (last_alert_at is null or last_alert_at <= ${weekAgo})
-  `.execute(tx);
+    select (select json_agg(remote_id) from stored) as stored,
+      json_agg(id) filter (where not low and last_alert_at is not null) as good,
+      json_agg(id) filter (where warns and last_alert_at > ${weekAgo}) as low_again,
+      json_agg(json_build_object('unit_id', unit_id, 'ref_id', id, 'params', ${lowRemoteParams}))
+        filter (where warns and (last_alert_at > ${weekAgo}) is not true) as due
+    from moved as remotes`.execute(tx);
+
+  await settleAlerts(tx, rows[0]?.good ?? [], 'reading', now);
+  await standAlertsAgain(tx, rows[0]?.low_again ?? [], now);
 
   // The week between alerts starts only for remotes whose alert reached somebody.
   const raised = await raiseAlerts(tx, 'remote_battery_low', rows[0]?.due ?? [], now);

@@ -1,6 +1,7 @@
 import { messageChannels, remoteSchema } from '@concierge/rules';
 import { z } from 'zod';
-import type { AddRoutes } from '../../context.ts';
+import type { AddRoutes, Context, CurrentResident } from '../../context.ts';
+import type { Tx } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
 import { idParams } from '../../http/shapes.ts';
@@ -8,7 +9,27 @@ import { tellUnits } from '../../realtime/events.ts';
 import { describeRemote } from './detail.ts';
 import { remotesOf } from './lookups.ts';
 import { channelsInUse } from './messages.ts';
+import { renameAlerts, settleAlerts } from './reviseAlerts.ts';
 import { remoteDetailShape, remoteShape } from './shapes.ts';
+
+/** Makes a change under the lock of one of the resident's remotes, tells their unit, and gives the remote's page. */
+async function changeRemote(
+  context: Context,
+  resident: CurrentResident,
+  id: string,
+  change: (tx: Tx, now: Date) => Promise<void>,
+) {
+  const now = context.clock.now();
+  await context.db.transaction().execute(async (tx) => {
+    await remotesOf(tx, resident, now)
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
+    await change(tx, now);
+    await tellUnits(tx, ['remotes'], [resident.unit_id]);
+  });
+  return describeRemote(context, resident, id);
+}
 
 export const residentRoutes: AddRoutes = (routes, context) => {
   const { db, clock } = context;
@@ -65,21 +86,32 @@ export const residentRoutes: AddRoutes = (routes, context) => {
         response: { 200: remoteDetailShape },
       },
     },
-    async ({ params: { id }, body, resident }) => {
-      const now = clock.now();
-      await db.transaction().execute(async (tx) => {
-        await remotesOf(tx, resident, now)
-          .where('id', '=', id)
-          .forNoKeyUpdate()
-          .executeTakeFirstOrThrow(notFound);
+    ({ params: { id }, body, resident }) =>
+      changeRemote(context, resident, id, async (tx, now) => {
         await tx
           .updateTable('remotes')
           .set({ resident_label: body.label, named_at: now })
           .where('id', '=', id)
           .execute();
-        await tellUnits(tx, ['remotes'], [resident.unit_id]);
-      });
-      return describeRemote(context, resident, id);
+        await renameAlerts(tx, [id]);
+      }),
+  );
+
+  routes.post(
+    '/remotes/:id/battery-changed',
+    {
+      schema: {
+        operationId: 'reportBatteryChanged',
+        summary: "Say that the battery was changed, which settles the remote's alerts for the whole unit",
+        params: idParams,
+        body: z.object({}),
+        response: { 200: remoteDetailShape },
+      },
     },
+    ({ params: { id }, resident }) =>
+      changeRemote(context, resident, id, async (tx, now) => {
+        await tx.updateTable('remotes').set({ battery_changed_at: now }).where('id', '=', id).execute();
+        await settleAlerts(tx, [id], 'resident', now);
+      }),
   );
 };

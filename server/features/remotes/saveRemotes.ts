@@ -5,6 +5,7 @@ import { jsonb, violates } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
 import { ApiError } from '../../http/errors.ts';
 import { tellUnits } from '../../realtime/events.ts';
+import { renameAlerts, settleAlerts } from './reviseAlerts.ts';
 
 export type GivenRemote = z.output<typeof remoteSchema> & { id: string };
 
@@ -25,7 +26,7 @@ export async function saveRemotes(
     keeps_type: remote.battery_type === undefined,
   }));
   try {
-    const { rows } = await sql<{ unit_id: string; earlier_unit_id: string | null }>`
+    const { rows } = await sql<{ id: string; unit_id: string; earlier_unit_id: string | null }>`
       with saved as (
         insert into remotes (id, condominium_id, unit_id, serial, serial_key, label, battery_type, retired, created_at)
         select given.id, ${condominiumId}, given.unit_id, given.serial, given.serial_key, given.label,
@@ -49,9 +50,12 @@ export async function saveRemotes(
         returning id, unit_id
       )
       -- The rest of a statement still sees the table as it was.
-      select unit_id, (select unit_id from remotes where id = saved.id) as earlier_unit_id from saved`.execute(
+      select id, unit_id, (select unit_id from remotes where id = saved.id) as earlier_unit_id from saved`.execute(
       tx,
     );
+    const changedIds = rows.flatMap(({ id, earlier_unit_id }) => (earlier_unit_id ? id : []));
+    await settleAlerts(tx, changedIds, 'removal', now);
+    await renameAlerts(tx, changedIds);
     const unitIds = rows.flatMap(({ unit_id, earlier_unit_id }) => [unit_id, earlier_unit_id ?? unit_id]);
     await tellUnits(tx, ['remotes'], unitIds);
     return rows.length;

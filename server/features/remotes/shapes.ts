@@ -22,6 +22,9 @@ export const remoteShape = z
       ),
     last_seen: instant.nullable(),
     last_alert_at: instant.nullable(),
+    battery_changed_at: instant
+      .nullable()
+      .describe('When a resident said that the battery was changed. Null once the gate has read it since'),
     retired: z.boolean(),
   })
   .meta({ id: 'Remote' });

@@ -20,6 +20,8 @@ declare module '../../database/tables.ts' {
       /** The time of the newest reading, which `battery_pct` and `low` come from. */
       last_seen: OptionalInstant;
       last_alert_at: OptionalInstant;
+      /** When a resident said that the battery was changed. The first reading from then on clears it. */
+      battery_changed_at: OptionalInstant;
       /** When it was last given to another unit, whose residents see no readings from before. */
       reassigned_at: OptionalInstant;
       created_at: Instant;
