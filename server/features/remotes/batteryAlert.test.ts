@@ -50,11 +50,11 @@ describe('the threshold', () => {
         type: 'remote_battery_low',
         ref_id: remote.id,
         read_at: null,
-        body: 'The remote “Carro” (AB-123) is at 15%. Replace the battery so that the gate keeps opening.',
+        body: 'The remote “Carro” (AB-123) was at 15%. Replace the battery so that the gate keeps opening.',
       },
     ]);
     const { items } = await ok(home.api.get('/alerts', { 'accept-language': 'pt-BR,en;q=0.8' }));
-    expect(items[0].body).toContain('está com 15% de bateria');
+    expect(items[0].body).toContain('estava com 15% de bateria');
   });
 
   test('15, then 255, stays 15', async () => {

@@ -86,7 +86,7 @@ test('an alert unread for 30 minutes goes once to each resident: by e-mail, or e
   for (const part of [
     'Subject: Remote battery low: Bloco B 304',
     'Carro',
-    '(AB-123) is at 14%',
+    '(AB-123) was at 14%',
     '(CR2032)',
     '(11) 3000-0000',
   ])
