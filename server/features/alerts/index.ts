@@ -133,14 +133,16 @@ export const alerts: Feature = {
           body: z.object({
             up_to: instantField.optional().describe('Alerts newer than this stay unread'),
             type: z.enum(alertTypes).optional().describe('Alerts of other types stay unread'),
+            ref_id: idParams.shape.id.optional().describe('Alerts about other records stay unread'),
           }),
           response: noContent,
         },
       },
-      async ({ body: { up_to, type }, resident }, reply) => {
+      async ({ body: { up_to, type, ref_id }, resident }, reply) => {
         const seen = up_to ? sql`created_at <= ${resolveInstant(up_to, resident.time_zone)}` : sql`true`;
         const ofType = type ? sql`type = ${type}` : sql`true`;
-        await markRead(resident, sql`${isUnread} and ${seen} and ${ofType}`);
+        const ofRecord = ref_id ? sql`ref_id = ${ref_id}` : sql`true`;
+        await markRead(resident, sql`${isUnread} and ${seen} and ${ofType} and ${ofRecord}`);
         return reply.code(204).send(undefined);
       },
     );

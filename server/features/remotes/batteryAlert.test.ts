@@ -103,10 +103,30 @@ describe('readings as devices send them', () => {
     expect(await state()).toMatchObject({ battery_pct: 15, replaced_at: null });
   });
 
-  test('a serial may be a number', async () => {
-    await remote.update({ serial: '40021' });
-    expect(await send({ serial: 40021, low: 0 })).toMatchObject({ accepted: 1 });
-    expect(await state()).toMatchObject({ battery_pct: null, low: false });
+  test.each([
+    ['40021', 40021],
+    ['0012345', '12345'],
+    ['0012345', 12345],
+    ['77123', '0000077123'],
+    ['AB-12-CD', 'ab12cd'],
+    ['AB-12-CD', '\u200bAB\u201112\u2013CD\u00a0'],
+  ])('the remote %j is found by the serial %j, and keeps its spelling', async (stored, serial) => {
+    await remote.update({ serial: stored });
+    expect(await send({ serial, battery_pct: 15 })).toMatchObject({ accepted: 1 });
+    expect(await state()).toMatchObject({ serial: stored, battery_pct: 15 });
+    expect(await inbox()).toHaveLength(1);
+  });
+
+  test('an exact serial comes first, and one that fits several remotes is rejected with their names', async () => {
+    await remote.update({ serial: '0012345' });
+    await server.addRemote(home.unit, { serial: '012345' });
+    expect(
+      await send({ serial: 12345, battery_pct: 5 }, { serial: '0012345', battery_pct: 15 }),
+    ).toMatchObject({
+      accepted: 1,
+      rejected: [{ index: 0, reason: 'serial: Several remotes fit: "0012345", "012345".' }],
+    });
+    expect(await inbox()).toMatchObject([{ ref_id: remote.id }]);
   });
 
   test.each([8 * minuteMs, hourMs, dayMs, undefined])(

@@ -1,11 +1,11 @@
-import { dayMs, serialKey } from '@concierge/rules';
-import { sql } from 'kysely';
+import { dayMs } from '@concierge/rules';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { storeInSlices } from '../../database/sqlParts.ts';
 import { Batch, type BatchReply } from '../../http/batch.ts';
 import { tellUnits } from '../../realtime/events.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
+import { findRemotesBySerial, severalFit } from '../buildings/spellings.ts';
 import { readingRow } from './readingRow.ts';
 import { type Reading, recordReadings } from './recordReadings.ts';
 
@@ -51,19 +51,23 @@ export async function ingestReadings(
   const { time_zone } = await condominiumInPath(db, condominiumId);
   const wellFormed = await batch.read(compiledRow, { zone: time_zone, now: arrival, maxAheadMs: dayMs });
 
-  const keys = [...new Set(wellFormed.map(({ serial }) => serialKey(serial)))];
-  const known = await db
-    .selectFrom('remotes')
-    .select(['serial_key', 'id'])
-    .where('condominium_id', '=', condominiumId)
-    .where(sql<boolean>`serial_key = any(${keys}::text[])`)
-    .execute();
-  const idByKey = new Map(known.map(({ serial_key, id }) => [serial_key, id]));
-
+  const remotesFor = await findRemotesBySerial(
+    wellFormed.map(({ serial }) => serial),
+    (filter) =>
+      db
+        .selectFrom('remotes')
+        .select(['serial', 'id'])
+        .where('condominium_id', '=', condominiumId)
+        .where(filter)
+        .execute(),
+  );
   const received = wellFormed.flatMap(({ index, serial, at, battery_pct, low }) => {
-    const remote_id = idByKey.get(serialKey(serial));
-    if (!remote_id) return batch.reject(index, 'serial: No remote has this serial in this condominium.');
-    return { remote_id, stamp: at, battery_pct, low };
+    const fitting = remotesFor(serial);
+    const [remote, another] = fitting;
+    if (!remote) return batch.reject(index, 'serial: No remote has this serial in this condominium.');
+    if (!another) return { remote_id: remote.id, stamp: at, battery_pct, low };
+    const serials = fitting.map((each) => each.serial);
+    return batch.reject(index, `serial: ${severalFit('remotes', serials)}`);
   });
 
   const readings = timedNewestFirst(withoutRepeats(received), arrival);

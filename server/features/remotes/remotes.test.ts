@@ -22,7 +22,7 @@ test("a resident's name for a remote shows to the unit and in its alert, with th
   expect(await name('  Carro  da Ana ')).toMatchObject({ label: 'Carro da Ana', battery_type: 'CR2032' });
   await ok(server.reportBattery(home.condominium, [{ serial: 'AB-123', battery_pct: 9 }]));
   expect((await ok(housemate.api.get('/alerts'))).items[0].body).toBe(
-    'The remote “Carro da Ana” (AB-123) is at 9%. Replace the battery (CR2032) so that the gate keeps opening.',
+    'The remote “Carro da Ana” (AB-123) was at 9%. Replace the battery (CR2032) so that the gate keeps opening.',
   );
   expect(await name('')).toMatchObject({ label: 'Controle 1' });
 });

@@ -167,6 +167,18 @@ describe('"I changed the battery"', () => {
 });
 
 describe('the remote', () => {
+  test("has its alerts marked read in one call, which leaves another remote's and a housemate's", async () => {
+    const housemate = await server.addResident(home.unit);
+    const other = await server.addRemote(home.unit);
+    await reads(15);
+    clock.advance(7 * dayMs);
+    await reads(14);
+    await ok(server.reportBattery(home.condominium, [{ serial: other.serial, low: true }]));
+    await ok(home.api.post('/alerts/read-all', { ref_id: remote.id }));
+    expect((await inbox()).filter(({ read_at }) => !read_at)).toMatchObject([{ ref_id: other.id }]);
+    expect(await unread(housemate)).toBe(3);
+  });
+
   test('once retired, has a settled alert that no low reading brings back', async () => {
     await reads(15);
     await remote.update({ retired: true });
