@@ -23,7 +23,7 @@ test('acceptance 6: 15% raises exactly one alert, and 14% the same day raises no
   await expect(shown(page, 'No alerts yet')).toBeVisible();
 
   await report(remote, 15);
-  await expect(alerts(page)).toContainText(`“Car” (${remote.serial}) is at 15%`);
+  await expect(alerts(page)).toContainText(`“Car” (${remote.serial}) was at 15%`);
   await expect(page.locator('[data-sonner-toast]')).toHaveText('Remote battery low');
   await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
   await expectAccessible(page);

@@ -97,7 +97,7 @@ test('offline, an alert opens on its own level, and is read at once and on the s
   await report(seen, 12);
   await report(unseen, 7);
   await expect(alerts(page)).toHaveCount(2);
-  await expectSaved(page, 'is at 7%');
+  await expectSaved(page, 'was at 7%');
   await expectSaved(page, `/remotes/${unseen.id}`);
   await network.cut();
 

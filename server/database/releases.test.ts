@@ -20,6 +20,9 @@ const reshaped = {
     alerts: ['params'],
     access_logs: ['person_name', 'person_key'],
   },
+  '1.1.0': {
+    alerts: ['params'],
+  },
 };
 
 /** Derived from other tables, and made anew by a later migration. */
