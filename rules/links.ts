@@ -13,6 +13,7 @@ export const links = {
 
   visitors: '/visitors',
   newVisitor: '/visitors/new',
+  inviteAgain: (pastVisitorId: string) => `/visitors/new?again=${pastVisitorId}`,
   visitor: (id: string) => `/visitors/${id}`,
   editVisitor: (id: string) => `/visitors/${id}/edit`,
 

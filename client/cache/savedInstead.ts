@@ -1,6 +1,6 @@
 import type { Period } from '@concierge/rules';
 import { hashKey } from '@tanstack/react-query';
-import { isPaged, pathOf, queryClient } from './queryClient';
+import { pathOf, queryClient } from './queryClient';
 
 /**
  * For a dated list that failed with nothing to show: the period of it that was loaded last. "The last 30 days" are
@@ -15,7 +15,7 @@ export function savedInstead(
   if (data !== undefined || !error) return undefined;
   const copy = queryClient
     .getQueryCache()
-    .findAll({ predicate: (query) => isPaged(query) && pathOf(query) === path && !!query.state.data })
+    .findAll({ predicate: (query) => pathOf(query) === path && !!query.state.data })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map(({ queryKey }) => queryKey.at(-1) as Period)
     .find(({ from, to, ...narrowing }) => to && hashKey([narrowing]) === hashKey([kept]));

@@ -4,7 +4,6 @@ import { links, validityOfDays } from '@concierge/rules';
 import { QueryFallback, Screen, useDates } from '@concierge/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import { detailsOf, VisitorForm } from '../components/visitorForm';
-import { inviteAgainLink } from '../inviteAgainLink';
 import { refreshVisitors } from '../refreshVisitors';
 import { strings } from '../strings';
 
@@ -31,7 +30,7 @@ export function NewVisitorScreen() {
     <VisitorForm
       title={title}
       defaultValues={{ ...detailsOf(past.data), valid_from: today, valid_until: today }}
-      link={again ? inviteAgainLink(again) : links.newVisitor}
+      link={again ? links.inviteAgain(again) : links.newVisitor}
       save={(values, { request }) => createVisitor(withInstants(values), request).finally(refreshVisitors)}
       done={t('added')}
       leave={({ id }) => router.replace(links.visitor(id))}

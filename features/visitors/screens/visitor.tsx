@@ -10,7 +10,6 @@ import { CancelVisitor } from '../components/cancelVisitor';
 import { OtherPass } from '../components/otherPass';
 import { SendQr } from '../components/sendQr';
 import { VisitorFacts } from '../components/visitorFacts';
-import { inviteAgainLink } from '../inviteAgainLink';
 import { strings } from '../strings';
 import { useHolders } from '../useHolders';
 
@@ -22,7 +21,7 @@ export function VisitorScreen() {
   const query = useGetVisitor(id);
   const { data } = query;
   const { pass: otherPass } = useHolders(data, id);
-  const inviteAgain = useAddAction(t('inviteAgain'), inviteAgainLink(id));
+  const inviteAgain = useAddAction(t('inviteAgain'), links.inviteAgain(id));
   const mainAction = (visitor: Visitor) => {
     if (visitor.status !== 'active') return <Button {...inviteAgain} />;
     // An edit into another person voids the code on show, so the key closes its sheet.

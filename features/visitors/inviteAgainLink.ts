@@ -1,3 +1,0 @@
-import { links } from '@concierge/rules';
-
-export const inviteAgainLink = (pastVisitorId: string) => `${links.newVisitor}?again=${pastVisitorId}`;
