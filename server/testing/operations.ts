@@ -44,7 +44,10 @@ export async function prepareRequests(server) {
   const { items: occurrences } = await ok(ana.get('/occurrences'));
   const photoIds = occurrences.flatMap(({ photos }) => photos.map((url) => url.split('/').at(-1)));
 
+  const [visitor] = (await ok(ana.get('/visitors?status=active'))).items;
+
   const knownIds = {
+    '/passes': [(await ok(ana.post(`/visitors/${visitor.id}/passes`))).id],
     '/photos': photoIds,
     '/provider/photos': photoIds,
     '/provider/condominiums': [sample.condominiumId],

@@ -1,6 +1,6 @@
 import type { Feature } from '../../context.ts';
 import { idParams } from '../../http/shapes.ts';
-import { issuePass } from './issue.ts';
+import { issuePass, ownPass } from './issue.ts';
 import { redeemPass } from './redeem.ts';
 import { newPass, passShape, scan, verdictShape } from './shapes.ts';
 
@@ -25,6 +25,19 @@ export const passes: Feature = {
           .execute((tx) => issuePass(tx, resident, params.id, body.area, context.clock.now()));
       },
     );
+
+    routes.get(
+      '/passes/:id',
+      {
+        schema: {
+          operationId: 'getPass',
+          summary: "One of the resident's own passes, with its latest use",
+          params: idParams,
+          response: { 200: passShape },
+        },
+      },
+      ({ params, resident }) => ownPass(context.db, resident, params.id, context.clock.now()),
+    );
   },
 
   gate(routes, context) {
@@ -34,12 +47,19 @@ export const passes: Feature = {
         schema: {
           operationId: 'validatePass',
           summary: 'Check a scanned code and use it: once, or once a day for a recurring visitor',
+          description:
+            'For two minutes, the same `Idempotency-Key` and code give the first answer again, unless the pass was cancelled since.',
           params: idParams,
           body: scan,
           response: { 200: verdictShape },
         },
       },
-      ({ params, body }) => redeemPass(context, params.id, body),
+      ({ params, body, headers }) => {
+        const check = { ...body, idempotencyKey: headers['idempotency-key']?.toString() };
+        return context.db
+          .transaction()
+          .execute((tx) => redeemPass(tx, params.id, check, context.clock.now()));
+      },
     );
   },
 };

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { CurrentResident } from '../../context.ts';
-import type { Tx } from '../../database/tables.ts';
-import { ApiError, featureOff, invalid } from '../../http/errors.ts';
+import type { Db, Tx } from '../../database/tables.ts';
+import { ApiError, featureOff, invalid, notFound } from '../../http/errors.ts';
 import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { visitorInPath } from '../visitors/lookups.ts';
 import { visitorCancelled } from '../visitors/saveVisitor.ts';
@@ -13,8 +13,8 @@ const visitorExpired = () =>
     en: 'This visitor has expired. Invite them again to send a QR code.',
   });
 
-async function areaNamed(tx: Tx, condominiumId: string, text: string) {
-  const commonAreas = await tx
+async function areaNamed(db: Db, condominiumId: string, text: string) {
+  const commonAreas = await db
     .selectFrom('common_areas')
     .select(['id', 'name'])
     .where('condominium_id', '=', condominiumId)
@@ -56,5 +56,17 @@ export async function issuePass(
       .values({ ...owner, id: randomUUID(), code: randomBytes(16).toString('hex'), created_at: now })
       .returningAll()
       .executeTakeFirstOrThrow());
+  return { ...pass, area: area.name, expires_at: visitor.valid_until };
+}
+
+/** A pass that this resident was shown. */
+export async function ownPass(db: Db, resident: CurrentResident, id: string, now: Date) {
+  const pass = await db
+    .selectFrom('access_passes')
+    .selectAll()
+    .where((row) => row.and({ id, resident_id: resident.id }))
+    .executeTakeFirstOrThrow(notFound);
+  const visitor = await visitorInPath(db, resident, pass.visitor_id, now);
+  const area = await areaNamed(db, resident.condominium_id, pass.area_id ?? entrance.name);
   return { ...pass, area: area.name, expires_at: visitor.valid_until };
 }

@@ -179,3 +179,62 @@ test('a code asked for at the moment of a move-out does not outlive it', async (
     reply.status === 201 ? await verdict(reply.body.code) : reply.body.code,
   );
 });
+
+/** A pass, and the gate's check of it under a key. */
+async function setUpRetries(fields?) {
+  const home = await setUp(fields);
+  const { code } = await ok(home.issue());
+  const path = `/condominiums/${home.condominium.id}/passes/validate`;
+  const check = async (key) =>
+    (await ok(server.provider.post(path, { code }, key && { 'idempotency-key': key }))).reason ?? 'valid';
+  return { ...home, check };
+}
+
+test("for two minutes, a gate's retry gets the first answer again, and any other check is refused", async () => {
+  const { check } = await setUpRetries();
+  expect(await Promise.all([check('read 1'), check('read 1')])).toEqual(['valid', 'valid']);
+  expect([await check('read 2'), await check(undefined)]).toEqual(['used', 'used']);
+  server.clock.advance(120_000);
+  expect([await check('read 1'), await check('read 2')]).toEqual(['valid', 'used']);
+  server.clock.advance(1);
+  expect(await check('read 1')).toBe('used');
+});
+
+test('a retry keeps its answer when the dates begin or end meanwhile, but not after a cancellation', async () => {
+  const { check } = await setUpRetries();
+  for (const [time, answer] of [
+    ['20T09:59:30', 'not_yet_valid'],
+    ['25T17:59:30', 'valid'],
+  ]) {
+    server.clock.set(`2026-03-${time}-03:00`);
+    expect(await check(time)).toBe(answer);
+    server.clock.advance(60_000);
+    expect(await check(time)).toBe(answer);
+  }
+
+  const other = await setUpRetries();
+  expect(await other.check('read')).toBe('valid');
+  await ok(other.api.delete(`/visitors/${other.visitor.id}`));
+  expect(await other.check('read')).toBe('cancelled');
+});
+
+test("a retry after midnight does not use up a recurring visitor's next day", async () => {
+  const { check } = await setUpRetries({ recurring: true });
+  server.clock.set('2026-03-20T23:59:30-03:00');
+  await check('read 1');
+  server.clock.advance(60_000);
+  expect([await check('read 1'), await check('read 2'), await check('read 3')]).toEqual([
+    'valid',
+    'valid',
+    'used',
+  ]);
+});
+
+test('only the resident who was shown a pass can read it, and it says when it was used', async () => {
+  const { api, unit, issue, verdict } = await setUp();
+  const pass = await ok(issue());
+  const path = `/passes/${pass.id}`;
+  await verdict(pass.code);
+  expect(await ok(api.get(path))).toEqual({ ...pass, used_at: server.clock.now().toISOString() });
+  expect((await (await server.addResident(unit)).api.get(path)).status).toBe(404);
+});

@@ -1,4 +1,6 @@
+import type { ColumnType } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
+import type { Verdict } from './shapes.ts';
 
 declare module '../../database/tables.ts' {
   interface Tables {
@@ -15,6 +17,8 @@ declare module '../../database/tables.ts' {
       area_id: string | null;
       /** The latest use. */
       used_at: OptionalInstant;
+      /** The answers that a gate's retry may ask for again. */
+      recent_checks: ColumnType<{ key: string; at: number; verdict: Verdict }[], never, string>;
       created_at: Instant;
     };
   }
