@@ -65,6 +65,7 @@ export {
   reservationSchema,
   type ReservationStatus,
   reservationStatuses,
+  usualAreaHours,
 } from './reservations.ts';
 export { codeCheckSchema, codeField, codeRequestSchema } from './signIn.ts';
 export {

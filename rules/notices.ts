@@ -45,7 +45,7 @@ export const incidentSchema = notice({
 
 export const packageSchema = z.object({
   unit_id: idField,
-  carrier: blankable(lineField(80)),
+  carrier: blankable(lineField(80)).optional().describe('Left out, it stays as it is'),
   received_at: stamp,
   picked_up_at: instantField.nullish().describe('Left out, it stays as it is; null undoes a collection'),
 });

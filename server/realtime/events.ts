@@ -3,6 +3,7 @@ import type { TicketFrame, Topic } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Db, Tx } from '../database/tables.ts';
+import { reviewSample } from '../features/reviewer/sampleIds.ts';
 
 /** The lists under `/provider` that staff act on. */
 type StaffList = 'occurrences' | 'panic-events' | 'reservations' | 'residents' | 'vehicles' | 'visitors';
@@ -40,9 +41,14 @@ export async function publish<Name extends keyof Events>(
   await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
 }
 
-/** Tells the provider's consoles, on commit, that these records are new or changed. */
+/** Tells the provider's consoles, on commit, that these records are new or changed, unless they are the store reviewer's. */
 export async function tellStaff(tx: Tx, list: StaffList, ...records: { id: string }[]): Promise<void> {
-  await publish(tx, 'staff_list_changed', ...records.map(({ id }) => ({ list, id })));
+  if (records.length === 0) return;
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${records.map(({ id }) => id)}::uuid[]) as id
+    where id not in (select id from ${sql.table(list.replace('-', '_'))} where unit_id = ${reviewSample.unitId})
+  `.execute(tx);
+  await publish(tx, 'staff_list_changed', ...rows.map(({ id }) => ({ list, id })));
 }
 
 /** As many ids as fit in one event. */

@@ -15,6 +15,7 @@ import { idParams } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { isTimeZone } from '../../time/zones.ts';
 import { followTimeZone } from '../households/stays.ts';
+import { reviewSample } from '../reviewer/sampleIds.ts';
 import { lockRoster } from './locks.ts';
 import { condominiumRecordShape, condominiumShape } from './shapes.ts';
 
@@ -93,7 +94,7 @@ export const condominiumRoutes: AddRoutes = (routes, { db, clock }) => {
       newestFirst(
         db,
         condominiumRecordShape,
-        db.selectFrom('condominiums').selectAll(),
+        db.selectFrom('condominiums').selectAll().where('id', '<>', reviewSample.condominiumId),
         ['created_at', 'id'],
         query,
       ),

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
 import { pagingQuery } from '../../lists/paging.ts';
+import { reviewSample } from '../reviewer/sampleIds.ts';
 
 /** The query of the provider's lists. */
 export const providerListQuery = pagingQuery.extend({
@@ -11,11 +12,15 @@ export const providerListQuery = pagingQuery.extend({
   unit_id: idField.optional(),
 });
 
-/** Keeps the rows whose unit, in the given column, is in the condominium or is the unit that the query names. */
+/**
+ * Keeps the rows whose unit, in the given column, is in the condominium or is the unit that the query names. The store
+ * reviewer's invented home is in no list.
+ */
 export function inScope(unitColumn: string, { condominium_id, unit_id }: z.output<typeof providerListQuery>) {
   const unit = sql.ref(unitColumn);
   const inCondominium = sql`${unit} in (select id from units where condominium_id = ${condominium_id})`;
-  return sql<boolean>`${condominium_id ? inCondominium : sql`true`} and ${unit_id ? sql`${unit} = ${unit_id}` : sql`true`}`;
+  return sql<boolean>`${unit} is distinct from ${reviewSample.unitId}
+    and ${condominium_id ? inCondominium : sql`true`} and ${unit_id ? sql`${unit} = ${unit_id}` : sql`true`}`;
 }
 
 const findCondominium = (db: Db, id: string) =>

@@ -2,6 +2,7 @@ import { unitSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { reviewSample } from '../reviewer/sampleIds.ts';
 import { cannotMove, condominiumInBody, providerListQuery } from './lookups.ts';
 import { unitShape } from './shapes.ts';
 
@@ -49,6 +50,7 @@ export const unitRoutes: AddRoutes = (routes, { db, clock }) => {
       const units = db
         .selectFrom('units')
         .selectAll()
+        .where('condominium_id', '<>', reviewSample.condominiumId)
         .where((row) => row.and({ condominium_id: query.condominium_id }));
       return newestFirst(db, unitShape, units, ['created_at', 'id'], query);
     },

@@ -11,11 +11,12 @@ import { unitInBody } from '../buildings/lookups.ts';
 
 /** Stores a package and alerts its unit once. A later correction updates or withdraws that alert. */
 export async function savePackage(tx: Tx, id: string, given: z.output<typeof packageSchema>, now: Date) {
-  const { unit_id, carrier } = given;
+  const { unit_id } = given;
   const { time_zone } = await unitInBody(tx, unit_id);
   await lockName(tx, `package ${id}`);
   const before = await tx.selectFrom('packages').selectAll().where('id', '=', id).executeTakeFirst();
 
+  const { carrier = before?.carrier ?? null } = given;
   const received = given.received_at ?? before?.received_at ?? now.toISOString();
   // A late retry of the arrival must not undo the collection.
   const pickedUp = given.picked_up_at === undefined ? before?.picked_up_at : given.picked_up_at;

@@ -1,4 +1,4 @@
-import { dayMs } from '@concierge/rules';
+import { addDays, dayMs, dayOf, defaultTimeZone } from '@concierge/rules';
 import { beforeEach, expect, test } from 'vitest';
 import { ok, openSocket, testProviderKey } from '../../testing/index.ts';
 import { newPhone, only, signInTools } from '../../testing/people.ts';
@@ -20,6 +20,14 @@ const verify = (code = reviewer.code) => server.anyone.post('/auth/verify', { ..
 const signIn = async () => (await ok(ask().then(() => verify()))).token;
 const restartWith = (settings) =>
   setUpReviewer(server.app, Object.assign(server.context, { reviewer: settings }));
+
+async function openConsole() {
+  const { frames } = await openSocket(`${server.url}/provider/ws`, {
+    authorization: `Bearer ${testProviderKey}`,
+  });
+  await expect.poll(() => frames).toContainEqual({ type: 'ready' });
+  return frames;
+}
 
 test('the fixed code opens a sample home with something to see, and nothing is sent', async () => {
   const api = server.callerFor(await signIn());
@@ -43,19 +51,12 @@ test('it never reaches a real resident who has the same e-mail', async () => {
 
 test('its panic reaches no console, list, log or duty phone', async () => {
   const { provider } = server;
-  const { items } = await ok(provider.get('/condominiums'));
   const duty_phone = newPhone();
-  await server.put('condominiums', {
-    ...items.find(({ id }) => id === reviewSample.condominiumId),
-    duty_phone,
-  });
-  const openConsole = async () => {
-    const { frames } = await openSocket(`${server.url}/provider/ws`, {
-      authorization: `Bearer ${testProviderKey}`,
-    });
-    await expect.poll(() => frames).toContainEqual({ type: 'ready' });
-    return frames;
-  };
+  await server.db
+    .updateTable('condominiums')
+    .set({ duty_phone })
+    .where('id', '=', reviewSample.condominiumId)
+    .execute();
   const early = await openConsole();
   const { id } = await ok(server.callerFor(await signIn()).post('/panic'));
   const real = await ok((await addPerson()).api.post('/panic'));
@@ -68,6 +69,38 @@ test('its panic reaches no console, list, log or duty phone', async () => {
     expect(JSON.stringify(told)).not.toContain(id);
   }
   expect(server.sent.filter(({ to }) => to === duty_phone)).toEqual([]);
+});
+
+test("nothing of the sample home is in any of the provider's lists, or reaches a console", async () => {
+  const frames = await openConsole();
+  const addRecords = (api) =>
+    Promise.all([
+      ok(api.post('/vehicles', { plate: 'ABC1234', make: 'Fiat', model: 'Uno', color: 'Azul', type: 'car' })),
+      ok(api.post('/occurrences', { type: 'complaint', subject: 'Teste', body: 'Apenas um teste da loja.' })),
+    ]);
+  const api = server.callerFor(await signIn());
+  const starts_at = `${addDays(dayOf(server.clock.now(), defaultTimeZone), 3)}T12:00`;
+  const invented = [
+    ...(await addRecords(api)),
+    await ok(api.post('/reservations', { area_id: reviewSample.areaId, starts_at })),
+  ];
+  for (const { id } of await addRecords((await addPerson()).api))
+    await expect.poll(() => JSON.stringify(frames)).toContain(id);
+
+  const lists = Object.entries(server.app.swagger().paths).flatMap(([path, { get }]) =>
+    path.startsWith('/provider/') && get?.parameters?.some(({ name }) => name === 'cursor')
+      ? path.replace('/provider', '')
+      : [],
+  );
+  expect(lists).toEqual(expect.arrayContaining(['/condominiums', '/occurrences']));
+  const anyInvented = new RegExp([...Object.values(reviewSample), ...invented.map(({ id }) => id)].join('|'));
+  // This one list must be asked for by condominium.
+  const queries = { '/access-logs': `?condominium_id=${reviewSample.condominiumId}` };
+  for (const list of lists)
+    expect(JSON.stringify(await ok(server.provider.get(list + (queries[list] ?? '')))), list).not.toMatch(
+      anyInvented,
+    );
+  expect(JSON.stringify(frames)).not.toMatch(anyInvented);
 });
 
 test('guesses are limited as for anyone', async () => {

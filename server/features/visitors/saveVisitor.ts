@@ -13,7 +13,7 @@ import { voidPassesOf } from '../passes/voidPasses.ts';
 import { saveEarlierRegistration } from './history.ts';
 import { selectVisitors } from './lookups.ts';
 import { recordPerson, refreshName } from './personRecords.ts';
-import type { Visitor } from './shapes.ts';
+import type { gateVisitor, Visitor } from './shapes.ts';
 
 type Fields = z.output<typeof visitorSchema>;
 
@@ -88,11 +88,17 @@ export async function inviteVisitor(tx: Tx, host: CurrentResident, id: string, g
 export async function putVisitor(
   tx: Tx,
   id: string,
-  { unit_id, ...given }: Fields & { unit_id: string },
+  { unit_id, ...given }: z.output<typeof gateVisitor>,
   now: Date,
 ) {
   const { time_zone } = await unitInBody(tx, unit_id);
-  const added = await addVisitor(tx, { id, unit_id, created_by: null }, given, time_zone, now);
+  const added = await addVisitor(
+    tx,
+    { id, unit_id, created_by: null },
+    { phone: null, ...given },
+    time_zone,
+    now,
+  );
   if (added) return added;
 
   const before = await selectVisitors(tx, now)
@@ -105,7 +111,7 @@ export async function putVisitor(
 
   await tx
     .updateTable('visitors')
-    .set({ provided: jsonb(given) })
+    .set({ provided: jsonb({ ...before.provided, ...given }) })
     .where('id', '=', id)
     .execute();
   const after = await changeVisitor(tx, id, Object.fromEntries(changes), now);
