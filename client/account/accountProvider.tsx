@@ -35,7 +35,7 @@ const retry = () => refreshLists(accountPath);
 export function AccountProvider({ children }: PropsWithChildren) {
   const { ready, token, residentId, chooseResident } = useSession();
   const started = useStarted(token);
-  // `useStart` has just fetched the account, so this need not fetch it again.
+  // `useStarted` has just fetched the account, so this need not fetch it again.
   const me = useGetMe({ query: { enabled: started, staleTime: patienceMs } });
   const residents = started ? me.data?.residents : undefined;
   const access = residents && accountStatusOf(residents, residentId);

@@ -28,6 +28,9 @@ const reshaped = {
 /** Derived from other tables, and made anew by a later migration. */
 const derivedAgain = { '1.0.0': ['visits'] };
 
+/** Folded into other tables. */
+const dropped = ['saved_drafts'];
+
 describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')))(
   'release %s',
   (version) => {
@@ -45,7 +48,7 @@ describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')
       const server = await startTestServer({ database: await openReleasedDatabase(version) });
       onTestFinished(server.close);
       for (const [table, rows] of Object.entries(tables)) {
-        if (derivedAgain[version]?.includes(table)) continue;
+        if (derivedAgain[version]?.includes(table) || dropped.includes(table)) continue;
         const moved = reshaped[version]?.[table] ?? [];
         const kept = (row) =>
           Object.fromEntries(Object.entries(row).filter(([name]) => !moved.includes(name)));

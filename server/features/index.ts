@@ -21,3 +21,4 @@ export { staffSocket } from './staffSocket/index.ts';
 export { messages } from './messages/index.ts';
 export { packages } from './packages/index.ts';
 export { occurrences } from './occurrences/index.ts';
+export { drafts } from './drafts/index.ts';

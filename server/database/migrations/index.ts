@@ -20,3 +20,4 @@ export { m0018Saves } from './0018Saves.ts';
 export { m0021SharedReads } from './0021SharedReads.ts';
 export { m0024AnsweredAlarms } from './0024AnsweredAlarms.ts';
 export { m0022SettledAlerts } from './0022SettledAlerts.ts';
+export { m0026Retries } from './0026Retries.ts';

@@ -6,10 +6,10 @@ import {
 } from '@concierge/rules';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import { claimRecordId, newRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { createOnce, madeBySameRequest } from '../drafts/createOnce.ts';
 import { cleanPhotos } from '../photos/clean.ts';
 import { acceptPhotos, photosField } from '../photos/upload.ts';
 import { allOccurrences, handleOccurrence, occurrencesOf, oneOccurrence, openOccurrence } from './records.ts';
@@ -61,16 +61,16 @@ export const occurrences: Feature = {
       },
       async (request, reply) => {
         const { body, resident } = request;
-        const id = newRecordId(request, body);
         reply.code(201);
         // A retry needs no decoding, and must succeed even if the first try used up the day's photos.
-        const earlier = await occurrencesOf(db, resident).where('id', '=', id).executeTakeFirst();
+        const earlier = await occurrencesOf(db, resident)
+          .where(madeBySameRequest(request, 'occurrences'))
+          .executeTakeFirst();
         if (earlier) return earlier;
-        const draft = { ...body, id, photos: await cleanPhotos(context, request, body.photos, 'photos') };
-        return db.transaction().execute(async (tx) => {
-          await claimRecordId(tx, request, body);
-          return openOccurrence(tx, resident, draft, clock.now());
-        });
+        const photos = await cleanPhotos(context, request, body.photos, 'photos');
+        return createOnce(db, request, 'occurrences', (tx, id) =>
+          openOccurrence(tx, resident, { ...body, id, photos }, clock.now()),
+        );
       },
     );
   },

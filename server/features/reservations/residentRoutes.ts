@@ -2,9 +2,9 @@ import { canCancel, dayField, reservationSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { ApiError, notFound } from '../../http/errors.ts';
-import { claimRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { createOnce } from '../drafts/createOnce.ts';
 import { book } from './book.ts';
 import {
   areasOf,
@@ -104,10 +104,9 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
       const { body, resident } = request;
       requireReservations(resident);
       reply.code(201);
-      return db.transaction().execute(async (tx) => {
-        const id = await claimRecordId(tx, request, body);
-        return book(tx, resident, { ...body, id }, clock.now());
-      });
+      return createOnce(db, request, 'reservations', (tx, id) =>
+        book(tx, resident, { ...body, id }, clock.now()),
+      );
     },
   );
 

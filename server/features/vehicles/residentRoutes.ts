@@ -1,8 +1,8 @@
 import { vehicleSchema } from '@concierge/rules';
 import type { AddRoutes } from '../../context.ts';
-import { claimRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
+import { createOnce } from '../drafts/createOnce.ts';
 import { addVehicle, allVehicles, editVehicle, oneVehicle, requestRemoval, vehiclesOf } from './records.ts';
 import { vehicleShape } from './shapes.ts';
 
@@ -53,10 +53,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     (request, reply) => {
       const { resident, body } = request;
       reply.code(201);
-      return db.transaction().execute(async (tx) => {
-        const id = await claimRecordId(tx, request, body);
-        return addVehicle(tx, resident, id, body, clock.now());
-      });
+      return createOnce(db, request, 'vehicles', (tx, id) => addVehicle(tx, resident, id, body, clock.now()));
     },
   );
 

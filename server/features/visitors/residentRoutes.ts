@@ -1,10 +1,10 @@
 import { visitorSchema } from '@concierge/rules';
 import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
-import { claimRecordId } from '../../http/idempotency.ts';
 import { listOf, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { lockResident } from '../buildings/locks.ts';
+import { createOnce } from '../drafts/createOnce.ts';
 import { visitorsSeenBy } from '../households/access.ts';
 import { pageOfVisitors, selectVisitors, visitorInPath } from './lookups.ts';
 import { cancelVisitor, changeVisitor, inviteVisitor } from './saveVisitor.ts';
@@ -76,10 +76,9 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     (request, reply) => {
       const { body, resident } = request;
       reply.code(201);
-      return db.transaction().execute(async (tx) => {
-        const id = await claimRecordId(tx, request, body);
-        return inviteVisitor(tx, resident, id, body, clock.now());
-      });
+      return createOnce(db, request, 'visitors', (tx, id) =>
+        inviteVisitor(tx, resident, id, body, clock.now()),
+      );
     },
   );
 

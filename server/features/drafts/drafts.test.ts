@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { allItems, ok } from '../testing/index.ts';
-import { serverForFile } from '../testing/suite.ts';
+import { allItems, ok } from '../../testing/index.ts';
+import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
 const validity = { valid_from: '2026-03-10T00:00', valid_until: '2026-03-11T00:00' };
@@ -22,6 +22,8 @@ const forms = {
   ],
 };
 
+const recordOf = async (api) => (await ok(api.get('/drafts/record?draft_id=draft'))).record_id;
+
 async function setUp(path) {
   server.clock.set('2026-03-10T12:00-03:00');
   const { condominium, api } = await server.addHome();
@@ -35,7 +37,9 @@ test.each(Object.keys(forms))(
   'a draft sent to %s makes one record, and an adjusted try finds it',
   async (path) => {
     const { api, send, adjusted } = await setUp(path);
+    expect(await recordOf(api)).toBeNull();
     const first = await ok(send({}));
+    expect([await recordOf(api), await recordOf((await server.addHome()).api)]).toEqual([first.id, null]);
     expect(await send(adjusted)).toMatchObject({
       status: 409,
       body: { code: 'already_saved', record_id: first.id },
@@ -61,4 +65,28 @@ test("a refused try leaves the draft free, and another resident's draft of the s
   expect((await ana.send({})).body.code).toBe('duplicate_plate');
   await ok(ana.send(ana.adjusted));
   await ok((await setUp('/vehicles')).send({}));
+});
+
+test.each(['/vehicles', '/visitors', '/reservations'])(
+  'a draft finds its record in %s after it was withdrawn',
+  async (path) => {
+    const { api, send } = await setUp(path);
+    const { id } = await ok(send({}));
+    await ok(api.delete(`${path}/${id}`));
+    expect(await recordOf(api)).toBe(id);
+  },
+);
+
+test('a draft finds the vehicle that it brought from another unit', async () => {
+  const { condominium, resident, api } = await server.addHome();
+  const [car, adjusted] = forms['/vehicles']();
+  const { id } = await ok(api.post('/vehicles', car));
+  await resident.update({ unit_id: (await server.addUnit(condominium)).id });
+  const send = (changes) => api.post('/vehicles', { ...car, ...changes }, { 'draft-id': 'draft' });
+  await ok(send({}));
+  expect([await recordOf(api), (await ok(send({}))).id, (await send(adjusted)).body.record_id]).toEqual([
+    id,
+    id,
+    id,
+  ]);
 });
