@@ -23,7 +23,7 @@ async function repliesOf(api, operation) {
   server.clock.set(now);
   const replies = [];
   for (const query of operation.path.endsWith('/export') ? files : [{}, range]) {
-    const body = await ok(send(api, operation, { query }));
+    const body = await ok(send(api, operation, { query: { ...query, draft_id: 'draft' } }));
     if (query.format === 'pdf') replies.push((await extractText(new Uint8Array(body))).text);
     else replies.push(query.format ? body.toString() : body);
   }
