@@ -30,9 +30,21 @@ export const residentSchema = z.object({
     .boolean()
     .nullish()
     .describe(
-      "Takes a `moved_in_on` that repeats an earlier stay's, which otherwise opens no earlier history",
+      "Opens their history from `moved_in_on`, even into an earlier household's time. With the unit and the date that they had before a move, undoes it",
     ),
-  moved_out: z.boolean().nullish().describe('Left out, it stays as it is'),
+  moved_out: z
+    .boolean()
+    .nullish()
+    .describe('Left out, it stays as it is. False also withdraws a leaving date'),
+  leaves_on: dayField
+    .nullish()
+    .describe('They are moved out when this day ends, or at once if it has. Null withdraws it'),
+  handover: z
+    .boolean()
+    .nullish()
+    .describe(
+      'Whether they are the last of their household to leave. Left out, the server decides. Sent later, it corrects the decision',
+    ),
 });
 
 /** A misspelt field is refused, or a move-out could seem to have been recorded. */

@@ -81,6 +81,8 @@ export {
   vehicleTypes,
 } from './vehicles.ts';
 export {
+  type CancelReason,
+  cancelReasons,
   mainEntrance,
   maxVisitorDays,
   validityOfDays,

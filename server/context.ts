@@ -69,6 +69,8 @@ export interface CurrentResident {
   unit_label: string;
   /** For features/households/access.ts, which says what the resident may see. */
   history_from: string;
+  /** The same for all of one person's records. */
+  person_id: string;
   condominium_id: string;
   time_zone: string;
   reservations_enabled: boolean;

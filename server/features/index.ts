@@ -1,6 +1,7 @@
 export { signIn } from './signIn/index.ts';
 export { account } from './account/index.ts';
 export { buildings } from './buildings/index.ts';
+export { households } from './households/index.ts';
 export { alerts } from './alerts/index.ts';
 export { remotes } from './remotes/index.ts';
 export { sockets } from './sockets/index.ts';

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import { lastLanguage, noteLanguage } from '../features/account/lastLanguage.ts';
-import { hasAccess, stayColumns } from '../features/households/access.ts';
+import { accessColumns, hasAccess } from '../features/households/access.ts';
 import { invalid, notEnabled, unauthenticated } from './errors.ts';
 import { hashSecret } from './secrets.ts';
 
@@ -51,7 +51,7 @@ function signInReader(db: Db) {
           'sessions.shared',
           'residents.id',
           'residents.unit_id',
-          ...stayColumns,
+          ...accessColumns,
         ])
         .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
         .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])

@@ -9,7 +9,7 @@ import { reviewSample } from '../reviewer/sampleIds.ts';
 import { addressOf } from '../signIn/address.ts';
 import { codeSender, isForeignPhone, refuseUnsent } from '../signIn/codeMessages.ts';
 import { type CodeRequest, issueCode, redeemCode } from '../signIn/codes.ts';
-import { holdsContact, personRecords, samePerson } from '../signIn/people.ts';
+import { holdsContact, personRecords } from '../signIn/reach.ts';
 import { tellSignIns } from '../signIn/sessions.ts';
 import { updateSignIns } from '../signIn/updateSignIns.ts';
 import { noteContactChange } from './contactChanges.ts';
@@ -40,11 +40,10 @@ const changeRequest = (request: FastifyRequest, identifier: string): CodeRequest
 });
 
 /** The current records that have this e-mail or phone: the resident's own, and other people's. */
-async function holdersOf(db: Db, identifier: string, residentId: string) {
-  const person = await personRecords(db).where('id', '=', residentId).executeTakeFirstOrThrow();
+async function holdersOf(db: Db, identifier: string, personId: string) {
   const holders = await personRecords(db).where(holdsContact(identifier)).execute();
   const { own = [], others = [] } = Object.groupBy(holders, (holder) =>
-    samePerson(holder, person) ? 'own' : 'others',
+    holder.person_id === personId ? 'own' : 'others',
   );
   return { own, others };
 }
@@ -56,7 +55,7 @@ async function changeContact(tx: Tx, { session, resident }: FastifyRequest, conf
   const records = await lockOwnRecords(tx, session.id, resident.id);
   const changing = records.filter((record) => record[kind] !== confirmed);
   if (changing.length === 0) return;
-  const holders = await holdersOf(tx, confirmed, resident.id);
+  const holders = await holdersOf(tx, confirmed, resident.person_id);
   if (holders.others.length > 0) throw invalid({ identifier: refusals.taken });
 
   await noteContactChange(tx, changing, confirmed, now);
@@ -70,7 +69,7 @@ async function changeContact(tx: Tx, { session, resident }: FastifyRequest, conf
     // This sign-in's open sockets are still listed under the old e-mail or phone.
     await tellSignIns(tx, [session]);
   }
-  const touched = [...changing, ...holders.own].map((after) => ({ after }));
+  const touched = [...changing, ...holders.own].map(({ id }) => id);
   await updateSignIns(tx, touched, now);
 }
 
@@ -91,7 +90,7 @@ export const contactRoutes: AddRoutes = (routes, context) => {
       if (resident.id === reviewSample.residentId) throw invalid({ identifier: refusals.sample });
       const send = codeSender(context, request, body.identifier);
       if (isForeignPhone(body.identifier)) {
-        const { own } = await holdersOf(db, body.identifier, resident.id);
+        const { own } = await holdersOf(db, body.identifier, resident.person_id);
         if (own.length === 0) throw invalid({ identifier: refusals.foreign });
       }
       const issued = await issueCode(context, changeRequest(request, body.identifier));

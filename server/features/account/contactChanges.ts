@@ -2,7 +2,7 @@ import { contactKind, contactKinds, dayMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tx } from '../../database/tables.ts';
-import { holdsContact, type PersonRecord, personRecords, samePerson } from '../signIn/people.ts';
+import { holdsContact, type PersonRecord, personRecords } from '../signIn/reach.ts';
 import { changeOwnRecords } from './ownRecords.ts';
 
 const undoableSince = (now: Date) => new Date(now.getTime() - 30 * dayMs).toISOString();
@@ -45,7 +45,7 @@ export async function undoContactChanges(tx: Tx, record: PersonRecord, now: Date
       .where(holdsContact(old_value ?? ''))
       .execute();
     const givenAway = holders.some(
-      (holder) => !samePerson(holder, record) && !old_holders.includes(holder.id),
+      (holder) => holder.person_id !== record.person_id && !old_holders.includes(holder.id),
     );
     await changeOwnRecords(tx, [record], { [kind]: givenAway ? null : old_value });
   }

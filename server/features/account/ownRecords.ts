@@ -1,8 +1,9 @@
+import { searchKey } from '@concierge/rules';
 import type { Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { publish, tellStaff } from '../../realtime/events.ts';
 import type { EditableDetails } from '../buildings/tables.ts';
-import { personRecords, reachedBy, samePerson } from '../signIn/people.ts';
+import { personRecords, reachedBy } from '../signIn/reach.ts';
 
 /**
  * Locks and gives the records of one person, one for each of their units, among those that the sign-in reaches. Refuses
@@ -15,7 +16,7 @@ export async function lockOwnRecords(tx: Tx, sessionId: string, residentId: stri
   const records = await reached.execute();
   const inUse = records.find(({ id }) => id === residentId);
   if (!inUse) throw notEnabled();
-  return records.filter((record) => samePerson(record, inUse));
+  return records.filter((record) => record.person_id === inUse.person_id);
 }
 
 export const tellDevices = (tx: Tx, residentId: string) =>
@@ -27,8 +28,13 @@ export async function changeOwnRecords(
   records: { id: string }[],
   changes: Partial<EditableDetails> | { photo_url?: string },
 ) {
+  const name_key = 'name' in changes && changes.name ? searchKey(changes.name) : undefined;
   for (const { id } of records) {
-    await tx.updateTable('residents').set(changes).where('id', '=', id).execute();
+    await tx
+      .updateTable('residents')
+      .set({ ...changes, name_key })
+      .where('id', '=', id)
+      .execute();
     await tellDevices(tx, id);
   }
   await tellStaff(tx, 'residents', ...records);

@@ -4,7 +4,7 @@ import type { Db } from '../../database/tables.ts';
 import { id } from '../../http/shapes.ts';
 import { condominiumShape, residentShape } from '../buildings/shapes.ts';
 import { residentRecords } from '../households/records.ts';
-import { reachedBy } from '../signIn/people.ts';
+import { reachedBy } from '../signIn/reach.ts';
 
 export const alertPrefsShape = z.object(
   Object.fromEntries(alertTypes.map((type) => [type, z.boolean()])) as Record<AlertType, z.ZodBoolean>,
@@ -16,7 +16,7 @@ export const accountShape = z
   .object({
     residents: z.array(
       residentShape
-        .omit({ moved_out: true })
+        .omit({ moved_out: true, leaves_on: true })
         .extend({
           auth_user_id: z.string().describe('The e-mail or phone that this sign-in verified'),
           shared_sign_in: z

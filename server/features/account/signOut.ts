@@ -4,7 +4,7 @@ import type { AddRoutes } from '../../context.ts';
 import type { Tx } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { idParams } from '../../http/shapes.ts';
-import { personRecords, samePerson } from '../signIn/people.ts';
+import { personRecords } from '../signIn/reach.ts';
 import { endSignIns } from '../signIn/sessions.ts';
 import { undoContactChanges } from './contactChanges.ts';
 import { lockOwnRecords } from './ownRecords.ts';
@@ -32,13 +32,7 @@ export const signOutOthersRoute: AddRoutes = (routes, { db }) => {
 /** Every record of the person who has this one, in any condominium, past ones included. */
 async function lockPerson(tx: Tx, residentId: string) {
   const person = await personRecords(tx).where('id', '=', residentId).executeTakeFirstOrThrow(notFound);
-  const withDocument = await personRecords(tx).where('document', '=', person.document).execute();
-  const ids = withDocument.filter((record) => samePerson(record, person)).map(({ id }) => id);
-  return personRecords(tx)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  return personRecords(tx).where('person_id', '=', person.person_id).orderBy('id').forNoKeyUpdate().execute();
 }
 
 /** Voids the codes that these records' contacts were sent or asked for, which also clears their limits. */

@@ -14,7 +14,7 @@ import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { isTimeZone } from '../../time/zones.ts';
-import { followTimeZone } from '../households/stays.ts';
+import { followTimeZone } from '../households/residencies.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
 import { lockRoster } from './locks.ts';
 import { condominiumRecordShape, condominiumShape } from './shapes.ts';

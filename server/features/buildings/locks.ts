@@ -31,6 +31,9 @@ export function lockHouseholds(tx: Tx, residents: { id: string; unit_id: string 
     .forNoKeyUpdate();
 }
 
+/** Two records of one person that are saved at once, in different condominiums, must find each other. */
+export const lockPersonIds = (tx: Tx) => lockName(tx, 'person ids');
+
 /**
  * Makes this resident's other writes wait, and their move-out too, which then undoes whatever this one adds. Refuses
  * someone who left after the guard let them in.

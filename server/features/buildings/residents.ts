@@ -1,9 +1,8 @@
-import { residentChangesSchema, residentSchema } from '@concierge/rules';
+import { dayOf, residentChangesSchema, residentSchema } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { AddRoutes } from '../../context.ts';
-import { searchKeyOf } from '../../database/searchKey.ts';
 import type { Db, Tx } from '../../database/tables.ts';
-import { notFound } from '../../http/errors.ts';
+import { invalid, notFound } from '../../http/errors.ts';
 import { listOf, newestFirst } from '../../lists/paging.ts';
 import { matchesPerson, personSearchField } from '../../lists/personSearch.ts';
 import { idParams } from '../../http/shapes.ts';
@@ -11,7 +10,7 @@ import { residentRecords } from '../households/records.ts';
 import { lockProvidedResident, lockRoster } from './locks.ts';
 import { inScope, providerListQuery, unitInBody } from './lookups.ts';
 import { editableDetails, type GivenResident, saveResidents } from './saveResidents.ts';
-import { residentShape } from './shapes.ts';
+import { residentShape, savedResidentShape } from './shapes.ts';
 
 const oneResident = (db: Db, id: string) =>
   residentRecords(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
@@ -22,13 +21,24 @@ async function lockRosterOf(tx: Tx, unitId: string) {
   return unit;
 }
 
+const unusableLeavingDate = {
+  pt: 'A data de saída é anterior à entrada, ou já passou e "moved_out" é false.',
+  en: 'The leaving date is before the move-in, or has passed while "moved_out" is false.',
+};
+
 async function saveResident(tx: Tx, given: GivenResident, timeZone: string, now: Date) {
-  await saveResidents(tx, [given], timeZone, now);
-  return oneResident(tx, given.id);
+  const { leaves_on } = given;
+  const hasLeft = leaves_on && (given.moved_out ?? leaves_on < dayOf(now, timeZone));
+  const asked = hasLeft ? { ...given, moved_out: true, left_on: leaves_on } : given;
+  const { outcomes, departures, restored } = await saveResidents(tx, [asked], timeZone, now);
+  const saved = await oneResident(tx, given.id);
+  if (leaves_on && !saved.moved_out && saved.leaves_on !== leaves_on)
+    throw invalid({ leaves_on: unusableLeavingDate });
+  return { ...outcomes[0], ...saved, cancelled: departures[0]?.cancelled, restored };
 }
 
 const searched = {
-  nameKey: searchKeyOf(sql.ref('name')),
+  nameKey: sql.ref('name_key'),
   document: sql.ref('document'),
   phone: sql.ref('phone'),
   email: sql.ref('email'),
@@ -43,7 +53,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
         summary: 'Create, update or move out a resident',
         params: idParams,
         body: residentSchema,
-        response: { 200: residentShape },
+        response: { 200: savedResidentShape },
       },
     },
     ({ params: { id }, body }) =>
@@ -63,7 +73,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
           "Change only the fields that are sent; a name, e-mail or phone replaces the resident's own edit",
         params: idParams,
         body: residentChangesSchema,
-        response: { 200: residentShape },
+        response: { 200: savedResidentShape },
       },
     },
     ({ params: { id }, body }) =>

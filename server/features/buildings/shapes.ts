@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { day, id, instant } from '../../http/shapes.ts';
+import { decisionsShape } from '../households/shapes.ts';
 
 export const condominiumShape = z
   .object({
@@ -25,13 +26,17 @@ export const residentShape = z
   .object({
     id,
     unit_id: id,
+    person_id: id.describe("The same for all of one person's records"),
     name: z.string(),
     document: z.string(),
     email: z.string().nullable(),
     phone: z.string().nullable(),
     photo_url: z.string().nullable().describe('A path; the provider puts `/provider` before it'),
     moved_in_on: day,
+    leaves_on: day.nullable().describe('A leaving date still to come'),
     moved_out: z.boolean(),
     created_at: instant,
   })
   .meta({ id: 'ResidentRecord' });
+
+export const savedResidentShape = residentShape.extend(decisionsShape.shape).meta({ id: 'SavedResident' });

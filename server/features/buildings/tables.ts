@@ -28,6 +28,14 @@ declare module '../../database/tables.ts' {
       id: string;
       unit_id: string;
       document: string;
+      /** The same for all of one person's records. See households/samePerson.ts. */
+      person_id: string;
+      /** When the record was last given to someone else. */
+      reassigned_at: OptionalInstant;
+      /** The `searchKey` of `name`. */
+      name_key: string;
+      /** How the last roster listed them. Null if none has, or if they were kept though it left them out. */
+      listed_as: 'tenant' | 'resident' | null;
       /** The details as the provider last sent them. */
       provided: Json<EditableDetails>;
       photo_url: string | null;

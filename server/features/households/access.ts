@@ -1,9 +1,8 @@
-// Who lives where, and what each of them may see. Features ask here, and never read stays themselves.
+// Who lives where, and what each of them may see. Features ask here, and never read residencies themselves.
 import { type Day, dayOf } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
-import { searchKeyOf } from '../../database/searchKey.ts';
 import { type DateRange, type dateRangeQuery, resolveRange } from '../../lists/dateRange.ts';
 
 /** Keeps the `residents` who have not left. Someone whose move-in is still to come can already sign in. */
@@ -14,7 +13,7 @@ export const livesThereSince = (instant: Date | Expression<unknown>) =>
   sql<boolean>`residents.history_from <= ${instant}`;
 
 /** The columns of `residents` that the functions below need in a `CurrentResident`. */
-export const stayColumns = ['residents.history_from'] as const;
+export const accessColumns = ['residents.history_from', 'residents.person_id'] as const;
 
 /** The instant from which a resident may see the unit's past. */
 export const historyStart = (resident: CurrentResident) => new Date(resident.history_from);
@@ -40,12 +39,12 @@ export function visibleRange(
 function leftWith(table: 'visitors' | 'vehicles', residentIds: Expression<unknown>) {
   const row = sql.table(table);
   return sql<boolean>`exists (
-    select from stays where stays.resident_id = any(${residentIds}) and stays.unit_id = ${row}.unit_id
-      and stays.left_at between ${row}.created_at and ${row}.household_left_at
+    select from residencies where resident_id = any(${residentIds}) and residencies.unit_id = ${row}.unit_id
+      and departure_id is not null and left_at between ${row}.created_at and ${row}.household_left_at
   )`;
 }
 
-/** Only a household's own members see the visitors and vehicles that it left, for instance when a move is undone. */
+/** Only a household's own members see the visitors and vehicles that it left, should they come back. */
 const ofOwnHousehold = (table: 'visitors' | 'vehicles', resident: CurrentResident) =>
   sql`(${sql.table(table)}.household_left_at is null or ${leftWith(table, sql`array[${resident.id}::uuid]`)})`;
 
@@ -79,31 +78,34 @@ export const alertsSeenBy = (resident: CurrentResident) =>
   sql<boolean>`alerts.resident_id = ${resident.id} and alerts.unit_id = ${resident.unit_id}
     and alerts.created_at >= ${historyStart(resident)} and not alerts.withdrawn`;
 
-/** Taken from the provider's name for the resident, since residents can edit their own. */
-const firstName = (table: string) =>
-  sql`split_part(${searchKeyOf(sql`${sql.table(table)}.provided ->> 'name'`)}, ' ', 1)`;
+/** Keeps the other `residents` who see the unit today. */
+export const housematesOf = (resident: CurrentResident, now: Date) =>
+  sql<boolean>`residents.unit_id = ${resident.unit_id} and residents.id <> ${resident.id} and ${livesThereSince(now)}`;
 
 /**
  * The ids of this record and of the same person's past records in the condominium. A roster makes a new record for
- * someone who changes unit. Offices type placeholder documents, so the first name and a contact must match too.
+ * someone who changes unit.
  */
 const ownRecordIds = (resident: CurrentResident) =>
   sql<string[]>`(${resident.id}::uuid || array(
-    select past.id from residents as own
-    join residents as past on past.document = own.document and past.history_from is null
-      and (past.email = own.email or past.phone = own.phone) and ${firstName('past')} = ${firstName('own')}
-    join units on units.id = past.unit_id and units.condominium_id = ${resident.condominium_id}
-    where own.id = ${resident.id}
+    select residents.id from residents join units on units.id = residents.unit_id
+    where person_id = ${resident.person_id} and not ${hasAccess} and condominium_id = ${resident.condominium_id}
   ))`;
+
+/** Keeps the rows that this person made, and not those of someone who had the record before them. */
+function madeBy(table: 'occurrences' | 'photos', resident: CurrentResident) {
+  const row = sql.table(table);
+  return sql<boolean>`${row}.resident_id = any(${ownRecordIds(resident)})
+    and (${row}.created_at < (select reassigned_at from residents where id = ${row}.resident_id)) is not true`;
+}
 
 /** Keeps the `occurrences` that this person opened in this condominium, from whichever unit. */
 export const occurrencesSeenBy = (resident: CurrentResident) =>
-  sql<boolean>`occurrences.resident_id = any(${ownRecordIds(resident)})
+  sql<boolean>`${madeBy('occurrences', resident)}
     and (select condominium_id from units where units.id = occurrences.unit_id) = ${resident.condominium_id}`;
 
 /** Keeps the `photos` that this person sent. */
-export const photosSeenBy = (resident: CurrentResident) =>
-  sql<boolean>`photos.resident_id = any(${ownRecordIds(resident)})`;
+export const photosSeenBy = (resident: CurrentResident) => madeBy('photos', resident);
 
 /** Keeps the `vehicles` that this person left in another unit of the condominium, and may bring to their present one. */
 export const vehiclesLeftBy = (resident: CurrentResident) =>

@@ -1,37 +1,45 @@
-import { addDays, type Day } from '@concierge/rules';
-import { lateRecordingDays } from './timeline.ts';
+import { type Day, dayOf } from '@concierge/rules';
+import { type Residency, type Timeline, wasEverOpen } from './timeline.ts';
 
 export interface AskedDate {
   moved_in_on?: Day | null;
-  /** A roster's date for everyone who has none. */
+  /** A roster's date for a unit's first residents who have none. */
   default_moved_in_on?: Day;
   backdate?: boolean | null;
 }
 
-export interface MoveInDate {
-  moved_in_on: Day;
-  date_given: boolean;
-  /** Why the date that was asked for was not used. */
-  refused_date?: 'earlier_stay' | 'before_departure';
+export type DateRefusal = 'earlier_residency' | 'not_first_residents';
+
+function isFirstResident({ added_at, time_zone }: Residency, { residencies, departures }: Timeline) {
+  const signsOfLife = [
+    ...residencies.filter(wasEverOpen).map((other) => other.added_at),
+    ...departures.map(({ recorded_at }) => recorded_at),
+  ];
+  return signsOfLife.every(
+    (instant) => instant >= added_at || dayOf(instant, time_zone) === dayOf(added_at, time_zone),
+  );
 }
 
-interface Past {
-  /** The first days of this person's earlier stays. */
-  earlierMoveIns: Day[];
-  /** The last day on which someone of an earlier household left the unit. */
-  lastDeparture: Day | undefined;
-}
+/**
+ * Gives the residency the date that was asked for, or says why not. `earlierMoveIns` are the first days of the person's
+ * earlier residencies.
+ */
+export function takeMoveInDate(
+  asked: AskedDate,
+  residency: Residency,
+  timeline: Timeline,
+  earlierMoveIns: Day[],
+): DateRefusal | undefined {
+  const day = asked.moved_in_on ?? (residency.date_source === 'none' ? asked.default_moved_in_on : undefined);
+  if (asked.backdate) residency.backdated = true;
+  if (!day) return undefined;
+  if (!asked.moved_in_on && !isFirstResident(residency, timeline)) return 'not_first_residents';
+  // Other systems keep one date for a person, and send it again wherever that person moves.
+  if (day < residency.moved_in_on && !asked.backdate && earlierMoveIns.includes(day))
+    return 'earlier_residency';
 
-/** Takes the date that was asked for, unless it would show another household's history by mistake. */
-export function chooseMoveInDate(asked: AskedDate, present: MoveInDate, past: Past): MoveInDate {
-  const day = asked.moved_in_on ?? (present.date_given ? undefined : asked.default_moved_in_on);
-  if (!day) return present;
-  if (day < present.moved_in_on && !asked.backdate) {
-    // Other systems keep one date for a person, and send it again wherever that person moves.
-    if (past.earlierMoveIns.includes(day)) return { ...present, refused_date: 'earlier_stay' };
-    // A date meant for the building's long-time residents does not fit a unit that has changed hands since.
-    if (!asked.moved_in_on && past.lastDeparture && addDays(day, lateRecordingDays) < past.lastDeparture)
-      return { ...present, refused_date: 'before_departure' };
-  }
-  return { moved_in_on: day, date_given: true };
+  if (day !== residency.moved_in_on) residency.backdated = asked.backdate ?? false;
+  residency.moved_in_on = day;
+  residency.date_source = asked.moved_in_on ? 'given' : 'default';
+  return undefined;
 }

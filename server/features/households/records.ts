@@ -1,16 +1,30 @@
 import type { Day } from '@concierge/rules';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { hasAccess } from './access.ts';
 
-/** Residents as the API shows them, with the first day of their latest stay and whether it has ended. */
+/** The provider's name for a resident, which their own edit does not change. */
+export const providedName = sql<string>`coalesce(residents.provided ->> 'name', residents.name)`;
+
+const ofLatestResidency = <Value>(value: Expression<unknown>) =>
+  sql<Value>`(
+    select ${value} from residencies
+    where resident_id = residents.id and residencies.unit_id = residents.unit_id order by id desc limit 1
+  )`;
+
+const unitZone = sql`(
+  select time_zone from units join condominiums on condominiums.id = condominium_id where units.id = residents.unit_id
+)`;
+const lastDay = ofLatestResidency(sql`coalesce(leaves_on, (left_at at time zone ${unitZone})::date)`);
+
+/** Residents as the API shows them, with the dates of their latest residency and whether it has ended. */
 export const residentRecords = (db: Db) =>
   db
     .selectFrom('residents')
     .selectAll('residents')
     .select([
-      sql<Day>`(select moved_in_on from stays where resident_id = residents.id order by id desc limit 1)`.as(
-        'moved_in_on',
-      ),
+      ofLatestResidency<Day>(sql`moved_in_on`).as('moved_in_on'),
+      sql<Day | null>`case when ${hasAccess} then ${ofLatestResidency(sql`leaves_on`)} end`.as('leaves_on'),
+      sql<Day | null>`case when not ${hasAccess} then ${lastDay} end`.as('left_on'),
       sql<boolean>`not ${hasAccess}`.as('moved_out'),
     ]);

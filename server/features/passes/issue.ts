@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db, Tx } from '../../database/tables.ts';
 import { ApiError, featureOff, invalid, notFound } from '../../http/errors.ts';
@@ -41,7 +42,8 @@ export async function issuePass(
   if (visitor.status === 'expired') throw visitorExpired();
   const area = await areaNamed(tx, resident.condominium_id, areaText ?? entrance.name);
 
-  const owner = { visitor_id: visitorId, resident_id: resident.id, area_id: area.id };
+  const shown_to = sql<string[]>`array[${resident.id}::uuid]`;
+  const owner = { visitor_id: visitorId, shown_to, area_id: area.id };
   const working = await tx
     .selectFrom('access_passes')
     .selectAll()

@@ -8,11 +8,13 @@ declare module '../../database/tables.ts' {
     access_passes: {
       id: string;
       visitor_id: string;
-      /** The one resident who is shown the code. Null for a pass from release 1.0.0, which did not record it. */
-      resident_id: string | null;
+      /** The residents who may know the code. It stops working when any of them leaves. */
+      shown_to: string[];
       code: string;
-      /** Set for good. It is the reason that the gate is given. */
+      /** The reason that the gate is given. */
       void_reason: 'cancelled' | 'expired' | null;
+      /** The departure that voided it. Undoing that one brings the pass back. */
+      voided_by: string | null;
       /** A common area, or null for the main entrance. */
       area_id: string | null;
       /** The latest use. */

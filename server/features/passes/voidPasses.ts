@@ -4,26 +4,34 @@ import type { Tables, Tx } from '../../database/tables.ts';
 
 type Reason = Tables['access_passes']['void_reason'];
 
-export async function voidPassesOf(tx: Tx, visitorId: string, void_reason: Reason): Promise<void> {
+/** Stops a visitor's codes for good, so undoing a departure brings none of them back. */
+export async function voidPassesOf(tx: Tx, visitorId: string, reason: Reason): Promise<void> {
   await tx
     .updateTable('access_passes')
-    .set({ void_reason })
+    .set({ void_reason: sql`coalesce(void_reason, ${reason})`, voided_by: null })
     .where('visitor_id', '=', visitorId)
-    .where('void_reason', 'is', null)
     .execute();
 }
 
-/**
- * Stops every code that residents were shown in the units that they leave. A pass that names no resident may have been
- * shown to anyone who was on record when it was made.
- */
-export async function voidPassesShownTo(tx: Tx, leavers: { resident_id: string; unit_id: string }[]) {
+/** Stops every code that residents had been shown in a unit when they left it. */
+export async function voidPassesShownTo(
+  tx: Tx,
+  departures: { id: string; unit_id: string; resident_ids: string[] }[],
+  leftAt: Date,
+) {
   await sql`
-    update access_passes as pass set void_reason = 'cancelled'
-    from jsonb_to_recordset(${jsonb(leavers)}) as leaver (resident_id uuid, unit_id uuid)
-    join residents on residents.id = leaver.resident_id
-    join visitors on visitors.unit_id = leaver.unit_id
-    where pass.visitor_id = visitors.id and void_reason is null
-      and (pass.resident_id = residents.id or (pass.resident_id is null and pass.created_at >= residents.created_at))
-  `.execute(tx);
+    update access_passes as pass set void_reason = 'cancelled', voided_by = departure.id
+    from jsonb_to_recordset(${jsonb(departures)}) as departure (id uuid, unit_id uuid, resident_ids uuid[])
+    join visitors using (unit_id)
+    where pass.visitor_id = visitors.id and void_reason is null and shown_to && resident_ids
+      and pass.created_at <= ${leftAt}`.execute(tx);
+}
+
+/** Undoes `voidPassesShownTo`. */
+export async function restorePasses(tx: Tx, departureIds: string[]) {
+  await tx
+    .updateTable('access_passes')
+    .set({ void_reason: null, voided_by: null })
+    .where('voided_by', 'in', departureIds)
+    .execute();
 }

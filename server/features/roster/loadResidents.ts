@@ -65,7 +65,7 @@ export async function loadResidents(
   });
 
   const given = [...staying, ...leavers.map((leaver) => leaver.given)];
-  const saved = await saveResidents(tx, given, target.timeZone, target.now);
+  const { outcomes: saved } = await saveResidents(tx, given, target.timeZone, target.now);
   const people = [...residents, ...leavers.map(({ person }) => person)];
   const outcomeOf = new Map(people.map((person, index) => [person, saved[index]]));
 
@@ -109,11 +109,11 @@ export async function loadResidents(
       'no move-in date, so their history starts today. Give one in the file or with --moved-in.',
     ),
     ...onLines(
-      refused('earlier_stay'),
+      refused('earlier_residency'),
       'the move-in date is that of another stay of theirs, so it opens no earlier history. If it is right, PUT it with "backdate": true.',
     ),
     ...onLines(
-      refused('before_departure'),
+      refused('not_first_residents'),
       'someone left this unit after the --moved-in date, so it is not used. Give their own date in the file.',
     ),
     ...onLines(

@@ -5,7 +5,7 @@ import { jsonb } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
 import { lockRoster } from '../buildings/locks.ts';
 import { saveRemotes } from '../remotes/saveRemotes.ts';
-import { holdsContact } from '../signIn/people.ts';
+import { holdsContact } from '../signIn/reach.ts';
 import { unitKey } from './cells.ts';
 import { loadResidents, type Target } from './loadResidents.ts';
 import { onLines, tally } from './output.ts';

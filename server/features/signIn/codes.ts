@@ -11,7 +11,7 @@ import {
   maxTriesElsewhere,
   strangersAllowanceSpent,
 } from './codeLimits.ts';
-import { holdsContact } from './people.ts';
+import { holdsContact } from './reach.ts';
 
 export interface CodeRequest extends Asker {
   /** A code works only for the purpose it was sent for. */

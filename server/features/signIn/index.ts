@@ -3,7 +3,7 @@ import type { Context, Feature } from '../../context.ts';
 import { noContent } from '../../http/shapes.ts';
 import { countedForMs } from './codeLimits.ts';
 import { codeRoutes } from './codeRoutes.ts';
-import { holdsContact, isWaiting } from './people.ts';
+import { holdsContact, isWaiting } from './reach.ts';
 import { tellSignIns } from './sessions.ts';
 import { updateSignIns, waitForRecordMs } from './updateSignIns.ts';
 
@@ -27,7 +27,7 @@ function settleWaitingSignIns({ db, clock }: Context) {
       .execute();
     await updateSignIns(
       tx,
-      holders.map((after) => ({ after })),
+      holders.map(({ id }) => id),
       now,
     );
   });

@@ -4,7 +4,7 @@ import type { Db, Tx } from '../../database/tables.ts';
 import { notEnabled } from '../../http/errors.ts';
 import { hashSecret, newSecret } from '../../http/secrets.ts';
 import { publish } from '../../realtime/events.ts';
-import { holdsContact, isWaiting, peopleIn, personRecords } from './people.ts';
+import { holdsContact, isWaiting, peopleIn, personRecords } from './reach.ts';
 
 /** As many of the longest e-mail addresses as fit in one event. */
 const identifiersPerEvent = 28;

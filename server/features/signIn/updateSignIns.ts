@@ -1,17 +1,12 @@
-import { dayMs, type Named, searchKey } from '@concierge/rules';
+import { dayMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
-import { peopleIn, personKey, type PersonRecord, personRecords } from './people.ts';
+import { peopleIn, type PersonRecord, personRecords } from './reach.ts';
 import { tellSignIns } from './sessions.ts';
 
 /** How long a sign-in that reached nobody may wait for the provider to add its resident. */
 export const waitForRecordMs = 30 * dayMs;
-
-export interface RecordChange {
-  before?: Named & { provided: { name?: string } };
-  after: { id: string };
-}
 
 const recordsWithIds = (tx: Tx, ids: string[]) =>
   personRecords(tx)
@@ -19,12 +14,6 @@ const recordsWithIds = (tx: Tx, ids: string[]) =>
     .execute();
 
 const contactsOf = ({ email, phone }: PersonRecord) => [email, phone].filter((text) => text !== null);
-
-/** One of name and document may be corrected. When both change, the record has been given to someone else. */
-const isNowSomeoneElse = ({ before }: RecordChange, record: PersonRecord) =>
-  before !== undefined &&
-  before.document !== record.document &&
-  searchKey(before.provided.name ?? before.name) !== searchKey(record.name);
 
 /** The records that a sign-in belongs to after a change. `holders` are the changed ones with its e-mail or phone. */
 function recordsAfter(
@@ -37,7 +26,7 @@ function recordsAfter(
   const own = had.filter(({ id }) => !reassignedIds.has(id));
   // All of that person's units go. If one stayed, putting the old number back would let the sign-in regain the rest.
   const replaced = peopleIn(own.filter((record) => record.current && !holds(record)));
-  const kept = own.filter((record) => holds(record) && !replaced.has(personKey(record)));
+  const kept = own.filter((record) => holds(record) && !replaced.has(record.person_id));
   const people = peopleIn(kept);
   return [...kept, ...holders.filter((holder) => people.has(personKey(holder)))];
 }
@@ -45,11 +34,14 @@ function recordsAfter(
 /**
  * Keeps sign-ins with their people, and tells their devices. Call it just after writing these
  * resident records. A sign-in gains its people's new units, loses a person whose e-mail or phone was replaced, and ends
- * when it has nobody left.
+ * when it has nobody left. `reassignedIds` are the records that were given to someone else.
  */
-export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date): Promise<void> {
-  const changeOf = new Map(changes.map((change) => [change.after.id, change]));
-  const ids = [...changeOf.keys()];
+export async function updateSignIns(
+  tx: Tx,
+  ids: string[],
+  now: Date,
+  reassignedIds = new Set<string>(),
+): Promise<void> {
   const signIns = await tx
     .selectFrom('sessions')
     .select(['id', 'identifier', 'resident_ids', 'shared', 'created_at'])
@@ -76,9 +68,6 @@ export async function updateSignIns(tx: Tx, changes: RecordChange[], now: Date):
     Map.groupBy(current, ({ email }) => email),
     Map.groupBy(current, ({ phone }) => phone),
   ];
-  const reassignedIds = new Set(
-    changed.filter((record) => isNowSomeoneElse(changeOf.get(record.id)!, record)).map(({ id }) => id),
-  );
 
   const updates = signIns.flatMap((signIn) => {
     const had = signIn.resident_ids.flatMap((id) => recordById.get(id) ?? []);

@@ -15,7 +15,7 @@ export const statusAt = (now: Date) =>
 export const selectVisitors = (db: Db, now: Date) =>
   db
     .selectFrom('visitors')
-    .select(['id', 'unit_id', 'created_by', 'name', 'document', 'phone'])
+    .select(['id', 'unit_id', 'created_by', 'name', 'document', 'phone', 'cancel_reason'])
     .select(['valid_from', 'valid_until', 'recurring', 'created_at', statusAt(now).as('status')]);
 
 export const visitorInPath = (db: Db, resident: CurrentResident, id: string, now: Date) =>

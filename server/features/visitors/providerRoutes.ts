@@ -64,7 +64,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       db.transaction().execute(async (tx) => {
         if (!status) return changeVisitor(tx, id, changes, clock.now());
         if (Object.keys(changes).length > 0) await changeVisitor(tx, id, changes, clock.now());
-        return cancelVisitor(tx, id, clock.now());
+        return cancelVisitor(tx, id, 'staff', clock.now());
       }),
   );
 };

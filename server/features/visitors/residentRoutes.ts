@@ -114,7 +114,7 @@ export const residentRoutes: AddRoutes = (routes, { db, clock }) => {
     },
     async ({ params: { id }, resident }) => {
       await visitorInPath(db, resident, id, clock.now());
-      return db.transaction().execute((tx) => cancelVisitor(tx, id, clock.now()));
+      return db.transaction().execute((tx) => cancelVisitor(tx, id, 'resident', clock.now()));
     },
   );
 };

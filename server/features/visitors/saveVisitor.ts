@@ -1,4 +1,5 @@
 import { dayOf, isSamePerson, validityProblem, type visitorSchema } from '@concierge/rules';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
@@ -10,6 +11,7 @@ import { raiseAlerts } from '../alerts/raise.ts';
 import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { cannotMove, unitInBody } from '../buildings/lookups.ts';
 import { voidPassesOf } from '../passes/voidPasses.ts';
+import { cancelVisitors } from './cancellation.ts';
 import { saveEarlierRegistration } from './history.ts';
 import { selectVisitors } from './lookups.ts';
 import { recordPerson, refreshName } from './personRecords.ts';
@@ -157,13 +159,8 @@ export async function changeVisitor(tx: Tx, id: string, changes: Partial<Fields>
 }
 
 /** Cancelling is final, and voids the visitor's passes with it. */
-export async function cancelVisitor(tx: Tx, id: string, now: Date) {
-  const before = await lockVisitor(tx, id, now);
-  if (before.status === 'cancelled') return before;
-  await tx
-    .updateTable('visitors')
-    .set({ status: 'cancelled', cancelled_at: now })
-    .where('id', '=', id)
-    .execute();
-  return announce(tx, id, now);
+export async function cancelVisitor(tx: Tx, id: string, by: 'resident' | 'staff', now: Date) {
+  await lockVisitor(tx, id, now);
+  await cancelVisitors(tx, sql`id = ${id}`, by, now);
+  return oneVisitor(tx, id, now);
 }

@@ -1,4 +1,4 @@
-import { idField, visitorSchema, visitorStatuses } from '@concierge/rules';
+import { cancelReasons, idField, visitorSchema, visitorStatuses } from '@concierge/rules';
 import { z } from 'zod';
 import { personSearchField } from '../../lists/personSearch.ts';
 import { id, instant } from '../../http/shapes.ts';
@@ -15,6 +15,10 @@ export const visitorShape = z
     valid_until: instant,
     recurring: z.boolean(),
     status: z.enum(visitorStatuses),
+    cancel_reason: z
+      .enum(cancelReasons)
+      .nullable()
+      .describe('Null when not cancelled, or when the reason is unknown'),
     created_at: instant,
   })
   .meta({ id: 'Visitor' });

@@ -1,4 +1,4 @@
-import type { VisitorStatus } from '@concierge/rules';
+import type { CancelReason, VisitorStatus } from '@concierge/rules';
 import type { Generated } from 'kysely';
 import type { Instant, Json, OptionalInstant } from '../../database/tables.ts';
 
@@ -21,6 +21,7 @@ declare module '../../database/tables.ts' {
       /** Up to an hour behind the clock. Read it through `statusAt`. */
       status: VisitorStatus;
       cancelled_at: OptionalInstant;
+      cancel_reason: CancelReason | null;
       /** When the household that it belonged to left the unit. */
       household_left_at: OptionalInstant;
       person_id: string;

@@ -1,4 +1,4 @@
-import { identityOf, type Named } from '@concierge/rules';
+// Which resident records a sign-in reaches.
 import { type Expression, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { hasAccess } from '../households/access.ts';
@@ -14,22 +14,13 @@ export const reachedBy = (sessionId: string) =>
 /** Keeps the `sessions` that have reached nobody yet. */
 export const isWaiting = sql<boolean>`cardinality(sessions.resident_ids) = 0`;
 
-/** Resident records with the fields that identify a person. The name is the provider's, as residents can edit theirs. */
+/** Resident records with their person and the contacts that can sign in as them. */
 export const personRecords = (db: Db) =>
   db
     .selectFrom('residents')
-    .select(['residents.id', 'residents.document', 'residents.email', 'residents.phone'])
-    .select(sql<string>`coalesce(residents.provided ->> 'name', residents.name)`.as('name'))
+    .select(['residents.id', 'residents.person_id', 'residents.email', 'residents.phone'])
     .select(hasAccess.as('current'));
 
 export type PersonRecord = Awaited<ReturnType<ReturnType<typeof personRecords>['execute']>>[number];
 
-/**
- * Records are one person when they have the same document and first name, as visitors are. The document alone is not
- * enough, since an office may type one person's document for a whole family.
- */
-export const personKey = (record: Named) => `${record.document} ${identityOf(record)}`;
-
-export const samePerson = (one: Named, other: Named) => personKey(one) === personKey(other);
-
-export const peopleIn = (records: Named[]) => new Set(records.map(personKey));
+export const peopleIn = (records: PersonRecord[]) => new Set(records.map(({ person_id }) => person_id));
