@@ -14,6 +14,7 @@ import type { EditableDetails } from './tables.ts';
 export const editableDetails = ['name', 'email', 'phone'] as const;
 
 export interface GivenResident extends AskedResidency, EditableDetails {
+  document: string;
   /** The details that replace the resident's own edit, even where they repeat what the provider sent before. */
   overrides?: (keyof EditableDetails)[];
   /** Stored only with a new record. */

@@ -10,15 +10,12 @@ export interface AskedDate {
 
 export type DateRefusal = 'earlier_residency' | 'not_first_residents';
 
-function isFirstResident({ added_at, time_zone }: Residency, { residencies, departures }: Timeline) {
-  const signsOfLife = [
-    ...residencies.filter(wasEverOpen).map((other) => other.added_at),
-    ...departures.map(({ recorded_at }) => recorded_at),
-  ];
-  return signsOfLife.every(
-    (instant) => instant >= added_at || dayOf(instant, time_zone) === dayOf(added_at, time_zone),
-  );
-}
+/** A unit's first residents are those added on the day that it first had any. */
+const isFirstResident = ({ added_at, time_zone, closed_until }: Residency, { residencies }: Timeline) =>
+  closed_until === null &&
+  residencies
+    .filter((other) => wasEverOpen(other) && other.added_at < added_at)
+    .every((other) => dayOf(other.added_at, time_zone) === dayOf(added_at, time_zone));
 
 /**
  * Gives the residency the date that was asked for, or says why not. `earlierMoveIns` are the first days of the person's

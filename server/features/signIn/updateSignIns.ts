@@ -28,7 +28,7 @@ function recordsAfter(
   const replaced = peopleIn(own.filter((record) => record.current && !holds(record)));
   const kept = own.filter((record) => holds(record) && !replaced.has(record.person_id));
   const people = peopleIn(kept);
-  return [...kept, ...holders.filter((holder) => people.has(personKey(holder)))];
+  return [...kept, ...holders.filter((holder) => people.has(holder.person_id))];
 }
 
 /**

@@ -135,6 +135,7 @@ export async function moveVehicles(
     .execute()
     .catch(refuseDuplicate);
   await announce(tx, moved);
+  return moved;
 }
 
 /** Asks the operator to remove a vehicle, if it is active. */
