@@ -105,8 +105,7 @@ describe('a household that leaves', () => {
     });
     await moveOut(partner);
     expect(await activeIn(unit)).toEqual({ visitors: [], plates: [] });
-    for (const list of ['/visitors', '/vehicles'])
-      expect(await allItems(newcomer.api, list)).toEqual([]);
+    for (const list of ['/visitors', '/vehicles']) expect(await allItems(newcomer.api, list)).toEqual([]);
     expect(await column(newcomer.api, '/alerts', 'type')).toEqual(['message', 'message']);
   });
 
