@@ -1,4 +1,5 @@
 import { dayMs, hourMs, minuteMs } from './calendar.ts';
+import { canGetSms } from './contact.ts';
 
 /** A reading below this percentage is low. */
 export const lowBatteryPct = 20;
@@ -27,12 +28,12 @@ export const batteryMessageDelayMs = 30 * minuteMs;
 export const messageChannels = ['email', 'sms'] as const;
 export type MessageChannel = (typeof messageChannels)[number];
 
-/** Where a resident's unread battery alert goes, given the channels that carry them: by e-mail, or else by SMS. */
+/** Where a resident's unread battery alert goes, given the channels that carry them: by e-mail, or else to a mobile. */
 export function batteryMessageAddress(
   { email, phone }: { email: string | null; phone: string | null },
   channels: readonly MessageChannel[],
 ): { channel: MessageChannel; to: string } | undefined {
   if (email && channels.includes('email')) return { channel: 'email', to: email };
-  if (phone && channels.includes('sms')) return { channel: 'sms', to: phone };
+  if (phone && canGetSms(phone) && channels.includes('sms')) return { channel: 'sms', to: phone };
   return undefined;
 }

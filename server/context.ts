@@ -42,11 +42,16 @@ export type Routes = FastifyInstance<
 export type AddRoutes = (routes: Routes, context: Context) => void | Promise<void>;
 
 /** Runs on its schedule on one server, and on every server as it starts, so running twice must be harmless. */
-export type Job = { name: string; run(context: Context, log: FastifyBaseLogger): Promise<void> } & (
+export type Job = {
+  name: string;
+  run(context: Context, log: FastifyBaseLogger, stopping?: AbortSignal): Promise<void>;
+} & (
   | { /** In UTC. */ cron: string }
   | {
       /** For jobs that run more often than once a minute. Every server runs these, so each must claim its work in the database. */
       everyMs: number;
+      /** The next run starts on time, even if this one has not ended. */
+      overlaps?: boolean;
     }
 );
 

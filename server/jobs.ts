@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import PQueue from 'p-queue';
 import { type ConstructorOptions, PgBoss } from 'pg-boss';
 import type { Context, Job } from './context.ts';
 import type { Database } from './database/database.ts';
@@ -16,12 +17,12 @@ const quietly: ConstructorOptions = {
 /** The scheduler would write a row for each run, so frequent jobs have a plain timer. */
 async function repeat(
   run: () => Promise<void>,
-  everyMs: number,
+  { everyMs, overlaps }: Extract<Job, { everyMs: number }>,
   report: (err: unknown) => void,
   stopping: AbortSignal,
 ) {
   let failing = false;
-  while (!stopping.aborted) {
+  async function attempt() {
     try {
       await run();
       failing = false;
@@ -30,8 +31,14 @@ async function repeat(
       if (!failing) report(error);
       failing = true;
     }
+  }
+  const runs = new PQueue();
+  while (!stopping.aborted) {
+    const ended = runs.add(attempt);
+    if (!overlaps) await ended;
     await setTimeout(everyMs, undefined, { signal: stopping, ref: false }).catch(() => {});
   }
+  await runs.onIdle();
 }
 
 /** Catches up on every job now, then runs each on its schedule. Returns `stop`. */
@@ -40,7 +47,7 @@ export async function startJobs(jobs: Job[], database: Database, context: Contex
   const stopping = new AbortController();
   const repeating = jobs
     .filter((job) => 'everyMs' in job)
-    .map((job) => repeat(() => job.run(context, log), job.everyMs, report, stopping.signal));
+    .map((job) => repeat(() => job.run(context, log, stopping.signal), job, report, stopping.signal));
 
   const boss = new PgBoss({ ...database.jobStore, ...quietly });
   boss.on('error', report);

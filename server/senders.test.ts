@@ -5,6 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { describe, expect, test } from 'vitest';
 import { ok, postgresUrl } from './testing/index.ts';
 import { deadPort, listenForTest } from './testing/network.ts';
+import { startPostOffice } from './testing/postOffice.ts';
 import { serverForFile } from './testing/suite.ts';
 import { smsHookSender, smtpSender } from './senders.ts';
 
@@ -84,5 +85,57 @@ describe.skipIf(postgresUrl)('sending codes', async () => {
     await ok(api.patch('/me', { name: 'Ana Lima' }));
     expect(answered).toBe(false);
     expect(await replies).toMatchObject(notSent);
+  });
+});
+
+describe.skipIf(postgresUrl)('the senders', () => {
+  const message = { to: 'ana@example.com', subject: 'Olá', text: 'Olá' };
+  const never = () => new Promise(() => {});
+  const failures = (...senders) =>
+    Promise.all(senders.map((send) => send(message).catch(({ failure }) => failure)));
+
+  test("e-mails share three connections, greet with the sender's domain, and say that a machine sent them", async () => {
+    const office = await startPostOffice();
+    await Promise.all(Array.from({ length: 12 }, () => office.senders.email(message)));
+    expect(office.calls.email).toBe(3);
+    expect(office.received).toMatchObject(
+      Array(12).fill({
+        greeting: 'example.com',
+        text: expect.stringContaining('Auto-Submitted: auto-generated'),
+      }),
+    );
+  });
+
+  test('the SMTP address can set the greeting and fewer connections', async () => {
+    const office = await startPostOffice();
+    const send = smtpSender(
+      `${office.smtpUrl}?name=mail.example.com&maxConnections=1`,
+      'portaria@example.com',
+    );
+    await Promise.all([send(message), send(message)]);
+    expect([office.calls.email, office.received[0].greeting]).toEqual([1, 'mail.example.com']);
+  });
+
+  test('after a timeout, a message may have gone only if it was handed over', async () => {
+    const [slow, mute] = [await startPostOffice(), await startPostOffice()];
+    slow.onMail = slow.onText = mute.onGreeting = never;
+    const noHandshake = smsHookSender(`https://127.0.0.1:${await listenForTest(createServer())}`);
+    expect(await failures(slow.senders.email, slow.senders.sms, mute.senders.email, noHandshake)).toEqual([
+      'unsure',
+      'unsure',
+      'down',
+      'down',
+    ]);
+    expect(slow.received).toHaveLength(2);
+  });
+
+  test.each([
+    [204, undefined],
+    [502, 'down'],
+    [504, 'unsure'],
+  ])('an SMS hook that answers %i fails as: %s', async (status, failure) => {
+    const office = await startPostOffice();
+    office.onText = () => status;
+    expect(await failures(office.senders.sms)).toEqual([failure]);
   });
 });

@@ -10,6 +10,7 @@ import type { Senders } from './senders.ts';
 import { buildApp, type HttpOptions } from './http/app.ts';
 import { HeavyWork } from './http/heavyWork.ts';
 import { startJobs } from './jobs.ts';
+import { forgetFinishedMessages } from './outbox/rows.ts';
 import { relayEvents } from './realtime/events.ts';
 import { type Clock, systemClock } from './time/clock.ts';
 
@@ -47,7 +48,7 @@ export async function createServer({
     reviewer,
     backUp,
   };
-  const jobs: Job[] = [...featureJobs];
+  const jobs: Job[] = [...featureJobs, forgetFinishedMessages];
   if (upkeep) jobs.push({ name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep });
   if (checkpointIfDue) jobs.push({ name: 'database-checkpoint', everyMs: 500, run: checkpointIfDue });
   await migrate(db);

@@ -21,3 +21,11 @@ export function oneSms(compose: (...names: string[]) => string, ...names: string
   }
   throw new Error('The sentence is too long for one SMS, even without its names.');
 }
+
+/** A unit's label in so many characters. Its words are abbreviated, since cutting its end would lose its number. */
+export function shortUnit(label: string, length: number): string {
+  let short = toGsm7(label);
+  for (let letters = length; short.length > length && letters > 0; letters--)
+    short = short.replace(/\p{L}+/gu, (word) => word.slice(0, letters));
+  return short.slice(-length);
+}

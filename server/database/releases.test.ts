@@ -21,6 +21,7 @@ const reshaped = {
     access_logs: ['person_name', 'person_key'],
   },
   '1.1.0': {
+    panic_events: ['reminders', 'remind_at'],
     alerts: ['params'],
   },
 };
@@ -29,7 +30,7 @@ const reshaped = {
 const derivedAgain = { '1.0.0': ['visits'] };
 
 /** Folded into other tables. */
-const dropped = ['saved_drafts'];
+const dropped = ['battery_messages', 'saved_drafts'];
 
 describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')))(
   'release %s',

@@ -27,4 +27,28 @@ from (
     and not (remotes.low and last_seen < alerts.created_at + interval '168 hours')
 ) as recovered
 where alerts.id = recovered.id;
+
+create index battery_readings_lowest
+  on battery_readings (remote_id, date_bin('12 hours', at, timestamptz '2000-01-01 00:00Z'), low desc, battery_pct, at);
+
+create table battery_replacements (
+  remote_id uuid not null references remotes,
+  at timestamptz(3) not null,
+  old_at timestamptz(3) not null,
+  old_pct smallint,
+  primary key (remote_id, at, old_at)
+);
+
+insert into battery_replacements
+select remote_id, at, old_at, old_pct from (
+  select remote_id, at, lag(at) over by_time as old_at, lag(battery_pct) over by_time as old_pct,
+    not low and coalesce(battery_pct - lag(battery_pct) over by_time >= 25, lag(low) over by_time) as rose
+  from battery_readings window by_time as (partition by remote_id order by at)
+) as rise
+where rose and not exists (
+  select from battery_readings as later
+  where later.remote_id = rise.remote_id and later.at between rise.at and rise.at + interval '168 hours'
+    and (later.low or later.battery_pct <= old_pct + 10) offset 0
+)
+on conflict do nothing;
 `;

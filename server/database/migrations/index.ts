@@ -22,3 +22,4 @@ export { m0021SharedReads } from './0021SharedReads.ts';
 export { m0024AnsweredAlarms } from './0024AnsweredAlarms.ts';
 export { m0022SettledAlerts } from './0022SettledAlerts.ts';
 export { m0026Retries } from './0026Retries.ts';
+export { m0023Outbox } from './0023Outbox.ts';

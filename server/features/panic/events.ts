@@ -3,6 +3,7 @@ import { type Insertable, type Selectable, sql } from 'kysely';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
+import { queueMessages } from '../../outbox/rows.ts';
 import { publish, tellStaff } from '../../realtime/events.ts';
 import type { Clock } from '../../time/clock.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
@@ -59,14 +60,16 @@ export async function raisePanic(tx: Tx, alarm: NewPanic, clock: Clock) {
     .executeTakeFirst();
   if (recent) throw tooSoon(Date.parse(recent.created_at) + panicIntervalMs - now.getTime());
 
-  if (isReal(alarm)) await tellStaff(tx, 'panic-events', alarm);
+  if (isReal(alarm)) {
+    await tellStaff(tx, 'panic-events', alarm);
+    await queueMessages(tx, 'unanswered-alarms', [alarm.id], now, panicUnansweredMs);
+  }
   return tx
     .insertInto('panic_events')
     .values({
       ...alarm,
       status: 'sent',
       created_at: now,
-      remind_at: isReal(alarm) ? new Date(now.getTime() + panicUnansweredMs) : null,
     })
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,5 +1,4 @@
 import type { PanicStatus } from '@concierge/rules';
-import type { Generated } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
 
 declare module '../../database/tables.ts' {
@@ -18,9 +17,6 @@ declare module '../../database/tables.ts' {
       closed_at: OptionalInstant;
       /** When an operator first acknowledged any of the resident's alarms while this one was open. */
       answered_at: OptionalInstant;
-      /** How often the duty phone has been told that nobody answers, and when it is next. */
-      reminders: Generated<number>;
-      remind_at: OptionalInstant;
     };
   }
 }

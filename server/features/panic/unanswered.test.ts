@@ -5,6 +5,7 @@ import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { toGsm7 } from '../../sms.ts';
 import { ok, startTestServer } from '../../testing/index.ts';
 import { openReleasedDatabase } from '../../testing/releases.ts';
+import { startPostOffice } from '../../testing/postOffice.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
@@ -53,6 +54,58 @@ test.each(['acknowledged', 'closed'])('the texts stop once the alarm is %s', asy
   await ok(server.provider.patch(`/panic-events/${answered.id}`, { status }));
   expect(await after(2 * minuteMs)).toBe(3);
   expect(texts()[2]).toContain('Casa 7');
+});
+
+test("an acknowledgement stops the texts for all of the resident's earlier alarms, and for no later one", async () => {
+  const { api } = await server.addHome({ condominium: { duty_phone: dutyPhone } });
+  const first = await ok(api.post('/panic'));
+  expect(await after(minuteMs)).toBe(1);
+  await ok(api.post('/panic'));
+  await ok(server.provider.patch(`/panic-events/${first.id}`, { status: 'acknowledged' }));
+  expect(await after(5 * minuteMs)).toBe(1);
+  const later = await ok(api.post('/panic'));
+  expect([await after(30_000), logged(later).length]).toEqual([2, 1]);
+});
+
+test("a text that hangs does not delay another condominium's", async () => {
+  const office = await startPostOffice();
+  const running = await startTestServer();
+  const held = Promise.withResolvers();
+  onTestFinished(() => (held.resolve(), running.close()));
+  const homes = [];
+  for (const duty_phone of [dutyPhone, '+5511999990001'])
+    homes.push(await running.addHome({ condominium: { duty_phone } }));
+  running.context.senders = office.senders;
+  office.onText = () => held.promise;
+  await running.startJobs();
+
+  for (const { api } of homes) {
+    await ok(api.post('/panic'));
+    running.clock.advance(10_000);
+  }
+  for (const count of [1, 2]) {
+    running.clock.advance(10_000);
+    await expect.poll(() => office.received, { timeout: 20_000 }).toHaveLength(count);
+  }
+  expect(office.received[1].to).toBe('+5511999990001');
+  expect(running.logs.join(), 'the first text has not timed out').not.toContain('could not be texted');
+});
+
+test.each([
+  [
+    'Edifício Residencial Jardim das Acácias Torre Norte Bloco B Apartamento 1204',
+    /Tor\w* Nor\w* Blo\w* B Apa\w* 1204\./,
+  ],
+  ['Apartamento 1204 do Bloco 12 do Edifício Residencial Jardim das Acácias', /Apa\w* 1204 do Blo\w* 12 /],
+])('%s keeps its numbers beside long names', async (label, unit) => {
+  await raise({
+    condominium: { duty_phone: dutyPhone, name: 'Condomínio São João '.repeat(6) },
+    unit: { label },
+    resident: { name: 'Conceição Araújo '.repeat(5), phone: '11 98765-0003' },
+  });
+  await after(30_000);
+  expect(texts()).toEqual([expect.stringMatching(unit)]);
+  expect(texts()[0]).toMatch(/^(?=.{1,160}$).*Condominio Sao.*Conceicao Araujo.*98765-0003/);
 });
 
 test('long and accented names still make one SMS, with the unit and the phone whole', async () => {
@@ -107,8 +160,7 @@ test('a sender that stays down is given up after 15 minutes', async () => {
 
 test('looking for alarms writes nothing while none is due', async () => {
   await raise();
-  const version = async () =>
-    (await sql`select xmin::text, xmax::text from panic_events`.execute(server.db)).rows;
+  const version = async () => (await sql`select xmin::text, xmax::text from outbox`.execute(server.db)).rows;
   const before = await version();
   await after(1_000);
   expect(await version()).toEqual(before);
@@ -141,4 +193,18 @@ test("after an upgrade old alarms send nothing, and a server that starts late ta
   await second.startJobs();
   second.clock.advance(hourMs);
   await expect.poll(() => texts(second), { timeout: 20_000 }).toEqual([expect.stringContaining('Casa 7')]);
+});
+
+test('an alarm that 1.1.0 had texted four times is texted once more', async () => {
+  const database = await openReleasedDatabase('1.1.0', ({ panic_events: [alarm], condominiums }) => {
+    Object.assign(alarm, { reminders: 4, remind_at: new Date() });
+    for (const condominium of condominiums) condominium.duty_phone = dutyPhone;
+  });
+  const upgraded = await startTestServer({ database });
+  onTestFinished(upgraded.close);
+  for (let round = 0; round < 3; round++) {
+    upgraded.clock.advance(2 * minuteMs);
+    await upgraded.runJob('unanswered-alarms');
+  }
+  expect(texts(upgraded)).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
-import { batteryChartDays, batteryReminderMs, dayMs, relapse, replacementRisePct } from '@concierge/rules';
-import { sql } from 'kysely';
+import { batteryChartDays, batteryReminderMs, dayMs } from '@concierge/rules';
+import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context, CurrentResident } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
@@ -9,23 +9,31 @@ import type { remoteDetailShape } from './shapes.ts';
 const latest = (...instants: (Date | string | number | null)[]) =>
   new Date(Math.max(...instants.map((instant) => new Date(instant ?? 0).getTime()))).toISOString();
 
-/** A remote's readings since an instant. `replaced` marks a rise in level that the next week did not take back. */
-const markedReadings = (remoteId: string, since: string) => sql`
-  select at, battery_pct, low, case when rose then not exists (
-    select from battery_readings as later
-    where later.remote_id = ${remoteId} and later.at >= reading.at
-      and later.at <= reading.at + ${relapse.withinMs}::int * interval '1 millisecond'
-      and (later.low or later.battery_pct <= old_pct + ${relapse.marginPct})
-  ) else false end as replaced
-  from (
-    select at, battery_pct, low, lead(battery_pct) over newest_first as old_pct, coalesce(
-      battery_pct - lead(battery_pct) over newest_first >= ${replacementRisePct},
-      lead(low) over newest_first and not low
-    ) as rose
-    from battery_readings
-    where remote_id = ${remoteId} and at >= ${since}
-    window newest_first as (order by at desc)
-  ) as reading`;
+type ChartReading = z.infer<typeof remoteDetailShape>['history']['readings'][number];
+
+/** The start of an instant's half day, as the index `battery_readings_lowest` has it. */
+const halfDayOf = (instant: Expression<unknown>) =>
+  sql`date_bin('12 hours', ${instant}, timestamptz '2000-01-01 00:00Z')`;
+
+/**
+ * The lowest and the last reading of each half day, and those on both sides of a replacement. Each is one look-up in an
+ * index, so the cost does not depend on how often the remote reports.
+ */
+function chartReadings(remoteId: string, since: string, alsoAt: string[]) {
+  // The subquery hides the id from the planner, which picks any index for a remote that its statistics lack.
+  const ofRemote = sql`battery_readings where remote_id = (select ${remoteId}::uuid)`;
+  const readings = sql`select at, battery_pct, low from ${ofRemote}`;
+  const newest = sql`(select max(at) from ${ofRemote})`;
+  return sql<ChartReading>`
+    select chosen.*
+    from generate_series(${halfDayOf(sql`${since}::timestamptz`)}, ${newest}, '12 hours') as half_day, lateral (
+      (${readings} and ${halfDayOf(sql`at`)} = half_day and at >= ${since} order by low desc, battery_pct, at limit 1)
+      union all
+      (${readings} and at >= greatest(half_day, ${since}) and at < half_day + '12 hours' order by at desc limit 1)
+    ) as chosen
+    union ${readings} and at = any(${alsoAt.filter((at) => at >= since)}::timestamptz[])
+    order by at`;
+}
 
 export async function describeRemote(
   { db, clock }: Context,
@@ -40,40 +48,22 @@ export async function describeRemote(
   const from = latest(now.getTime() - batteryChartDays * dayMs);
   const chartFrom = latest(from, visibleFrom);
 
-  // The reading just before the chart tells whether the chart's first one is a new battery.
-  const before = await db
-    .selectFrom('battery_readings')
-    .select(({ fn }) => fn.max('at').as('at'))
+  const visibleReplacements = db
+    .selectFrom('battery_replacements')
+    .select(['at', 'old_at'])
     .where('remote_id', '=', id)
-    .where('at', '<', chartFrom)
-    .executeTakeFirst();
-  const { rows: readings } = await sql<{
-    at: string;
-    battery_pct: number | null;
-    low: boolean;
-    replaced: boolean;
-  }>`
-    select at, battery_pct, low, replaced from (
-      select *,
-        lead(replaced) over (order by at) as before_replacement,
-        row_number() over (partition by half_day order by at desc) = 1 as last,
-        row_number() over (partition by half_day order by low desc, battery_pct, at) = 1 as lowest
-      from (${markedReadings(id, latest(before?.at ?? chartFrom, visibleFrom))}) as marked,
-        date_bin('12 hours', at, timestamptz '2000-01-01 00:00Z') as half_day
-      where at >= ${chartFrom}
-    ) as ranked
-    where last or lowest or replaced or before_replacement
-    order by at`.execute(db);
-
-  const replacement = await sql<{ at: string }>`
-    select at from (${markedReadings(id, visibleFrom)}) as marked where replaced order by at desc limit 1`.execute(
-    db,
-  );
+    .where('old_at', '>=', visibleFrom);
+  const charted = await visibleReplacements.where('at', '>=', chartFrom).orderBy('at').execute();
+  const lastReplacement =
+    charted.at(-1) ?? (await visibleReplacements.orderBy('at', 'desc').limit(1).executeTakeFirst());
+  const aroundReplacements = charted.flatMap(({ old_at, at }) => [old_at, at]);
+  const { rows: readings } = await chartReadings(id, chartFrom, aroundReplacements).execute(db);
 
   const alerts = await db
     .selectFrom('alerts')
     .select('created_at')
     .where('resident_id', '=', resident.id)
+    .where('type', '=', sql.lit('remote_battery_low'))
     .where('ref_id', '=', id)
     .where('created_at', '>=', chartFrom)
     .orderBy('created_at')
@@ -83,13 +73,13 @@ export async function describeRemote(
   return {
     ...remote,
     next_reminder_at: limitEnds > now.getTime() ? latest(limitEnds) : null,
-    replaced_at: replacement.rows[0]?.at ?? null,
+    replaced_at: lastReplacement?.at ?? null,
     history: {
       from,
       to: latest(now, remote.last_seen),
       readings,
       alerts: alerts.map(({ created_at }) => created_at),
-      replacements: readings.filter(({ replaced }) => replaced).map(({ at }) => at),
+      replacements: charted.map(({ at }) => at),
     },
   };
 }

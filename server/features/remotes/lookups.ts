@@ -20,6 +20,11 @@ export const conditionAt = (now: Date) => sql<RemoteCondition>`case
   else 'ok'
 end`;
 
+const alertStands = sql<boolean>`exists (
+  select from alerts where alerts.type = 'remote_battery_low' and alerts.ref_id = remotes.id
+    and alerts.created_at = remotes.last_alert_at and alerts.settled_at is null offset 0
+)`;
+
 const remoteStates = (db: Db, now: Date) =>
   db
     .selectFrom('remotes')
@@ -28,7 +33,7 @@ const remoteStates = (db: Db, now: Date) =>
 
 /** Every remote, as the provider sees it. */
 export const allRemotes = (db: Db, now: Date) =>
-  remoteStates(db, now).select(['last_alert_at', 'battery_changed_at']);
+  remoteStates(db, now).select(['last_alert_at', 'battery_changed_at', alertStands.as('alert_stands')]);
 
 /** The remotes that a resident holds, in their present state. What earlier holders were told or said is left out. */
 export function remotesOf(db: Db, resident: CurrentResident, now: Date) {
@@ -37,6 +42,7 @@ export function remotesOf(db: Db, resident: CurrentResident, now: Date) {
     sql<string | null>`case when ${sql.ref(column)} >= ${heldSince} then ${sql.ref(column)} end`.as(column);
   return remoteStates(db, now)
     .select([heldSince.as('held_since'), whileHeld('last_alert_at'), whileHeld('battery_changed_at')])
+    .select(sql<boolean>`(last_alert_at >= ${heldSince} and ${alertStands})`.as('alert_stands'))
     .where('unit_id', '=', resident.unit_id)
     .where(sql.lit(hasMovedIn(resident, now)));
 }

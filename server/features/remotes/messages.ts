@@ -1,105 +1,99 @@
 // A closed app may not hear of an alert for hours, so one that stays unread also goes out by e-mail or SMS.
-import { batteryMessageAddress, dayMs, minuteMs } from '@concierge/rules';
-import type { FastifyBaseLogger } from 'fastify';
-import { sql } from 'kysely';
+import { batteryMessageAddress, dayMs, hourMs, minuteMs } from '@concierge/rules';
 import { DateTime } from 'luxon';
-import type { Context, Job } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
-import { letRequestsRun } from '../../time/turns.ts';
-import { lastLanguage } from '../account/lastLanguage.ts';
-import { livesThereSince } from '../households/access.ts';
-import { remoteLabel } from './lookups.ts';
+import type { Context } from '../../context.ts';
+import { outboxJob } from '../../outbox/job.ts';
+import type { OutboxRun, Postponed, Ready } from '../../outbox/kind.ts';
+import type { OutboxRow } from '../../outbox/rows.ts';
+import { failureOf, smtpConnections } from '../../senders.ts';
+import { findMessageFacts, type MessageFacts } from './messageFacts.ts';
 import { wordMessage } from './messageWording.ts';
+import { countSms, isOutOfSms, smsPerDay } from './smsLimit.ts';
 
 const quietHours = { from: 21, until: 8 };
-const retryAfterMs = 5 * minuteMs;
-const sentAtOnce = 10;
+const retry = { firstMs: 5 * minuteMs, longestMs: 2 * hourMs };
+const maxUnsureTries = 3;
 
-/** A run takes no new messages after this long, since the server waits for it when it stops. */
-const longestRunMs = 3_000;
+/** Past this a message is old news, as after a long outage or a restored backup. */
+const staleAfterMs = 3 * dayMs;
 
 /** The channels that carry battery alerts: those that the settings allow and that have a sender. */
 export const channelsInUse = ({ batteryMessages, senders }: Context) =>
   batteryMessages.filter((channel) => senders[channel]);
 
-/**
- * Claims some due messages by moving `due_at` ahead, so that no other server sends them and no lock is held while
- * sending. If sending fails, or this server dies, they come due again.
- */
-async function claimDue(db: Db, now: Date): Promise<string[]> {
-  const { rows } = await sql<{ alert_id: string }>`
-    update battery_messages set due_at = ${new Date(now.getTime() + retryAfterMs)}
-    where alert_id = any(array(
-      select alert_id from battery_messages where due_at <= ${now} order by due_at limit ${sentAtOnce}
-      for update skip locked
-    ))
-    returning alert_id`.execute(db);
-  return rows.map(({ alert_id }) => alert_id);
+/** An alert whose message can go. Its bundle is the address, so one message covers all that is due there. */
+type ReadyAlert = Ready & MessageFacts;
+
+interface Decision {
+  /** Left out when no message goes. */
+  verdict?: ReadyAlert | Postponed;
+  /** What the provider should know. */
+  warning?: string;
 }
 
-/** What a message says and whom it is for. Finds nothing once it is not needed, as when the alert has been read. */
-const findIfStillWanted = (db: Db, alertId: string, now: Date) =>
-  db
-    .selectFrom('battery_messages')
-    .innerJoin('alerts', 'alerts.id', 'battery_messages.alert_id')
-    .innerJoin('remotes', 'remotes.id', 'alerts.ref_id')
-    .innerJoin('residents', 'residents.id', 'alerts.resident_id')
-    .innerJoin('units', 'units.id', 'alerts.unit_id')
-    .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
-    .select(['remotes.serial', 'remotes.battery_pct', 'remotes.battery_type', remoteLabel.as('label')])
-    .select(['residents.email', 'residents.phone', lastLanguage.as('language'), 'units.label as unit'])
-    .select(['condominiums.name as condominium', 'condominiums.concierge_phone', 'condominiums.time_zone'])
-    .where('alert_id', '=', alertId)
-    .where(sql<boolean>`(first_tried_at < ${new Date(now.getTime() - dayMs)}) is not true`)
-    .where('alerts.read_at', 'is', null)
-    .where(sql<boolean>`remotes.low and not remotes.retired and remotes.unit_id = units.id`)
-    // Only the remote's latest alert is sent, so a week-long outage does not end in two messages.
-    .whereRef('remotes.last_alert_at', '=', 'alerts.created_at')
-    .whereRef('residents.unit_id', '=', 'units.id')
-    .where(livesThereSince(sql.ref('alerts.created_at')))
-    .where(sql<boolean>`residents.alert_prefs->>'remote_battery_low' is distinct from 'false'`)
-    .where('condominiums.status', '=', 'active')
-    .executeTakeFirst();
+function decide(row: OutboxRow, facts: MessageFacts, { context, now }: OutboxRun): Decision {
+  const channels = channelsInUse(context);
+  if (channels.length === 0) return {};
+  if (now.getTime() - Date.parse(facts.stood_again_at ?? facts.created_at) > staleAfterMs)
+    return { warning: 'battery messages dropped: their alerts are over three days old' };
+  if (row.unsure_tries >= maxUnsureTries)
+    return { warning: 'battery messages given up: the sender never said whether they went' };
 
-/** When the quiet hours end, if `now` is in them. */
-function endOfQuietHours(now: Date, zone: string): Date | undefined {
-  const local = DateTime.fromJSDate(now, { zone });
-  const morning = local.startOf('hour').set({ hour: quietHours.until });
-  if (local.hour < quietHours.until) return morning.toJSDate();
-  return local.hour >= quietHours.from ? morning.plus({ days: 1 }).toJSDate() : undefined;
+  const email = facts.email === row.refused_bundle ? null : facts.email;
+  const address = batteryMessageAddress({ email, phone: facts.phone }, channels);
+  if (!address) return { warning: 'battery messages dropped: no e-mail or mobile can take them' };
+  if (facts.told.includes(address.to)) return {};
+
+  const local = DateTime.fromJSDate(now, { zone: facts.time_zone });
+  const morning = (days: number) => ({
+    row,
+    until: local.plus({ days }).startOf('hour').set({ hour: quietHours.until }).toJSDate(),
+  });
+  if (local.hour < quietHours.until) return { verdict: morning(0) };
+  if (local.hour >= quietHours.from) return { verdict: morning(1) };
+  if (address.channel === 'sms' && isOutOfSms(facts, now))
+    return { verdict: morning(1), warning: `battery messages wait: the day's ${smsPerDay} SMS are used` };
+  return { verdict: { ...facts, row, channel: address.channel, bundle: address.to } };
 }
 
-async function deliver(context: Context, log: FastifyBaseLogger, alertId: string): Promise<unknown> {
-  const { db, clock, senders } = context;
-  const now = clock.now();
-  const update = db.updateTable('battery_messages').where('alert_id', '=', alertId);
-  const finish = () => db.deleteFrom('battery_messages').where('alert_id', '=', alertId).execute();
-
-  const facts = await findIfStillWanted(db, alertId, now);
-  const address = facts && batteryMessageAddress(facts, channelsInUse(context));
-  if (!address) return finish();
-  const morning = endOfQuietHours(now, facts.time_zone);
-  if (morning) return update.set({ due_at: morning }).execute();
-
-  try {
-    await senders[address.channel]?.({ to: address.to, ...wordMessage(facts, address.channel) });
-  } catch (err) {
-    log.error({ err }, 'a battery message could not be sent');
-    return update.set({ first_tried_at: now }).where('first_tried_at', 'is', null).execute();
-  }
-  return finish();
-}
-
-export const batteryMessages: Job = {
+export const batteryMessages = outboxJob<ReadyAlert>({
   name: 'battery-messages',
   everyMs: 10_000,
-  async run(context, log) {
-    const timeUp = AbortSignal.timeout(longestRunMs);
-    let claimed;
-    do {
-      claimed = await claimDue(context.db, context.clock.now());
-      await Promise.all(claimed.map((alertId) => deliver(context, log, alertId)));
-      await letRequestsRun();
-    } while (claimed.length === sentAtOnce && !timeUp.aborted);
+  // One connection is always left for sign-in codes.
+  atOnce: { email: smtpConnections - 1, sms: 5 },
+  merges: true,
+
+  async review(tx, rows, run) {
+    const decisions = (await findMessageFacts(tx, [...rows.keys()])).flatMap((facts) => {
+      const row = rows.get(facts.id);
+      return row ? { ...decide(row, facts, run), facts } : [];
+    });
+    for (const [warning, alike] of Map.groupBy(decisions, (decision) => decision.warning)) {
+      if (!warning) continue;
+      for (const [condominium_id, here] of Map.groupBy(alike, ({ facts }) => facts.condominium_id))
+        run.log.warn(
+          { condominium_id, unit_ids: [...new Set(here.map(({ facts }) => facts.unit_id))] },
+          warning,
+        );
+    }
+    return decisions.flatMap(({ verdict }) => verdict ?? []);
   },
-};
+
+  async onClaim(tx, alerts, { now }) {
+    if (alerts[0].channel === 'sms') await countSms(tx, alerts, now, 1);
+  },
+
+  async send(alerts, { context, log, now }) {
+    const { channel, bundle: to } = alerts[0];
+    try {
+      await context.senders[channel]?.({ to, ...wordMessage(alerts, channel) });
+    } catch (err) {
+      const failure = failureOf(err);
+      log.error({ err, channel, failure }, 'a battery message could not be sent');
+      if (channel === 'sms' && failure === 'down') await countSms(context.db, alerts, now, -1);
+      throw err;
+    }
+  },
+
+  retryMs: ({ row }) => Math.min(retry.firstMs * 2 ** row.failed_tries, retry.longestMs),
+});

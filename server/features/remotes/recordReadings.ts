@@ -2,7 +2,9 @@ import { batteryMessageDelayMs, batteryReminderMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
+import { queueMessages } from '../../outbox/rows.ts';
 import { type NewAlert, raiseAlerts } from '../alerts/raise.ts';
+import { followReplacements } from './replacements.ts';
 import { lowRemoteParams, settleAlerts, standAlertsAgain } from './reviseAlerts.ts';
 
 export interface Reading {
@@ -65,17 +67,14 @@ export async function recordReadings(tx: Tx, readings: Reading[], now: Date) {
 
   // The week between alerts starts only for remotes whose alert reached somebody.
   const raised = await raiseAlerts(tx, 'remote_battery_low', rows[0]?.due ?? [], now);
-  if (raised.length > 0)
-    await sql`
-      with queued as (
-        insert into battery_messages (alert_id, due_at)
-        select unnest(${raised.map(({ id }) => id)}::uuid[]), ${new Date(now.getTime() + batteryMessageDelayMs)}
-      )
-      update remotes set last_alert_at = ${now} where id = any(${raised.map(({ ref_id }) => ref_id)}::uuid[])`.execute(
-      tx,
-    );
+  if (raised.length > 0) {
+    const [alertIds, alerted] = [raised.map(({ id }) => id), raised.map(({ ref_id }) => ref_id)];
+    await queueMessages(tx, 'battery-messages', alertIds, now, batteryMessageDelayMs);
+    await sql`update remotes set last_alert_at = ${now} where id = any(${alerted}::uuid[])`.execute(tx);
+  }
 
   const stored = rows[0]?.stored ?? [];
+  if (stored.length > 0) await followReplacements(tx, readings);
   const heard = new Set(stored);
   return {
     stored: stored.length,

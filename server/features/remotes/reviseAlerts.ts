@@ -2,6 +2,7 @@
 import { batteryMessageDelayMs, batteryReminderMs, replacementRisePct } from '@concierge/rules';
 import { type Expression, sql } from 'kysely';
 import type { Tx } from '../../database/tables.ts';
+import { queueUnsentAgain } from '../../outbox/rows.ts';
 import { tellUnits } from '../../realtime/events.ts';
 import { announceAlerts } from '../alerts/raise.ts';
 import type { SettledBy } from './alertWording.ts';
@@ -37,7 +38,8 @@ async function revise(tx: Tx, remoteIds: string[], which: Expression<unknown>, c
   return rows;
 }
 
-const alertLevel = sql`(params ->> 'battery_pct')::int`;
+/** The level at which an alert last began to stand, in a query on `alerts`. */
+export const alertLevel = sql<number | null>`(params ->> 'battery_pct')::int`;
 
 const settles: Record<SettledBy, Expression<unknown>> = {
   reading: sql`not low and (${alertLevel} is null or battery_pct >= ${alertLevel} + ${sql.lit(replacementRisePct)})`,
@@ -68,9 +70,7 @@ export async function standAlertsAgain(tx: Tx, remoteIds: string[], now: Date): 
   );
   const unread = standing.flatMap(({ id, read_at }) => (read_at ? [] : id));
   await announceAlerts(tx, unread);
-  if (unread.length > 0)
-    await sql`update battery_messages set due_at = ${new Date(now.getTime() + batteryMessageDelayMs)}
-      where alert_id = any(${unread}::uuid[])`.execute(tx);
+  await queueUnsentAgain(tx, 'battery-messages', unread, now, batteryMessageDelayMs);
 }
 
 /** Gives alerts their remote's present name. A unit does not learn what another calls a remote that it once held. */

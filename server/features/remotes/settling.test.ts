@@ -51,6 +51,7 @@ describe('a reading', () => {
     await reads(...levels);
     const [alert, ...others] = await inbox();
     expect([alert.settled_at !== null, await unread(), others]).toEqual([settled, settled ? 0 : 1, []]);
+    expect((await page()).alert_stands).toBe(!settled);
     expect(alert.title).toBe(settled ? 'Settled: remote battery' : 'Remote battery low');
     expect([alert.body.includes('Replace'), 'record' in alert]).toEqual([!settled, !settled]);
   });
@@ -135,6 +136,15 @@ describe('"I changed the battery"', () => {
     await reads(14);
     expect([await unread(), await unread(housemate)]).toEqual([1, 1]);
     expect(await page()).toMatchObject({ battery_changed_at: null });
+  });
+
+  test('also settles an alert that outlasted a small rise', async () => {
+    expect(await page()).toMatchObject({ alert_stands: false });
+    await reads(19, 21);
+    expect((await ok(home.api.get('/remotes'))).items).toMatchObject([
+      { condition: 'ok', alert_stands: true },
+    ]);
+    expect([await ok(sayChanged()), await unread()]).toMatchObject([{ alert_stands: false }, 0]);
   });
 
   test('is confirmed by a good reading', async () => {

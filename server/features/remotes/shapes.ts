@@ -22,6 +22,9 @@ export const remoteShape = z
       ),
     last_seen: instant.nullable(),
     last_alert_at: instant.nullable(),
+    alert_stands: z
+      .boolean()
+      .describe('Its last alert is not settled. This can outlast `low`, as after 19% and then 21%'),
     battery_changed_at: instant
       .nullable()
       .describe('When a resident said that the battery was changed. Null once the gate has read it since'),

@@ -26,8 +26,10 @@ declare module '../../database/tables.ts' {
       reassigned_at: OptionalInstant;
       created_at: Instant;
     };
-    /** The alerts that are still to go out by e-mail or SMS, if they stay unread. */
-    battery_messages: { alert_id: string; due_at: Instant; first_tried_at: OptionalInstant };
+    /** How many battery SMS a condominium had on the last day that it had any. */
+    battery_sms_counts: { condominium_id: string; sms_day: string; sms_count: number };
+    /** Each rise in level that the next week did not take back, and the reading before it. Derived from the readings. */
+    battery_replacements: { remote_id: string; at: Instant; old_at: Instant; old_pct: number | null };
     battery_readings: {
       remote_id: string;
       /** When it counts: its stamp, or its arrival if it had none or was stamped ahead. */
