@@ -10,6 +10,7 @@ const maxFileBytes = 2 * 1024 * 1024;
 export interface ImportOptions {
   condominium: string;
   movedIn?: string;
+  missing?: 'remove' | 'keep';
   dryRun?: boolean;
 }
 
@@ -34,11 +35,29 @@ function explain(error: unknown, file: string, condominium: string): unknown {
   return new StartupError([...problems, 'Nothing was imported.'].join('\n'));
 }
 
+const indented = (text: string) => text.replaceAll('\n', '\n  ');
+
+/** The questions come first. The last lines, which stay on the screen, say that there are some. */
+function describe({ held, changes, notes, ...counts }: RosterReply, dryRun = false): string {
+  const parts = [
+    held.map(({ unit, reason }) => indented(`Held: ${unit}. Nobody is added to it until this is answered.\n${reason}`)),
+    changes.map(({ unit, lines }) => indented([unit, ...lines].join('\n'))),
+    notes.map((note) => indented(`Note: ${note}`)),
+    Object.entries(counts).map(
+      ([kind, { added, changed, unchanged }]) =>
+        `${`${kind}:`.padEnd(11)}${added} added, ${changed} changed, ${unchanged} unchanged`,
+    ),
+    held.length > 0 ? [`Units held: ${held.length}. Answer the questions at the top, and import again.`] : [],
+    dryRun ? ['Dry run: nothing was saved.'] : [],
+  ];
+  return parts.flatMap((lines) => lines.join('\n') || []).join('\n\n');
+}
+
 export async function importRoster(
   file: string,
-  { condominium, movedIn, dryRun }: ImportOptions,
+  { condominium, movedIn, missing, dryRun }: ImportOptions,
 ): Promise<void> {
-  const body = { csv: await readText(file), moved_in_on: movedIn, dry_run: dryRun };
+  const body = { csv: await readText(file), moved_in_on: movedIn, missing, dry_run: dryRun };
   const response = await callProvider(
     'POST',
     `/condominiums/${encodeURIComponent(condominium)}/roster`,
@@ -46,9 +65,7 @@ export async function importRoster(
   ).catch((error: unknown) => {
     throw explain(error, file, condominium);
   });
-  const { notes, ...kinds } = (await response.json()) as RosterReply;
-  for (const [kind, { added, changed, unchanged }] of Object.entries(kinds))
-    console.log(`${`${kind}:`.padEnd(11)}${added} added, ${changed} changed, ${unchanged} unchanged`);
-  for (const note of notes) console.log(`Note: ${note}`);
-  if (dryRun) console.log('Dry run: nothing was saved.');
+  const reply = (await response.json()) as RosterReply;
+  console.log(describe(reply, dryRun));
+  if (reply.held.length > 0) process.exitCode = 2;
 }

@@ -1,4 +1,4 @@
-import { program } from 'commander';
+import { Option, program } from 'commander';
 import { StartupError } from '../startupError.ts';
 
 program.name('concierge').description('The Condominium Concierge server');
@@ -16,10 +16,11 @@ program
 
 program
   .command('import')
-  .description('load units, residents and remotes into a running server, all or nothing')
+  .description('load units, residents and remotes into a running server; exits with 2 if a unit is held')
   .argument('<file>', 'a CSV file')
   .requiredOption('--condominium <id>', 'the condominium to load them into')
-  .option('--moved-in <date>', 'the move-in date for rows without one, such as 31/12/2024')
+  .option('--moved-in <date>', "the move-in date of a unit's first residents, such as 31/12/2024")
+  .addOption(new Option('--missing <answer>', 'what to do with residents and remotes that are no longer in the file').choices(['remove', 'keep']))
   .option('--dry-run', 'check the file and show what would change')
   .action(async (file, options) => (await import('./importRoster.ts')).importRoster(file, options));
 

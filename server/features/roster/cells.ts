@@ -48,9 +48,6 @@ export const restoreCpfZeros = (text: string) => (/^\d{8,10}$/.test(text) ? text
 export const nameBlock = (heading: string, block: string) =>
   !block || /\p{L}{2,}\.? /u.test(block) ? block : `${capitalize(heading.toLowerCase())} ${block}`;
 
-/** Units match whatever their letter case, accents and spacing. */
-export const unitKey = (label: string) => searchKey(label);
-
 /** `1,23457E+11` and `12345.0`: what is left of a long code once a spreadsheet has read it as a number. */
 const intact = z
   .string()
@@ -63,8 +60,26 @@ const intact = z
 const namesOneUnit = (text: string) =>
   /[\p{L}\d]/u.test(text) && !/^(idem|[oa] mesm[oa]|nao \D+|sem unidade)\.?$/.test(searchKey(text));
 
+const month = '(jan|fev|feb|mar|abr|apr|mai|may|jun|jul|ago|aug|set|sep|out|oct|nov|dez|dec)\\.?';
+const dateForms = [
+  `\\d\\d?[/-]${month}([/-]\\d{2,4})?`,
+  `${month}[/-](\\d\\d?|(19|20)\\d\\d)`,
+  '\\d\\d?/\\d\\d?/(19|20)?\\d\\d',
+  '(19|20)\\d\\d-\\d\\d-\\d\\d',
+];
+const spreadsheetDate = new RegExp(`^(${dateForms.join('|')})( 0?0:00(:00)?)?$`, 'i');
+
+/** `01/jan` and `01/01/2026`: what is left of unit `1-1` once a spreadsheet has read it as a date. */
+const undated = z
+  .string()
+  .refine(
+    (text) => !spreadsheetDate.test(text),
+    because('The spreadsheet turned this into a date. Format the column as text and type it again.'),
+  );
+
 export const cellFields = {
-  unit: intact.pipe(unitSchema.shape.label).refine(namesOneUnit, because("Write the unit's number or name.")),
+  block: undated,
+  unit: intact.pipe(undated).pipe(unitSchema.shape.label).refine(namesOneUnit, because("Write the unit's number or name.")),
   name: nameField,
   document: intact.pipe(documentField),
   email: blankable(emailField),

@@ -1,6 +1,6 @@
 export interface Entry {
   line: number;
-  /** A `unitKey`. */
+  /** The exact key of its unit's label. */
   unit: string;
 }
 
@@ -9,27 +9,34 @@ export class Problems extends Map<number, string[]> {
   add(line: number, problems: string[]): void {
     if (problems.length > 0) this.set(line, [...(this.get(line) ?? []), ...problems]);
   }
+
+  /** Keyed `line 7`, in the file's order. */
+  byLine(): Record<string, string> {
+    const sorted = [...this].sort(([a], [b]) => a - b);
+    return Object.fromEntries(sorted.map(([line, found]) => [`line ${line}`, found.join(' ')]));
+  }
 }
 
-/** A person or remote may stand on several rows, which fill each other's blanks but may not disagree. */
-export function mergeRepeats<Item extends Entry>(
-  items: Item[],
-  keyOf: (item: Item) => string,
-  { what, fields }: { what: string; fields: (keyof Item & string)[] },
+const fieldNames: Record<string, string> = {
+  moved_in_on: 'move-in date',
+  left_on: 'leaving date',
+  battery_type: 'battery type',
+};
+
+/** A person or remote may stand on several rows, which may not disagree. The others fill the first row's blanks. */
+export function mergeRepeats<Row extends Entry>(
+  [first, ...others]: Row[],
+  { what, fields }: { what: string; fields: (keyof Row & string)[] },
   problems: Problems,
-): Map<string, Item> {
-  const merged = new Map<string, Item>();
-  for (const item of items) {
-    const first = merged.get(keyOf(item));
-    if (!first) merged.set(keyOf(item), item);
-    else
-      for (const field of fields) {
-        first[field] ??= item[field];
-        if (item[field] !== null && String(first[field]).toLowerCase() !== String(item[field]).toLowerCase())
-          problems.add(item.line, [
-            `Line ${first.line} has the same ${what} with another ${field.replaceAll('_', ' ')}.`,
-          ]);
-      }
-  }
-  return merged;
+): Row | undefined {
+  if (!first) return undefined;
+  for (const row of others)
+    for (const field of fields) {
+      first[field] ??= row[field];
+      if (row[field] !== null && String(first[field]).toLowerCase() !== String(row[field]).toLowerCase())
+        problems.add(row.line, [
+          `Line ${first.line} has the same ${what} with another ${fieldNames[field] ?? field}. Correct one of them.`,
+        ]);
+    }
+  return first;
 }

@@ -1,22 +1,38 @@
 import { dayOf } from '@concierge/rules';
-import { z } from 'zod';
 import type { Feature } from '../../context.ts';
+import type { Tx } from '../../database/tables.ts';
 import { batchBodyLimit } from '../../http/batch.ts';
 import { idParams } from '../../http/shapes.ts';
+import { lockRoster } from '../buildings/locks.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
+import { readBuilding } from './building.ts';
+import { carryOut, type Target } from './carryOut.ts';
 import { dayFirstField } from './cells.ts';
-import { loadRoster } from './loadRoster.ts';
-import { readRoster } from './readRoster.ts';
+import { planImport } from './plan.ts';
+import type { PlanOptions } from './planPeople.ts';
+import { readRoster, type Roster } from './readRoster.ts';
+import { rosterBody, type RosterReply, rosterReply } from './shapes.ts';
+import { sharedContacts } from './sharedContacts.ts';
 import { refuseRoster } from './sheet.ts';
+import { describeChanges } from './wording/changes.ts';
+import { describeHeld } from './wording/held.ts';
+import { describeNotes } from './wording/notes.ts';
 
-const counts = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
-const rosterReply = z.object({
-  units: counts,
-  residents: counts,
-  remotes: counts,
-  notes: z.array(z.string()),
-});
-export type RosterReply = z.infer<typeof rosterReply>;
+async function loadRoster(tx: Tx, listed: Roster, options: PlanOptions, target: Target): Promise<RosterReply> {
+  await lockRoster(tx, target.condominiumId);
+  const plan = planImport(listed, await readBuilding(tx, target.condominiumId), options);
+  const result = await carryOut(tx, plan, target);
+  const shared = await sharedContacts(tx, target.condominiumId);
+  return {
+    held: describeHeld(plan),
+    changes: describeChanges(plan, result),
+    ...result.counts,
+    notes: [
+      ...describeNotes(plan, result, target),
+      ...shared.map(({ identifier, units }) => `${identifier} signs in to several units: ${units}.`),
+    ],
+  };
+}
 
 export const roster: Feature = {
   provider(routes, { db, clock, heavyWork }) {
@@ -27,15 +43,11 @@ export const roster: Feature = {
         bodyLimit: batchBodyLimit,
         schema: {
           operationId: 'importRoster',
-          summary: 'Load units, residents and remotes from CSV text, all or nothing',
+          summary: 'Load units, residents and remotes from CSV text',
           description:
-            'This is what `concierge import` calls. A 422 lists every bad row in `fields`, keyed `line 7`.',
+            'This is what `concierge import` calls. A 422 lists every bad row in `fields`, keyed `line 7`, and nothing is loaded. After a 200, read `held`.',
           params: idParams,
-          body: z.object({
-            csv: z.string(),
-            moved_in_on: z.string().optional().describe('For rows without a move-in date; day first, or ISO'),
-            dry_run: z.boolean().default(false),
-          }),
+          body: rosterBody,
           response: { 200: rosterReply },
         },
       },
@@ -52,7 +64,7 @@ export const roster: Feature = {
           const tx = await db.startTransaction().execute();
           let shouldCommit = false;
           try {
-            const reply = await loadRoster(tx, listed, {
+            const reply = await loadRoster(tx, listed, { today, missing: body.missing }, {
               condominiumId,
               timeZone,
               movedInOn: movedIn.data,

@@ -1,56 +1,63 @@
-// Finds the stored resident that a row is about.
-import { isPlaceholderDocument, searchKey } from '@concierge/rules';
-import type { EditableDetails } from '../buildings/tables.ts';
-import type { RosterPerson } from './sortPeople.ts';
+// Finds the stored resident that a row is about. A row may correct a name or a document, but not both.
+import { isPlaceholderDocument, mayBeSameName, wholeName } from '@concierge/rules';
+import { personKey } from '../households/samePerson.ts';
+import type { StoredResident } from './building.ts';
+import type { PersonRow } from './readRoster.ts';
 
-export interface StoredResident extends EditableDetails {
-  id: string;
-  unit_id: string;
-  document: string;
-  provided: EditableDetails;
-}
+type Details = Pick<PersonRow, 'name' | 'document'>;
 
-export type PlacedPerson = RosterPerson & { unit_id: string };
+const contacts = ['email', 'phone'] as const;
 
-const contactsOf = ({ email, phone }: EditableDetails) =>
-  email && phone ? [email, phone] : [email ?? phone ?? 'no contact'];
+/** The office may have the contact that it gave, or the one that the resident changed it to. */
+export const shareContact = (row: PersonRow, record: StoredResident) =>
+  contacts.some((kind) => row[kind] && [record[kind], record.provided[kind]].includes(row[kind]));
 
-/** The keys that identify a person, the surest first. A row and a record with the same key are one person. */
-const levels: ((person: EditableDetails & { document: string }) => string[])[] = [
-  ({ document, name }) => [isPlaceholderDocument(document) ? `${document} ${searchKey(name)}` : document],
-  // The document was corrected.
-  (person) => contactsOf(person).map((contact) => `${searchKey(person.name)} ${contact}`),
-  // The name of someone with a placeholder was completed.
-  ({ document, name }) => [`${document} ${searchKey(name).split(' ')[0]}`],
+const haveOtherContacts = (row: PersonRow, record: StoredResident) =>
+  contacts.some((kind) => row[kind] && record.provided[kind]) && !shareContact(row, record);
+
+const haveNoContacts = (row: PersonRow, { provided }: StoredResident) =>
+  contacts.every((kind) => !row[kind] && !provided[kind]);
+
+/** The ways to match, the surest first. A row and a record need the same `key`, and then must fit. */
+const ways: { key: (person: Details) => string; fit: (row: PersonRow, record: StoredResident) => boolean }[] = [
+  { key: personKey, fit: (row, record) => !isPlaceholderDocument(row.document) || !haveOtherContacts(row, record) },
+  // The document was corrected, or left blank.
+  {
+    key: ({ name }) => wholeName(name),
+    fit: (row, record) =>
+      row.document ? shareContact(row, record) || haveNoContacts(row, record) : !haveOtherContacts(row, record),
+  },
+  // The name was corrected. With a placeholder document, it may only be completed.
+  {
+    key: ({ document }) => document,
+    fit: (row, record) =>
+      !record.moved_out &&
+      !haveOtherContacts(row, record) &&
+      (!isPlaceholderDocument(row.document) || mayBeSameName(row.name, record.provided.name)),
+  },
 ];
 
-/**
- * Gives each person their record in that unit, if they have one, and no record to two people. Of several records that
- * fit, the first of `stored` is taken.
- */
-export function matchResidents<Stored extends StoredResident>(people: PlacedPerson[], stored: Stored[]) {
-  const matches = new Map<PlacedPerson, Stored>();
-  const free = new Set(stored);
-  for (const keysOf of levels) {
-    if (free.size === 0 || matches.size === people.length) break;
-    const byKey = Map.groupBy(
-      [...free].flatMap((record) =>
-        [record.provided, record].flatMap((details) =>
-          keysOf({ ...details, document: record.document }).map((key) => ({
-            key: record.unit_id + key,
-            record,
-          })),
-        ),
-      ),
-      ({ key }) => key,
-    );
-    for (const person of people.filter((one) => !matches.has(one))) {
-      const candidates = keysOf(person).flatMap((key) => byKey.get(person.unit_id + key) ?? []);
-      const record = candidates.find((candidate) => free.has(candidate.record))?.record;
-      if (!record) continue;
-      matches.set(person, record);
-      free.delete(record);
+export interface MatchedPerson {
+  /** Someone may stand on several rows, such as one for each remote. */
+  rows: PersonRow[];
+  record?: StoredResident;
+}
+
+/** Groups one unit's rows by person, and gives each the first record that fits. No stored person is given to two. */
+export function matchResidents(rows: PersonRow[], stored: StoredResident[]): MatchedPerson[] {
+  const byPerson = Map.groupBy(rows, (row) => (row.document ? personKey(row) : wholeName(row.name)));
+  const people = Array.from(byPerson.values(), (own): MatchedPerson => ({ rows: own }));
+  const taken = new Set<string>();
+  const isFree = ({ person_id }: StoredResident) => !taken.has(person_id);
+  for (const { key, fit } of ways) {
+    const free = Map.groupBy(stored.filter(isFree), ({ provided, document }) => key({ ...provided, document }));
+    if (free.size === 0) break;
+    for (const person of people.filter(({ record }) => !record)) {
+      [person.record] = person.rows.flatMap(
+        (row) => free.get(key(row))?.find((record) => isFree(record) && fit(row, record)) ?? [],
+      );
+      if (person.record) taken.add(person.record.person_id);
     }
   }
-  return matches;
+  return people;
 }

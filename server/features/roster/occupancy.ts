@@ -8,16 +8,19 @@ const vocabulary = {
   former:
     'nao ativ[oa]|inativ[oa]|desativad[oa]|desligad[oa]|encerrad[oa]|cancelad[oa]|falecid[oa]|ex|antig[oa]|mudou se|mudou|saiu|inactive|former|moved out|left',
   elsewhere:
-    'nao (residente|reside|moradora?|mora)|non resident|nonresident|investidora?|locadora?|landlord|imobiliaria|procuradora?|fiadora?|funcionari[oa]|empregad[oa]|diarista|prestadora?( servicos?)?|visitante|vag[oa]|vazi[oa]|desocupad[oa]|vacant',
+    'nao (residente|reside|moradora?|mora)|non resident|nonresident|imobiliaria|procuradora?|fiadora?|funcionari[oa]|empregad[oa]|diarista|prestadora?( servicos?)?|visitante|vag[oa]|vazi[oa]|desocupad[oa]|vacant',
+  landlord: 'investidora?|locadora?|landlord',
   rented: 'alugad[oa]|locad[oa]|rented',
   owner: '(co ?)?proprietari[oa]|prop|don[oa]|owner',
   tenant: 'inquilin[oa]|locatari[oa]|tenant|renter',
   resides: 'residente|reside|moradora?|mora|ocupante|resident|occupant',
+  relative:
+    'dependente|familiar|parente|conjuge|espos[oa]|marido|companheir[oa]|filh[oa]|entead[oa]|pai|mae|irmao?|net[oa]|avo|sogr[oa]|crianca|menor|' +
+    'dependent|family|spouse|partner|child',
   /** These say nothing about it, or describe the unit or the person's account. */
   neutral:
     'ativ[oa]|atual|active|current|regular|ok|(in)?adimplente|em dia|ocupad[oa]|propri[oa]|titular|responsavel|principal|condomin[oa]|' +
-    'dependente|familiar|parente|conjuge|espos[oa]|marido|companheir[oa]|filh[oa]|entead[oa]|pai|mae|irmao?|net[oa]|avo|sogr[oa]|crianca|menor|' +
-    'dependent|family|spouse|partner|child|(sub ?)?sindic[oa]|conselheir[oa]|zeladora?|(pessoa )?(fisica|juridica)|pf|pj|' +
+    '(sub ?)?sindic[oa]|conselheir[oa]|zeladora?|(pessoa )?(fisica|juridica)|pf|pj|' +
     'apartamento|apto|casa|cobertura|studio|loja|sala|residencial|comercial|a|o|e|de|do|da|no|na|local|unidade',
 };
 

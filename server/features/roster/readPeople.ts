@@ -14,11 +14,16 @@ export interface Listed {
   moved_in_on: Day | null;
   left_on: Day | null;
   facts: Set<Fact>;
+  /** An owner on the tenant's row, whose dates and status are the tenant's. */
+  sharesRow: boolean;
   /** The e-mail and phone that were picked from a cell with several. */
   hadSeveral: string[];
   /** What is wrong with their details. It stops the import only if they are to get access. */
   problems: string[];
 }
+
+export const hasLeft = ({ facts, left_on }: Listed, today: Day) =>
+  facts.has('former') || (left_on !== null && left_on < today);
 
 type CellsOf = (kind: ColumnKind) => Cell[];
 
@@ -103,14 +108,18 @@ export function peopleReader(today: Day): (row: RowReader) => Listed[] {
     const readDay = (kind: keyof typeof dateFields) =>
       (row.cell(kind).text && row.read(row.cell(kind), dateFields[kind])) || null;
     const details = people.map(({ cellsOf }) => readDetails(row, cellsOf));
-    const stay = { moved_in_on: readDay('moved_in_on'), left_on: readDay('left_on') };
+    const [moved_in_on, leavingDate] = [readDay('moved_in_on'), readDay('left_on')];
+    // A leaving date before the row's own move-in is from an earlier time in the unit.
+    const left_on = leavingDate && leavingDate >= (moved_in_on ?? '') ? leavingDate : null;
     const facts = readOccupancy(row);
-    return people.flatMap(({ party }, index) => {
-      // With two people on a row, its dates and status are the tenant's.
-      const isSecond = index > 0;
-      const own = new Set<Fact>(isSecond ? ['elsewhere'] : facts);
+    const isRentedNow = facts.has('rented') && (moved_in_on ?? today) <= today;
+    return details.map((person, index): Listed => {
+      const sharesRow = index > 0;
+      const own = new Set<Fact>(sharesRow ? (isRentedNow ? ['rented'] : []) : facts);
+      const party = people[index]?.party;
       if (party && !own.has('tenant')) own.add(party);
-      return details[index] ? { ...details[index], ...stay, facts: own } : [];
+      const dates = sharesRow ? { moved_in_on: null, left_on: null } : { moved_in_on, left_on };
+      return { ...person, ...dates, facts: own, sharesRow };
     });
   };
 }

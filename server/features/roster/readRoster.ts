@@ -1,5 +1,6 @@
 import { type Day, serialKey } from '@concierge/rules';
 import { inSlices } from '../../time/turns.ts';
+import { unitSpelling } from '../buildings/spellings.ts';
 import {
   cellFields,
   isBatteryLevel,
@@ -7,32 +8,33 @@ import {
   isFootnote,
   isSentence,
   nameBlock,
-  unitKey,
 } from './cells.ts';
-import { findColumns } from './columns.ts';
+import { type ColumnKind, findColumns } from './columns.ts';
 import { type Entry, mergeRepeats, Problems } from './entries.ts';
-import { peopleReader } from './readPeople.ts';
+import { hasLeft, type Listed, peopleReader } from './readPeople.ts';
 import { type Cell, firstFilled, quoted, RowReader } from './rowReader.ts';
 import { readSheet, refuseRoster } from './sheet.ts';
-import { type RosterPerson, sortPeople } from './sortPeople.ts';
 
-export interface RosterRemote extends Entry {
+export interface PersonRow extends Entry, Listed {
+  /** Their unit is that of the row above. */
+  merged: boolean;
+}
+
+export interface RemoteRow extends Entry {
   serial: string;
   label: string | null;
   battery_type: string | null;
 }
 
 export interface Roster {
-  /** Labels by `unitKey`. */
-  units: Map<string, string>;
-  residents: RosterPerson[];
-  /** Those who have left, and those who live elsewhere, such as an owner beside a tenant. */
-  former: RosterPerson[];
-  nonResident: RosterPerson[];
-  /** Those with no document and no contact, such as children. */
-  skipped: RosterPerson[];
-  remotes: RosterRemote[];
+  /** Each spelling once, with the line where it first stands. */
+  units: (Entry & { label: string })[];
+  people: PersonRow[];
+  remotes: RemoteRow[];
+  columns: Set<ColumnKind>;
   ignoredHeadings: string[];
+  /** Planning adds its own, so that the office gets them all at once. */
+  problems: Problems;
 }
 
 /** Returns how to read each row's unit label. Merged cells leave the block or unit blank under its first row. */
@@ -46,6 +48,7 @@ function unitReader(): (row: RowReader, hasMore: boolean) => string | undefined 
     above = { block, unit };
     // A block alone on its row heads the rows under it.
     if (ownBlock.written && !ownUnit.written && !hasMore) return undefined;
+    if (ownBlock.text) row.read(ownBlock, cellFields.block);
     const number = row.read(unit, cellFields.unit);
     if (number && !block.written && row.cells('block').length > 0) return row.complain(block, 'Missing.');
     return number && row.read(unit, cellFields.unit, `${nameBlock(block.heading, block.text)} ${number}`);
@@ -74,31 +77,24 @@ function readRemotes(row: RowReader) {
 }
 
 /** Lists each remote once. One on a former resident's row counts only if no other row has it. */
-function mergeRemotes(remotes: RosterRemote[], former: RosterPerson[], problems: Problems): RosterRemote[] {
-  const keyOf = ({ serial }: RosterRemote) => serialKey(serial);
+function mergeRemotes(remotes: RemoteRow[], former: PersonRow[], problems: Problems): RemoteRow[] {
   const formerLines = new Set(former.map(({ line }) => line));
-  const { old = [], current = [] } = Object.groupBy(remotes, ({ line }) =>
-    formerLines.has(line) ? 'old' : 'current',
-  );
-  const merged = mergeRepeats(
-    current,
-    keyOf,
-    { what: 'remote', fields: ['unit', 'label', 'battery_type'] },
-    problems,
-  );
-  for (const remote of old) if (!merged.has(keyOf(remote))) merged.set(keyOf(remote), remote);
-  return [...merged.values()];
+  return [...Map.groupBy(remotes, ({ serial }) => serialKey(serial)).values()].flatMap((rows) => {
+    const current = rows.filter(({ line }) => !formerLines.has(line));
+    const merged = mergeRepeats(current, { what: 'remote', fields: ['unit', 'label', 'battery_type'] }, problems);
+    return merged ?? rows.slice(0, 1);
+  });
 }
 
-/** The units, people and remotes of a CSV file, or a 422 that lists every bad row by its line. */
+/** The units, people and remotes of a CSV file, and what is wrong with its rows. */
 export async function readRoster(csv: string, today: Day): Promise<Roster> {
   const { header, rows } = await readSheet(csv);
   if (rows.length === 0) throw refuseRoster({ file: 'There are no rows under the header.' });
   const columns = findColumns(header.cells);
   const [readUnit, readPeople] = [unitReader(), peopleReader(today)];
-  const units = new Map<string, string>();
-  const people: RosterPerson[] = [];
-  const remotes: RosterRemote[] = [];
+  const units = new Map<string, Roster['units'][number]>();
+  const people: PersonRow[] = [];
+  const remotes: RemoteRow[] = [];
   const problems = new Problems();
 
   for await (const slice of inSlices(rows))
@@ -127,22 +123,21 @@ export async function readRoster(csv: string, today: Day): Promise<Roster> {
       if (row.problems.length > 0)
         problems.add(line, [...row.problems, ...listed.flatMap((one) => one.problems)]);
       else if (label) {
-        const entry = { line, unit: unitKey(label) };
-        if (!units.has(entry.unit)) units.set(entry.unit, label);
+        const entry = { line, unit: unitSpelling.exact(label) };
+        if (!units.has(entry.unit)) units.set(entry.unit, { ...entry, label });
         people.push(...listed.map((person) => ({ ...entry, ...person, merged: !row.cell('unit').written })));
         remotes.push(...held.map((remote) => ({ ...entry, ...remote })));
       }
     }
 
-  const sorted = sortPeople(people, today, problems);
   const used = new Set(columns.map(({ position }) => position));
-  const roster = {
-    ...sorted,
-    units,
-    remotes: mergeRemotes(remotes, sorted.former, problems),
+  const former = people.filter((person) => hasLeft(person, today));
+  return {
+    units: [...units.values()],
+    people,
+    remotes: mergeRemotes(remotes, former, problems),
+    columns: new Set(columns.map(({ kind }) => kind)),
     ignoredHeadings: header.cells.filter((heading, position) => heading && !used.has(position)),
+    problems,
   };
-  if (problems.size === 0) return roster;
-  const byLine = [...problems].sort(([a], [b]) => a - b);
-  throw refuseRoster(Object.fromEntries(byLine.map(([line, found]) => [`line ${line}`, found.join(' ')])));
 }

@@ -1,0 +1,111 @@
+// Who comes to one unit, who stays, who goes, and whether the unit is held.
+import { type Day, isPlaceholderDocument } from '@concierge/rules';
+import type { StoredResident } from './building.ts';
+import { mergeRepeats, type Problems } from './entries.ts';
+import { matchResidents } from './matchResidents.ts';
+import type { PersonRow } from './readRoster.ts';
+import { isDoubt, type JudgedRow, judgeRows, verdicts } from './verdicts.ts';
+
+export interface PlanOptions {
+  today: Day;
+  /** The office's answer about the residents and remotes that the file no longer lists. */
+  missing: 'remove' | 'keep' | undefined;
+}
+
+/** What the import does with someone whom the file lists. */
+export type Step = 'comes' | 'waits' | 'stays' | 'goes' | 'stays_out' | 'no_access' | 'skipped';
+
+export interface PlannedPerson extends JudgedRow {
+  step: Step;
+  /** Their current records in the unit. The provider may have made more than one. */
+  records: StoredResident[];
+}
+
+export interface PeoplePlan {
+  people: PlannedPerson[];
+  /** Current residents whom an earlier file listed, and this one does not. */
+  missing: StoredResident[];
+  /** The other current residents who are not in the file: those whom the provider added, or the office kept. */
+  others: StoredResident[];
+  /** It is not known whether a current resident still lives there, so nobody is added. */
+  held: boolean;
+}
+
+function stepOf({ row, record, verdict }: JudgedRow): Step {
+  if (record && !record.moved_out) return verdict === 'resides' || isDoubt(verdict) ? 'stays' : 'goes';
+  if (verdict !== 'resides') return 'no_access';
+  if (record) return 'stays_out';
+  return row.document ? 'comes' : 'skipped';
+}
+
+/** One person's rows as one: those with the verdict that counts fill each other's blanks. */
+function asOnePerson(own: JudgedRow[], problems: Problems) {
+  const rank = ({ verdict }: JudgedRow) => verdicts.indexOf(verdict);
+  const endOf = ({ row }: JudgedRow) => row.left_on ?? 'unknown';
+  // Someone who lived there twice has two leaving dates, and the later one counts.
+  const first = own.reduce((best, one) =>
+    rank(one) < rank(best) || (best.verdict === 'former' && endOf(one) > endOf(best)) ? one : best,
+  );
+  const step = stepOf(first);
+  if (step !== 'goes' && step !== 'no_access') {
+    const rows = own.flatMap(({ row, verdict }) => (verdict === first.verdict ? row : []));
+    for (const row of rows) problems.add(row.line, row.problems);
+    mergeRepeats(rows, { what: 'person', fields: ['name', 'email', 'phone', 'moved_in_on', 'left_on'] }, problems);
+  }
+  return { ...first, step };
+}
+
+/** A real document under two names is more often a cell that was copied down than a family that shares one. */
+function refuseSharedDocuments(people: PlannedPerson[], problems: Problems): void {
+  const firstWith = new Map<string, PlannedPerson>();
+  for (const person of people.filter(({ step }) => step === 'comes' || step === 'stays')) {
+    const { document, line } = person.row;
+    const first = firstWith.get(document);
+    if (!first) firstWith.set(document, person);
+    else if (!isPlaceholderDocument(document) && !(first.record && person.record))
+      problems.add(line, [
+        `Line ${first.row.line} has the same unit and document with another name. Give each person their own document.`,
+      ]);
+  }
+}
+
+/** A deleted row no longer shows that the unit was let, but the tenant's record does. */
+function tenantLeftOn(unlisted: StoredResident[], stored: StoredResident[], today: Day): Day | undefined {
+  const endOf = ({ left_on }: StoredResident) => left_on ?? today;
+  const last = stored.map(endOf).sort().at(-1);
+  return unlisted.some((record) => record.listed_as === 'tenant' && endOf(record) === last) ? last : undefined;
+}
+
+export function planPeople(
+  rows: PersonRow[],
+  stored: StoredResident[],
+  { today, missing: answer }: PlanOptions,
+  problems: Problems,
+): PeoplePlan {
+  const matched = matchResidents(rows, stored);
+  const listedPeople = new Set(matched.map(({ record }) => record?.person_id));
+  const unlisted = stored.filter(({ person_id }) => !listedPeople.has(person_id));
+  const { past = [], missing = [], others = [] } = Object.groupBy(unlisted, ({ moved_out, listed_as }) =>
+    moved_out ? 'past' : listed_as ? 'missing' : 'others',
+  );
+  const gone = answer === 'remove' ? [...past, ...missing] : past;
+
+  const personOf = new Map(matched.flatMap((person) => person.rows.map((row) => [row, person] as const)));
+  const judged = judgeRows(
+    rows.map((row) => ({ row, record: personOf.get(row)?.record })),
+    { someRemain: gone.length < unlisted.length, tenantLeftOn: tenantLeftOn(gone, stored, today) },
+    today,
+    problems,
+  );
+  const current = Map.groupBy(stored.filter(({ moved_out }) => !moved_out), ({ person_id }) => person_id);
+  const people = Array.from(Map.groupBy(judged, ({ row }) => personOf.get(row)).values(), (own): PlannedPerson => {
+    const person = asOnePerson(own, problems);
+    return { ...person, records: (person.record && current.get(person.record.person_id)) ?? [] };
+  });
+  refuseSharedDocuments(people, problems);
+
+  const held =
+    (missing.length > 0 && !answer) || people.some(({ step, verdict }) => step === 'stays' && isDoubt(verdict));
+  if (held) for (const person of people) if (person.step === 'comes') person.step = 'waits';
+  return { people, missing, others, held };
+}
