@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { ensureString } from 'ensure-string';
-import type { RosterReply } from '../features/roster/index.ts';
+import type { RosterReply } from '../features/roster/shapes.ts';
 import { StartupError } from '../startupError.ts';
 import { callProvider, ProviderRefusal } from './providerApi.ts';
 

@@ -41,9 +41,6 @@ export const dayFirstField = (today: Day, { yearsAhead = 1 } = {}) =>
       because('Use a real date with the day first, such as 31/12/2024.'),
     );
 
-/** A spreadsheet drops the leading zeros of a CPF that it takes for a number. */
-export const restoreCpfZeros = (text: string) => (/^\d{8,10}$/.test(text) ? text.padStart(11, '0') : text);
-
 /** `Bloco` and `B` make `Bloco B`; a cell that already has a word of its own stays as it is. */
 export const nameBlock = (heading: string, block: string) =>
   !block || /\p{L}{2,}\.? /u.test(block) ? block : `${capitalize(heading.toLowerCase())} ${block}`;

@@ -1,5 +1,5 @@
 // Finds the stored resident that a row is about. A row may correct a name or a document, but not both.
-import { isPlaceholderDocument, mayBeSameName, wholeName } from '@concierge/rules';
+import { isPlaceholderDocument, mayBeOneName, wholeName } from '@concierge/rules';
 import { personKey } from '../households/samePerson.ts';
 import type { StoredResident } from './building.ts';
 import type { PersonRow } from './readRoster.ts';
@@ -33,7 +33,7 @@ const ways: { key: (person: Details) => string; fit: (row: PersonRow, record: St
     fit: (row, record) =>
       !record.moved_out &&
       !haveOtherContacts(row, record) &&
-      (!isPlaceholderDocument(row.document) || mayBeSameName(row.name, record.provided.name)),
+      (!isPlaceholderDocument(row.document) || mayBeOneName(row.name, record.provided.name)),
   },
 ];
 

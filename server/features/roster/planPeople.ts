@@ -69,13 +69,6 @@ function refuseSharedDocuments(people: PlannedPerson[], problems: Problems): voi
   }
 }
 
-/** A deleted row no longer shows that the unit was let, but the tenant's record does. */
-function tenantLeftOn(unlisted: StoredResident[], stored: StoredResident[], today: Day): Day | undefined {
-  const endOf = ({ left_on }: StoredResident) => left_on ?? today;
-  const last = stored.map(endOf).sort().at(-1);
-  return unlisted.some((record) => record.listed_as === 'tenant' && endOf(record) === last) ? last : undefined;
-}
-
 export function planPeople(
   rows: PersonRow[],
   stored: StoredResident[],
@@ -93,7 +86,7 @@ export function planPeople(
   const personOf = new Map(matched.flatMap((person) => person.rows.map((row) => [row, person] as const)));
   const judged = judgeRows(
     rows.map((row) => ({ row, record: personOf.get(row)?.record })),
-    { someRemain: gone.length < unlisted.length, tenantLeftOn: tenantLeftOn(gone, stored, today) },
+    { someRemain: gone.length < unlisted.length, formerTenants: gone.filter(({ listed_as }) => listed_as === 'tenant') },
     today,
     problems,
   );

@@ -1,5 +1,5 @@
-import { type Day } from '@concierge/rules';
-import { cellFields, dayFirstField, phonesIn, restoreCpfZeros } from './cells.ts';
+import { type Day, restoreCpfZeros } from '@concierge/rules';
+import { cellFields, dayFirstField, phonesIn } from './cells.ts';
 import { type ColumnKind, headingWords, isAboutResident, type Party } from './columns.ts';
 import { type Fact, readOccupancy, saysYes } from './occupancy.ts';
 import { type Cell, CellReader, firstFilled, type RowReader } from './rowReader.ts';

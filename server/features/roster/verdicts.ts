@@ -32,8 +32,8 @@ export interface JudgedRow extends MatchedRow {
 /** What is stored about the unit's people whom the file does not list. */
 export interface Unlisted {
   someRemain: boolean;
-  /** The leaving day of the unit's last residents, if they were tenants. */
-  tenantLeftOn: Day | undefined;
+  /** A deleted row no longer shows that the unit was let, but the tenant's record does. */
+  formerTenants: StoredResident[];
 }
 
 /** Undefined when the row leaves it to the rest of the unit. */
@@ -50,7 +50,7 @@ function ownerJudge(tenants: MatchedRow[], unlisted: Unlisted, today: Day) {
   const isLet = tenants.some(({ row }) => !hasLeft(row, today));
   const lastLetOn = tenants
     .map(({ row, record }) => row.left_on ?? record?.left_on ?? today)
-    .concat(unlisted.tenantLeftOn ?? [])
+    .concat(unlisted.formerTenants.map(({ left_on }) => left_on ?? today))
     .sort()
     .at(-1);
   return ({ row, record }: MatchedRow): Verdict => {
