@@ -5,7 +5,7 @@ export const betweenNameWords = /[\s.,;:()/-]+/;
 export const leadingTitles = /^((dona|seu|srt?a?|dra?|senhora?|doutora?) )+/;
 
 /** A name without its case, accents, punctuation and titles. */
-function wholeName(name: string): string {
+export function wholeName(name: string): string {
   const key = searchKey(name);
   const words = key.replaceAll("'", '').split(betweenNameWords);
   return words.filter(Boolean).join(' ').replace(leadingTitles, '') || key;

@@ -119,7 +119,7 @@ describe("a current resident's unclear row", () => {
       { unit: '105', names: ['Ivo', 'Lia'], reason: expect.stringMatching(/Proprietário residente[^]*Not added.*Téo/) },
     ]);
     expect(await living()).toEqual(['Ivo', 'Lia']);
-    await ok((await office.signIn('Ivo')).api.post('/panic', {}));
+    await ok((await office.signIn('Ivo')).api.post('/panic'));
 
     expect((await load('Ivo;Proprietário residente', 'Lia;Cônjuge', row)).held).toEqual([]);
     expect(await living()).toEqual(['Ivo', 'Lia', 'Téo']);
