@@ -18,6 +18,7 @@ export { m0016Inbox } from './0016Inbox.ts';
 export { m0017Alarms } from './0017Alarms.ts';
 export { m0018Saves } from './0018Saves.ts';
 export { m0019Households } from './0019Households.ts';
+export { m0020Listings } from './0020Listings.ts';
 export { m0021SharedReads } from './0021SharedReads.ts';
 export { m0024AnsweredAlarms } from './0024AnsweredAlarms.ts';
 export { m0022SettledAlerts } from './0022SettledAlerts.ts';

@@ -28,3 +28,15 @@ export const residentRecords = (db: Db) =>
       sql<Day | null>`case when not ${hasAccess} then ${lastDay} end`.as('left_on'),
       sql<boolean>`not ${hasAccess}`.as('moved_out'),
     ]);
+
+/** The units of a condominium that residents were moved from under the same id, each with their last day there. */
+export const formerUnits = (db: Db, condominiumId: string) =>
+  db
+    .selectFrom('residencies')
+    .innerJoin('units', 'units.id', 'residencies.unit_id')
+    .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
+    .innerJoin('residents', 'residents.id', 'residencies.resident_id')
+    .where('condominiums.id', '=', condominiumId)
+    .where('departure_id', 'is not', null)
+    .whereRef('residencies.unit_id', '<>', 'residents.unit_id')
+    .select(['residencies.unit_id', sql<Day>`coalesce(leaves_on, (left_at at time zone time_zone)::date)`.as('left_on')]);

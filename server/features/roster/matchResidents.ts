@@ -43,7 +43,7 @@ export interface MatchedPerson {
   record?: StoredResident;
 }
 
-/** Groups one unit's rows by person, and gives each the first record that fits. No stored person is given to two. */
+/** Groups one unit's rows by person, and gives each their first record in `stored`. No stored person is given to two. */
 export function matchResidents(rows: PersonRow[], stored: StoredResident[]): MatchedPerson[] {
   const byPerson = Map.groupBy(rows, (row) => (row.document ? personKey(row) : wholeName(row.name)));
   const people = Array.from(byPerson.values(), (own): MatchedPerson => ({ rows: own }));
@@ -53,10 +53,12 @@ export function matchResidents(rows: PersonRow[], stored: StoredResident[]): Mat
     const free = Map.groupBy(stored.filter(isFree), ({ provided, document }) => key({ ...provided, document }));
     if (free.size === 0) break;
     for (const person of people.filter(({ record }) => !record)) {
-      [person.record] = person.rows.flatMap(
+      const [found] = person.rows.flatMap(
         (row) => free.get(key(row))?.find((record) => isFree(record) && fit(row, record)) ?? [],
       );
-      if (person.record) taken.add(person.record.person_id);
+      if (!found) continue;
+      taken.add(found.person_id);
+      person.record = found.moved_out ? stored.find(({ person_id }) => person_id === found.person_id) : found;
     }
   }
   return people;

@@ -93,7 +93,7 @@ export function planPeople(
   const current = Map.groupBy(stored.filter(({ moved_out }) => !moved_out), ({ person_id }) => person_id);
   const people = Array.from(Map.groupBy(judged, ({ row }) => personOf.get(row)).values(), (own): PlannedPerson => {
     const person = asOnePerson(own, problems);
-    return { ...person, records: (person.record && current.get(person.record.person_id)) ?? [] };
+    return { ...person, records: person.record?.moved_out === false ? (current.get(person.record.person_id) ?? []) : [] };
   });
   refuseSharedDocuments(people, problems);
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../database/tables.ts';
-import { holdsContact } from '../signIn/people.ts';
+import { holdsContact } from '../signIn/reach.ts';
 
 /** E-mails and phones of this condominium that reach more than one unit, here or elsewhere. */
 export async function sharedContacts(tx: Tx, condominiumId: string) {

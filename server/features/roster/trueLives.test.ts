@@ -15,7 +15,7 @@ let serial = 1000;
 
 async function goTo(month, day) {
   server.clock.set(`${dayIn(month, day)}T15:00Z`);
-  await server.runJobs();
+  await server.runJob('carry-out-leaving-dates');
 }
 
 async function recordsOf(office) {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { allItems, ok } from '../../testing/index.ts';
 import { openOffice } from '../../testing/office.ts';
 import { newPerson } from '../../testing/people.ts';
+import { formOf } from '../../testing/photos.ts';
 import { serverForFile } from '../../testing/suite.ts';
 import { gateOf } from '../../testing/visits.ts';
 
@@ -217,7 +218,7 @@ describe('the same resident', () => {
   ])("someone with a leaver's document and contact, %s, is another person", async (_when, imports) => {
     await load('Sra. Ana');
     const ana = await office.signIn('Sra. Ana');
-    await ok(ana.api.post('/occurrences', { category: 'noise', description: 'Barulho no 106 toda noite' }));
+    await ok(ana.api.post('/occurrences', formOf({ type: 'complaint', subject: 'Barulho', body: 'No 106, toda noite.' })));
     goTo('2026-04-10');
     people['Sra. Beatriz'] = people['Sra. Ana'];
     for (const rows of imports) await load(...rows);
@@ -260,7 +261,7 @@ describe('dates', () => {
   const leaving = 'Ivo;;;01/01/2020;31/03/2026';
   async function livingAt(instant) {
     server.clock.set(instant);
-    await server.runJobs();
+    await server.runJob('carry-out-leaving-dates');
     return living();
   }
 

@@ -28,7 +28,7 @@ const hasAccess = ({ step }: PlannedPerson) => step === 'comes' || step === 'sta
 
 const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Concerns][] => [
   [
-    'No access, as they were moved out, which an import does not undo. If they live there, send "moved_out": false to PATCH /provider/residents/{id}.',
+    'No access, as they were moved out, which an import does not undo. If they live there, send "moved_out": false and the "unit_id" to PATCH /provider/residents/{id}.',
     ({ step, record }) => step === 'stays_out' && `has the id ${record?.id}`,
   ],
   [
