@@ -20,7 +20,12 @@ program
   .argument('<file>', 'a CSV file')
   .requiredOption('--condominium <id>', 'the condominium to load them into')
   .option('--moved-in <date>', "the move-in date of a unit's first residents, such as 31/12/2024")
-  .addOption(new Option('--missing <answer>', 'what to do with residents and remotes that are no longer in the file').choices(['remove', 'keep']))
+  .addOption(
+    new Option(
+      '--missing <answer>',
+      'what to do with residents and remotes that are no longer in the file',
+    ).choices(['remove', 'keep']),
+  )
   .option('--dry-run', 'check the file and show what would change')
   .action(async (file, options) => (await import('./importRoster.ts')).importRoster(file, options));
 

@@ -11,10 +11,23 @@ let made = 0;
 
 function newPerson() {
   const number = ++made;
-  return { name: `Pessoa${number} Lima`, document: `0${3_141_500_000 + number}`, email: `p${number}@example.com` };
+  return {
+    name: `Pessoa${number} Lima`,
+    document: `0${3_141_500_000 + number}`,
+    email: `p${number}@example.com`,
+  };
 }
 
-export const events = ['nothing', 'sold', 'let', 'vacated', 'ownersMoveIn', 'partnerJoins', 'lodgerJoins', 'oneLeaves'];
+export const events = [
+  'nothing',
+  'sold',
+  'let',
+  'vacated',
+  'ownersMoveIn',
+  'partnerJoins',
+  'lodgerJoins',
+  'oneLeaves',
+];
 
 export const livesIn = (month) => (spell) => spell.from <= month && month < spell.to;
 
@@ -33,7 +46,8 @@ export function trueLife(monthlyEvents) {
       for (const person of people) arrive(person, next);
     };
     if (event === 'sold') owners = { people: newCouple('Proprietário'), since: arrivalDay(month) };
-    if (event === 'sold' || (event === 'ownersMoveIn' && !household?.owns)) changeHands(owners.people, { owns: true });
+    if (event === 'sold' || (event === 'ownersMoveIn' && !household?.owns))
+      changeHands(owners.people, { owns: true });
     if (event === 'let') changeHands(newCouple('Inquilino'), { owns: false });
     if (event === 'vacated' && !household?.owns) changeHands([], undefined);
     if (event === 'partnerJoins' && household) arrive({ ...newPerson(), role: 'Dependente' }, household);
@@ -55,7 +69,9 @@ export function rowsOf({ spells, ownersIn }, month, habits, askedAbout) {
   const [arrivalsKnown, departuresKnown] = habits.late.map((months) => Math.max(0, month - months));
   const owners = ownersIn[Math.min(arrivalsKnown, month)];
   const landlords = habits.listsOwners ? owners.people : [];
-  const latest = new Map(spells.filter(({ from }) => from <= arrivalsKnown).map((spell) => [spell.person, spell]));
+  const latest = new Map(
+    spells.filter(({ from }) => from <= arrivalsKnown).map((spell) => [spell.person, spell]),
+  );
 
   return [...new Set([...landlords, ...latest.keys()])].flatMap((person) => {
     const spell = latest.get(person);
@@ -81,8 +97,18 @@ export function rowsOf({ spells, ownersIn }, month, habits, askedAbout) {
 export function sheetOf(units, { throughExcel, blockHeading }) {
   const lines = units.flatMap(({ number, rows }) => [
     ['B', number, `00${number}7`],
-    ...rows.map(({ person: { name, document, email }, role, status, movedIn, left }) =>
-      ['B', number, '', name, document, email, role, status, movedIn, left]),
+    ...rows.map(({ person: { name, document, email }, role, status, movedIn, left }) => [
+      'B',
+      number,
+      '',
+      name,
+      document,
+      email,
+      role,
+      status,
+      movedIn,
+      left,
+    ]),
   ]);
   const saved = (cell) => (throughExcel ? cell.replace(/^0+(?=\d+$)/, '') : cell);
   const header = `${blockHeading};Apto;Controle;Nome;CPF;E-mail;Tipo;Situação;Entrada;Saída`;

@@ -21,7 +21,10 @@ export async function openOffice(server) {
   /** The resident of this name, with `api` to call as them. */
   async function signIn(name) {
     const resident = (await list('residents')).find((one) => one.name === name);
-    return { ...resident, api: server.callerFor(await server.signIn(resident.email ?? resident.phone), resident.id) };
+    return {
+      ...resident,
+      api: server.callerFor(await server.signIn(resident.email ?? resident.phone), resident.id),
+    };
   }
 
   return {

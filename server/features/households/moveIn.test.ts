@@ -33,7 +33,9 @@ describe('the date of an earlier stay', () => {
     server.clock.set('2026-03-25T12:00Z');
     for (const more of [{}, { moved_in_on: null }, { name: 'Ana Lima' }])
       expect(await resident.update({ ...move, ...more })).toMatchObject(moved);
-    expect((await load('01/01/2015')).notes).toContainEqual(expect.stringMatching(/^Line 2: .*backdate/));
+    expect((await load('01/01/2015')).notes).toContainEqual(
+      expect.stringMatching(/backdate.*\n101: Ana Ribeiro/),
+    );
     expect(await allItems(api, '/visit-records')).toEqual([]);
   });
 
@@ -75,7 +77,7 @@ describe('the date of an earlier stay', () => {
   ])('opens nothing when an import lists someone under a new unit, with it in %s', async (_name, ...file) => {
     const { move, load } = await nextDoor();
     const dates = () => column(provider, `/residents?unit_id=${move.unit_id}`, 'moved_in_on');
-    expect((await load(...file)).notes).toContainEqual(expect.stringMatching(/^Line 2: .*backdate/));
+    expect((await load(...file)).notes).toContainEqual(expect.stringMatching(/backdate.*\n101: Ana Ribeiro/));
     server.clock.set('2026-03-25T12:00Z');
     expect((await load(...file)).residents.unchanged).toBe(1);
     expect(await dates()).toEqual(['2026-03-20']);

@@ -17,6 +17,11 @@ const unitZone = sql`(
 )`;
 const lastDay = ofLatestResidency(sql`coalesce(leaves_on, (left_at at time zone ${unitZone})::date)`);
 
+/** The move-in date that was given for this resident in particular, if one was. */
+export const givenMoveIn = ofLatestResidency<Day | null>(
+  sql`case when date_source = 'given' then moved_in_on end`,
+);
+
 /** Residents as the API shows them, with the dates of their latest residency and whether it has ended. */
 export const residentRecords = (db: Db) =>
   db
@@ -39,4 +44,7 @@ export const formerUnits = (db: Db, condominiumId: string) =>
     .where('condominiums.id', '=', condominiumId)
     .where('departure_id', 'is not', null)
     .whereRef('residencies.unit_id', '<>', 'residents.unit_id')
-    .select(['residencies.unit_id', sql<Day>`coalesce(leaves_on, (left_at at time zone time_zone)::date)`.as('left_on')]);
+    .select([
+      'residencies.unit_id',
+      sql<Day>`coalesce(leaves_on, (left_at at time zone time_zone)::date)`.as('left_on'),
+    ]);

@@ -37,7 +37,10 @@ async function addUnits(tx: Tx, { units }: Plan, { condominiumId, now }: Target)
 
 const listedAs = ({ facts }: PersonRow) => (facts.has('tenant') ? 'tenant' : 'resident');
 
-const movingOut = ({ id, unit_id, document, provided }: StoredResident, left_on: Day | null): GivenResident => ({
+const movingOut = (
+  { id, unit_id, document, provided }: StoredResident,
+  left_on: Day | null,
+): GivenResident => ({
   ...provided,
   id,
   unit_id,
@@ -73,14 +76,18 @@ function recordsToSave(person: PlannedPerson, unit: UnitPlan, plan: Plan, target
 async function rememberListings(tx: Tx, plan: Plan) {
   const changes = plan.units.flatMap(({ people, missing }) => [
     ...people.flatMap(({ row, records }) =>
-      records.flatMap(({ id, listed_as }) => (listed_as === listedAs(row) ? [] : { id, listed_as: listedAs(row) })),
+      records.flatMap(({ id, listed_as }) =>
+        listed_as === listedAs(row) ? [] : { id, listed_as: listedAs(row) },
+      ),
     ),
     ...(plan.missing === 'keep' ? missing.map(({ id }) => ({ id, listed_as: null })) : []),
   ]);
   if (changes.length === 0) return;
   await sql`
     update residents set listed_as = given.listed_as
-    from jsonb_to_recordset(${jsonb(changes)}) as given (id uuid, listed_as text) where residents.id = given.id`.execute(tx);
+    from jsonb_to_recordset(${jsonb(changes)}) as given (id uuid, listed_as text) where residents.id = given.id`.execute(
+    tx,
+  );
 }
 
 async function savePeople(tx: Tx, plan: Plan, target: Target) {
@@ -95,9 +102,13 @@ async function savePeople(tx: Tx, plan: Plan, target: Target) {
   await rememberListings(tx, plan);
 
   const byId = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
-  const added = [...listed.keys()].filter(({ step }) => step === 'comes');
+  const { comes = [], stays_out = [] } = Object.groupBy(listed.keys(), ({ step }) => step);
   return {
-    counts: tally(given.length, added.length, outcomes.filter(({ changed }) => changed).length),
+    counts: tally(
+      given.length + stays_out.length,
+      comes.length,
+      outcomes.filter(({ changed }) => changed).length,
+    ),
     departures,
     outcomeOf: (person: PlannedPerson) => byId.get(listed.get(person)?.[0]?.id ?? ''),
   };

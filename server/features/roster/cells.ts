@@ -76,7 +76,10 @@ const undated = z
 
 export const cellFields = {
   block: undated,
-  unit: intact.pipe(undated).pipe(unitSchema.shape.label).refine(namesOneUnit, because("Write the unit's number or name.")),
+  unit: intact
+    .pipe(undated)
+    .pipe(unitSchema.shape.label)
+    .refine(namesOneUnit, because("Write the unit's number or name.")),
   name: nameField,
   document: intact.pipe(documentField),
   email: blankable(emailField),
@@ -133,7 +136,7 @@ export const isSpreadsheetError = (text: string) => /^(#[A-ZÚ/0]+[!?]|#N\/[AD]|
 
 /** A total or a remark under the table, which would otherwise become a vacant unit. */
 export const isFootnote = (text: string) =>
-  /^(total|subtotal|fonte|source|obs|gerado|emitido|#)|:/i.test(text);
+  /^(total|subtotal|fonte|source|obs|gerado|emitido|#)|:/i.test(text) && !spreadsheetDate.test(text);
 
 /** What a word is the heading of, such as `block` for `Torre` and `unit` for `Casa`. */
 const kindOfWord = (word: string) => findColumns([word])[0]?.kind;
@@ -146,3 +149,5 @@ export const isSentence = (text: string) =>
 /** A block with no unit after it: `Torre B`. */
 export const isBlockAlone = (text: string) =>
   /^\S+ +(\p{L}+|\d{1,2})$/u.test(text) && kindOfWord(text.split(' ')[0] ?? '') === 'block';
+
+export { restoreCpfZeros, searchKey as unitKey } from '@concierge/rules';

@@ -18,7 +18,12 @@ import { describeChanges } from './wording/changes.ts';
 import { describeHeld } from './wording/held.ts';
 import { describeNotes } from './wording/notes.ts';
 
-async function loadRoster(tx: Tx, listed: Roster, options: PlanOptions, target: Target): Promise<RosterReply> {
+async function loadRoster(
+  tx: Tx,
+  listed: Roster,
+  options: PlanOptions,
+  target: Target,
+): Promise<RosterReply> {
   await lockRoster(tx, target.condominiumId);
   const plan = planImport(listed, await readBuilding(tx, target.condominiumId), options);
   const result = await carryOut(tx, plan, target);
@@ -64,12 +69,17 @@ export const roster: Feature = {
           const tx = await db.startTransaction().execute();
           let shouldCommit = false;
           try {
-            const reply = await loadRoster(tx, listed, { today, missing: body.missing }, {
-              condominiumId,
-              timeZone,
-              movedInOn: movedIn.data,
-              now,
-            });
+            const reply = await loadRoster(
+              tx,
+              listed,
+              { today, missing: body.missing },
+              {
+                condominiumId,
+                timeZone,
+                movedInOn: movedIn.data,
+                now,
+              },
+            );
             left.throwIfAborted();
             shouldCommit = !body.dry_run;
             return reply;

@@ -19,23 +19,29 @@ const haveNoContacts = (row: PersonRow, { provided }: StoredResident) =>
   contacts.every((kind) => !row[kind] && !provided[kind]);
 
 /** The ways to match, the surest first. A row and a record need the same `key`, and then must fit. */
-const ways: { key: (person: Details) => string; fit: (row: PersonRow, record: StoredResident) => boolean }[] = [
-  { key: personKey, fit: (row, record) => !isPlaceholderDocument(row.document) || !haveOtherContacts(row, record) },
-  // The document was corrected, or left blank.
-  {
-    key: ({ name }) => wholeName(name),
-    fit: (row, record) =>
-      row.document ? shareContact(row, record) || haveNoContacts(row, record) : !haveOtherContacts(row, record),
-  },
-  // The name was corrected. With a placeholder document, it may only be completed.
-  {
-    key: ({ document }) => document,
-    fit: (row, record) =>
-      !record.moved_out &&
-      !haveOtherContacts(row, record) &&
-      (!isPlaceholderDocument(row.document) || mayBeOneName(row.name, record.provided.name)),
-  },
-];
+const ways: { key: (person: Details) => string; fit: (row: PersonRow, record: StoredResident) => boolean }[] =
+  [
+    {
+      key: personKey,
+      fit: (row, record) => !isPlaceholderDocument(row.document) || !haveOtherContacts(row, record),
+    },
+    // The document was corrected, or left blank.
+    {
+      key: ({ name }) => wholeName(name),
+      fit: (row, record) =>
+        row.document
+          ? shareContact(row, record) || haveNoContacts(row, record)
+          : !haveOtherContacts(row, record),
+    },
+    // The name was corrected. With a placeholder document, it may only be completed.
+    {
+      key: ({ document }) => document,
+      fit: (row, record) =>
+        !record.moved_out &&
+        !haveOtherContacts(row, record) &&
+        (!isPlaceholderDocument(row.document) || mayBeOneName(row.name, record.provided.name)),
+    },
+  ];
 
 export interface MatchedPerson {
   /** Someone may stand on several rows, such as one for each remote. */
@@ -50,7 +56,9 @@ export function matchResidents(rows: PersonRow[], stored: StoredResident[]): Mat
   const taken = new Set<string>();
   const isFree = ({ person_id }: StoredResident) => !taken.has(person_id);
   for (const { key, fit } of ways) {
-    const free = Map.groupBy(stored.filter(isFree), ({ provided, document }) => key({ ...provided, document }));
+    const free = Map.groupBy(stored.filter(isFree), ({ provided, document }) =>
+      key({ ...provided, document }),
+    );
     if (free.size === 0) break;
     for (const person of people.filter(({ record }) => !record)) {
       const [found] = person.rows.flatMap(

@@ -34,7 +34,9 @@ export function matchSpellings<
     const rival = takenBy.get(fit);
     const refuse = (problem: string) => problems.add(item.line, [`${quoted(textOf(item))}: ${problem}`]);
     if (fits.length > 1)
-      refuse(`${severalFit(what, fits.map(textOf))} ${exact ? 'Rename one of them.' : 'Write it as one of these.'}`);
+      refuse(
+        `${severalFit(what, fits.map(textOf))} ${exact ? 'Rename one of them.' : 'Write it as one of these.'}`,
+      );
     else if (rival)
       refuse(
         `This and line ${rival.line}'s ${quoted(textOf(rival))} may both be ${quoted(textOf(fit))}. Use that spelling where it is meant.`,
@@ -43,6 +45,8 @@ export function matchSpellings<
   }
   return {
     recordOf: new Map(Array.from(takenBy, ([record, item]) => [item, record])),
-    lookalikes: [...Map.groupBy(listed.map(textOf), spelling.loose).values()].filter(({ length }) => length > 1),
+    lookalikes: [...Map.groupBy(listed.map(textOf), spelling.loose).values()].filter(
+      ({ length }) => length > 1,
+    ),
   };
 }

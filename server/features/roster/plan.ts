@@ -38,14 +38,20 @@ export function planImport(roster: Roster, building: Building, options: PlanOpti
     ({ unit_id }) => unit_id,
   );
   // A file with no name column says nothing about who lives anywhere.
-  const residents = Map.groupBy(roster.columns.has('name') ? building.residents : [], ({ unit_id }) => unit_id);
+  const residents = Map.groupBy(
+    roster.columns.has('name') ? building.residents : [],
+    ({ unit_id }) => unit_id,
+  );
   const personRows = Map.groupBy(roster.people, ({ unit }) => unit);
   const remoteRows = Map.groupBy(roster.remotes, ({ unit }) => unit);
 
   const units = roster.units.map((listed): UnitPlan => {
     const stored = unitMatch.recordOf.get(listed);
     const { id, label } = stored ?? { id: randomUUID(), label: listed.label };
-    const remotes = (remoteRows.get(listed.unit) ?? []).map((row) => ({ row, record: remoteMatch.recordOf.get(row) }));
+    const remotes = (remoteRows.get(listed.unit) ?? []).map((row) => ({
+      row,
+      record: remoteMatch.recordOf.get(row),
+    }));
     return {
       id,
       label,
@@ -63,7 +69,9 @@ export function planImport(roster: Roster, building: Building, options: PlanOpti
     units,
     /** The units that the file does not list, which stay as they are. */
     unlistedUnits: building.units.flatMap(({ id, label }) =>
-      listedIds.has(id) ? [] : { label, residents: residents.get(id)?.filter(({ moved_out }) => !moved_out) ?? [] },
+      listedIds.has(id)
+        ? []
+        : { label, residents: residents.get(id)?.filter(({ moved_out }) => !moved_out) ?? [] },
     ),
     lookalikes: { units: unitMatch.lookalikes, remotes: remoteMatch.lookalikes },
     hasLeavingDates: roster.columns.has('left_on'),

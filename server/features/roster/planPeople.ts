@@ -27,6 +27,8 @@ export interface PeoplePlan {
   missing: StoredResident[];
   /** The other current residents who are not in the file: those whom the provider added, or the office kept. */
   others: StoredResident[];
+  /** Current residents whose rows leave it open whether they still live there. */
+  inDoubt: PlannedPerson[];
   /** It is not known whether a current resident still lives there, so nobody is added. */
   held: boolean;
 }
@@ -50,7 +52,11 @@ function asOnePerson(own: JudgedRow[], problems: Problems) {
   if (step !== 'goes' && step !== 'no_access') {
     const rows = own.flatMap(({ row, verdict }) => (verdict === first.verdict ? row : []));
     for (const row of rows) problems.add(row.line, row.problems);
-    mergeRepeats(rows, { what: 'person', fields: ['name', 'email', 'phone', 'moved_in_on', 'left_on'] }, problems);
+    mergeRepeats(
+      rows,
+      { what: 'person', fields: ['name', 'email', 'phone', 'moved_in_on', 'left_on'] },
+      problems,
+    );
   }
   return { ...first, step };
 }
@@ -69,6 +75,10 @@ function refuseSharedDocuments(people: PlannedPerson[], problems: Problems): voi
   }
 }
 
+/** Such a date moves nobody out. Beside a newcomer it may be mistyped, and two households would then share the unit. */
+const leftBeforeMovingIn = ({ step, row, record }: PlannedPerson) =>
+  step === 'goes' && row.left_on !== null && row.left_on < (record?.given_move_in ?? '');
+
 export function planPeople(
   rows: PersonRow[],
   stored: StoredResident[],
@@ -78,7 +88,11 @@ export function planPeople(
   const matched = matchResidents(rows, stored);
   const listedPeople = new Set(matched.map(({ record }) => record?.person_id));
   const unlisted = stored.filter(({ person_id }) => !listedPeople.has(person_id));
-  const { past = [], missing = [], others = [] } = Object.groupBy(unlisted, ({ moved_out, listed_as }) =>
+  const {
+    past = [],
+    missing = [],
+    others = [],
+  } = Object.groupBy(unlisted, ({ moved_out, listed_as }) =>
     moved_out ? 'past' : listed_as ? 'missing' : 'others',
   );
   const gone = answer === 'remove' ? [...past, ...missing] : past;
@@ -86,19 +100,35 @@ export function planPeople(
   const personOf = new Map(matched.flatMap((person) => person.rows.map((row) => [row, person] as const)));
   const judged = judgeRows(
     rows.map((row) => ({ row, record: personOf.get(row)?.record })),
-    { someRemain: gone.length < unlisted.length, formerTenants: gone.filter(({ listed_as }) => listed_as === 'tenant') },
+    {
+      someRemain: gone.length < unlisted.length,
+      formerTenants: gone.filter(({ listed_as }) => listed_as === 'tenant'),
+    },
     today,
     problems,
   );
-  const current = Map.groupBy(stored.filter(({ moved_out }) => !moved_out), ({ person_id }) => person_id);
-  const people = Array.from(Map.groupBy(judged, ({ row }) => personOf.get(row)).values(), (own): PlannedPerson => {
-    const person = asOnePerson(own, problems);
-    return { ...person, records: person.record?.moved_out === false ? (current.get(person.record.person_id) ?? []) : [] };
-  });
+  const current = Map.groupBy(
+    stored.filter(({ moved_out }) => !moved_out),
+    ({ person_id }) => person_id,
+  );
+  const people = Array.from(
+    Map.groupBy(judged, ({ row }) => personOf.get(row)).values(),
+    (own): PlannedPerson => {
+      const person = asOnePerson(own, problems);
+      return {
+        ...person,
+        records: person.record?.moved_out === false ? (current.get(person.record.person_id) ?? []) : [],
+      };
+    },
+  );
   refuseSharedDocuments(people, problems);
 
-  const held =
-    (missing.length > 0 && !answer) || people.some(({ step, verdict }) => step === 'stays' && isDoubt(verdict));
+  const hasNewcomer = people.some(({ step }) => step === 'comes');
+  const inDoubt = people.filter(
+    (person) =>
+      (person.step === 'stays' && isDoubt(person.verdict)) || (hasNewcomer && leftBeforeMovingIn(person)),
+  );
+  const held = inDoubt.length > 0 || (missing.length > 0 && !answer);
   if (held) for (const person of people) if (person.step === 'comes') person.step = 'waits';
-  return { people, missing, others, held };
+  return { people, missing, others, inDoubt, held };
 }

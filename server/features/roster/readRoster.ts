@@ -1,14 +1,7 @@
 import { type Day, serialKey } from '@concierge/rules';
 import { inSlices } from '../../time/turns.ts';
 import { unitSpelling } from '../buildings/spellings.ts';
-import {
-  cellFields,
-  isBatteryLevel,
-  isBlockAlone,
-  isFootnote,
-  isSentence,
-  nameBlock,
-} from './cells.ts';
+import { cellFields, isBatteryLevel, isBlockAlone, isFootnote, isSentence, nameBlock } from './cells.ts';
 import { type ColumnKind, findColumns } from './columns.ts';
 import { type Entry, mergeRepeats, Problems } from './entries.ts';
 import { hasLeft, type Listed, peopleReader } from './readPeople.ts';
@@ -81,7 +74,11 @@ function mergeRemotes(remotes: RemoteRow[], former: PersonRow[], problems: Probl
   const formerLines = new Set(former.map(({ line }) => line));
   return [...Map.groupBy(remotes, ({ serial }) => serialKey(serial)).values()].flatMap((rows) => {
     const current = rows.filter(({ line }) => !formerLines.has(line));
-    const merged = mergeRepeats(current, { what: 'remote', fields: ['unit', 'label', 'battery_type'] }, problems);
+    const merged = mergeRepeats(
+      current,
+      { what: 'remote', fields: ['unit', 'label', 'battery_type'] },
+      problems,
+    );
     return merged ?? rows.slice(0, 1);
   });
 }

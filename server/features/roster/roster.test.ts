@@ -205,9 +205,15 @@ test("the command reads Excel's Windows encoding, tries it dry, and reports bad 
 
   writeFileSync(file, example.replace('Beatriz Guimarães;111.222.333-04;beatriz', 'Rui;111.222.333-05;rui'));
   const [dry, real] = [await run('--dry-run'), await run()];
-  expect(real).toEqual({ code: 2, output: expect.stringMatching(/^Held: Bloco D 101.*\n.*Beatriz Guimarães/) });
+  expect(real).toEqual({
+    code: 2,
+    output: expect.stringMatching(/^Held: Bloco D 101.*\n.*Beatriz Guimarães/),
+  });
   expect(dry).toEqual({ code: 2, output: `${real.output}\nDry run: nothing was saved.\n` });
-  expect(await run('--missing', 'drop')).toEqual({ code: 1, output: expect.stringContaining('remove, keep') });
+  expect(await run('--missing', 'drop')).toEqual({
+    code: 1,
+    output: expect.stringContaining('remove, keep'),
+  });
   expect(await run('--missing', 'remove')).toEqual({
     code: 0,
     output: expect.stringMatching(/^Bloco D 101\n {2}Moving in: Rui.\n.*Beatriz.*\n.*is a handover/),

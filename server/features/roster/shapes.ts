@@ -19,7 +19,9 @@ const names = z.array(z.string());
 export const rosterReply = z.object({
   held: z
     .array(z.object({ unit: z.string(), names, reason: z.string().describe('Why, and what to do') }))
-    .describe('Units to which nobody was added, since it is not known whether the people named still live there'),
+    .describe(
+      'Units to which nobody was added, since it is not known whether the people named still live there',
+    ),
   changes: z
     .array(z.object({ unit: z.string(), lines: z.array(z.string()) }))
     .describe('In words, for each unit: who comes, who goes, and what that cancels'),

@@ -55,7 +55,8 @@ test.each(['01/jan', '1-Feb', 'jan/01', 'out-12', '01/02/2026', '1/2/26', '2026-
 test('a remote missing beside others of its unit is named, and --missing remove retires it', async () => {
   await office.load(remotes('1;R1, R2, R3', '2;R4', '3;R5'));
   const next = remotes('1;R1', '2;', '4;R3');
-  const retired = async () => (await office.list('remotes')).filter((one) => one.retired).map(({ serial }) => serial);
+  const retired = async () =>
+    (await office.list('remotes')).filter((one) => one.retired).map(({ serial }) => serial);
   for (const missing of [undefined, 'keep'])
     expect(await office.load(next, { missing })).toMatchObject({
       held: [],
@@ -65,6 +66,8 @@ test('a remote missing beside others of its unit is named, and --missing remove 
   expect((await office.load(next, { missing: 'remove' })).changes).toEqual([
     { unit: '1', lines: [expect.stringContaining('R2 is retired')] },
   ]);
-  expect((await office.load(remotes('1;R1, R2'))).notes).toEqual([expect.stringMatching(/are retired.*\n1: R2/)]);
+  expect((await office.load(remotes('1;R1, R2'))).notes).toEqual([
+    expect.stringMatching(/are retired.*\n1: R2/),
+  ]);
   expect(await retired()).toEqual(['R2']);
 });

@@ -32,7 +32,7 @@ async function apiOf(person, { id }) {
 async function importMonth({ office, units, habits, askedAbout }, month) {
   const saving = month % 2 === 0 ? { throughExcel: false, blockHeading: 'Bloco' } : habits;
   const replies = [];
-  for (let missing, asked = true; asked; ) {
+  for (let missing, asked = true; asked;) {
     expect(replies.length, 'imports needed').toBeLessThan(5);
     for (const unit of units) unit.rows = rowsOf(unit, month, habits, askedAbout);
     const reply = await office.load(sheetOf(units, saving), { missing, moved_in_on: habits.movedIn });
@@ -89,9 +89,14 @@ async function live({ office, units }, month) {
   for (const unit of units) {
     const present = unit.spells.filter(livesIn(month));
     if (present.length === 0) continue;
-    const users = present.map(({ person }) => person).filter((person) => recordOf(person)?.moved_out === false);
-    const onRecord = users.filter((person) => unit.rows.some((row) => row.person === person && livesIn(month)(row.spell)));
-    const remember = (kind, { id }, by?) => unit.things.push({ kind, id, by, onRecord, household: present[0].household });
+    const users = present
+      .map(({ person }) => person)
+      .filter((person) => recordOf(person)?.moved_out === false);
+    const onRecord = users.filter((person) =>
+      unit.rows.some((row) => row.person === person && livesIn(month)(row.spell)),
+    );
+    const remember = (kind, { id }, by?) =>
+      unit.things.push({ kind, id, by, onRecord, household: present[0].household });
     const gate = gateOf(server, { condominium: office.condominium, unit });
     const visitor = await gate.addVisitor(guest());
     await gate.stay(visitor, server.clock.now());
@@ -121,8 +126,12 @@ async function checkResident({ things, spells }, { person, household }, api, mon
 
 /** Once the office has caught up, the server must agree with what is true. */
 async function check({ office, units }, month) {
-  const present = units.flatMap((unit) => unit.spells.filter(livesIn(month)).map((spell) => ({ unit, spell })));
-  expect(await office.withAccess()).toEqual(present.map(({ unit, spell }) => `${unit.label}|${spell.person.name}`).sort());
+  const present = units.flatMap((unit) =>
+    unit.spells.filter(livesIn(month)).map((spell) => ({ unit, spell })),
+  );
+  expect(await office.withAccess()).toEqual(
+    present.map(({ unit, spell }) => `${unit.label}|${spell.person.name}`).sort(),
+  );
   expect(await office.stored('remotes')).toEqual(units.map(({ label }) => label));
   const recordOf = await recordsOf(office);
   for (const { unit, spell } of present)
@@ -138,7 +147,8 @@ async function play(lives, habits) {
   await goTo(0, 28);
   const world = { office: await openOffice(server), units, habits, askedAbout: new Set() };
   await importMonth(world, 0);
-  for (const { id, label } of await world.office.list('units')) units.find((unit) => unit.label === label).id = id;
+  for (const { id, label } of await world.office.list('units'))
+    units.find((unit) => unit.label === label).id = id;
   await live(world, 0);
 
   const lastMonth = units[0].ownersIn.length - 1;
@@ -165,8 +175,14 @@ const habits = fc.record({
   blockHeading: fc.constantFrom('Bloco', 'Torre'),
 });
 
+/** Too rare for a short run to draw. */
+const ownersReturn = [
+  [['sold', 'let', 'vacated', 'ownersMoveIn']],
+  { late: [0, 0], leavers: 'overwritten', listsOwners: true, writesDates: true, blockHeading: 'Bloco' },
+];
+
 test('however an office writes lives down, nobody ends up seeing another household or losing their own', async () => {
   const property = fc.asyncProperty(fc.tuple(life, life), habits, play);
-  await fc.assert(property, { seed: 17, numRuns: 25, unbiased: true });
+  await fc.assert(property, { seed: 17, numRuns: 25, examples: [ownersReturn], unbiased: true });
   expect(answers).toEqual(new Set(['row', 'remove', 'return', 'undo']));
 });

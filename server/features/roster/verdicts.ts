@@ -75,7 +75,12 @@ function followMergedCells(judged: JudgedRow[], problems: Problems): void {
 }
 
 /** Judges the rows of one unit, given in the file's order. */
-export function judgeRows(rows: MatchedRow[], unlisted: Unlisted, today: Day, problems: Problems): JudgedRow[] {
+export function judgeRows(
+  rows: MatchedRow[],
+  unlisted: Unlisted,
+  today: Day,
+  problems: Problems,
+): JudgedRow[] {
   const tenants = rows.filter(({ row }) => row.facts.has('tenant') && ownVerdict(row, today) !== 'elsewhere');
   const tenantsDates = new Set(tenants.flatMap(({ row }) => row.moved_in_on ?? []));
   const isTenants = ({ facts, moved_in_on }: PersonRow) =>

@@ -53,21 +53,40 @@ describe('an unclear row of someone new', () => {
     [['Ivo;Proprietário', 'Téo;Inquilino;;01/04/2026'], ['Téo']],
     [['Ivo;Proprietário', 'Téo;Inquilino;Inativo'], []],
     [['Ivo;Proprietário;;01/01/2015', 'Lia;Dependente', 'Téo;Inquilino;;;31/12/2020'], []],
-    [['Ivo;Proprietário;;01/01/2021', 'Lia;Dependente', 'Téo;Inquilino;;;31/12/2020'], ['Ivo', 'Lia']],
+    [
+      ['Ivo;Proprietário;;01/01/2021', 'Lia;Dependente', 'Téo;Inquilino;;;31/12/2020'],
+      ['Ivo', 'Lia'],
+    ],
     [['Ivo;Proprietário não residente', 'Lia;Cônjuge'], []],
     [['Ivo;Locador', 'Lia;Cônjuge', 'Téo;Inquilino'], ['Téo']],
-    [['Ivo;Proprietário', 'Lia;Cônjuge do inquilino', 'Téo;Inquilino'], ['Lia', 'Téo']],
-    [['Ivo;Proprietário', 'Lia;Cônjuge residente', 'Téo;Inquilino'], ['Lia', 'Téo']],
-    [['Ivo;Proprietário', 'Lia;Filha;;01/02/2024', 'Téo;Inquilino;;01/02/2024'], ['Lia', 'Téo']],
+    [
+      ['Ivo;Proprietário', 'Lia;Cônjuge do inquilino', 'Téo;Inquilino'],
+      ['Lia', 'Téo'],
+    ],
+    [
+      ['Ivo;Proprietário', 'Lia;Cônjuge residente', 'Téo;Inquilino'],
+      ['Lia', 'Téo'],
+    ],
+    [
+      ['Ivo;Proprietário', 'Lia;Filha;;01/02/2024', 'Téo;Inquilino;;01/02/2024'],
+      ['Lia', 'Téo'],
+    ],
     [['Ivo;Proprietário', 'Lia;Filha;;01/02/2015', 'Téo;Inquilino;;01/02/2024'], ['Téo']],
     [['Lia;Esposa do proprietário;;01/02/2024', 'Téo;Inquilino;;01/02/2024'], ['Téo']],
-    [['Ivo;Proprietário residente', 'Lia;Cônjuge', 'Téo;Inquilino'], ['Ivo', 'Lia', 'Téo']],
-    [['Lia;Cônjuge', 'Téo;Inquilino'], ['Lia', 'Téo']],
+    [
+      ['Ivo;Proprietário residente', 'Lia;Cônjuge', 'Téo;Inquilino'],
+      ['Ivo', 'Lia', 'Téo'],
+    ],
+    [
+      ['Lia;Cônjuge', 'Téo;Inquilino'],
+      ['Lia', 'Téo'],
+    ],
   ])('%j gives access to %j, and names the others', async (rows, names) => {
     const { held, notes } = await office.load(sheet(...rows), { moved_in_on: '01/02/2024' });
     expect([await living(), held]).toEqual([names, []]);
     const refusals = notes.filter((note) => note.startsWith('No access')).join();
-    for (const [name] of rows.map((row) => row.split(';'))) expect(refusals.includes(name)).toBe(!names.includes(name));
+    for (const [name] of rows.map((row) => row.split(';')))
+      expect(refusals.includes(name)).toBe(!names.includes(name));
   });
 
   test('the output says what to write', async () => {
@@ -87,7 +106,10 @@ describe('an unclear row of someone new', () => {
   test('an owner who moves in with the import that moves the tenant out sees nothing either', async () => {
     await load('Ivo;Proprietário;;01/01/2015', 'Téo;Inquilino;;01/01/2024');
     await liveAMonth('Téo');
-    const { notes } = await load('Ivo;Proprietário residente;;01/01/2015', 'Téo;Inquilino;Inativo;01/01/2024');
+    const { notes } = await load(
+      'Ivo;Proprietário residente;;01/01/2015',
+      'Téo;Inquilino;Inativo;01/01/2024',
+    );
     expect(await seenBy('Ivo')).toEqual([0, 0, 0]);
     expect(notes.join()).toContain('105: Ivo (line 2) sees from 10 April 2026');
   });
@@ -107,56 +129,74 @@ describe('an unclear row of someone new', () => {
   });
 
   test("blank rows merged under an unclear owner's are unclear too", async () => {
-    await office.load(sheet('Téo;Inquilino', 'Ivo;Proprietário', 'Lia', 'Gil').replace(/^105(?=.*(Lia|Gil))/gm, ''));
+    await office.load(
+      sheet('Téo;Inquilino', 'Ivo;Proprietário', 'Lia', 'Gil').replace(/^105(?=.*(Lia|Gil))/gm, ''),
+    );
     expect(await living()).toEqual(['Téo']);
   });
 });
 
 describe("a current resident's unclear row", () => {
-  test.each(['Téo;Inquilino', 'Téo;Inquilino;;01/04/2026'])('%j under a resident owner holds the unit', async (row) => {
-    await load('Ivo;Proprietário', 'Lia;Cônjuge');
-    const { held } = await load('Ivo;Proprietário', 'Lia;Cônjuge', row);
-    expect(held).toEqual([
-      { unit: '105', names: ['Ivo', 'Lia'], reason: expect.stringMatching(/Proprietário residente[^]*Not added.*Téo/) },
-    ]);
-    expect(await living()).toEqual(['Ivo', 'Lia']);
-    await ok((await office.signIn('Ivo')).api.post('/panic'));
+  test.each(['Téo;Inquilino', 'Téo;Inquilino;;01/04/2026'])(
+    '%j under a resident owner holds the unit',
+    async (row) => {
+      await load('Ivo;Proprietário', 'Lia;Cônjuge');
+      const { held } = await load('Ivo;Proprietário', 'Lia;Cônjuge', row);
+      expect(held).toEqual([
+        {
+          unit: '105',
+          names: ['Ivo', 'Lia'],
+          reason: expect.stringMatching(/Proprietário residente[^]*Not added.*Téo/),
+        },
+      ]);
+      expect(await living()).toEqual(['Ivo', 'Lia']);
+      await ok((await office.signIn('Ivo')).api.post('/panic'));
 
-    expect((await load('Ivo;Proprietário residente', 'Lia;Cônjuge', row)).held).toEqual([]);
-    expect(await living()).toEqual(['Ivo', 'Lia', 'Téo']);
-  });
+      expect((await load('Ivo;Proprietário residente', 'Lia;Cônjuge', row)).held).toEqual([]);
+      expect(await living()).toEqual(['Ivo', 'Lia', 'Téo']);
+    },
+  );
 
   test.each(['remove', 'keep'])('--missing %s does not answer for it', async (missing) => {
     await load('Ivo;Proprietário');
-    expect((await answer(missing, 'Ivo;Proprietário', 'Téo;Inquilino')).held).toMatchObject([{ names: ['Ivo'] }]);
+    expect((await answer(missing, 'Ivo;Proprietário', 'Téo;Inquilino')).held).toMatchObject([
+      { names: ['Ivo'] },
+    ]);
     expect(await living()).toEqual(['Ivo']);
   });
 });
 
 describe('someone missing from the file', () => {
-  test.each(['Inquilino', 'Proprietário'])('an overwritten %s holds the unit, until removed in a handover', async (role) => {
-    await load(`Otávio;${role}`);
-    const otavio = await liveAMonth('Otávio');
-    const next = `${sheet(`Priscila;${role}`)}\n106;RG1060;;Rui`;
-    expect((await office.load(next)).held).toEqual([
-      { unit: '105', names: ['Otávio'], reason: expect.stringMatching(/--missing remove.*--missing keep/) },
-    ]);
-    expect(await living()).toEqual(['Otávio', '106|Rui']);
+  test.each(['Inquilino', 'Proprietário'])(
+    'an overwritten %s holds the unit, until removed in a handover',
+    async (role) => {
+      await load(`Otávio;${role}`);
+      const otavio = await liveAMonth('Otávio');
+      const next = `${sheet(`Priscila;${role}`)}\n106;RG1060;;Rui`;
+      expect((await office.load(next)).held).toEqual([
+        { unit: '105', names: ['Otávio'], reason: expect.stringMatching(/--missing remove.*--missing keep/) },
+      ]);
+      expect(await living()).toEqual(['Otávio', '106|Rui']);
 
-    const dry = await office.load(next, { missing: 'remove', dry_run: true });
-    expect(changesIn(dry)).toMatch(/Moving in: Priscila.\nMoving out.*Otávio.\nThis is a handover.* 1 visitor and 1 vehicle/);
-    await ok(otavio.api.get('/visitors'));
-    expect(await office.load(next, { missing: 'remove' })).toEqual(dry);
-    expect((await otavio.api.get('/visitors')).status).toBe(403);
-    expect(await seenBy('Priscila')).toEqual([0, 0, 0]);
-    expect(await office.load(next)).toMatchObject({ held: [], changes: [] });
-  });
+      const dry = await office.load(next, { missing: 'remove', dry_run: true });
+      expect(changesIn(dry)).toMatch(
+        /Moving in: Priscila.\nMoving out.*Otávio.\nThis is a handover.* 1 visitor and 1 vehicle/,
+      );
+      await ok(otavio.api.get('/visitors'));
+      expect(await office.load(next, { missing: 'remove' })).toEqual(dry);
+      expect((await otavio.api.get('/visitors')).status).toBe(403);
+      expect(await seenBy('Priscila')).toEqual([0, 0, 0]);
+      expect(await office.load(next)).toMatchObject({ held: [], changes: [] });
+    },
+  );
 
   test('someone who was kept is asked about again only after a file has listed them', async () => {
     await load('Ivo', 'Lia');
     await office.load(sheet('Ivo'), { missing: 'keep', dry_run: true });
     expect((await load('Ivo')).held).toHaveLength(1);
-    expect(changesIn(await answer('keep', 'Ivo', 'Gil'))).toContain('Gil. They share the unit with Ivo and Lia.');
+    expect(changesIn(await answer('keep', 'Ivo', 'Gil'))).toContain(
+      'Gil. They share the unit with Ivo and Lia.',
+    );
     expect((await load('Ivo', 'Gil')).held).toEqual([]);
     await answer('remove', 'Ivo', 'Gil');
     expect(await living()).toEqual(['Gil', 'Ivo', 'Lia']);
@@ -164,18 +204,24 @@ describe('someone missing from the file', () => {
     expect((await load('Ivo', 'Gil')).held).toMatchObject([{ names: ['Lia'] }]);
   });
 
-  test.each([undefined, 'remove'])('a carer whom the provider added stays, with --missing %s', async (missing) => {
-    await load('Ivo');
-    await server.addResident((await office.list('units'))[0], { name: 'Cida' });
-    const { held, notes } = await answer(missing, 'Ivo', 'Lia');
-    expect([held, await living()]).toEqual([[], ['Cida', 'Ivo', 'Lia']]);
-    expect(notes.join()).toContain('105: Cida');
-  });
+  test.each([undefined, 'remove'])(
+    'a carer whom the provider added stays, with --missing %s',
+    async (missing) => {
+      await load('Ivo');
+      await server.addResident((await office.list('units'))[0], { name: 'Cida' });
+      const { held, notes } = await answer(missing, 'Ivo', 'Lia');
+      expect([held, await living()]).toEqual([[], ['Cida', 'Ivo', 'Lia']]);
+      expect(notes.join()).toContain('105: Cida');
+    },
+  );
 
   test('a unit listed with no name is held; one in a file without names, or not in the file, is not', async () => {
     await load('Ivo');
     expect((await office.load('Apto;Nome\n105;Vago')).held).toMatchObject([{ names: ['Ivo'] }]);
-    expect(await office.load('Apto;Controle\n105;R1', { missing: 'remove' })).toMatchObject({ held: [], notes: [] });
+    expect(await office.load('Apto;Controle\n105;R1', { missing: 'remove' })).toMatchObject({
+      held: [],
+      notes: [],
+    });
     const { notes } = await office.load('Apto;Nome\n106;', { missing: 'remove' });
     expect(notes).toEqual([expect.stringMatching(/units are not in the file.*\n105: Ivo$/)]);
     expect(await living()).toEqual(['Ivo']);
@@ -185,7 +231,10 @@ describe('someone missing from the file', () => {
     await load('Ivo', 'Lia', 'Gil');
     const { held } = await office.load('Apto;Nome;Situação;Controle\n105;IVO;;R1\n105;Lia;Inativo');
     expect(held).toMatchObject([{ names: ['Gil'] }]);
-    expect(await office.withAccess('document')).toEqual([`105|Gil|${people.Gil.document}`, `105|IVO|${people.Ivo.document}`]);
+    expect(await office.withAccess('document')).toEqual([
+      `105|Gil|${people.Gil.document}`,
+      `105|IVO|${people.Ivo.document}`,
+    ]);
     expect(await office.stored('remotes', 'serial')).toEqual(['105|R1']);
   });
 });
@@ -196,9 +245,14 @@ describe('the same resident', () => {
     const { api } = await office.signIn('Beatris');
     people.Beatriz = { ...people.Beatris, document: '11122233344' };
     expect((await load('Beatriz')).held).toMatchObject([
-      { names: ['Beatris'], reason: expect.stringContaining('the name in one import and the document in the next') },
+      {
+        names: ['Beatris'],
+        reason: expect.stringContaining('the name in one import and the document in the next'),
+      },
     ]);
-    expect(changesIn(await office.load(sheet('Beatris').replace('Beatris', 'Beatriz')))).toContain('Beatris is now called Beatriz');
+    expect(changesIn(await office.load(sheet('Beatris').replace('Beatris', 'Beatriz')))).toContain(
+      'Beatris is now called Beatriz',
+    );
     await load('Beatriz');
     expect(await office.list('residents')).toMatchObject([{ name: 'Beatriz', document: '11122233344' }]);
     await ok(api.get('/alerts'));
@@ -218,7 +272,12 @@ describe('the same resident', () => {
   ])("someone with a leaver's document and contact, %s, is another person", async (_when, imports) => {
     await load('Sra. Ana');
     const ana = await office.signIn('Sra. Ana');
-    await ok(ana.api.post('/occurrences', formOf({ type: 'complaint', subject: 'Barulho', body: 'No 106, toda noite.' })));
+    await ok(
+      ana.api.post(
+        '/occurrences',
+        formOf({ type: 'complaint', subject: 'Barulho', body: 'No 106, toda noite.' }),
+      ),
+    );
     goTo('2026-04-10');
     people['Sra. Beatriz'] = people['Sra. Ana'];
     for (const rows of imports) await load(...rows);
@@ -227,14 +286,21 @@ describe('the same resident', () => {
 
   test('a row moves out every record that the person has in the unit', async () => {
     await load('Ivo');
-    await server.put('residents', { ...people.Ivo, name: 'Ivo Reis', unit_id: (await office.list('units'))[0].id });
+    await server.put('residents', {
+      ...people.Ivo,
+      name: 'Ivo Reis',
+      unit_id: (await office.list('units'))[0].id,
+    });
     await load('Ivo;;Inativo');
     expect(await living()).toEqual([]);
   });
 
   test('a row that was not updated does not bring back someone whom the provider moved to another unit', async () => {
     await load('Ivo');
-    const [[ivo], next] = [await office.list('residents'), await server.addUnit(office.condominium, { label: '106' })];
+    const [[ivo], next] = [
+      await office.list('residents'),
+      await server.addUnit(office.condominium, { label: '106' }),
+    ];
     await ok(server.provider.patch(`/residents/${ivo.id}`, { unit_id: next.id }));
     expect((await load('Ivo')).notes.join()).toContain(`105: Ivo (line 2) has the id ${ivo.id}`);
     await load('Ivo;;Inativo');
@@ -246,7 +312,9 @@ describe('dates', () => {
   test("a wife with no date keeps the car and the gate's visitors when her husband leaves", async () => {
     await load('Ivo;;;01/01/2010', 'Lia');
     await liveAMonth('Ivo');
-    expect(changesIn(await load('Ivo;;Inativo;01/01/2010', 'Lia'))).toMatch(/no handover.* 0 visitors and 0 vehicles/);
+    expect(changesIn(await load('Ivo;;Inativo;01/01/2010', 'Lia'))).toMatch(
+      /no handover.* 0 visitors and 0 vehicles/,
+    );
     expect(await seenBy('Lia')).toEqual([1, 1, 1]);
   });
 
@@ -276,6 +344,12 @@ describe('dates', () => {
     await load(leaving);
     expect(changesIn(await load('Ivo'))).toBe('Ivo no longer leaves on 31 March 2026.');
     expect(await livingAt('2026-04-02T00:00-03:00')).toEqual(['Ivo']);
+  });
+
+  test('a leaving date from before the move-in holds the unit against a newcomer', async () => {
+    await load('Ivo;;;01/01/2020');
+    expect((await load('Ivo;;Inativo;;01/03/2016', 'Nina')).held).toMatchObject([{ names: ['Ivo'] }]);
+    expect(await living()).toEqual(['Ivo']);
   });
 
   test('a leaving date from before an undated resident was first loaded still moves them out', async () => {

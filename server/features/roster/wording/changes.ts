@@ -41,9 +41,15 @@ function describeMoves(unit: UnitPlan, plan: Plan, { outcomeOf }: Result): strin
   ];
   const [sharing = ''] = about(staying, (names) => ` They share the unit with ${names}.`);
   return [
-    ...about(named(({ step }) => step === 'comes'), (names) => `Moving in: ${names}.${sharing}`),
+    ...about(
+      named(({ step }) => step === 'comes'),
+      (names) => `Moving in: ${names}.${sharing}`,
+    ),
     ...about(going('former'), (names) => `Moving out, as the file says that they left: ${names}.`),
-    ...about(going('elsewhere'), (names) => `Moving out, as the file says that they live elsewhere: ${names}.`),
+    ...about(
+      going('elsewhere'),
+      (names) => `Moving out, as the file says that they live elsewhere: ${names}.`,
+    ),
     ...about(missing('remove'), (names) => `Moving out, as they are no longer in the file: ${names}.`),
     ...about(missing('keep'), (names) => `Kept, although no longer in the file: ${names}.`),
   ];
@@ -53,7 +59,9 @@ export function describeChanges(plan: Plan, result: Result): RosterReply['change
   const departures = Map.groupBy(result.departures, ({ unit_id }) => unit_id);
   return plan.units.flatMap((unit) => {
     const retired = plan.missing === 'remove' ? unit.missingRemotes : [];
-    const reassigned = unit.remotes.flatMap(({ record }) => (record && record.unit_id !== unit.id ? record : []));
+    const reassigned = unit.remotes.flatMap(({ record }) =>
+      record && record.unit_id !== unit.id ? record : [],
+    );
     const lines = [
       ...describeMoves(unit, plan, result),
       ...(departures.get(unit.id) ?? []).map(describeDeparture),

@@ -23,6 +23,9 @@ function whatToWrite({ row, verdict }: PlannedPerson): string {
 export const explainDoubt = (person: PlannedPerson) =>
   isDoubt(person.verdict) ? [`${nameAndLine(person)} ${causes[person.verdict]}. ${whatToWrite(person)}`] : [];
 
+const explainDates = (person: PlannedPerson) =>
+  `${nameAndLine(person)} has a leaving date from before they moved in. Correct it, or list them as Ativo without it.`;
+
 function explainMissing({ missing, people }: UnitPlan): string[] {
   const unknown = people.filter(({ record }) => !record);
   return [
@@ -38,7 +41,9 @@ function explainMissing({ missing, people }: UnitPlan): string[] {
     ),
     ...about(
       unknown
-        .filter(({ row }) => missing.some((record) => row.document === record.document && !shareContact(row, record)))
+        .filter(({ row }) =>
+          missing.some((record) => row.document === record.document && !shareContact(row, record)),
+        )
         .map(nameAndLine),
       (names) =>
         `${names} may be the same person, by their document. If so, first save their new e-mail or phone with PATCH /provider/residents/{id}.`,
@@ -50,13 +55,14 @@ export const describeHeld = (plan: Plan): RosterReply['held'] =>
   plan.units
     .filter(({ held }) => held)
     .map((unit) => {
-      const unclear = unit.people.filter(({ step, verdict }) => step === 'stays' && isDoubt(verdict));
       const waiting = unit.people.filter(({ step }) => step === 'waits');
       return {
         unit: unit.label,
-        names: [...unclear.map(nameOf), ...(plan.missing ? [] : storedNames(unit.missing))],
+        names: [...unit.inDoubt.map(nameOf), ...(plan.missing ? [] : storedNames(unit.missing))],
         reason: [
-          ...unclear.flatMap(explainDoubt),
+          ...unit.inDoubt.flatMap((person) =>
+            person.step === 'goes' ? explainDates(person) : explainDoubt(person),
+          ),
           ...(plan.missing ? [] : explainMissing(unit)),
           ...about(waiting.map(nameAndLine), (names) => `Not added until then: ${names}.`),
         ].join('\n'),

@@ -36,7 +36,10 @@ const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Conce
     ({ step }, outcome) => step === 'goes' && !outcome?.moved_out,
   ],
   ['No access, as they have left.', ({ step, verdict }) => step === 'no_access' && verdict === 'former'],
-  ['No access, as they live elsewhere.', ({ step, verdict }) => step === 'no_access' && verdict === 'elsewhere'],
+  [
+    'No access, as they live elsewhere.',
+    ({ step, verdict }) => step === 'no_access' && verdict === 'elsewhere',
+  ],
   [
     'Skipped, as they have no document and no contact. Add both if they are to use the app.',
     ({ step }) => step === 'skipped',
@@ -47,7 +50,8 @@ const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Conce
   ],
   [
     'A cell has several contacts, and only one signs in. To use another, put it first.',
-    (person) => hasAccess(person) && person.row.hadSeveral.length > 0 && `uses ${listOf(person.row.hadSeveral)}`,
+    (person) =>
+      hasAccess(person) && person.row.hadSeveral.length > 0 && `uses ${listOf(person.row.hadSeveral)}`,
   ],
   [
     'No move-in date, so their history starts today. If they came earlier, give the date in the file.',
@@ -59,12 +63,15 @@ const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Conce
   ],
   [
     'The move-in date was not used, as it is that of an earlier move of theirs. If it is right, send it with "backdate": true to PATCH /provider/residents/{id}.',
-    (_, outcome) => outcome?.refused_date === 'earlier_residency' && `has the id ${outcome.id}`,
+    (_, outcome) => outcome?.refused_date === 'earlier_residency',
   ],
   [
     'Their history starts after their move-in date, when the last household ended. If they were part of it, send the date with "backdate": true to PATCH /provider/residents/{id}.',
     (_, outcome) =>
-      outcome?.changed && outcome.history_cut_to && `sees from ${dateOf(outcome.history_cut_to)} and has the id ${outcome.id}`,
+      outcome?.changed &&
+      outcome.history_cut_to &&
+      outcome.history_cut_to > outcome.moved_in_on &&
+      `sees from ${dateOf(outcome.history_cut_to)}`,
   ],
 ];
 
@@ -105,11 +112,13 @@ export function describeNotes(plan: Plan, { outcomeOf }: Result, target: Target)
     ...byUnit(
       'These remotes are retired, which an import does not undo. If one is in use, send "retired": false to PUT /provider/remotes/{id}.',
       units,
-      ({ remotes }) => remotes.flatMap(({ record }) => (record?.retired ? `${record.serial} has the id ${record.id}` : [])),
+      ({ remotes }) =>
+        remotes.flatMap(({ record }) => (record?.retired ? `${record.serial} has the id ${record.id}` : [])),
     ),
     ...Object.entries(plan.lookalikes).flatMap(([what, groups]) =>
       groups.map(
-        (texts) => `${listOf(texts.map(quoted))} are taken as different ${what}. If they are one, spell it one way.`,
+        (texts) =>
+          `${listOf(texts.map(quoted))} are taken as different ${what}. If they are one, spell it one way.`,
       ),
     ),
     ...plan.ignoredHeadings.map((heading) => `The column ${quoted(heading)} is not one that is read.`),
