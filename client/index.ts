@@ -1,5 +1,6 @@
+export * from './account/alarms';
 export * from './account/session';
-export { isEnabled, isShared, type ResidentRecord } from './account/residentRecords';
+export { isEnabled, isShared, ownRecords, type ResidentRecord, unitNameOf } from './account/residentRecords';
 export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
 export * from './account/usePrivacyUrl';
 export { refreshLists } from './cache/queryClient';

@@ -1,8 +1,9 @@
 import { hourMs, links } from '@concierge/rules';
 import { allItems } from '@concierge/server/testing';
-import { button, expect, expectAccessible, expectSaved, ok, shown, test } from './harness/index.ts';
+import { button, expect, expectAccessible, expectSaved, ok, shown, tab, test } from './harness/index.ts';
 
 const sent = 'Alert sent, operator notified';
+const seen = 'The operator has seen your alert';
 const unanswered = 'No operator has answered';
 const noConnection = 'No connection; call the concierge';
 const dialButton = (page) => button(page, 'Call the concierge');
@@ -87,7 +88,7 @@ test('an alarm carries the place, says when nobody answers, follows the operator
   await page.reload();
   await expect(shown(page, unanswered)).toBeVisible();
   await advance(server, alarm, 'acknowledged');
-  await expect(shown(page, 'The operator has seen your alert')).toBeVisible();
+  await expect(shown(page, seen)).toBeVisible();
   await expect(dialButton(page)).toHaveCount(0);
 
   await test.step('a move made while the socket was down shows once it is back', async () => {
@@ -193,13 +194,13 @@ test('a second alarm within a minute shows the wait, beside the dial button', as
     await hold(page);
     await expect(shown(page, 'You have just sent an alert')).toBeVisible();
     await advance(server, alarms[0], 'acknowledged');
-    await expect(shown(page, 'The operator has seen your alert')).toBeVisible();
+    await expect(shown(page, seen)).toBeVisible();
     await expect(shown(page, 'You have just sent an alert')).toHaveCount(0);
   });
 
   await test.step('Home lets go of an alarm that is never closed', async () => {
     await button(page, 'Back').click();
-    await expect(button(page, /^Panic/)).toContainText('The operator has seen your alert');
+    await expect(button(page, /^Panic/)).toContainText(seen);
     await page.clock.fastForward(8 * hourMs);
     await expect(button(page, /^Panic/)).toContainText('Call the operator for help');
   });
@@ -269,4 +270,90 @@ test('an alarm that closing the app interrupted is sent when it opens again', as
   await page.goto('/app/');
   await expect(button(page, /^Panic/)).toContainText(sent);
   expect(await alarmsOf(home)).toHaveLength(1);
+});
+
+test('an attempt that failed stays "not sent" over an earlier acknowledgement, until it is dismissed', async ({ page, server, home, openApp, network }) => {
+  await advance(server, await ok(home.api.post('/panic')), 'acknowledged');
+  await openApp(home.resident, links.panic);
+  await expect(shown(page, seen)).toBeVisible();
+  await network.cut();
+  await hold(page);
+  await expect(shown(page, noConnection)).toBeVisible();
+  await page.clock.fastForward(65_000);
+  await expect(shown(page, 'Alert not sent')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Panic/)).toContainText('Alert not sent');
+  await expect(dialButton(page)).toBeVisible();
+  await expectAccessible(page);
+
+  await network.restore();
+  await page.goto('/app/panic');
+  await expect(shown(page, 'Alert not sent')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await expect(shown(page, seen)).toBeVisible();
+  await page.reload();
+  await expect(shown(page, seen)).toBeVisible();
+});
+
+test('taking the first of two alarms answers both, and closing the second ends nothing', async ({ page, server, home, openApp }) => {
+  server.clock.advance(-120_000);
+  const first = await ok(home.api.post('/panic'));
+  server.clock.advance(60_000);
+  const second = await ok(home.api.post('/panic'));
+  server.clock.release();
+  await openApp(home.resident, links.panic);
+  await expect(shown(page, unanswered)).toBeVisible();
+  await advance(server, first, 'acknowledged');
+  await expect(shown(page, seen)).toBeVisible();
+  await advance(server, second, 'closed');
+  await expectSaved(page, '"status":"closed"');
+  await expect(shown(page, seen)).toBeVisible();
+  await advance(server, first, 'closed');
+  await expect(shown(page, 'Alert closed')).toBeVisible();
+});
+
+test('cut off after sending, the app says that it cannot tell whether anyone has answered', async ({ page, server, home, openApp, network }) => {
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  await network.cut();
+  await advance(server, (await alarmsOf(home))[0], 'acknowledged');
+  await page.clock.fastForward(35_000);
+  await expect(shown(page, 'Cannot tell whether anyone has answered')).toBeVisible();
+  await expect(shown(page, 'nobody has taken it')).toHaveCount(0);
+  await expect(dialButton(page)).toBeVisible();
+  await network.restore();
+  await expect(shown(page, seen)).toBeVisible();
+});
+
+test('an alarm that nobody answers is told in the inbox and in another unit', async ({ page, server, home, openApp }) => {
+  const beach = await server.addUnit(home.condominium, { label: 'Casa 7' });
+  const { name, document, email } = home.resident;
+  await server.addResident(beach, { name, document, email });
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect(shown(page, sent)).toBeVisible();
+  await button(page, 'Back').click();
+  await tab(page, 'Inbox').click();
+  await page.clock.fastForward(30_000);
+  const notice = page.getByRole('alert').filter({ hasText: unanswered });
+  await expect(dialButton(notice)).toBeVisible();
+
+  await tab(page, 'Home').click();
+  await button(page, 'Switch unit').click();
+  await page.getByRole('radio', { name: /Casa 7/ }).click();
+  await expect(page.getByRole('heading', { name: 'Casa 7' })).toBeVisible();
+  await expect(notice).toContainText(home.unit.label);
+  await advance(server, (await alarmsOf(home))[0], 'acknowledged');
+  await expect(notice).toHaveCount(0);
+});
+
+test('a first fix that comes after the alarm was sent reaches it', async ({ page, context, home, openApp }) => {
+  await context.grantPermissions(['geolocation']);
+  await openApp(home.resident, links.panic);
+  await hold(page);
+  await expect.poll(() => alarmsOf(home)).toMatchObject([{ lat: null }]);
+  await page.clock.fastForward(4_000);
+  await context.setGeolocation({ latitude: -23.5614, longitude: -46.6559 });
+  await expect.poll(() => alarmsOf(home)).toMatchObject([{ lat: -23.5614, lng: -46.6559 }]);
 });

@@ -16,6 +16,16 @@ export function normalizePhone(typed: string): string | undefined {
 /** False for a stored Brazilian number that is not a mobile's, where a text would be lost without a word. */
 export const canGetSms = (phone: string) => !phone.startsWith('+55') || /^\+55\d\d9\d{8}$/.test(phone);
 
+/**
+ * What to give the dialler. Most Brazilian carriers do not connect an area code and number alone, so those go in
+ * international form. Service numbers, such as 0800 and 4004, work only as they are. No area code ends in 0.
+ */
+export function numberToDial(typed: string): string {
+  const international = normalizePhone(typed);
+  if (!international) return typed.replace(/[^\d+]/g, '');
+  return international.replace(/^\+55(?=\d0)/, '0');
+}
+
 /** `(11) 98765-4321` for a Brazilian number, the international form for any other. */
 export function formatPhone(stored: string): string {
   const phone = parsePhoneNumberFromString(stored);

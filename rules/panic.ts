@@ -9,6 +9,9 @@ export const panicHoldMs = 3_000;
 /** The longest that finding the place may delay an alarm. */
 export const panicLocationWaitMs = 2_000;
 
+/** For this long after the hold, a location fix still reaches the alarm. */
+export const panicPlaceMs = minuteMs;
+
 /** How long the app keeps trying before it says that the alarm was not sent. */
 export const panicRetryMs = minuteMs;
 

@@ -25,7 +25,7 @@ export const isUnderWay = (phase: string | undefined) => phase === 'sending' || 
 
 const savedName = (residentId: string) => `panic.${residentId}`;
 
-/** A press is kept on the device until its outcome is known or seen. A store that fails must not stop the alarm. */
+/** A press is kept on the device until its outcome is known or dismissed. A store that fails must not stop the alarm. */
 export function setAttempt(residentId: string, attempt: Attempt | undefined): void {
   useAttempts.setState({ [residentId]: attempt });
   if (attempt?.phase === 'retrying' || attempt?.phase === 'failed') return;
@@ -43,8 +43,7 @@ export const savedPress = (residentId: string): Promise<Press | null> =>
     .then((text) => JSON.parse(text ?? 'null'))
     .catch(() => null);
 
-/** Forgets a refusal or a failure that the resident has seen. */
-export function dismissAttempt(residentId: string): void {
-  const phase = attemptOf(residentId)?.phase;
-  if (phase === 'failed' || phase === 'limited') setAttempt(residentId, undefined);
+/** Forgets an attempt that ended this way, once the resident has seen it. */
+export function dismissAttempt(residentId: string, phase: 'failed' | 'limited'): void {
+  if (attemptOf(residentId)?.phase === phase) setAttempt(residentId, undefined);
 }

@@ -1,8 +1,10 @@
-import { type ApiError, refreshLists, type ResidentRecord, sendPanic } from '@concierge/client';
+import { type ApiError, type KnownAlarm, refreshAlarms, rememberAlarm, type ResidentRecord, sendPanic } from '@concierge/client';
 import { keepAwake, type Place, type PlaceTracker, randomId, trackPlace } from '@concierge/device';
 import { minuteMs, panicLocationWaitMs, panicRetryMs } from '@concierge/rules';
 import { attemptOf, isUnderWay, type Press, type Progress, savedPress, setAttempt } from './attempts';
+import { sendLaterFixes } from './laterFixes';
 import { offerToCall } from './offerToCall';
+import { isAlarmOf } from './situation';
 
 const pauseMs = 2_000;
 const replyWaitMs = 8_000;
@@ -19,6 +21,7 @@ async function tryOnce(
   const timeout = Math.max(pauseMs, Math.min(replyWaitMs, leftMs()));
   try {
     const event = await sendPanic(place ?? {}, { residentId, idempotencyKey: key, timeout });
+    rememberAlarm(event);
     return { phase: 'stored', event };
   } catch (error) {
     const { code, retryAfter = 0 } = error as ApiError;
@@ -42,11 +45,20 @@ async function keepTrying(
     if (current?.key !== press.key || !isUnderWay(current.phase)) return;
     setAttempt(residentId, { ...press, ...progress });
     if (progress.phase === 'failed' && progress.refused) void offerToCall(condominium.concierge_phone);
-    if (progress.phase !== 'retrying') return void refreshLists('/panic');
+    if (progress.phase !== 'retrying') return void refreshAlarms();
     await new Promise((resume) => setTimeout(resume, pauseMs));
     // Timers stop while the app is off screen, so check the deadline again: an alarm must not go out much later.
     overdue = Date.now() > press.pressedAt + panicRetryMs + pauseMs;
   }
+}
+
+/** A press that came too soon still brings its position to the alarm before it. */
+async function followUp(residentId: string, place: PlaceTracker): Promise<void> {
+  const attempt = attemptOf(residentId);
+  if (attempt?.phase === 'limited') await sendLaterFixes(residentId, attempt.pressedAt, place);
+  if (attempt?.phase !== 'stored') return;
+  const { lat, lng } = attempt.event;
+  await sendLaterFixes(residentId, attempt.pressedAt, place, lat === null || lng === null ? undefined : { lat, lng });
 }
 
 async function deliver(resident: ResidentRecord, press: Press): Promise<void> {
@@ -57,8 +69,8 @@ async function deliver(resident: ResidentRecord, press: Press): Promise<void> {
     await place.waitForFix(panicLocationWaitMs);
     await keepTrying(resident, press, place);
   } finally {
-    place.stop();
     letSleep();
+    void followUp(resident.id, place).finally(place.stop);
   }
 }
 
@@ -82,4 +94,11 @@ export async function resumeAlarm(resident: ResidentRecord): Promise<void> {
   if (!press || attemptOf(resident.id)) return;
   if (Date.now() < press.pressedAt + panicRetryMs) await deliver(resident, press);
   else setAttempt(resident.id, { ...press, phase: 'failed' });
+}
+
+/** Ends an attempt that the server's list shows to be stored, although no reply said so. */
+export function stopIfStored(residentId: string, alarms: KnownAlarm[]): void {
+  const attempt = attemptOf(residentId);
+  const event = alarms.find((alarm) => isAlarmOf(attempt, alarm));
+  if (attempt && event && attempt.phase !== 'stored') setAttempt(residentId, { ...attempt, phase: 'stored', event });
 }

@@ -1,7 +1,6 @@
-import { dial } from '@concierge/device';
 import { common, currentLanguage } from '@concierge/i18n';
 import { formatPhone } from '@concierge/rules';
-import { confirm, toast } from '@concierge/ui';
+import { callConcierge, confirm } from '@concierge/ui';
 import { strings } from './strings';
 
 /** Says that an alarm was refused. It is a dialog, since a suspension or a sign-out takes the Panic screen away. */
@@ -13,5 +12,5 @@ export async function offerToCall(phone: string): Promise<void> {
     action: shared('callConcierge'),
     dismiss: shared('close'),
   });
-  if (calls && !(await dial(phone))) toast.notice(shared('conciergePhone', { phone }));
+  if (calls) await callConcierge(phone);
 }

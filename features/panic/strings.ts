@@ -7,13 +7,13 @@ export const strings = defineStrings('panic', {
     hold: {
       label: 'Hold for 3 seconds',
       holding: 'Keep holding',
-      first: 'The operator gets your name and unit at once. Let go to cancel.',
+      first: 'The operator is told at once that {{name}} needs help at {{unit}}. Let go to cancel.',
       again: 'Still need help? Hold to send another alert.',
     },
     ask: {
       open: 'Send without holding',
       title: 'Send a panic alert?',
-      body: 'The operator will be told that you need help at {{unit}}.',
+      body: 'The operator will be told that {{name}} needs help at {{unit}}.',
       action: 'Send alert',
     },
     location: {
@@ -32,6 +32,11 @@ export const strings = defineStrings('panic', {
       title: 'No operator has answered',
       body: 'Your alert was sent, but nobody has taken it yet. Call the concierge now.',
     },
+    unknown: {
+      title: 'Cannot tell whether anyone has answered',
+      body: 'Your alert was sent, but the app has since lost its connection. Call the concierge now.',
+    },
+    dismiss: 'Dismiss',
     refused: 'The app can no longer send alerts for this unit. Call the concierge now: {{phone}}.',
     acknowledged: { title: 'The operator has seen your alert', body: 'Keep your phone close by.' },
     closed: { title: 'Alert closed', body: 'The operator has closed this alert.' },
@@ -40,7 +45,7 @@ export const strings = defineStrings('panic', {
       wait: 'You can send another in {{seconds}} s.',
       over: 'You can send another now.',
     },
-    steps: { sent: 'Sent', acknowledged: 'Acknowledged', closed: 'Closed' },
+    steps: { tried: 'Tried', sent: 'Sent', acknowledged: 'Acknowledged', closed: 'Closed' },
   },
   pt: {
     title: 'Pânico',
@@ -48,13 +53,13 @@ export const strings = defineStrings('panic', {
     hold: {
       label: 'Segure por 3 segundos',
       holding: 'Continue segurando',
-      first: 'O operador recebe seu nome e sua unidade na hora. Solte para cancelar.',
+      first: 'O operador sabe na hora que {{name}} precisa de ajuda: {{unit}}. Solte para cancelar.',
       again: 'Ainda precisa de ajuda? Segure para enviar outro alerta.',
     },
     ask: {
       open: 'Enviar sem segurar',
       title: 'Enviar um alerta de pânico?',
-      body: 'O operador será avisado de que você precisa de ajuda: {{unit}}.',
+      body: 'O operador será avisado de que {{name}} precisa de ajuda: {{unit}}.',
       action: 'Enviar alerta',
     },
     location: {
@@ -73,6 +78,11 @@ export const strings = defineStrings('panic', {
       title: 'Nenhum operador respondeu',
       body: 'Seu alerta foi enviado, mas ninguém atendeu ainda. Ligue agora para a portaria.',
     },
+    unknown: {
+      title: 'Não dá para saber se alguém respondeu',
+      body: 'Seu alerta foi enviado, mas depois o app ficou sem conexão. Ligue agora para a portaria.',
+    },
+    dismiss: 'Dispensar aviso',
     refused: 'O app não pode mais enviar alertas por esta unidade. Ligue agora para a portaria: {{phone}}.',
     acknowledged: { title: 'O operador viu seu alerta', body: 'Mantenha o celular por perto.' },
     closed: { title: 'Alerta encerrado', body: 'O operador encerrou este alerta.' },
@@ -81,6 +91,6 @@ export const strings = defineStrings('panic', {
       wait: 'Você poderá enviar outro em {{seconds}} s.',
       over: 'Você já pode enviar outro.',
     },
-    steps: { sent: 'Enviado', acknowledged: 'Em atendimento', closed: 'Encerrado' },
+    steps: { tried: 'Tentativa', sent: 'Enviado', acknowledged: 'Em atendimento', closed: 'Encerrado' },
   },
 });

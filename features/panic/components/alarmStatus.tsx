@@ -4,6 +4,7 @@ import { panicStatuses } from '@concierge/rules';
 import type { Tone } from '@concierge/theme';
 import {
   BlockRow,
+  Button,
   CallConcierge,
   Group,
   IconBadge,
@@ -22,9 +23,9 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { isUnderWay } from '../attempts';
+import { dismissAttempt, isUnderWay } from '../attempts';
+import { isUrgent, type Situation, type Stage } from '../situation';
 import { strings } from '../strings';
-import type { Alarm, Stage } from '../useAlarm';
 import { Wait } from './wait';
 
 const looks: Record<Stage, { icon: IconDefinition; tone: Tone }> = {
@@ -34,18 +35,18 @@ const looks: Record<Stage, { icon: IconDefinition; tone: Tone }> = {
   limited: { icon: faClock, tone: 'warning' },
   sent: { icon: faCheck, tone: 'good' },
   unanswered: { icon: faTriangleExclamation, tone: 'danger' },
+  unknown: { icon: faWifi, tone: 'danger' },
   acknowledged: { icon: faHeadset, tone: 'good' },
   closed: { icon: faCheck, tone: 'muted' },
 };
 
-const stamps = { sent: 'created_at', acknowledged: 'acknowledged_at', closed: 'closed_at' } as const;
+const stamps = { sent: 'created_at', acknowledged: 'answered_at', closed: 'closed_at' } as const;
 
 /** What is happening to the alarm, the call to make until an operator has it, and the time of each step. */
-export function AlarmStatus({ stage, event, until }: Alarm & { stage: Stage }) {
+export function AlarmStatus({ stage, alarm, failedAt, waitUntil, offersCall }: Situation) {
   const t = useStrings(strings);
   const dates = useDates();
-  const { condominium } = useResident();
-  const answered = stage === 'acknowledged' || stage === 'closed';
+  const { id, condominium } = useResident();
   const title = t(`${stage}.title`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   const when = (at: string) => (dates.dayOf(at) === dates.today ? dates.time(at) : dates.instant(at));
@@ -58,22 +59,24 @@ export function AlarmStatus({ stage, event, until }: Alarm & { stage: Stage }) {
             {title}
           </Text>
           {stage !== 'limited' && <Text color="muted">{t(`${stage}.body`)}</Text>}
-          {until !== undefined && (
+          {waitUntil !== undefined && (
             <Text color="muted">
-              <Wait key={until} until={until} />
+              <Wait key={waitUntil} until={waitUntil} />
             </Text>
           )}
         </MediaRow>
-        {(!answered || until !== undefined) && (
+        {offersCall && (
           <CallConcierge
             phone={condominium.concierge_phone}
-            variant={looks[stage].tone === 'danger' ? 'panic' : 'primary'}
+            variant={isUrgent(stage) ? 'panic' : 'primary'}
           />
         )}
+        {stage === 'failed' && <Button variant="plain" label={t('dismiss')} onPress={() => dismissAttempt(id, 'failed')} />}
       </BlockRow>
+      {failedAt !== undefined && <ValueRow label={t('steps.tried')} value={when(new Date(failedAt).toISOString())} />}
       {isUnderWay(stage) && <LoadingState small />}
       {panicStatuses.map((step) => {
-        const at = event?.[stamps[step]];
+        const at = alarm?.[stamps[step]];
         return at && <ValueRow key={step} label={t(`steps.${step}`)} value={when(at)} />;
       })}
     </Group>

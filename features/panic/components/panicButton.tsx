@@ -6,13 +6,13 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { router } from 'expo-router';
 import { strings } from '../strings';
-import { useAlarm } from '../useAlarm';
+import { useSituation } from '../useSituations';
 
 /** Home's way in, which also tells how an open alarm stands. */
 export function PanicButton() {
   const t = useStrings(strings);
   const colors = useColors();
-  const { stage } = useAlarm();
+  const stage = useSituation()?.stage;
   const largeText = useLargeText();
   return (
     <Touchable

@@ -10,15 +10,16 @@ export function Trigger({ again }: { again: boolean }) {
   const t = useStrings(strings);
   const resident = useResident();
   const send = () => void raiseAlarm(resident);
+  const who = { name: resident.name, unit: resident.unit.label };
   const ask = async () => {
-    const body = t('ask.body', { unit: resident.unit.label });
+    const body = t('ask.body', who);
     if (await confirm({ title: t('ask.title'), body, action: t('ask.action'), destructive: true })) send();
   };
   return (
     <Column flexGrow={1} alignItems="center" justifyContent="center" gap={again ? 'gap' : 'section'}>
       <HoldButton size={again ? 204 : 280} onHeld={send} onActivate={ask} />
       <Text color="muted" textAlign="center" maxWidth={300}>
-        {t(again ? 'hold.again' : 'hold.first')}
+        {again ? t('hold.again') : t('hold.first', who)}
       </Text>
       <Button variant="plain" label={t('ask.open')} onPress={ask} />
     </Column>

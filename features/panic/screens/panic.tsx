@@ -7,18 +7,18 @@ import { AlarmStatus } from '../components/alarmStatus';
 import { LocationNote } from '../components/locationNote';
 import { Trigger } from '../components/trigger';
 import { strings } from '../strings';
-import { useAlarm } from '../useAlarm';
+import { useSituation } from '../useSituations';
 
 export function PanicScreen() {
   const t = useStrings(strings);
-  const { id, unit, condominium } = useResident();
-  const { stage, ...alarm } = useAlarm();
-  useEffect(() => () => dismissAttempt(id), [id]);
+  const { id, name, unit, condominium } = useResident();
+  const situation = useSituation();
+  useEffect(() => () => dismissAttempt(id, 'limited'), [id]);
   return (
-    <Screen undisturbed title={t('title')} subtitle={`${unit.label} · ${condominium.name}`}>
-      {stage && <AlarmStatus stage={stage} {...alarm} />}
-      {!isUnderWay(stage) && <Trigger again={!!stage} />}
-      {!stage && <LocationNote />}
+    <Screen undisturbed title={t('title')} subtitle={`${name} · ${unit.label} · ${condominium.name}`}>
+      {situation && <AlarmStatus {...situation} />}
+      {!isUnderWay(situation?.stage) && <Trigger again={!!situation} />}
+      {!situation && <LocationNote />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
 import { type Insertable, type Selectable, sql } from 'kysely';
+import type { CurrentResident } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tables, Tx } from '../../database/tables.ts';
 import { invalid, notFound, tooSoon } from '../../http/errors.ts';
@@ -9,12 +10,16 @@ import type { Clock } from '../../time/clock.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
 
 type NewPanic = Omit<Insertable<Tables['panic_events']>, 'status' | 'created_at'>;
+type Place = Pick<NewPanic, 'lat' | 'lng'>;
 
 /** An open alarm that no acknowledgement covers. */
 export const awaitsOperator = sql<boolean>`(panic_events.status = 'sent' and panic_events.answered_at is null)`;
 
 /** Puts a resident's alarms and their acknowledgements in one order, whatever the servers' clocks say. */
 const lockAlarmsOf = (tx: Tx, residentId: string) => lockName(tx, `panic ${residentId}`);
+
+export const alarmsOf = (db: Db, { id, unit_id }: CurrentResident) =>
+  db.selectFrom('panic_events').selectAll().where('resident_id', '=', id).where('unit_id', '=', unit_id);
 
 export const panicsForStaff = (db: Db) =>
   db
@@ -33,8 +38,8 @@ export const panicForStaff = (db: Db, id: string) =>
 /** A store reviewer's alarm reaches nobody. */
 const isReal = ({ unit_id }: { unit_id: string }) => unit_id !== reviewSample.unitId;
 
-/** A retry can bring coordinates that the stored alarm lacks, or better ones. */
-async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, { lat, lng }: NewPanic) {
+/** Gives a stored alarm the coordinates that it lacks, or better ones. */
+async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, { lat, lng }: Place) {
   if (lat === undefined || (lat === stored.lat && lng === stored.lng)) return stored;
   if (isReal(stored)) await tellStaff(tx, 'panic-events', stored);
   return tx
@@ -43,6 +48,17 @@ async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, {
     .where('id', '=', stored.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Puts a late location fix on the resident's newest open alarm. */
+export async function placePanic(tx: Tx, resident: CurrentResident, place: Place) {
+  await lockAlarmsOf(tx, resident.id);
+  const open = await alarmsOf(tx, resident)
+    .where('status', '<>', 'closed')
+    .orderBy('created_at', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow(notFound);
+  return updatePlace(tx, open, place);
 }
 
 /** Stores an alarm, or finds the one that this id already made. Only stored alarms count towards the limit. */

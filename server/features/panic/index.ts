@@ -1,12 +1,12 @@
 import { panicSchema, panicStatuses } from '@concierge/rules';
 import { z } from 'zod';
-import type { CurrentResident, Feature } from '../../context.ts';
+import type { Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { newRecordId } from '../../http/idempotency.ts';
 import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { inScope, providerListQuery } from '../buildings/lookups.ts';
-import { advancePanic, panicForStaff, panicsForStaff, raisePanic } from './events.ts';
+import { advancePanic, alarmsOf, panicForStaff, panicsForStaff, placePanic, raisePanic } from './events.ts';
 import { panicShape, staffPanicShape } from './shapes.ts';
 import { unansweredAlarms } from './unanswered.ts';
 
@@ -17,9 +17,6 @@ export const panic: Feature = {
   jobs: [unansweredAlarms],
 
   resident(routes, { db, clock }) {
-    const alarmsOf = ({ id, unit_id }: CurrentResident) =>
-      db.selectFrom('panic_events').selectAll().where('resident_id', '=', id).where('unit_id', '=', unit_id);
-
     routes.post(
       '/panic',
       {
@@ -45,6 +42,19 @@ export const panic: Feature = {
       },
     );
 
+    routes.put(
+      '/panic/place',
+      {
+        schema: {
+          operationId: 'placePanic',
+          summary: "Give this resident's newest open alarm a later location fix. It never raises an alarm",
+          body: panicSchema,
+          response: { 200: panicShape },
+        },
+      },
+      ({ body, resident }) => db.transaction().execute((tx) => placePanic(tx, resident, body)),
+    );
+
     routes.get(
       '/panic',
       {
@@ -55,7 +65,7 @@ export const panic: Feature = {
           response: { 200: listOf(panicShape) },
         },
       },
-      ({ query, resident }) => newestFirst(db, panicShape, alarmsOf(resident), ['created_at', 'id'], query),
+      ({ query, resident }) => newestFirst(db, panicShape, alarmsOf(db, resident), ['created_at', 'id'], query),
     );
 
     routes.get(
@@ -69,7 +79,7 @@ export const panic: Feature = {
         },
       },
       ({ params, resident }) =>
-        alarmsOf(resident).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
+        alarmsOf(db, resident).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
     );
   },
 

@@ -7,6 +7,7 @@ import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
 const press = (api, key?, body = {}) => api.post('/panic', body, key && { 'idempotency-key': key });
+const pressLater = (api) => (server.clock.advance(minuteMs), ok(press(api)));
 const advance = ({ id }, status) => server.provider.patch(`/panic-events/${id}`, { status });
 const place = { lat: -23.561414, lng: -46.655882 };
 
@@ -81,6 +82,24 @@ test('a retry brings the latest place to the consoles, and one without a place e
   await expect.poll(() => frames.findLast(({ panic }) => panic?.id === id)?.panic).toMatchObject(place);
 });
 
+test('a late fix reaches the consoles on the newest open alarm, and raises none', async () => {
+  const { api, unit } = await server.addHome();
+  const housemate = await server.addResident(unit);
+  const { frames } = await openSocket(`${server.url}/provider/ws`, {
+    authorization: `Bearer ${testProviderKey}`,
+  });
+  const [first, second, third] = [await pressLater(api), await pressLater(api), await pressLater(api)];
+  await ok(advance(third, 'closed'));
+  expect((await housemate.api.put('/panic/place', place)).status).toBe(404);
+  await ok(api.put('/panic/place', place));
+  await ok(api.put('/panic/place', { lat: 0, lng: 0 }));
+  await expect.poll(() => frames.findLast(({ panic }) => panic?.id === second.id)?.panic).toMatchObject(place);
+
+  for (const alarm of [first, second]) await ok(advance(alarm, 'closed'));
+  expect((await api.put('/panic/place', { lat: 1, lng: 1 })).status).toBe(404);
+  expect(await allItems(api, '/panic')).toMatchObject([{ lat: null }, place, { lat: null }]);
+});
+
 test.each([
   ['one key', () => 'same', Array(8).fill(201)],
   ['different keys', (index) => `key ${index}`, [201, ...Array(7).fill(429)]],
@@ -133,7 +152,6 @@ test("an alarm is its sender's alone, even within the unit", async () => {
   expect((await ok(press(housemate.api, 'one'))).id).not.toBe(id);
 });
 
-const pressLater = (api) => (server.clock.advance(minuteMs), ok(press(api)));
 const answered = async (api) =>
   (await allItems(api, '/panic')).map(({ answered_at }) => !!answered_at).reverse();
 
