@@ -272,7 +272,13 @@ test('an alarm that closing the app interrupted is sent when it opens again', as
   expect(await alarmsOf(home)).toHaveLength(1);
 });
 
-test('an attempt that failed stays "not sent" over an earlier acknowledgement, until it is dismissed', async ({ page, server, home, openApp, network }) => {
+test('an attempt that failed stays "not sent" over an earlier acknowledgement, until it is dismissed', async ({
+  page,
+  server,
+  home,
+  openApp,
+  network,
+}) => {
   await advance(server, await ok(home.api.post('/panic')), 'acknowledged');
   await openApp(home.resident, links.panic);
   await expect(shown(page, seen)).toBeVisible();
@@ -295,7 +301,12 @@ test('an attempt that failed stays "not sent" over an earlier acknowledgement, u
   await expect(shown(page, seen)).toBeVisible();
 });
 
-test('taking the first of two alarms answers both, and closing the second ends nothing', async ({ page, server, home, openApp }) => {
+test('taking the first of two alarms answers both, and closing the second ends nothing', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
   server.clock.advance(-120_000);
   const first = await ok(home.api.post('/panic'));
   server.clock.advance(60_000);
@@ -312,7 +323,13 @@ test('taking the first of two alarms answers both, and closing the second ends n
   await expect(shown(page, 'Alert closed')).toBeVisible();
 });
 
-test('cut off after sending, the app says that it cannot tell whether anyone has answered', async ({ page, server, home, openApp, network }) => {
+test('cut off after sending, the app says that it cannot tell whether anyone has answered', async ({
+  page,
+  server,
+  home,
+  openApp,
+  network,
+}) => {
   await openApp(home.resident, links.panic);
   await hold(page);
   await expect(shown(page, sent)).toBeVisible();
@@ -326,7 +343,12 @@ test('cut off after sending, the app says that it cannot tell whether anyone has
   await expect(shown(page, seen)).toBeVisible();
 });
 
-test('an alarm that nobody answers is told in the inbox and in another unit', async ({ page, server, home, openApp }) => {
+test('an alarm that nobody answers is told in the inbox and in another unit', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
   const beach = await server.addUnit(home.condominium, { label: 'Casa 7' });
   const { name, document, email } = home.resident;
   await server.addResident(beach, { name, document, email });
@@ -348,7 +370,12 @@ test('an alarm that nobody answers is told in the inbox and in another unit', as
   await expect(notice).toHaveCount(0);
 });
 
-test('a first fix that comes after the alarm was sent reaches it', async ({ page, context, home, openApp }) => {
+test('a first fix that comes after the alarm was sent reaches it', async ({
+  page,
+  context,
+  home,
+  openApp,
+}) => {
   await context.grantPermissions(['geolocation']);
   await openApp(home.resident, links.panic);
   await hold(page);

@@ -4,7 +4,12 @@ import * as Location from 'expo-location';
 import { attemptOf, useAttempts } from './attempts';
 import { raiseAlarm } from './delivery';
 
-jest.mock('@concierge/client', () => ({ sendPanic: jest.fn(), placePanic: jest.fn(), refreshAlarms() {}, rememberAlarm() {} }));
+jest.mock('@concierge/client', () => ({
+  sendPanic: jest.fn(),
+  placePanic: jest.fn(),
+  refreshAlarms() {},
+  rememberAlarm() {},
+}));
 jest.mock('expo-keep-awake');
 jest.mock('expo-location');
 
@@ -50,7 +55,8 @@ test('a fix that takes 7 seconds goes with the retry at 20', async () => {
   expect([attemptOf('ana').phase, sendPanic.mock.lastCall[0]]).toEqual(['stored', { lat: -23, lng: -46 }]);
 });
 
-const fixAt = (latitude) => Location.watchPositionAsync.mock.lastCall[1]({ coords: { latitude, longitude: -46 } });
+const fixAt = (latitude) =>
+  Location.watchPositionAsync.mock.lastCall[1]({ coords: { latitude, longitude: -46 } });
 const placesSent = () => placePanic.mock.calls.map(([{ lat }]) => lat);
 const storeWithNoPlace = () => sendPanic.mockResolvedValue({ status: 'sent', lat: null, lng: null });
 
@@ -61,7 +67,12 @@ test.each([
   answer();
   placePanic.mockRejectedValueOnce({ status: 0 });
   void raiseAlarm(ana);
-  for (const [afterMs, latitude] of [[6_000, -23], [10_000, -23.00001], [43_000, -24], [5_000, -25]]) {
+  for (const [afterMs, latitude] of [
+    [6_000, -23],
+    [10_000, -23.00001],
+    [43_000, -24],
+    [5_000, -25],
+  ]) {
     await jest.advanceTimersByTimeAsync(afterMs);
     fixAt(latitude);
   }

@@ -1,4 +1,11 @@
-import { type ApiError, type KnownAlarm, refreshAlarms, rememberAlarm, type ResidentRecord, sendPanic } from '@concierge/client';
+import {
+  type ApiError,
+  type KnownAlarm,
+  refreshAlarms,
+  rememberAlarm,
+  type ResidentRecord,
+  sendPanic,
+} from '@concierge/client';
 import { keepAwake, type Place, type PlaceTracker, randomId, trackPlace } from '@concierge/device';
 import { minuteMs, panicLocationWaitMs, panicRetryMs } from '@concierge/rules';
 import { attemptOf, isUnderWay, type Press, type Progress, savedPress, setAttempt } from './attempts';
@@ -58,7 +65,12 @@ async function followUp(residentId: string, place: PlaceTracker): Promise<void> 
   if (attempt?.phase === 'limited') await sendLaterFixes(residentId, attempt.pressedAt, place);
   if (attempt?.phase !== 'stored') return;
   const { lat, lng } = attempt.event;
-  await sendLaterFixes(residentId, attempt.pressedAt, place, lat === null || lng === null ? undefined : { lat, lng });
+  await sendLaterFixes(
+    residentId,
+    attempt.pressedAt,
+    place,
+    lat === null || lng === null ? undefined : { lat, lng },
+  );
 }
 
 async function deliver(resident: ResidentRecord, press: Press): Promise<void> {
@@ -100,5 +112,6 @@ export async function resumeAlarm(resident: ResidentRecord): Promise<void> {
 export function stopIfStored(residentId: string, alarms: KnownAlarm[]): void {
   const attempt = attemptOf(residentId);
   const event = alarms.find((alarm) => isAlarmOf(attempt, alarm));
-  if (attempt && event && attempt.phase !== 'stored') setAttempt(residentId, { ...attempt, phase: 'stored', event });
+  if (attempt && event && attempt.phase !== 'stored')
+    setAttempt(residentId, { ...attempt, phase: 'stored', event });
 }

@@ -11,7 +11,12 @@ const hasMoved = (from: Place | undefined, to: Place) =>
   !from || Math.hypot(to.lat - from.lat, to.lng - from.lng) > wanderDegrees;
 
 /** Gives the open alarm each better position, until a minute after the press. `sent` is the one that it has. */
-export async function sendLaterFixes(residentId: string, pressedAt: number, tracker: PlaceTracker, sent?: Place) {
+export async function sendLaterFixes(
+  residentId: string,
+  pressedAt: number,
+  tracker: PlaceTracker,
+  sent?: Place,
+) {
   const leftMs = () => pressedAt + panicPlaceMs - Date.now();
   while (leftMs() > 0) {
     await new Promise((resume) => setTimeout(resume, pauseMs));

@@ -45,7 +45,12 @@ function raisedAt(alarm: KnownAlarm, attempt: Attempt | undefined): number {
 }
 
 /** What the server's alarms say together: a waiting one comes before an answered one, and that before a closed one. */
-function standingOf({ alarms, attempt, connected, now }: Facts): Pick<Situation, 'stage' | 'alarm'> | undefined {
+function standingOf({
+  alarms,
+  attempt,
+  connected,
+  now,
+}: Facts): Pick<Situation, 'stage' | 'alarm'> | undefined {
   const shown = alarms.filter((alarm) => {
     const lastStep = Date.parse(alarm.closed_at ?? alarm.answered_at ?? alarm.created_at);
     const lastStepAt = raisedAt(alarm, attempt) + lastStep - Date.parse(alarm.created_at);
@@ -69,7 +74,8 @@ export function situationOf(facts: Facts): Situation | undefined {
 
   // An attempt that the server lists was sent, even if every reply to it was lost.
   const unsent = alarms.some((alarm) => isAlarmOf(attempt, alarm)) ? undefined : attempt;
-  if (unsent?.phase === 'sending' || unsent?.phase === 'retrying') return { stage: unsent.phase, offersCall: true };
+  if (unsent?.phase === 'sending' || unsent?.phase === 'retrying')
+    return { stage: unsent.phase, offersCall: true };
   if (unsent?.phase === 'failed' && !alarms.some((alarm) => raisedAt(alarm, attempt) > unsent.pressedAt))
     return { stage: 'failed', failedAt: unsent.pressedAt, offersCall: true };
 

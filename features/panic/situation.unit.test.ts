@@ -57,19 +57,42 @@ const combinations = histories.flatMap((history) =>
 const isUnsent = ({ phase }) => ['sending', 'retrying', 'failed'].includes(phase);
 const waits = ({ history }) => history.includes('waiting');
 const hasOpen = ({ history }) => history.some((fate) => fates[fate].status !== 'closed');
-const says = (...stages) => ({ stage }) => stages.includes(stage);
+const says =
+  (...stages) =>
+  ({ stage }) =>
+    stages.includes(stage);
 
 test.each([
   ['an attempt that did not arrive is what is told', isUnsent, (c) => c.stage === c.phase && c.offersCall],
   ['an open alarm is never passed over', hasOpen, (c) => c.stage && c.stage !== 'closed'],
   ['an alarm that nobody has seen keeps the call', waits, (c) => c.offersCall && c.stage !== 'acknowledged'],
-  ['"waiting" and "nobody" need a connection and such an alarm', says('sent', 'unanswered'), (c) => c.connected && waits(c)],
-  ['offline, a waiting alarm has no known answer', (c) => waits(c) && !isUnsent(c) && !c.connected, says('unknown')],
-  ['after 30 seconds it is unanswered', (c) => waits(c) && !isUnsent(c) && c.connected && c.afterMs > 30_000, says('unanswered')],
-  ['until then it is sent', (c) => c.history.at(-1) === 'waiting' && !c.phase && c.connected && c.afterMs < 30_000, says('sent')],
+  [
+    '"waiting" and "nobody" need a connection and such an alarm',
+    says('sent', 'unanswered'),
+    (c) => c.connected && waits(c),
+  ],
+  [
+    'offline, a waiting alarm has no known answer',
+    (c) => waits(c) && !isUnsent(c) && !c.connected,
+    says('unknown'),
+  ],
+  [
+    'after 30 seconds it is unanswered',
+    (c) => waits(c) && !isUnsent(c) && c.connected && c.afterMs > 30_000,
+    says('unanswered'),
+  ],
+  [
+    'until then it is sent',
+    (c) => c.history.at(-1) === 'waiting' && !c.phase && c.connected && c.afterMs < 30_000,
+    says('sent'),
+  ],
   ['help that is on its way is told', (c) => hasOpen(c) && !waits(c) && !isUnsent(c), says('acknowledged')],
   ['the end is told', (c) => c.history.length > 0 && !hasOpen(c) && !c.phase, says('closed')],
-  ['a press that came too soon gives the wait and the call', (c) => c.phase === 'limited', (c) => c.waitUntil && c.offersCall],
+  [
+    'a press that came too soon gives the wait and the call',
+    (c) => c.phase === 'limited',
+    (c) => c.waitUntil && c.offersCall,
+  ],
   ['offline, whatever is told comes with the call', (c) => c.stage && !c.connected, (c) => c.offersCall],
 ])('in every combination, %s', (_rule, applies, holds) => {
   const cases = combinations.filter(applies);

@@ -1,4 +1,13 @@
-import { alarmsQuery, isEnabled, ownRecords, refreshAlarms, type ResidentRecord, useAccount, useFrames, useResident } from '@concierge/client';
+import {
+  alarmsQuery,
+  isEnabled,
+  ownRecords,
+  refreshAlarms,
+  type ResidentRecord,
+  useAccount,
+  useFrames,
+  useResident,
+} from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { minuteMs } from '@concierge/rules';
 import { useQueries } from '@tanstack/react-query';

@@ -13,5 +13,12 @@ export async function callConcierge(phone: string): Promise<void> {
 
 export function CallConcierge({ phone, variant }: { phone: string } & Pick<ButtonProps, 'variant'>) {
   const t = useStrings(common);
-  return <Button label={t('callConcierge')} icon={faPhone} variant={variant} onPress={() => callConcierge(phone)} />;
+  return (
+    <Button
+      label={t('callConcierge')}
+      icon={faPhone}
+      variant={variant}
+      onPress={() => callConcierge(phone)}
+    />
+  );
 }

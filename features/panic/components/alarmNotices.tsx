@@ -25,7 +25,10 @@ function AlarmNotice({ resident, stage }: ResidentSituation) {
         tone="danger"
         icon={faTriangleExclamation}
         message={`${about.filter(Boolean).join(' · ')}\n${t(`${stage}.title`)}`}
-        action={{ label: shared('callConcierge'), onPress: () => callConcierge(resident.condominium.concierge_phone) }}
+        action={{
+          label: shared('callConcierge'),
+          onPress: () => callConcierge(resident.condominium.concierge_phone),
+        }}
         onClose={stage === 'failed' ? () => dismissAttempt(resident.id, 'failed') : undefined}
       />
     </Column>

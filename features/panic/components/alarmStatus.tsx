@@ -71,9 +71,13 @@ export function AlarmStatus({ stage, alarm, failedAt, waitUntil, offersCall }: S
             variant={isUrgent(stage) ? 'panic' : 'primary'}
           />
         )}
-        {stage === 'failed' && <Button variant="plain" label={t('dismiss')} onPress={() => dismissAttempt(id, 'failed')} />}
+        {stage === 'failed' && (
+          <Button variant="plain" label={t('dismiss')} onPress={() => dismissAttempt(id, 'failed')} />
+        )}
       </BlockRow>
-      {failedAt !== undefined && <ValueRow label={t('steps.tried')} value={when(new Date(failedAt).toISOString())} />}
+      {failedAt !== undefined && (
+        <ValueRow label={t('steps.tried')} value={when(new Date(failedAt).toISOString())} />
+      )}
       {isUnderWay(stage) && <LoadingState small />}
       {panicStatuses.map((step) => {
         const at = alarm?.[stamps[step]];

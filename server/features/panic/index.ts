@@ -65,7 +65,8 @@ export const panic: Feature = {
           response: { 200: listOf(panicShape) },
         },
       },
-      ({ query, resident }) => newestFirst(db, panicShape, alarmsOf(db, resident), ['created_at', 'id'], query),
+      ({ query, resident }) =>
+        newestFirst(db, panicShape, alarmsOf(db, resident), ['created_at', 'id'], query),
     );
 
     routes.get(

@@ -93,7 +93,9 @@ test('a late fix reaches the consoles on the newest open alarm, and raises none'
   expect((await housemate.api.put('/panic/place', place)).status).toBe(404);
   await ok(api.put('/panic/place', place));
   await ok(api.put('/panic/place', { lat: 0, lng: 0 }));
-  await expect.poll(() => frames.findLast(({ panic }) => panic?.id === second.id)?.panic).toMatchObject(place);
+  await expect
+    .poll(() => frames.findLast(({ panic }) => panic?.id === second.id)?.panic)
+    .toMatchObject(place);
 
   for (const alarm of [first, second]) await ok(advance(alarm, 'closed'));
   expect((await api.put('/panic/place', { lat: 1, lng: 1 })).status).toBe(404);
