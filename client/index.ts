@@ -1,7 +1,13 @@
 export * from './account/alarms';
 export * from './account/session';
-export { isEnabled, isShared, ownRecords, type ResidentRecord, unitNameOf } from './account/residentRecords';
-export { type Account, type AccountStatus, useAccount, useResident } from './account/useAccount';
+export { isEnabled, isShared, type ResidentRecord, unitNameOf } from './account/residentRecords';
+export {
+  type Account,
+  type AccountStatus,
+  useAccount,
+  useOwnRecords,
+  useResident,
+} from './account/useAccount';
 export * from './account/usePrivacyUrl';
 export { refreshLists } from './cache/queryClient';
 export * from './cache/savedInstead';
@@ -17,5 +23,6 @@ export type { AlertPointer } from './push/announce';
 export * from './push/devicePushChannel';
 export type * from './push/pushChannel';
 export * from './push/queuePushChannel';
-export { readAlert } from './push/readAlert';
+export { readAlert, readAlertsAbout } from './push/readAlert';
 export * from './push/usePush';
+export * from './push/useUnread';

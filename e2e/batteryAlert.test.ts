@@ -59,7 +59,7 @@ test("a remote shows its history and its next reminder, in the condominium's tim
   }
   await page.clock.setSystemTime(now);
   await openApp(home.resident);
-  await expect(button(page, 'Gate remotes')).toContainText('A remote needs a new battery');
+  await expect(alerts(page)).toContainText('Car: 12%Replace the battery');
   await expectAccessible(page);
   await button(page, 'Gate remotes').click();
   await button(page, /^Car/).click();
@@ -112,24 +112,31 @@ test('Home and an open remote follow the gate: 15%, 100%, 10%, and a new name', 
   await openLive(secondDevice, () => openApp(home.resident, links.remote(remote.id), secondDevice));
   const detail = secondDevice.getByRole('main');
   for (const [level, onHome, inDetail] of [
-    [15, 'Car: 15%A remote needs a new battery', '15%Battery low'],
-    [100, '1 remote · battery OK', '100%Battery OK'],
-    [10, 'Car: 10%A remote needs a new battery', '10%Battery low'],
+    [
+      15,
+      ['Remote battery lowCar: 15%Replace the battery (CR2032)', 'Gate remotes1 remote'],
+      '15%Battery low',
+    ],
+    [100, ['Gate remotes1 remote · battery OK'], '100%Battery OK'],
+    [
+      10,
+      ['Remote battery lowCar: 10%Replace the battery (CR2032)', 'Gate remotes1 remote'],
+      '10%Battery low',
+    ],
   ]) {
     await report(remote, level);
-    await expect(button(page, 'Gate remotes')).toContainText(onHome);
+    await expect(button(page, /remote/i)).toHaveText(onHome);
     await expect(detail).toContainText(inDetail);
   }
-  await expect(detail).toContainText('Battery typeCR2032');
+  await expect(detail).toContainText('Buy a battery: CR2032');
   await expect(detail).toContainText('Battery replacedNot recorded');
-  await expect(alerts(page)).toContainText('Replace the battery (CR2032)');
 
   await button(secondDevice, 'Name this remote').click();
   await secondDevice.getByRole('textbox', { name: 'Name' }).fill('Blue van');
   await expectAccessible(secondDevice);
   await button(secondDevice, 'Save').click();
   await expect(secondDevice.getByRole('heading', { name: 'Blue van' })).toBeVisible();
-  await expect(button(page, 'Gate remotes')).toContainText('Blue van: 10%');
+  await expect(alerts(page)).toContainText('Blue van: 10%');
 
   await tab(page, 'Profile').click();
   await expect(page.getByRole('switch', { name: /^Low remote battery/ })).toContainText(

@@ -67,7 +67,7 @@ test("an alert raised while requests fail shows once they work, and a list gives
   await expect.poll(() => failing.count).toBeGreaterThan(3);
   failing.reply = undefined;
   await Promise.all([
-    expect(alerts(page)).toHaveText([/“Car”/]),
+    expect(alerts(page)).toHaveText([/Car/]),
     expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread'),
     expect(page.locator('[data-sonner-toast]')).toHaveText(/Remote battery low/),
   ]);
@@ -102,8 +102,8 @@ test('offline, an alert opens on its own level, and is read at once and on the s
   await network.cut();
 
   for (const [name, level, left] of [
-    [/“Car”/, '12%', 'Inbox, 1 unread'],
-    [/“Van”/, '7%', 'Inbox'],
+    [/Car: 12%/, '12%', 'Inbox, 1 unread'],
+    [/Van: 7%/, '7%', 'Inbox'],
   ]) {
     await button(page, name).click();
     await expect(page.getByRole('img', { name: new RegExp(level) }).first()).toBeVisible();

@@ -384,3 +384,24 @@ test('a first fix that comes after the alarm was sent reaches it', async ({
   await context.setGeolocation({ latitude: -23.5614, longitude: -46.6559 });
   await expect.poll(() => alarmsOf(home)).toMatchObject([{ lat: -23.5614, lng: -46.6559 }]);
 });
+
+test('a couple who share a phone see each alert once, and Panic names whose phone it is', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const phone = '11 98765-7020';
+  const home = await server.addHome({ resident: { phone, email: null } });
+  await server.addResident(home.unit, { name: 'Bruno Lima', document: '55566677788', phone, email: null });
+  await server.put('packages', { unit_id: home.unit.id });
+  await openApp({ id: home.resident.id, token: await server.signIn(phone) });
+  await expect(shown(page, `Ana Ribeiro · ${home.condominium.name}`)).toBeVisible();
+  await expect(button(page, /A package arrived/)).toHaveCount(1);
+  await tab(page, 'Inbox').click();
+  await expect(button(page, 'Mark all as read')).toBeVisible();
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
+  await expect(button(page, 'Switch')).toHaveCount(0);
+  await tab(page, 'Home').click();
+  await button(page, /^Panic/).click();
+  await expect(shown(page, `Ana Ribeiro needs help at ${home.unit.label}`)).toBeVisible();
+});

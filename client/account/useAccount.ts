@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ResidentRecord } from './residentRecords';
+import { ownRecords, type ResidentRecord } from './residentRecords';
 
 export type AccountStatus = 'loading' | 'signed_out' | 'unreachable' | 'not_enabled' | 'pick_unit' | 'ready';
 
@@ -25,4 +25,9 @@ export function useResident(): ResidentRecord {
   const resident = use(ResidentContext);
   if (!resident) throw new Error('useResident was called before a unit was chosen.');
   return resident;
+}
+
+/** The chosen person's record in each of their units. */
+export function useOwnRecords(): ResidentRecord[] {
+  return ownRecords(useAccount().residents, useResident().id);
 }

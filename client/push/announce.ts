@@ -1,6 +1,6 @@
 import { type Notice, notifications } from '@concierge/device';
 import { alertTypes } from '@concierge/rules';
-import type { ResidentRecord } from '../account/residentRecords';
+import { ownRecords, type ResidentRecord, unitNameOf } from '../account/residentRecords';
 import type { PushedAlert } from './pushChannel';
 
 /** What it takes to open an alert. */
@@ -26,7 +26,8 @@ export async function announce(
   const { id, resident_id, type, ref_id, body } = alert;
   const resident = residents.find((record) => record.id === resident_id);
   if (!resident?.alert_prefs[type]) return;
-  const title = residents.length > 1 ? `${alert.title} · ${resident.unit.label}` : alert.title;
+  const own = ownRecords(residents, resident_id);
+  const title = own.length > 1 ? `${alert.title} · ${unitNameOf(resident, own)}` : alert.title;
   const notice = { id, title, body, data: { id, resident_id, type, ref_id } };
   if (!(await notifications.show(notice))) inApp?.(notice);
 }

@@ -2,9 +2,10 @@ import { killApp, openApp, startApp } from '@testing/app';
 import { phone, returnToForeground, runBackgroundTasks, tapNotification } from '@testing/phone';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Axios, AxiosError } from 'axios';
-import { Linking } from 'react-native';
+import { Alert, Linking } from 'react-native';
 import { cacheStore } from '@concierge/device';
 import { alertTypes, links } from '@concierge/rules';
+import { useSession } from '@concierge/state';
 import { endSession } from '../account/session';
 import '../background';
 
@@ -98,6 +99,47 @@ test('an alert read on another device leaves the tray, and signing out stops eve
   await act(endSession);
   expect(phone.tray).toEqual([]);
   expect(phone.scheduledTasks.size).toBe(0);
+});
+
+test('a settled alert leaves the tray, and notifies once more when it stands again', async () => {
+  const { id, serial } = await server.addRemote(home.unit, { label: 'Car' });
+  await openAndSettle();
+  await server.reportBattery(home.condominium, [{ serial, battery_pct: 15 }]);
+  await expectNotified('Car');
+  await home.api.post(`/remotes/${id}/battery-changed`, {});
+  await waitFor(() => expect(phone.tray).toEqual([]));
+
+  server.clock.advance(86_400_000);
+  await server.reportBattery(home.condominium, [{ serial, battery_pct: 14 }]);
+  await expectNotified('Car', 'Car');
+  await runBackgroundTasks();
+  expect([notified(), phone.tray.length]).toEqual([['Car', 'Car'], 1]);
+});
+
+test("a couple's phone notifies once, and a tap on the other's notification asks before changing person", async () => {
+  const { email } = home.resident;
+  const bruno = await server.addResident(home.unit, { name: 'Bruno Lima', document: '55566677788', email });
+  home.resident.token = bruno.token;
+  await openAndSettle();
+  await runLow('Car');
+  await expectNotified('Car');
+  await act(() => useSession.getState().chooseResident(bruno.id));
+  await runBackgroundTasks();
+  expect(notified()).toEqual(['Car']);
+
+  const asked = jest.spyOn(Alert, 'alert');
+  for (const [answer, person] of [
+    ['Cancel', bruno],
+    ['Switch', home.resident],
+  ]) {
+    asked.mockClear();
+    await act(() => tapNotification(phone.notified[0]));
+    const [title, , buttons] = asked.mock.lastCall;
+    expect(title).toBe('Switch to Ana Ribeiro?');
+    await act(() => buttons.find(({ text }) => text === answer).onPress());
+    expect(useSession.getState().residentId).toBe(person.id);
+  }
+  expect(await screen.findByRole('heading', { name: 'Car' })).toBeOnTheScreen();
 });
 
 test('with permission denied, alerts stay in the inbox and Home offers the settings until it is granted', async () => {

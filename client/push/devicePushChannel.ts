@@ -31,10 +31,10 @@ export function devicePushChannel(channelName: string): PushChannel {
         });
       const knownUnits = () => queryClient.getQueryData(getGetMeQueryOptions().queryKey)?.residents;
       const checkKnownUnits = () => check({ residents: knownUnits() });
-      // Only that inbox has news. For a unit that is not known yet, the check asks the server for the account.
-      const checkInboxOf = ({ id, resident_id }: { id: string; resident_id: string }) => {
-        const resident = knownUnits()?.find((known) => known.id === resident_id);
-        check({ heardId: id, residents: resident && [resident] });
+      // For a unit that is not known yet, the check asks the server for the account.
+      const checkInboxOf = (heard: NonNullable<CheckOptions['heard']>) => {
+        const isKnown = knownUnits()?.some(({ id }) => id === heard.resident_id);
+        check({ heard, residents: isKnown ? knownUnits() : undefined });
       };
       const stops = [
         onForeground(check),

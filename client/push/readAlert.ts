@@ -4,7 +4,7 @@ import { MutationObserver, type Query } from '@tanstack/react-query';
 import { queryClient } from '../cache/queryClient';
 import { isWorthRetrying, retryDelayMs } from '../cache/retries';
 import { listsAt, rewritePages, rowsOf } from '../cache/shareRecords';
-import { type Alert, type ListAlerts200, markAlertRead } from '../generated';
+import { type Alert, type ListAlerts200, markAlertRead, markAllAlertsRead } from '../generated';
 import type { AlertPointer } from './announce';
 
 type Read = Pick<AlertPointer, 'id' | 'resident_id' | 'type'>;
@@ -62,6 +62,14 @@ export function readAlert({ id, resident_id, type }: Read): void {
   void remember();
   showUnsentReads();
   notifications.dismiss([id]).catch(() => undefined);
+}
+
+/** Marks the chosen resident's alerts about one record read. Those that the device holds are marked offline too. */
+export function readAlertsAbout(ref_id: string): void {
+  const { residentId } = useSession.getState();
+  for (const alert of listsAt('/alerts').flatMap(rowsOf<Alert>))
+    if (alert.ref_id === ref_id && alert.resident_id === residentId && !alert.read_at) readAlert(alert);
+  markAllAlertsRead({ ref_id }).catch(() => undefined);
 }
 
 /** Goes on with the reads that the last run of the app could not send. */

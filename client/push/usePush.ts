@@ -1,7 +1,7 @@
 import { type Notice, notifications, useNotificationPermission } from '@concierge/device';
 import { useEffect, useEffectEvent } from 'react';
 import { isEnabled } from '../account/residentRecords';
-import { useAccount } from '../account/useAccount';
+import { useAccount, useOwnRecords } from '../account/useAccount';
 import { getMe, setPushToken } from '../generated';
 import { type AlertPointer, announce, isAlertPointer } from './announce';
 import type { PushChannel, PushedAlert } from './pushChannel';
@@ -13,11 +13,13 @@ interface PushHandlers {
   onUnannounced(notice: Notice): void;
 }
 
-/** Registers a channel for every unit of the account, and turns its alerts into notifications. */
+/** Registers a channel for each of the person's units, and turns its alerts into notifications. */
 export function usePush(channel: PushChannel, { onOpen, onUnannounced }: PushHandlers): void {
   const residents = useAccount().residents.filter(isEnabled);
   const permission = useNotificationPermission();
-  const residentIds = residents.map(({ id }) => id).join();
+  const residentIds = useOwnRecords()
+    .map(({ id }) => id)
+    .join();
 
   useEffect(() => {
     if (!permission) return;

@@ -12,4 +12,13 @@ export const useAlertFilter = create<AlertFilter>(() => ({}));
 
 export const setAlertFilter = (filter: AlertFilter) => useAlertFilter.setState(filter, true);
 
-useSession.subscribe(({ residentId }, before) => residentId !== before.residentId && setAlertFilter({}));
+/** How often the inbox has been sent back to its top. */
+export const useInboxResets = create(() => 0);
+
+/** Shows every alert, from the newest. */
+export function resetInbox(): void {
+  setAlertFilter({});
+  useInboxResets.setState((count) => count + 1);
+}
+
+useSession.subscribe(({ residentId }, before) => residentId !== before.residentId && resetInbox());

@@ -13,6 +13,10 @@ export const strings = defineStrings('inbox', {
     elsewhere_other: '{{count}} unread alerts in {{unit}}',
     switch: 'Switch',
     switched: 'Now in {{unit}}',
+    person: {
+      title: 'Switch to {{name}}?',
+      body: 'This alert is for {{name}}. This phone would stop acting as {{current}}, for Panic too.',
+    },
     empty: {
       title: 'No alerts yet',
       body: 'Low batteries, visitors, packages and messages show up here as they happen.',
@@ -35,6 +39,10 @@ export const strings = defineStrings('inbox', {
     elsewhere_other: '{{count}} avisos não lidos em {{unit}}',
     switch: 'Trocar',
     switched: 'Agora em {{unit}}',
+    person: {
+      title: 'Trocar para {{name}}?',
+      body: 'Este aviso é para {{name}}. Este celular deixará de agir como {{current}}, inclusive no Pânico.',
+    },
     empty: {
       title: 'Nenhum aviso ainda',
       body: 'Baterias fracas, visitantes, encomendas e mensagens aparecem aqui na hora.',

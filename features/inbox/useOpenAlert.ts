@@ -1,21 +1,37 @@
-import { type AlertPointer, readAlert, useAccount } from '@concierge/client';
+import {
+  type AlertPointer,
+  readAlert,
+  unitNameOf,
+  useAccount,
+  useOwnRecords,
+  useResident,
+} from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { useSession } from '@concierge/state';
-import { toast, useFeatureAlerts } from '@concierge/ui';
+import { confirm, toast, useFeatureAlerts } from '@concierge/ui';
 import { router } from 'expo-router';
 import { strings } from './strings';
 
-/** Goes to the unit of another of the account's records, and says so. */
+/** Goes to one of the account's records and says so, asking first if it is someone else's. False when it stays. */
 export function useSwitchUnit() {
   const t = useStrings(strings);
   const { residents } = useAccount();
-  return (id: string) => {
+  const own = useOwnRecords();
+  const current = useResident().name;
+  return async (id: string): Promise<boolean> => {
     const { residentId, chooseResident } = useSession.getState();
     const resident = residents.find((record) => record.id === id);
-    if (!resident || id === residentId) return;
+    if (!resident || id === residentId) return !!resident;
+    if (own.includes(resident)) {
+      toast.notice(t('switched', { unit: unitNameOf(resident, own) }));
+    } else {
+      const { name } = resident;
+      const question = { title: t('person.title', { name }), body: t('person.body', { name, current }) };
+      if (!(await confirm({ ...question, action: t('switch') }))) return false;
+    }
     chooseResident(id);
-    toast.notice(t('switched', { unit: resident.unit.label }));
+    return true;
   };
 }
 
@@ -24,8 +40,8 @@ export function useOpenAlert() {
   const featureAlerts = useFeatureAlerts();
   const switchUnit = useSwitchUnit();
 
-  return (alert: AlertPointer & { read_at?: string | null }) => {
-    switchUnit(alert.resident_id);
+  return async (alert: AlertPointer & { read_at?: string | null }) => {
+    if (!(await switchUnit(alert.resident_id))) return;
     if (!alert.read_at) readAlert(alert);
     const linkTo = featureAlerts.find(({ type }) => type === alert.type)?.link;
     router.navigate(linkTo && alert.ref_id ? linkTo(alert.ref_id) : links.inbox);

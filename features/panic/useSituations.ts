@@ -1,12 +1,11 @@
 import {
   alarmsQuery,
   isEnabled,
-  ownRecords,
   refreshAlarms,
   type ResidentRecord,
   useAccount,
   useFrames,
-  useResident,
+  useOwnRecords,
 } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { minuteMs } from '@concierge/rules';
@@ -31,7 +30,7 @@ const currentForMs = 2 * askAgainMs;
 /** The situation in each of the person's units, and that of anyone else who pressed Panic on this device. */
 export function useWatchAlarms(): ResidentSituation[] {
   const { residents } = useAccount();
-  const own = ownRecords(residents, useResident().id);
+  const own = useOwnRecords();
   const attempts = useAttempts();
   const online = useOnline();
   const [tickedAt, setTickedAt] = useState(Date.now);

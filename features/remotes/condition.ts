@@ -6,33 +6,42 @@ import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBatteryFull } from '@fortawesome/free-solid-svg-icons/faBatteryFull';
 import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQuarter';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faQuestion } from '@fortawesome/free-solid-svg-icons/faQuestion';
 
 const conditions = {
   low: { name: 'low', tone: 'warning', paint: 'battery', icon: faBatteryQuarter },
+  weak: { name: 'weak', tone: 'warning', paint: 'battery', icon: faBatteryQuarter },
+  changed: { name: 'changed', tone: 'muted', paint: 'muted', icon: faHourglassHalf },
   silent: { name: 'silent', tone: 'warning', paint: 'muted', icon: faClockRotateLeft },
   ok: { name: 'ok', tone: 'good', paint: 'good', icon: faBatteryFull },
   unheard: { name: 'unheard', tone: 'muted', paint: 'muted', icon: faQuestion },
   retired: { name: 'retired', tone: 'muted', paint: 'muted', icon: faBan },
 } as const satisfies Record<string, { name: string; tone: Tone; paint: ColorName; icon: IconDefinition }>;
 
-function conditionOf({ retired, condition, last_seen }: Remote, now: number) {
+function conditionOf(
+  { retired, condition, last_seen, battery_changed_at, alert_stands }: Remote,
+  now: number,
+) {
   if (retired) return conditions.retired;
+  if (battery_changed_at) return conditions.changed;
   // A copy saved for offline use can be weeks old.
   const fellSilent = condition === 'ok' && now - Date.parse(last_seen ?? '') > silentAfterMs;
-  return conditions[fellSilent ? 'silent' : condition];
+  if (fellSilent) return conditions.silent;
+  // A tired battery can creep back over the limit, by too little to settle its alert.
+  return conditions[condition === 'ok' && alert_stands ? 'weak' : condition];
 }
 
 /**
  * Gives a remote's condition and how to draw it: `tone` colours its words and icon, `paint` its gauge, and `pct` is the
- * level to show. A silent remote has none, since its last may be far off by now.
+ * level to show. A silent remote has none, nor one with a new battery, since the last may be far off by now.
  */
 export function useConditionOf() {
   const now = useNow();
   return (remote: Remote) => {
     const condition = conditionOf(remote, now);
-    return { ...condition, pct: condition.name === 'silent' ? null : remote.battery_pct };
+    const { name } = condition;
+    const pct = name === 'silent' || name === 'changed' ? null : remote.battery_pct;
+    return { ...condition, pct, needsBattery: name === 'low' || name === 'weak' };
   };
 }
-
-export const needsBattery = ({ low, retired }: Remote) => low && !retired;

@@ -15,6 +15,7 @@ export const remotes: Feature = {
   alerts: {
     remote_battery_low: {
       link: links.remote,
+      onHomeCard: true,
       chip: { en: 'Battery', pt: 'Bateria' },
       toggle: { en: 'Low remote battery', pt: 'Bateria fraca do controle' },
       ToggleNote: BatteryMessageNote,

@@ -1,7 +1,8 @@
-import { useLiveUpdates, useResident } from '@concierge/client';
+import { useLiveUpdates, useResident, useUnread } from '@concierge/client';
 import { SavedInbox } from '@concierge/features/inbox/components/savedInbox';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
-import { useUnread } from '@concierge/features/inbox/useUnread';
+import { AlarmNotices } from '@concierge/features/panic/components/alarmNotices';
+import { Situations } from '@concierge/features/panic/components/situations';
 import { FailedSaves, ResidentIdContext, useReturnToPhoto } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { Icon, type IconDefinition, ScreenNoticesContext, TimeZoneContext, useFeatures } from '@concierge/ui';
@@ -53,6 +54,13 @@ function Navigator({ count }: { count: number }) {
   );
 }
 
+const notices = (
+  <>
+    <FailedSaves />
+    <AlarmNotices />
+  </>
+);
+
 export function TabBar() {
   const { id, condominium } = useResident();
   const { total } = useUnread();
@@ -62,8 +70,10 @@ export function TabBar() {
   return (
     <TimeZoneContext value={condominium.time_zone}>
       <ResidentIdContext value={id}>
-        <ScreenNoticesContext value={<FailedSaves />}>
-          <Navigator count={total} />
+        <ScreenNoticesContext value={notices}>
+          <Situations>
+            <Navigator count={total} />
+          </Situations>
         </ScreenNoticesContext>
       </ResidentIdContext>
       <SavedInbox />

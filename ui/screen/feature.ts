@@ -14,6 +14,8 @@ export interface CondominiumSwitches {
 export interface FeatureAlert {
   /** The link that it opens, given the alert's `ref_id`. */
   link: (refId: string) => string;
+  /** The feature's own card on Home shows the chosen unit's unread ones, so the row of alerts leaves them out. */
+  onHomeCard?: boolean;
   /** The label of its filter in the inbox. */
   chip: Wording;
   chipShownWhen?: (condominium: CondominiumSwitches) => boolean;

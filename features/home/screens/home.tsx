@@ -1,4 +1,4 @@
-import { refreshLists, useResident } from '@concierge/client';
+import { isShared, refreshLists, useAccount, useResident } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useRefreshOnReturn } from '@concierge/navigation';
 import {
@@ -16,7 +16,8 @@ import { FeatureParts } from '../components/featureParts';
 import { FeatureTile } from '../components/featureTile';
 
 export function HomeScreen() {
-  const { unit, condominium, moved_in_on } = useResident();
+  const { name, unit, condominium, moved_in_on } = useResident();
+  const { residents } = useAccount();
   const notice = useMoveInNotice(moved_in_on);
   const features = useFeatures().filter(({ home }) => home?.shownWhen?.(condominium) ?? true);
   const online = useOnline();
@@ -31,7 +32,7 @@ export function HomeScreen() {
       large
       scroll={false}
       title={unit.label}
-      subtitle={condominium.name}
+      subtitle={isShared(residents) ? `${name} · ${condominium.name}` : condominium.name}
       action={<FeatureParts features={features} pick={(home) => [home.action]} />}
     >
       <Page refreshControl={refreshControl}>

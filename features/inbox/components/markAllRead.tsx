@@ -1,10 +1,9 @@
-import { refreshLists, useMarkAllAlertsRead } from '@concierge/client';
+import { refreshLists, useMarkAllAlertsRead, useUnread } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import type { AlertType } from '@concierge/rules';
 import { toast } from '@concierge/ui';
 import { strings } from '../strings';
-import { useUnread } from '../useUnread';
 import { CountAndAction } from './countAndAction';
 
 /** `upTo` is the newest alert on screen: one that arrives as the finger comes down stays unread. */

@@ -1,13 +1,13 @@
+import { unitNameOf, useOwnRecords, useUnread } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { radius, space, useColors } from '@concierge/theme';
-import { Column, Row, Text, Touchable, useLargeText } from '@concierge/ui';
+import { Column, Row, Text, Touchable, useFeatureAlerts, useLargeText } from '@concierge/ui';
 import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
-import { setAlertFilter } from '../alertFilter';
+import { resetInbox } from '../alertFilter';
 import { strings } from '../strings';
 import { useOpenAlert } from '../useOpenAlert';
-import { useUnread } from '../useUnread';
 import { AlertBadge } from './alertBadge';
 import { CountAndAction } from './countAndAction';
 
@@ -15,26 +15,29 @@ import { CountAndAction } from './countAndAction';
 const cardWidth = 280;
 
 function seeAll() {
-  setAlertFilter({});
+  resetInbox();
   router.navigate(links.inbox);
 }
 
-/** Home's row of unread alerts, from every unit of the account, newest first. */
+/** Home's row of unread alerts, from each of the person's units, newest first. */
 export function UnreadRow() {
   const t = useStrings(strings);
   const colors = useColors();
   const largeText = useLargeText();
   const open = useOpenAlert();
   const { units, here, total } = useUnread();
+  const own = useOwnRecords();
+  const withCard = useFeatureAlerts().flatMap(({ type, onHomeCard }) => (onHomeCard ? type : []));
   const cards = units
     .flatMap((unit) =>
-      unit.alerts.map((alert) => ({ alert, otherUnit: unit !== here && unit.resident.unit.label })),
+      unit.alerts.map((alert) => ({ alert, otherUnit: unit !== here && unitNameOf(unit.resident, own) })),
     )
+    .filter(({ alert, otherUnit }) => otherUnit || !withCard.includes(alert.type))
     .sort((a, b) => Date.parse(b.alert.created_at) - Date.parse(a.alert.created_at));
   if (total === 0) return null;
 
   return (
-    <Column gap="tight" marginTop={-space.tight}>
+    <Column gap="tight" marginTop={-space.tight} marginBottom={cards.length > 0 ? 0 : -space.margin}>
       <CountAndAction count={total} action={t('seeAll')} onPress={seeAll} />
       <ScrollView
         horizontal
@@ -60,11 +63,11 @@ export function UnreadRow() {
               {!largeText && <AlertBadge type={alert.type} />}
               <Column flex={1} gap={2}>
                 <Text kind="label">{alert.title}</Text>
-                <Text kind="detail" numberOfLines={otherUnit ? 1 : 2}>
+                <Text kind="detail" numberOfLines={withCard.includes(alert.type) ? undefined : 2}>
                   {alert.body}
                 </Text>
                 {otherUnit && (
-                  <Text kind="label" color="accent" numberOfLines={1}>
+                  <Text kind="label" color="accent">
                     {otherUnit}
                   </Text>
                 )}

@@ -1,8 +1,11 @@
 import { useListAlertsInfinite, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { AgendaCard, List, Screen, useDates, useMoveInNotice } from '@concierge/ui';
+import { AgendaCard, IconBadge, List, Screen, useDates, useMoveInNotice } from '@concierge/ui';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
-import { setAlertFilter, useAlertFilter } from '../alertFilter';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { setAlertFilter, useAlertFilter, useInboxResets } from '../alertFilter';
 import { AlertBadge } from '../components/alertBadge';
 import { AlertFilters } from '../components/alertFilters';
 import { InboxLinks } from '../components/inboxLinks';
@@ -20,6 +23,11 @@ export function InboxScreen() {
   const newest = query.data?.pages[0]?.items[0];
   const notice = useMoveInNotice(useResident().moved_in_on);
 
+  // A list that is hidden cannot be scrolled, so a reset waits for this screen to show.
+  const resets = useInboxResets();
+  const [shownResets, setShownResets] = useState(resets);
+  if (useIsFocused() && shownResets !== resets) setShownResets(resets);
+
   const empty =
     filter.type || filter.unread
       ? {
@@ -33,6 +41,7 @@ export function InboxScreen() {
     <Screen large title={t('title')} scroll={false}>
       <List
         query={query}
+        searchKey={String(shownResets)}
         keyOf={(alert) => alert.id}
         dayOf={(alert) => dates.dayOf(alert.created_at)}
         empty={{ icon: faInbox, ...empty }}
@@ -50,7 +59,9 @@ export function InboxScreen() {
             detail={alert.body}
             time={dates.time(alert.created_at)}
             unread={!alert.read_at}
-            leading={<AlertBadge type={alert.type} />}
+            leading={
+              alert.settled_at ? <IconBadge icon={faCheck} tone="good" /> : <AlertBadge type={alert.type} />
+            }
             onPress={() => open(alert)}
           />
         )}

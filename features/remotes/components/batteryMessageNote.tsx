@@ -4,11 +4,14 @@ import { batteryMessageAddress, batteryMessageDelayMs, formatPhone, minuteMs } f
 import { Text } from '@concierge/ui';
 import { strings } from '../strings';
 
-/** Says where a battery alert goes when it stays unread, if anywhere. */
+/** Says where a battery alert goes when it stays unread, or what it lacks to go anywhere. */
 export function BatteryMessageNote() {
   const t = useStrings(strings);
-  const address = batteryMessageAddress(useResident(), useGetBatteryMessages().data?.channels ?? []);
-  if (!address) return null;
+  const channels = useGetBatteryMessages().data?.channels ?? [];
+  const address = batteryMessageAddress(useResident(), channels);
+  const [only, other] = channels;
+  if (!only) return null;
+  if (!address) return <Text kind="detail">{t(`noAddress.${other ? 'either' : only}`)}</Text>;
   const to = address.channel === 'sms' ? formatPhone(address.to) : address.to;
   return (
     <Text kind="detail">

@@ -10,10 +10,14 @@ export function RemoteCard({ remote }: { remote: Remote }) {
   const { name, tone, paint, icon, pct } = useConditionOf()(remote);
   const state = stateOf(remote);
   const seen = remote.last_seen ? t('seen', { when: when(remote.last_seen) }) : undefined;
+  const details: Record<string, string> = {
+    silent: t('lastLevel', { level: levelOf(remote) }),
+    changed: t('unconfirmed'),
+  };
   return (
     <AgendaCard
       title={nameOf(remote)}
-      detail={name === 'silent' ? t('lastLevel', { level: levelOf(remote) }) : seen}
+      detail={details[name] ?? seen}
       leading={<IconBadge icon={icon} tone={tone} />}
       onPress={() => router.navigate(links.remote(remote.id))}
     >

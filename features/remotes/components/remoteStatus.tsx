@@ -1,23 +1,21 @@
-import type { Remote, RemoteDetail } from '@concierge/client';
+import type { Remote } from '@concierge/client';
 import { daysBetween } from '@concierge/rules';
 import { BlockRow, Column, Group, Text, useDates, useTextWidth, ValueRow } from '@concierge/ui';
 import { useConditionOf } from '../condition';
-import { useAlertRows } from '../useAlertRows';
 import { useRemoteWords } from '../useRemoteWords';
 import { BatteryGauge } from './batteryGauge';
 
 /** After this long without a reading, the level on show may be out of date. */
 const staleAfterDays = 7;
 
-/** The level, what it means, what to do about it and, while it is low, when the resident is told. */
-export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
+/** The level, and what it means. */
+export function RemoteStatus({ remote }: { remote: Remote }) {
   const { t, levelOf, stateOf } = useRemoteWords();
   const dates = useDates();
-  const { name, tone } = useConditionOf()(remote);
+  const { name, tone, needsBattery } = useConditionOf()(remote);
   const stacked = useTextWidth() < 350;
   const textAlign = stacked ? 'center' : 'left';
-  const alertRows = useAlertRows(remote);
-  const heard = name === 'low' || name === 'ok';
+  const heard = needsBattery || name === 'ok';
   const silence = remote.last_seen ? daysBetween(dates.dayOf(remote.last_seen), dates.today) : 0;
   const notes = [
     heard && remote.battery_pct === null && t('advice.flagOnly'),
@@ -33,7 +31,12 @@ export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
         >
           <BatteryGauge remote={remote} />
           <Column flexShrink={1} gap="tight">
-            <Text kind="heading" color={tone} textAlign={textAlign} maxFontSizeMultiplier={1.7}>
+            <Text
+              kind="heading"
+              color={name === 'changed' ? 'text' : tone}
+              textAlign={textAlign}
+              maxFontSizeMultiplier={1.7}
+            >
               {stateOf(remote)}
             </Text>
             <Text kind="detail" textAlign={textAlign}>
@@ -43,8 +46,9 @@ export function RemoteStatus({ remote }: { remote: Remote | RemoteDetail }) {
         </Column>
       </BlockRow>
       {name === 'silent' && <ValueRow label={t('facts.lastLevel')} value={levelOf(remote)} />}
-      {!!remote.battery_type && <ValueRow label={t('facts.batteryType')} value={remote.battery_type} />}
-      {name === 'low' && alertRows}
+      {!needsBattery && !!remote.battery_type && (
+        <ValueRow label={t('facts.batteryType')} value={remote.battery_type} />
+      )}
     </Group>
   );
 }

@@ -1,14 +1,36 @@
-import { type Remote, type RemoteDetail, useGetRemote, useResident } from '@concierge/client';
+import {
+  readAlertsAbout,
+  type Remote,
+  type RemoteDetail,
+  useGetRemote,
+  useResident,
+} from '@concierge/client';
 import { useOnline } from '@concierge/device';
+import { useIsOnScreen } from '@concierge/navigation';
 import { batteryChartDays, links } from '@concierge/rules';
-import { BlockRow, CallConcierge, Detail, Group, IconButton, Screen } from '@concierge/ui';
+import { BlockRow, CallConcierge, Column, Detail, Group, IconButton, Screen } from '@concierge/ui';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { BatteryChart } from '../components/batteryChart';
+import { BatterySteps } from '../components/batterySteps';
+import { RemoteActions } from '../components/remoteActions';
 import { RemoteFacts } from '../components/remoteFacts';
 import { RemoteStatus } from '../components/remoteStatus';
-import { needsBattery } from '../condition';
+import { useConditionOf } from '../condition';
 import { useRemoteWords } from '../useRemoteWords';
+
+/** How the remote is, and what to do about it. */
+function Advice({ remote }: { remote: Remote }) {
+  const { needsBattery } = useConditionOf()(remote);
+  return (
+    <Column gap="gap">
+      <RemoteStatus remote={remote} />
+      {needsBattery && <BatterySteps type={remote.battery_type} />}
+      <RemoteActions remote={remote} needsBattery={needsBattery} />
+    </Column>
+  );
+}
 
 export function RemoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -16,7 +38,10 @@ export function RemoteScreen() {
   // Until the detail has been fetched, this is the list's row.
   const query = useGetRemote<Remote | RemoteDetail>(id);
   const phone = useResident().condominium.concierge_phone;
-  const urgent = query.data ? needsBattery(query.data) : !query.isLoading;
+  const isOnScreen = useIsOnScreen();
+  useEffect(() => {
+    if (isOnScreen) readAlertsAbout(id);
+  }, [isOnScreen, id]);
   const online = useOnline();
   const rename = () => router.navigate(links.nameRemote(id));
   return (
@@ -29,12 +54,13 @@ export function RemoteScreen() {
           <IconButton icon={faPen} label={t('name.title')} disabled={!online} onPress={rename} />
         )
       }
-      footer={urgent && <CallConcierge phone={phone} />}
+      footer={!query.data && !query.isLoading && <CallConcierge phone={phone} />}
     >
-      <Detail query={query} gone={t('gone')}>
+      {/* The key brings the page back to its top, which says what "I changed the battery" did. */}
+      <Detail key={query.data?.battery_changed_at ?? ''} query={query} gone={t('gone')}>
         {(remote) => (
           <>
-            <RemoteStatus remote={remote} />
+            <Advice remote={remote} />
             {'history' in remote && remote.last_seen && (
               <Group title={t('chart.title', { days: batteryChartDays })}>
                 <BlockRow>
@@ -43,7 +69,6 @@ export function RemoteScreen() {
               </Group>
             )}
             {'history' in remote && <RemoteFacts remote={remote} />}
-            {!urgent && <CallConcierge phone={phone} variant="secondary" />}
           </>
         )}
       </Detail>

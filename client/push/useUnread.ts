@@ -1,13 +1,14 @@
-import { isEnabled, listAlerts, useAccount, useResident } from '@concierge/client';
 import { useQueries } from '@tanstack/react-query';
+import { useOwnRecords, useResident } from '../account/useAccount';
+import { listAlerts } from '../generated';
 
 /** Enough for Home's row. */
 const limit = 6;
 
-/** The newest unread alerts and their count, in the chosen unit and in each of the account's others. */
+/** The newest unread alerts and their count, in the chosen unit and in each of the person's others. */
 export function useUnread() {
   const chosenId = useResident().id;
-  const residents = useAccount().residents.filter(isEnabled);
+  const residents = useOwnRecords();
   const results = useQueries({
     queries: residents.map(({ id }) => ({
       queryKey: ['/alerts', 'unread', id],

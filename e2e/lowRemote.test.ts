@@ -1,0 +1,194 @@
+import { links } from '@concierge/rules';
+import { allItems } from '@concierge/server/testing';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  holdNextWrite,
+  loseNextReply,
+  ok,
+  shown,
+  tab,
+} from './harness/index.ts';
+import { alerts, test } from './harness/remotes.ts';
+
+const unreadOf = async ({ api }) => (await ok(api.get('/alerts'))).unread_count;
+const changedButton = (page) => button(page, 'I changed the battery');
+const isCutOff = (card) =>
+  card.evaluate((whole) =>
+    [...whole.querySelectorAll('*')].some(
+      (part) => part.clientHeight > 0 && part.scrollHeight > part.clientHeight + 2,
+    ),
+  );
+
+test('a low remote leads with what to do, and "I changed the battery" settles it for the household', async ({
+  page,
+  secondDevice,
+  server,
+  home,
+  openApp,
+  report,
+}) => {
+  const partner = await server.addResident(home.unit, { name: 'Bruno Lima', document: '55566677788' });
+  const remote = await server.addRemote(home.unit, { label: 'Car', battery_type: 'CR2032' });
+  await report(remote, 15);
+  await openApp(partner, links.inbox, secondDevice);
+  await expect(tab(secondDevice, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
+  await openApp(home.resident);
+  await alerts(page).click();
+  await expect(page.getByRole('main')).toContainText(
+    /Buy a battery: CR2032.*Open the remote.*Press it at the gate.*I changed.*Call the concierge.*I lost.*Last 90 days.*Last alert/,
+  );
+  await expect(changedButton(page)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+
+  await changedButton(page).click();
+  await expect(shown(page, 'The gate has yet to confirm it')).toBeInViewport();
+  await expect(changedButton(page)).toHaveCount(0);
+  await expect(button(secondDevice, /^Settled/)).toBeVisible();
+  await expect(tab(secondDevice, 'Inbox')).toHaveAccessibleName('Inbox');
+  await button(page, 'Back').click();
+  await expect(button(page, /remote/i)).toHaveText([/Car: Battery changedPress it at the gate/]);
+
+  await test.step('a low reading makes it stand again', async () => {
+    server.clock.advance(3_600_000);
+    await report(remote, 14);
+    await expect(alerts(page)).toHaveText([/Car: 14%/]);
+    await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
+  });
+});
+
+test('"I changed the battery" says when it failed, and shows as done when only its reply was lost', async ({
+  page,
+  server,
+  home,
+  openApp,
+  report,
+}) => {
+  const remote = await server.addRemote(home.unit);
+  await report(remote, 15);
+  await openApp(home.resident, links.remote(remote.id));
+  await expect(shown(page, 'Its code is printed on the old one')).toBeVisible();
+  const path = `/remotes/${remote.id}/battery-changed`;
+  const write = await holdNextWrite(page, path);
+  await changedButton(page).click();
+  await write.fail();
+  await expect(shown(page, 'The service is unavailable.')).toBeVisible();
+  await loseNextReply(page, path);
+  await changedButton(page).click();
+  await expect(shown(page, 'The gate has yet to confirm it')).toBeVisible();
+});
+
+test('"I lost this remote" sends a request, and retiring the remote ends its warning', async ({
+  page,
+  server,
+  home,
+  openApp,
+  report,
+}) => {
+  const remote = await server.addRemote(home.unit, { label: 'Pai & mãe #2 +50%' });
+  await report(remote, 15);
+  await openApp(home.resident);
+  await alerts(page).click();
+  await button(page, 'I lost this remote').click();
+  await expect(field(page, 'Subject')).toHaveValue('Lost gate remote');
+  await button(page, /^Send/).click();
+  await expect
+    .poll(() => allItems(home.api, '/occurrences'))
+    .toMatchObject([
+      { type: 'request', body: expect.stringContaining(`“Pai & mãe #2 +50%” (${remote.serial})`) },
+    ]);
+  await remote.update({ retired: true });
+  await expect(shown(page, 'No longer in use')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /remote/i)).toHaveText(['Gate remotes']);
+});
+
+test("opening a remote from the list marks its alert read, and no other remote's", async ({
+  page,
+  home,
+  openApp,
+  runLow,
+}) => {
+  await runLow('Car');
+  await runLow('Van');
+  await openApp(home.resident, links.remotes);
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 2 unread');
+  await button(page, /^Car/).click();
+  await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
+  await expect.poll(() => unreadOf(home)).toBe(1);
+});
+
+test('after 19% and then 21%, nothing calls the battery good', async ({
+  page,
+  server,
+  home,
+  openApp,
+  report,
+}) => {
+  const remote = await server.addRemote(home.unit, { label: 'Car' });
+  await report(remote, 19);
+  await report(remote, 21);
+  await openApp(home.resident);
+  await expect(button(page, /remote/i)).toHaveText([/Car: 21%Replace the battery$/, 'Gate remotes1 remote']);
+  await alerts(page).click();
+  await expect(shown(page, 'Battery still weak')).toBeVisible();
+  await changedButton(page).click();
+  await expect(shown(page, 'The gate has yet to confirm it')).toBeVisible();
+});
+
+test('Home says when the remotes could not load, and still shows their alert', async ({
+  page,
+  home,
+  openApp,
+  runLow,
+}) => {
+  await runLow('Car');
+  const isList = ({ pathname }) => pathname === '/remotes';
+  await page.route(isList, (route) => route.fulfill({ status: 500 }));
+  await openApp(home.resident);
+  await expect(button(page, /remote/i)).toHaveText([/“Car”.*15%/, /Could not load/]);
+  await page.unroute(isList);
+  await expect(button(page, /remote/i)).toHaveText([/Car: 15%/, 'Gate remotes1 remote']);
+});
+
+test("on the smallest phone Home cuts off no warning, and names another condominium's unit of the same label", async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const { email } = home.resident;
+  const beach = await server.addHome({
+    condominium: { name: 'Praia Azul' },
+    unit: { label: home.unit.label },
+    resident: { email },
+  });
+  for (const { unit, condominium } of [home, beach]) {
+    const { serial } = await server.addRemote(unit, {
+      label: 'Carro da vovó Sebastiana',
+      battery_type: 'CR2032',
+    });
+    await ok(server.reportBattery(condominium, [{ serial, battery_pct: 15 }]));
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(home.resident);
+  const elsewhere = `${home.unit.label} · Praia Azul`;
+  await expect(alerts(page)).toContainText([elsewhere, '15%Replace the battery (CR2032)']);
+  for (const card of await alerts(page).all()) expect(await isCutOff(card)).toBe(false);
+  await tab(page, 'Inbox').click();
+  await expect(shown(page, `1 unread alert in ${elsewhere}`)).toBeVisible();
+});
+
+test('"See all" opens the inbox at its top', async ({ page, home, openApp, runLow }) => {
+  for (let count = 0; count < 15; count++) await runLow(`Remote ${count}`);
+  await openApp(home.resident, links.inbox);
+  await alerts(page).first().hover();
+  await page.mouse.wheel(0, 1_000);
+  await expect(button(page, 'Mark all as read')).not.toBeInViewport();
+  await tab(page, 'Home').click();
+  await button(page, 'See all').click();
+  await expect(button(page, 'Mark all as read')).toBeInViewport();
+  await expect(button(page, /“Remote 14”/)).toBeInViewport();
+});
