@@ -6,6 +6,7 @@ import {
   useAccount,
   useFrames,
   useOwnRecords,
+  useResident,
 } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { minuteMs } from '@concierge/rules';
