@@ -5,7 +5,6 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { AccountProvider } from './account/accountProvider';
 import { revokeLeftovers } from './account/revocations';
 import { queryClient } from './cache/queryClient';
-import { shareRecords } from './cache/shareRecords';
 
 /** Gives the app its sign-in, its server data and its live connection. */
 export function ClientProvider({ children }: PropsWithChildren) {
@@ -16,7 +15,6 @@ export function ClientProvider({ children }: PropsWithChildren) {
     void revokeLeftovers();
     const stops = [
       watchConnection(),
-      shareRecords(),
       onConnectionChange((online) => online && revokeLeftovers()),
       onForeground(revokeLeftovers),
     ];

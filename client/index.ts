@@ -10,6 +10,7 @@ export {
 } from './account/useAccount';
 export * from './account/usePrivacyUrl';
 export { refreshLists } from './cache/queryClient';
+export * from './cache/records';
 export * from './cache/savedInstead';
 export * from './clientProvider';
 export * from './generated';

@@ -2,10 +2,9 @@ import { cacheStore } from '@concierge/device';
 import { dayMs } from '@concierge/rules';
 import { useSession } from '@concierge/state';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { type Query, type QueryCacheNotifyEvent, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { contractVersion } from '../generated/contractVersion';
-import { restoreAlertRecords } from '../push/alertRecords';
 import { resumeReads, showUnsentReads } from '../push/readAlert';
 import { accountPath, pathOf, queryClient } from './queryClient';
 import { writeSavedCopy } from './savedCopy';
@@ -23,11 +22,11 @@ const changesData = (event: QueryCacheNotifyEvent) =>
 const saveDelayMs = 400;
 
 /** Restores the queries saved under a key, and saves them as they change. */
-function persistQueries(key: string, belongs: (query: Query) => boolean) {
+function persistQueries(key: string, belongs: (query: Query) => boolean, client = queryClient) {
   const { token } = useSession.getState();
   let stopped = false;
   const options = {
-    queryClient,
+    queryClient: client,
     maxAge: 30 * dayMs,
     buster: contractVersion,
     dehydrateOptions: {
@@ -54,35 +53,51 @@ function persistQueries(key: string, belongs: (query: Query) => boolean) {
     .then(() => void (isRestored = true));
 
   let due: ReturnType<typeof setTimeout> | undefined;
-  const save = () => {
+  const save = async () => {
     clearTimeout(due);
     due = undefined;
     // Saving starts only after the restore, or it would overwrite the copy that is still being read.
-    if (isRestored) void persistQueryClientSave(options);
+    if (isRestored) await persistQueryClientSave(options);
     else if (!stopped) due = setTimeout(save, saveDelayMs);
   };
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+  const unsubscribe = client.getQueryCache().subscribe((event) => {
     if (changesData(event) && belongs(event.query)) due ??= setTimeout(save, saveDelayMs);
   });
 
   return {
     restored,
-    stop() {
+    async stop() {
       stopped = true;
       unsubscribe();
-      if (due) save();
+      if (due) await save();
     },
   };
 }
 
-/** Restores a resident's saved lists, then adds the records that alerts fetched and the reads not yet sent. */
+const persistLists = (residentId: string, client?: QueryClient) =>
+  persistQueries(`lists.${residentId}`, isResidents, client);
+
+/** Restores a resident's saved lists, then adds the reads not yet sent. */
 function keepLists(residentId: string) {
-  const lists = persistQueries(`lists.${residentId}`, isResidents);
-  const restored = lists.restored
-    .then(() => restoreAlertRecords(residentId))
-    .catch(() => undefined)
-    .then(() => showUnsentReads());
-  return { ...lists, restored };
+  const { restored, stop } = persistLists(residentId);
+  return { residentId, stop, restored: restored.then(() => showUnsentReads()) };
+}
+
+/** The lists that are in memory. */
+let lists: ReturnType<typeof keepLists> | undefined;
+
+/** Works on a resident's cache. When the app is closed or in another unit, their saved copy is opened for it. */
+export async function withCacheOf(residentId: string, work: (client: QueryClient) => Promise<unknown>) {
+  if (lists?.residentId === residentId) return void (await work(queryClient));
+  const client = new QueryClient({ defaultOptions: queryClient.getDefaultOptions() });
+  const saved = persistLists(residentId, client);
+  try {
+    await saved.restored;
+    await work(client);
+  } finally {
+    await saved.stop();
+    client.clear();
+  }
 }
 
 /**
@@ -92,11 +107,11 @@ function keepLists(residentId: string) {
 export function keepSaved() {
   const listsOf = (id: string | null) => (id ? keepLists(id) : undefined);
   const account = persistQueries('account', isAccount);
-  let lists = listsOf(useSession.getState().residentId);
+  lists = listsOf(useSession.getState().residentId);
 
   const unsubscribe = useSession.subscribe(({ token, residentId }, before) => {
     if (token !== before.token || residentId === before.residentId) return;
-    lists?.stop();
+    void lists?.stop();
     queryClient.removeQueries({ predicate: (query) => isResidents(query) && !query.getObserversCount() });
     if (residentId) void queryClient.resetQueries({ predicate: isResidents });
     lists = listsOf(residentId);
@@ -112,8 +127,9 @@ export function keepSaved() {
     stop() {
       unsubscribe();
       stopFollowingInbox();
-      account.stop();
-      lists?.stop();
+      void account.stop();
+      void lists?.stop();
+      lists = undefined;
     },
   };
 }

@@ -3,7 +3,7 @@ import { useSession } from '@concierge/state';
 import pLimit from 'p-limit';
 import { isEnabled, ownRecords, type ResidentRecord } from '../account/residentRecords';
 import { getMe, listAlerts } from '../generated';
-import { saveAlertRecords } from './alertRecords';
+import { prefetchRecords } from './prefetchRecords';
 import type { PushedAlert } from './pushChannel';
 
 type Offer = (alert: PushedAlert, residents: ResidentRecord[]) => unknown;
@@ -32,7 +32,7 @@ async function checkInbox(residentId: string, offer: (alert: PushedAlert) => unk
   const isNew = (alert: PushedAlert) => !alert.read_at && !known.has(newsKey(alert));
 
   const signedIn = () => useSession.getState().token === token;
-  await saveAlertRecords(residentId, items.filter(isNew));
+  await prefetchRecords(residentId, items.filter(isNew));
   try {
     for (const alert of [...items].reverse()) {
       if (isNew(alert) && signedIn()) await offer(alert);

@@ -3,7 +3,7 @@ import { useSession } from '@concierge/state';
 import { MutationObserver, type Query } from '@tanstack/react-query';
 import { queryClient } from '../cache/queryClient';
 import { isWorthRetrying, retryDelayMs } from '../cache/retries';
-import { listsAt, rewritePages, rowsOf } from '../cache/shareRecords';
+import { listsAt, rewritePages, rowsOf } from '../cache/listRows';
 import { type Alert, type ListAlerts200, markAlertRead, markAllAlertsRead } from '../generated';
 import type { AlertPointer } from './announce';
 

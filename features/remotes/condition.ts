@@ -24,7 +24,8 @@ function conditionOf(
   now: number,
 ) {
   if (retired) return conditions.retired;
-  if (battery_changed_at) return conditions.changed;
+  // An alert can bring a saved copy a reading that is newer than the change.
+  if (battery_changed_at && battery_changed_at >= (last_seen ?? '')) return conditions.changed;
   // A copy saved for offline use can be weeks old.
   const fellSilent = condition === 'ok' && now - Date.parse(last_seen ?? '') > silentAfterMs;
   if (fellSilent) return conditions.silent;

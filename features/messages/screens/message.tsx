@@ -1,4 +1,4 @@
-import { useGetMessage } from '@concierge/client';
+import { useMessage } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { Column, DayHeading, Detail, Group, LinkRow, Screen, useDates } from '@concierge/ui';
@@ -9,7 +9,7 @@ import { strings } from '../strings';
 export function MessageScreen() {
   const t = useStrings(strings);
   const dates = useDates();
-  const query = useGetMessage(useLocalSearchParams<{ id: string }>().id);
+  const query = useMessage(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen
       title={query.data ? t(`roles.${query.data.sender_role}`) : t('one')}

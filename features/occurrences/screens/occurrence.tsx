@@ -1,4 +1,4 @@
-import { useGetOccurrence } from '@concierge/client';
+import { useOccurrence } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { Detail, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,7 +8,7 @@ import { strings } from '../strings';
 export function OccurrenceScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
-  const query = useGetOccurrence(id);
+  const query = useOccurrence(id);
   return (
     <Screen title={t('one')} scroll={false}>
       <Detail query={query}>{(occurrence) => <OccurrenceFacts occurrence={occurrence} />}</Detail>

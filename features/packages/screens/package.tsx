@@ -1,4 +1,4 @@
-import { useGetPackage } from '@concierge/client';
+import { usePackage } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { Detail, Group, LinkRow, Screen, useDates, ValueRow } from '@concierge/ui';
@@ -9,7 +9,7 @@ import { strings } from '../strings';
 export function PackageScreen() {
   const t = useStrings(strings);
   const dates = useDates();
-  const query = useGetPackage(useLocalSearchParams<{ id: string }>().id);
+  const query = usePackage(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title={t('one')} scroll={false}>
       <Detail query={query} gone={t('gone')}>

@@ -1,4 +1,4 @@
-import { type Remote, useGetRemote } from '@concierge/client';
+import { useRemote } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { QueryFallback, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,7 +8,7 @@ import { strings } from '../strings';
 export function NameRemoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
-  const query = useGetRemote<Remote>(id);
+  const query = useRemote(id);
   return query.data ? (
     <NameForm remote={query.data} />
   ) : (

@@ -1,10 +1,4 @@
-import {
-  readAlertsAbout,
-  type Remote,
-  type RemoteDetail,
-  useGetRemote,
-  useResident,
-} from '@concierge/client';
+import { readAlertsAbout, type Remote, useRemote, useResident } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useIsOnScreen } from '@concierge/navigation';
 import { batteryChartDays, links } from '@concierge/rules';
@@ -36,7 +30,7 @@ export function RemoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, nameOf } = useRemoteWords();
   // Until the detail has been fetched, this is the list's row.
-  const query = useGetRemote<Remote | RemoteDetail>(id);
+  const query = useRemote(id);
   const phone = useResident().condominium.concierge_phone;
   const isOnScreen = useIsOnScreen();
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { savedInstead, useGetVisitor, useResident } from '@concierge/client';
+import { savedInstead, useVisitor, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { DateFilter, List, Screen, useDates, usePeriod } from '@concierge/ui';
@@ -18,7 +18,7 @@ import { useLoadedReport, useVisitReport } from '../useVisitReport';
 function useName(id: string, inReport: string | undefined, isReportIn: boolean) {
   const [known, setKnown] = useState(inReport);
   if (inReport && inReport !== known) setKnown(inReport);
-  const registration = useGetVisitor(id, { query: { enabled: isReportIn && !known } }).data;
+  const registration = useVisitor(id, isReportIn && !known).data;
   return known ?? registration?.name;
 }
 

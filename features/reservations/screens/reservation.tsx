@@ -1,4 +1,4 @@
-import { useGetReservation } from '@concierge/client';
+import { useReservation } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { Detail, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,7 +9,7 @@ import { strings } from '../strings';
 function OneReservation() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
-  const query = useGetReservation(id);
+  const query = useReservation(id);
   return (
     <Screen title={query.data?.area_name ?? t('one')} subtitle={query.data && t('one')} scroll={false}>
       <Detail query={query}>{(reservation) => <ReservationFacts reservation={reservation} />}</Detail>

@@ -1,4 +1,4 @@
-import { updateVehicle, useGetVehicle } from '@concierge/client';
+import { updateVehicle, useVehicle } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { QueryFallback, Screen } from '@concierge/ui';
@@ -10,7 +10,7 @@ import { strings } from '../strings';
 export function EditVehicleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
-  const query = useGetVehicle(id);
+  const query = useVehicle(id);
   if (!query.data)
     return (
       <Screen title={t('edit')}>

@@ -1,4 +1,4 @@
-import { refreshLists, requestVehicleRemoval, useGetVehicle } from '@concierge/client';
+import { refreshLists, requestVehicleRemoval, useVehicle } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
@@ -12,7 +12,7 @@ export function VehicleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const t = useStrings(strings);
   const online = useOnline();
-  const query = useGetVehicle(id);
+  const query = useVehicle(id);
   const active = query.data?.status === 'active';
   const edit = () => router.navigate(links.editVehicle(id));
   return (

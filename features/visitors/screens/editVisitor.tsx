@@ -1,4 +1,4 @@
-import { updateVisitor, useGetVisitor } from '@concierge/client';
+import { updateVisitor, useVisitor } from '@concierge/client';
 import { links, validityOfDays } from '@concierge/rules';
 import { QueryFallback, Screen } from '@concierge/ui';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,7 +9,7 @@ import { useVisitorWords } from '../useVisitorWords';
 export function EditVisitorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, daysOf } = useVisitorWords();
-  const query = useGetVisitor(id);
+  const query = useVisitor(id);
   if (!query.data)
     return (
       <Screen title={t('edit')}>

@@ -1,4 +1,4 @@
-import { createVisitor, type CreateVisitorBody, updateVisitor, useGetVisitor } from '@concierge/client';
+import { createVisitor, type CreateVisitorBody, updateVisitor, useVisitor } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links, validityOfDays } from '@concierge/rules';
 import { QueryFallback, Screen, useDates } from '@concierge/ui';
@@ -15,7 +15,7 @@ const withInstants = (values: CreateVisitorBody) => ({
 /** With `again`, the form starts with the details of that past visitor, and today's date. */
 export function NewVisitorScreen() {
   const { again = '' } = useLocalSearchParams<{ again?: string }>();
-  const past = useGetVisitor(again, { query: { enabled: again !== '' } });
+  const past = useVisitor(again, again !== '');
   const t = useStrings(strings);
   const { today } = useDates();
   const title = t(again ? 'inviteAgain' : 'add');

@@ -1,4 +1,4 @@
-import { useGetVisitor, useResident, type Visitor } from '@concierge/client';
+import { useVisitor, useResident, type Visitor } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { identityOf, links } from '@concierge/rules';
@@ -18,7 +18,7 @@ export function VisitorScreen() {
   const t = useStrings(strings);
   const online = useOnline();
   const { condominium } = useResident();
-  const query = useGetVisitor(id);
+  const query = useVisitor(id);
   const { data } = query;
   const { pass: otherPass } = useHolders(data, id);
   const inviteAgain = useAddAction(t('inviteAgain'), links.inviteAgain(id));
