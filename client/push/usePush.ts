@@ -35,7 +35,8 @@ export function usePush(channel: PushChannel, { onOpen, onUnannounced }: PushHan
   const hear = useEffectEvent(async (alert: PushedAlert) =>
     announce(alert, (await getMe()).residents, onUnannounced),
   );
-  useEffect(() => channel.onMessage((alert) => hear(alert)), [channel]);
+  // Listening anew takes a first look at the inboxes, which change with the person.
+  useEffect(() => channel.onMessage((alert) => hear(alert)), [channel, residentIds]);
 
   const tapped = useEffectEvent((data: Record<string, unknown>) => {
     if (isAlertPointer(data) && residents.some(({ id }) => id === data.resident_id)) onOpen(data);
