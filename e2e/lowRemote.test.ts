@@ -192,3 +192,24 @@ test('"See all" opens the inbox at its top', async ({ page, home, openApp, runLo
   await expect(button(page, 'Mark all as read')).toBeInViewport();
   await expect(button(page, /“Remote 14”/)).toBeInViewport();
 });
+
+test('Profile tells a resident with only a landline that no message can reach them', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { resident } = await server.addHome({ resident: { phone: '11 3456-7890' } });
+  // Only a sign-in from before landlines were refused can be in this state, so the reply is given no e-mail.
+  await page.route(
+    ({ pathname }) => pathname === '/me',
+    async (route) => {
+      const account = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...account, residents: [{ ...account.residents[0], email: null }] } });
+    },
+  );
+  await openApp(resident, links.profile);
+  await expect(page.getByRole('switch', { name: /^Low remote battery/ })).toContainText(
+    'No message can reach you',
+  );
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});

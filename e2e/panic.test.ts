@@ -6,7 +6,7 @@ const sent = 'Alert sent, operator notified';
 const seen = 'The operator has seen your alert';
 const unanswered = 'No operator has answered';
 const noConnection = 'No connection; call the concierge';
-const dialButton = (page) => button(page, 'Call the concierge');
+const dialButton = (page) => button(page, /^Call( the concierge)?$/);
 const alarmsOf = ({ api }) => allItems(api, '/panic');
 const isAlarmCall = ({ pathname }) => pathname === '/panic';
 const advance = (server, { id }, status) => ok(server.provider.patch(`/panic-events/${id}`, { status }));
@@ -367,6 +367,7 @@ test('an alarm that nobody answers is told in the inbox and in another unit', as
   await expect(page.getByRole('heading', { name: 'Casa 7' })).toBeVisible();
   await expect(notice).toContainText(home.unit.label);
   await advance(server, (await alarmsOf(home))[0], 'acknowledged');
+  await expect(shown(page, 'An operator answered')).toBeVisible();
   await expect(notice).toHaveCount(0);
 });
 

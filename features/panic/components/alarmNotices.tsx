@@ -1,7 +1,8 @@
-import { isShared, unitNameOf, useAccount } from '@concierge/client';
-import { common, useStrings } from '@concierge/i18n';
-import { Banner, callConcierge, Column } from '@concierge/ui';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { unitNameOf, useAccount, useResident } from '@concierge/client';
+import { useStrings } from '@concierge/i18n';
+import { Button, callConcierge, Column, IconButton, Row, Text } from '@concierge/ui';
+import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { dismissAttempt } from '../attempts';
@@ -11,27 +12,47 @@ import { type ResidentSituation, SituationsContext } from '../useSituations';
 
 function AlarmNotice({ resident, stage }: ResidentSituation) {
   const t = useStrings(strings);
-  const shared = useStrings(common);
   const { residents } = useAccount();
+  const chosen = useResident();
   if (!useIsFocused()) return null;
   const about = [
     t('title'),
-    isShared(residents) && resident.name,
-    residents.length > 1 && unitNameOf(resident, residents),
+    resident.person_id !== chosen.person_id && resident.name,
+    resident.unit_id !== chosen.unit_id && unitNameOf(resident, residents),
   ];
   return (
-    <Column paddingHorizontal="margin" paddingVertical="gap">
-      <Banner
-        tone="danger"
-        icon={faTriangleExclamation}
-        message={`${about.filter(Boolean).join(' · ')}\n${t(`${stage}.title`)}`}
-        action={{
-          label: shared('callConcierge'),
-          onPress: () => callConcierge(resident.condominium.concierge_phone),
-        }}
-        onClose={stage === 'failed' ? () => dismissAttempt(resident.id, 'failed') : undefined}
+    <Row
+      role="alert"
+      flexWrap="wrap"
+      gap="gap"
+      paddingHorizontal="margin"
+      paddingVertical="inner"
+      backgroundColor="dangerTint"
+    >
+      <Column flexGrow={1} flexBasis={120}>
+        <Text kind="title" maxFontSizeMultiplier={1.4}>
+          {t(`${stage}.title`)}
+        </Text>
+        <Text kind="detail" color="text" maxFontSizeMultiplier={1.4}>
+          {about.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <Button
+        variant="panic"
+        icon={faPhone}
+        label={t('call')}
+        onPress={() => callConcierge(resident.condominium.concierge_phone)}
       />
-    </Column>
+      {stage === 'failed' && (
+        <IconButton
+          bare
+          icon={faXmark}
+          color="muted"
+          label={t('dismiss')}
+          onPress={() => dismissAttempt(resident.id, 'failed')}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -21,8 +21,6 @@ import { faHeadset } from '@fortawesome/free-solid-svg-icons/faHeadset';
 import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { dismissAttempt, isUnderWay } from '../attempts';
 import { isUrgent, type Situation, type Stage } from '../situation';
 import { strings } from '../strings';
@@ -47,8 +45,6 @@ export function AlarmStatus({ stage, alarm, failedAt, waitUntil, offersCall }: S
   const t = useStrings(strings);
   const dates = useDates();
   const { id, condominium } = useResident();
-  const title = t(`${stage}.title`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   const when = (at: string) => (dates.dayOf(at) === dates.today ? dates.time(at) : dates.instant(at));
 
   return (
@@ -56,7 +52,7 @@ export function AlarmStatus({ stage, alarm, failedAt, waitUntil, offersCall }: S
       <BlockRow>
         <MediaRow media={<IconBadge {...looks[stage]} size={48} />}>
           <Text kind="heading" role="alert" maxFontSizeMultiplier={1.7}>
-            {title}
+            {t(`${stage}.title`)}
           </Text>
           {stage !== 'limited' && <Text color="muted">{t(`${stage}.body`)}</Text>}
           {waitUntil !== undefined && (
