@@ -197,7 +197,7 @@ test('an alert whose remote went to another unit says so', async ({
   await report(remote, 15);
   await remote.update({ unit_id: (await server.addUnit(home.condominium, { label: 'Casa 7' })).id });
   await openApp(home.resident, links.inbox);
-  await alerts(page).click();
+  await button(page, /^Settled/).click();
   await expect(shown(page, /remote is no longer/)).toBeVisible();
   await expect(button(page, 'Try again')).toHaveCount(0);
 });

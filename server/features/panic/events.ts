@@ -41,7 +41,7 @@ const isReal = ({ unit_id }: { unit_id: string }) => unit_id !== reviewSample.un
 /** Gives a stored alarm the coordinates that it lacks, or better ones. */
 async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, { lat, lng }: Place) {
   if (lat === undefined || (lat === stored.lat && lng === stored.lng)) return stored;
-  if (isReal(stored)) await tellStaff(tx, 'panic-events', stored);
+  await tellStaff(tx, 'panic-events', stored);
   return tx
     .updateTable('panic_events')
     .set({ lat, lng })
