@@ -1,19 +1,29 @@
 import type { ExpoConfig } from 'expo/config';
 import { blockedPermissions, infoPlist, locales, permissionPlugins } from './plugins/permissions.ts';
+import { buildNumberOf } from './plugins/releaseSettings.ts';
 
 const id = 'app.condominiumconcierge';
+const version = '1.1.0';
+const buildNumber = buildNumberOf(version);
 
 export default {
   name: 'Concierge',
   slug: 'condominium-concierge',
   scheme: 'concierge',
-  version: '1.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: id, infoPlist: { ...infoPlist, CFBundleLocalizations: ['pt-BR', 'en'] } },
+  ios: {
+    bundleIdentifier: id,
+    buildNumber: String(buildNumber),
+    // The app encrypts only through the system's TLS and keychain, which export rules exempt.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...infoPlist, CFBundleLocalizations: ['pt-BR', 'en'] },
+  },
   android: {
     package: id,
+    versionCode: buildNumber,
     // Saved lists hold visitors' documents, which should not travel to a cloud backup.
     allowBackup: false,
     blockedPermissions,

@@ -16,7 +16,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
-import { checkPrivacyUrl, readPinning } from '../shell/plugins/releaseSettings.ts';
+import { buildNumberOf, checkPrivacyUrl, readPinning } from '../shell/plugins/releaseSettings.ts';
 import { root } from './run.mjs';
 
 const modules = join(root, 'shell/node_modules');
@@ -65,6 +65,17 @@ describe('a release', () => {
   const { status, output, read } = prebuild(release);
   assert.equal(status, 0, output);
   const info = plist.parse(read('ios/*/Info.plist'));
+
+  test("numbers both builds by the version, and answers Apple's question on encryption", () => {
+    const { version } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+    const number = String(buildNumberOf(version));
+    assert.deepEqual(
+      /versionCode (\d+)\s+versionName "(.*)"/.exec(read('android/app/build.gradle')).slice(1),
+      [number, version],
+    );
+    assert.deepEqual([info.CFBundleVersion, info.CFBundleShortVersionString], [number, version]);
+    assert.equal(info.ITSAppUsesNonExemptEncryption, false);
+  });
 
   test('pins the server and allows no cleartext on Android', async () => {
     const [{ $: application }] = (await manifestOf(read(appManifest))).application;
@@ -183,4 +194,13 @@ test('each unfit setting is named', () => {
     readPinning({ ...release, CONCIERGE_PINS: ` sha256/${pins[0]},\n${pins[1]} ` }).pins,
     pins,
   );
+});
+
+test('a later version has a higher build number, and one that could not is refused', () => {
+  assert.deepEqual(
+    ['1.2.0', '1.2.999', '1.10.0', '2.0.0'].map(buildNumberOf),
+    [1_002_000, 1_002_999, 1_010_000, 2_000_000],
+  );
+  for (const version of ['1.2', '1.2.1000', '1.2.0-beta'])
+    assert.throws(() => buildNumberOf(version), /^Error: version/);
 });

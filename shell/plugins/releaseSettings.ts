@@ -30,3 +30,10 @@ export function checkPrivacyUrl({ CONCIERGE_PRIVACY_URL = '' }: Record<string, s
   if (URL.parse(CONCIERGE_PRIVACY_URL)?.protocol !== 'https:')
     throw new Error('CONCIERGE_PRIVACY_URL: a release needs the https:// address of your privacy policy.');
 }
+
+/** The stores want a higher number with each upload. Version 1.2.3 is 1002003. */
+export function buildNumberOf(version: string): number {
+  if (!/^\d{1,3}(\.\d{1,3}){2}$/.test(version))
+    throw new Error(`version: use three numbers under 1000, such as 1.2.0, and not ${version}.`);
+  return version.split('.').reduce((number, part) => number * 1_000 + Number(part), 0);
+}
