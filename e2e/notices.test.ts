@@ -66,8 +66,14 @@ test('a corrected message corrects its alert, which is read once its thread is o
   await button(page, /^Messages$/)
     .first()
     .click();
+  const markOn = (thread) => button(page, thread).getByRole('img', { name: 'Unread' });
+  await expect(markOn(/^Janitor/)).toBeVisible();
   await button(page, /^Janitor/).click();
   await expect.poll(unread).toEqual(['Assembleia']);
+  await button(page, 'Back').click();
+  await expect(markOn(/^Manager/)).toBeVisible();
+  await expect(markOn(/^Janitor/)).toHaveCount(0);
+  await button(page, /^Janitor/).click();
 
   // The thread is still mounted, in a tab that the resident has left.
   await tab(page, 'Home').click();

@@ -8,7 +8,7 @@ export const messages: Feature = {
   strings,
   accent: 'indigo',
   icon: faEnvelope,
-  follows: { messages: ['/messages'] },
+  follows: { messages: ['/messages'], alerts: ['/messages/threads'] },
   inboxLink: links.messages,
   alerts: {
     message: {

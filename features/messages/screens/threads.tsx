@@ -20,12 +20,13 @@ export function ThreadsScreen() {
         query={useListThreads()}
         keyOf={(latest) => latest.sender_role}
         empty={{ icon: faEnvelope, title: t('empty.title'), body: t('empty.body') }}
-        renderItem={({ sender_role, subject, sent_at }) => (
+        renderItem={({ sender_role, subject, sent_at, unread }) => (
           <AgendaCard
             title={t(`roles.${sender_role}`)}
             detail={subject}
             detailLines={2}
             time={dates.relativeDay(dates.dayOf(sent_at), { short: true })}
+            unread={unread}
             leading={<IconBadge icon={icons[sender_role]} />}
             onPress={() => router.navigate(links.thread(sender_role))}
           />

@@ -1,11 +1,12 @@
 import { messageSchema, senderRoles } from '@concierge/rules';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CurrentResident, Feature } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
-import { historyStart } from '../households/access.ts';
+import { alertsSeenBy, historyStart } from '../households/access.ts';
 import { saveMessage } from './saveMessage.ts';
 
 const messageShape = z
@@ -19,6 +20,10 @@ const messageShape = z
     sent_at: instant,
   })
   .meta({ id: 'Message' });
+
+const threadShape = messageShape
+  .extend({ unread: z.boolean().describe('Some message of this thread has an unread alert') })
+  .meta({ id: 'Thread' });
 
 /** Everything sent to the whole condominium, and what was sent to the unit since the resident moved in. */
 function messagesFor(db: Db, resident: CurrentResident) {
@@ -58,12 +63,17 @@ export const messages: Feature = {
       {
         schema: {
           operationId: 'listThreads',
-          summary: 'The latest message of each role that has written',
-          response: { 200: listOf(messageShape) },
+          summary: 'The latest message of each role that has written, and whether its thread is unread',
+          response: { 200: listOf(threadShape) },
         },
       },
       async ({ resident }) => {
         const latest = await messagesFor(db, resident)
+          .select(
+            sql<boolean>`sender_role in (
+            select params ->> 'sender_role' from alerts where ${alertsSeenBy(resident)} and type = 'message' and read_at is null
+          )`.as('unread'),
+          )
           .distinctOn('sender_role')
           .orderBy('sender_role')
           .orderBy('sent_at', 'desc')

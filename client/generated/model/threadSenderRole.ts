@@ -1,0 +1,5 @@
+/**
+ * Generated from openapi.json by tools/generate.mjs. Do not edit.
+ */
+
+export type ThreadSenderRole = 'manager' | 'janitor' | 'doorman';
