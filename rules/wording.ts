@@ -6,6 +6,9 @@ export type Language = (typeof languages)[number];
 /** One sentence in both languages. */
 export type Wording = Record<Language, string>;
 
+/** About how many characters fit on the one line of an iPhone's toast. */
+export const toastLength = 26;
+
 /** The first of our languages among locale tags or in an `Accept-Language` header; Portuguese otherwise. */
 export function pickLanguage(tags: string | undefined): Language {
   return /\b(pt|en)\b/i.exec(tags ?? '')?.[1]?.toLowerCase() === 'en' ? 'en' : 'pt';
@@ -13,7 +16,7 @@ export function pickLanguage(tags: string | undefined): Language {
 
 /** Options for a zod `refine`, so that the form and the server explain the failure in the same words. */
 export function problem(wording: Wording, field?: string) {
-  return { params: wording, message: wording.en, ...(field ? { path: [field] } : {}) };
+  return { params: wording, ...(field ? { path: [field] } : {}) };
 }
 
 const required: Wording = { pt: 'Preencha este campo.', en: 'Fill in this field.' };

@@ -1,4 +1,5 @@
 import { common, currentLanguage } from '@concierge/i18n';
+import { toastLength } from '@concierge/rules';
 import { fontFamilies, radius, useColors } from '@concierge/theme';
 import { dismissAllAlerts, toast as show } from 'burnt';
 import { Toaster } from 'burnt/web';
@@ -6,10 +7,16 @@ import { Alert, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { explainFailure } from './failure';
 
+/** iOS cuts a title short. Every wording fits, but a long unit's name in one goes on to the second line. */
+function linesOf(text: string) {
+  const cut = Platform.OS === 'ios' && text.length > toastLength ? text.lastIndexOf(' ', toastLength) : -1;
+  return cut < 0 ? { title: text } : { title: text.slice(0, cut), message: text.slice(cut + 1) };
+}
+
 export const toast = {
-  done: (title: string) => void show({ title, preset: 'done', haptic: 'success', duration: 3 }),
+  done: (text: string) => void show({ ...linesOf(text), preset: 'done', haptic: 'success', duration: 3 }),
   /** News, as opposed to the outcome of something that the resident did. */
-  notice: (title: string) => void show({ title, preset: 'none', duration: 5 }),
+  notice: (text: string) => void show({ ...linesOf(text), preset: 'none', duration: 5 }),
   /** Takes what a request threw. A phone's toast is one line on iOS and two seconds on Android: too little for a reason. */
   failed(error: unknown) {
     const title = explainFailure(error);
