@@ -4,15 +4,17 @@ import type { ClearableStore } from './storage';
 // In a browser the storage is shared with whatever else the origin serves.
 const prefix = 'concierge.cache.';
 
+/** The stored keys that begin with `start`. */
+const keys = async (start: string) =>
+  (await AsyncStorage.getAllKeys())
+    .filter((key) => key.startsWith(prefix + start))
+    .map((key) => key.slice(prefix.length));
+
 /** Saved copies of server data. Nothing here outlives a sign-in. */
-export const cacheStore: ClearableStore = {
+export const cacheStore: ClearableStore & { keys: typeof keys } = {
   getItem: (key) => AsyncStorage.getItem(prefix + key),
   setItem: (key, value) => AsyncStorage.setItem(prefix + key, value),
   removeItem: (key) => AsyncStorage.removeItem(prefix + key),
-  async clear() {
-    const keys = await AsyncStorage.getAllKeys();
-    await Promise.all(
-      keys.filter((key) => key.startsWith(prefix)).map((key) => AsyncStorage.removeItem(key)),
-    );
-  },
+  keys,
+  clear: async () => void (await Promise.all((await keys('')).map(cacheStore.removeItem))),
 };

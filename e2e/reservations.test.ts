@@ -149,16 +149,13 @@ test('a changed length is confirmed again, a lost reply books once, and the scre
 
   await loseNextReply(page, '/reservations');
   await button(page, 'Confirm reservation').click();
-  await expect(shown(page, 'Something went wrong')).toBeVisible();
-  await button(page, '10:00').click();
-  await button(page, 'Confirm reservation').click();
-  await expect(shown(page, 'Your first try went through')).toBeVisible();
+  await expect(shown(page, 'Reservation confirmed')).toBeVisible();
   const { items } = await ok(home.api.get('/reservations'));
   expect(items).toMatchObject([
     { starts_at: '2026-03-14T21:00:00.000Z', ends_at: '2026-03-14T23:00:00.000Z' },
   ]);
 
-  await button(page, /^Open$/).click();
+  await button(page, /18:00–20:00/).click();
   await expect(shown(page, /^Confirmed$/)).toBeVisible();
   await ok(server.provider.patch(`/reservations/${items[0].id}`, { status: 'cancelled' }));
   await expect(shown(page, /^Cancelled$/)).toBeVisible();

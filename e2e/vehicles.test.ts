@@ -149,11 +149,7 @@ test('a plate that awaits removal says so, and a save whose reply was lost is fo
   await field(page, 'Plate').fill('GHE5519');
   await loseNextReply(page, '/vehicles');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Something went wrong')).toBeVisible();
-  await field(page, 'Color').fill('Blue');
-  await button(page, 'Save').click();
-  await expect(shown(page, 'Your first try went through')).toBeVisible();
-  await button(page, 'Apply the changes to it').click();
-  await expect(button(page, /GHE5519.*Blue/)).toBeVisible();
+  await expect(shown(page, 'Vehicle saved')).toBeVisible();
+  await expect(button(page, /GHE5519.*Red/)).toBeVisible();
   expect((await ok(home.api.get('/vehicles'))).items).toHaveLength(2);
 });

@@ -1,93 +1,64 @@
-import { cacheStore } from '@concierge/device';
-import { createContext } from 'react';
+import { cacheStore, randomId } from '@concierge/device';
 import type { FieldValues } from 'react-hook-form';
 import { create } from 'zustand';
 
-/** The chosen resident record, whose drafts the forms keep. */
-export const ResidentIdContext = createContext('');
-
-/** Which form, of which resident. */
-export interface FormPlace {
-  residentId: string;
-  link: string;
-}
-
 export interface Draft {
-  /** Sent with every try, so that the server makes one record at most. */
+  /** Sent with every try. The server makes one record at most for it, and can say whether it has. */
   id: string;
   /** The fields that the resident changed, as typed. */
   edits: FieldValues;
+  /** The edits differ from those of a try that may have arrived. */
+  adjusted?: boolean;
+  /** The record that this form made before the edits were adjusted. */
+  earlierRecordId?: string;
+  /** What other screens say of this draft, until the resident closes it. */
+  banner?: string;
 }
 
-export const draftKey = ({ residentId, link }: FormPlace) => `draft.${residentId}.${link}`;
+/** What is left of a draft once its record exists: nothing, unless the resident has typed more since. */
+export const remainsOf = ({ adjusted, ...draft }: Draft, recordId: string): Draft | undefined =>
+  adjusted ? { ...draft, id: randomId(), earlierRecordId: recordId } : undefined;
 
-/** Drafts last until they are saved or discarded, or the resident signs out. A full disk must not stop a save. */
+const prefix = 'draft.';
+
+/** Each resident record has one draft for each form's link. */
+export const draftKey = (residentId: string, link: string) => `${prefix}${residentId}.${link}`;
+
+export function placeOf(key: string) {
+  const [residentId = '', ...link] = key.slice(prefix.length).split('.');
+  return { residentId, link: link.join('.') };
+}
+
+/** By draft key. */
+export const useBanners = create<Record<string, string | undefined>>(() => ({}));
+
+export function showBanner(key: string, banner: string | undefined): void {
+  if (useBanners.getState()[key] !== banner) useBanners.setState({ [key]: banner });
+}
+
+/** Drafts last until they are saved or discarded, or the resident signs out. A failing disk must not stop a save. */
 export const drafts = {
+  keys: () => cacheStore.keys(prefix).catch(() => []),
   read: (key: string) =>
-    cacheStore.getItem(key).then((text) => (text ? (JSON.parse(text) as Draft) : undefined)),
-  write: (key: string, draft: Draft) => cacheStore.setItem(key, JSON.stringify(draft)).catch(() => undefined),
-  drop: (key: string) => cacheStore.removeItem(key).catch(() => undefined),
+    cacheStore
+      .getItem(key)
+      .then((text) => (text ? (JSON.parse(text) as Draft) : undefined))
+      .catch(() => undefined),
+  /** Without a draft, drops the stored one. */
+  write: (key: string, draft?: Draft) =>
+    (draft ? cacheStore.setItem(key, JSON.stringify(draft)) : cacheStore.removeItem(key)).catch(
+      () => undefined,
+    ),
 };
 
-export interface FailedSave extends FormPlace {
-  title: string;
-  error: unknown;
+/** Stores or drops a draft that no save is sending, with its banner. */
+export function settleDraft(key: string, draft?: Draft): Promise<void> {
+  showBanner(key, draft?.banner);
+  return drafts.write(key, draft);
 }
 
-/** Failed saves that the resident has not yet seen in their form or dismissed. */
-export const useFailedSaves = create<FailedSave[]>(() => []);
-
-/** By draft key: the saves under way, and those failures. A form that is opened again shows how its save ends. */
-export const unfinishedSaves = new Map<string, Promise<unknown>>();
-
-export function dismissFailedSave(key: string): void {
-  unfinishedSaves.delete(key);
-  useFailedSaves.setState((failures) => failures.filter((failed) => draftKey(failed) !== key), true);
-}
-
-let signOuts = 0;
-
-/** Called at sign-out, so that saves still under way show no message when they end. */
-export function forgetSaves(): void {
-  signOuts++;
-  unfinishedSaves.clear();
-  useFailedSaves.setState([], true);
-}
-
-interface Save<Result> extends FormPlace {
-  title: string;
-  /** Ends when all that is to be sent is ready. */
-  prepare: () => Promise<unknown>;
-  draft: () => Draft;
-  send: () => Promise<Result>;
-  onSaved: () => void;
-}
-
-/** Runs a save apart from its screen. The draft is stored first, and dropped only once the server has it. */
-export function startSave<Result>(save: Save<Result>): Promise<Result> {
-  const { residentId, link, title } = save;
-  const key = draftKey(save);
-  const signOutsBefore = signOuts;
-  const signedIn = () => signOuts === signOutsBefore;
-
-  async function run() {
-    try {
-      await drafts.write(key, save.draft());
-      await save.prepare().finally(() => signedIn() && drafts.write(key, save.draft()));
-      if (!signedIn()) throw new Error('Signed out before the save was sent.');
-      const result = await save.send();
-      await drafts.drop(key);
-      unfinishedSaves.delete(key);
-      if (signedIn()) save.onSaved();
-      return result;
-    } catch (error) {
-      const failed = { residentId, link, title, error };
-      if (signedIn()) useFailedSaves.setState((failures) => [...failures, failed], true);
-      throw error;
-    }
-  }
-
-  const running = run();
-  unfinishedSaves.set(key, running);
-  return running;
+export async function closeBanner(key: string): Promise<void> {
+  showBanner(key, undefined);
+  const draft = await drafts.read(key);
+  if (draft) await drafts.write(key, { ...draft, banner: undefined });
 }

@@ -9,3 +9,6 @@ export const editsIn = (values: FieldValues, base: FieldValues = {}): FieldValue
 /** The fields of `values` that `other` has too. */
 export const fieldsIn = <Values extends object>(values: Values, other: FieldValues) =>
   Object.fromEntries(Object.entries(values).filter(([name]) => name in other)) as Partial<Values>;
+
+export const differs = (values: FieldValues, base?: FieldValues) =>
+  Object.keys(editsIn(values, base)).length > 0;

@@ -1,29 +1,44 @@
 import { common, useStrings } from '@concierge/i18n';
-import { asFailure, Banner, Column } from '@concierge/ui';
+import { Banner, Column } from '@concierge/ui';
 import { router, useIsFocused } from 'expo-router';
-import { use } from 'react';
-import { dismissFailedSave, draftKey, type FailedSave, ResidentIdContext, useFailedSaves } from './drafts';
+import { useLayoutEffect } from 'react';
+import { create } from 'zustand';
+import { closeBanner, placeOf, useBanners } from './drafts';
+import { useResidentId } from './useResidentId';
 
-function FailedSaveBanner({ save }: { save: FailedSave }) {
+const useKeyInSight = create<string | null>(() => null);
+
+/** A form that is in sight shows its own failure, so its draft's banner hides meanwhile. */
+export function useHiddenBanner(key: string, inSight: boolean): void {
+  useLayoutEffect(() => (inSight ? hideBanner(key) : undefined), [key, inSight]);
+}
+
+function hideBanner(key: string) {
+  useKeyInSight.setState(key, true);
+  return () => useKeyInSight.setState((shown) => (shown === key ? null : shown), true);
+}
+
+function FailedSaveBanner({ draftKey, message }: { draftKey: string; message: string }) {
   const t = useStrings(common);
-  const isChosenUnit = save.residentId === use(ResidentIdContext);
-  const { title, link, error } = save;
+  const { residentId, link } = placeOf(draftKey);
+  const isChosenUnit = residentId === useResidentId();
   if (!useIsFocused()) return null;
-  const message = t(asFailure(error).recordId ? 'draft.firstTrySaved' : 'draft.failed', { title });
   return (
     <Column paddingHorizontal="margin" paddingVertical="gap">
       <Banner
         tone="danger"
         message={message}
         action={isChosenUnit ? { label: t('draft.open'), onPress: () => router.navigate(link) } : undefined}
-        onClose={() => dismissFailedSave(draftKey(save))}
+        onClose={() => closeBanner(draftKey)}
       />
     </Column>
   );
 }
 
-/** Tells of a save that failed after its form was left. A toast is too brief for that, and a dialog would block Panic. */
+/** Tells other screens of a save that failed. A toast is too brief for that, and a dialog would block Panic. */
 export function FailedSaves() {
-  const latest = useFailedSaves((failures) => failures.at(-1));
-  return latest ? <FailedSaveBanner save={latest} /> : null;
+  const inSight = useKeyInSight();
+  const [key, message] =
+    Object.entries(useBanners()).find(([other, banner]) => banner && other !== inSight) ?? [];
+  return key && message ? <FailedSaveBanner draftKey={key} message={message} /> : null;
 }

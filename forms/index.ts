@@ -1,5 +1,6 @@
-export { forgetSaves, ResidentIdContext } from './drafts';
+export { useDraftChecks } from './draftRecords';
 export * from './failedSaves';
 export * from './photoButtons';
+export { forgetSaves } from './saves';
 export { useForm } from './useForm';
 export * from './useSaveForm';

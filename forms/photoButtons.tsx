@@ -12,9 +12,9 @@ import { Banner, Button, Column, formFailure, Row } from '@concierge/ui';
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { router } from 'expo-router';
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
-import { ResidentIdContext } from './drafts';
+import { useResidentId } from './useResidentId';
 
 /** Holds the link of the screen that has the camera or the gallery open. Android may end the app meanwhile. */
 const openPickerKey = (residentId: string) => `openPicker.${residentId}`;
@@ -34,15 +34,22 @@ interface PhotoButtonsProps {
   /** Gets the URIs of small copies, for `Photo` and `formFile`. */
   onPick: (uris: string[]) => void;
   /** From `useSaveForm`. Its save then waits for the photos, and its draft comes back with a recovered photo. */
-  form?: { waitFor: (work: Promise<unknown>) => void; storeDraft: () => Promise<void> };
+  form?: {
+    waitFor: (work: Promise<unknown>) => void;
+    storeDraft: () => Promise<void>;
+    setFailure: (message?: string) => void;
+    busy: boolean;
+  };
 }
 
 /** Camera and Gallery, and which of the last choice could not be used. They hide when there is no room for more. */
 export function PhotoButtons({ link, most = 1, onPick, form }: PhotoButtonsProps) {
   const t = useStrings(common);
-  const pickerKey = openPickerKey(use(ResidentIdContext));
+  const pickerKey = openPickerKey(useResidentId());
   const [preparing, setPreparing] = useState(0);
-  const [problem, setProblem] = useState<string>();
+  const [problem, setOwnProblem] = useState<string>();
+  // A form's footer is always in view, which these buttons may not be.
+  const setProblem = form?.setFailure ?? setOwnProblem;
 
   async function prepare(files: ChosenFile[]) {
     const { uris, unreadable } = await preparePhotos(files, { side: photoSide, most });
@@ -86,6 +93,7 @@ export function PhotoButtons({ link, most = 1, onPick, form }: PhotoButtonsProps
                 variant="secondary"
                 icon={source === 'camera' ? faCamera : faImage}
                 label={t(`photo.${source}`)}
+                disabled={form?.busy}
                 onPress={() => receive(choose(source))}
               />
             </Column>

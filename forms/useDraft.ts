@@ -1,13 +1,16 @@
 import { randomId } from '@concierge/device';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { dismissFailedSave, type Draft, draftKey, drafts, unfinishedSaves, useFailedSaves } from './drafts';
-import { fieldsIn } from './edits';
+import { checkDraft, recordListeners } from './draftRecords';
+import { type Draft, drafts, remainsOf, settleDraft } from './drafts';
+import { differs, fieldsIn } from './edits';
+import { unfinishedSaves } from './saves';
 
 interface DraftedForm {
   getValues: () => FieldValues;
   edits: () => FieldValues;
+  reset: () => void;
+  setFailure: (message: undefined) => void;
 }
 
 /** Connects a form to its stored draft. `onRestore` gets the edits that an earlier screen left, and its unfinished save. */
@@ -17,49 +20,69 @@ export function useDraft(
   onRestore: (edits: FieldValues, save?: Promise<unknown>) => void,
 ) {
   const [earlierSave] = useState(() => unfinishedSaves.get(key));
-  const [state, setState] = useState<'none' | 'stored' | 'restored'>('none');
-  /** The server may already have these edits, so their fields are sent again even if the resident undoes them. */
-  const sent = useRef<Draft>({ id: randomId(), edits: {} });
+  const [restored, setRestored] = useState<FieldValues>();
+  const [earlierRecordId, setEarlierRecordId] = useState<string>();
+  const id = useRef(randomId());
+  /** The latest try that may have arrived. Its fields are sent again even if the resident undoes them. */
+  const unanswered = useRef<Draft>(undefined);
+
+  function current(): Draft {
+    const tried = unanswered.current;
+    const edits = fieldsIn(form.getValues(), { ...tried?.edits, ...form.edits() });
+    const adjusted = tried && (tried.adjusted || differs(edits, tried.edits));
+    return { id: id.current, edits, adjusted, earlierRecordId };
+  }
+
+  function begin(newId: string = randomId(), recordId?: string) {
+    id.current = newId;
+    unanswered.current = undefined;
+    setRestored(undefined);
+    setEarlierRecordId(recordId);
+    form.setFailure(undefined);
+  }
+
+  /** From here on the form makes another record. It keeps only what was typed after the try that made this one. */
+  function end(recordId: string) {
+    const remains = remainsOf(current(), recordId);
+    begin(remains?.id, recordId);
+    if (!remains) form.reset();
+    return remains;
+  }
 
   const restore = useEffectEvent((draft: Draft) => {
-    sent.current = draft;
-    setState('restored');
+    begin(draft.id, draft.earlierRecordId);
+    unanswered.current = draft;
+    setRestored(draft.edits);
     onRestore(draft.edits, earlierSave);
+    void checkDraft(key);
   });
   useEffect(() => void drafts.read(key).then((draft) => draft && restore(draft)), [key]);
 
-  // A form that is in sight shows its own failure.
-  const inSight = useIsFocused();
-  const failed = useFailedSaves((failures) => failures.some((save) => draftKey(save) === key));
-  useLayoutEffect(() => {
-    if (inSight && failed) dismissFailedSave(key);
-  }, [inSight, failed, key]);
-
-  const current = (): Draft => ({
-    id: sent.current.id,
-    edits: fieldsIn(form.getValues(), { ...sent.current.edits, ...form.edits() }),
+  const onRecord = useEffectEvent((draftId: string, recordId: string) => {
+    if (draftId === id.current) void settleDraft(key, end(recordId));
   });
+  useEffect(() => {
+    const listener = (draftId: string, recordId: string) => onRecord(draftId, recordId);
+    recordListeners.add(listener);
+    return () => void recordListeners.delete(listener);
+  }, []);
 
   return {
-    state,
+    /** The edits that the form opened with. */
+    restored,
+    earlierRecordId,
     current,
-    markStored: () => setState('stored'),
-    markUnanswered: (draft: Draft) => void (sent.current = draft),
-    markSaved() {
-      sent.current = { id: sent.current.id, edits: {} };
-      setState('none');
-    },
-    /** From here on the form makes another record. */
-    renewId: () => void (sent.current = { ...sent.current, id: randomId() }),
+    end,
+    mayHaveArrived: () => !!unanswered.current,
+    markUnanswered: (draft: Draft) => void (unanswered.current = draft),
+    markSaved: () => begin(),
     async store() {
-      if (Object.keys(current().edits).length === 0) return;
-      setState('stored');
-      await drafts.write(key, current());
+      if (differs(current().edits)) await drafts.write(key, current());
     },
     discard() {
-      sent.current = { id: randomId(), edits: {} };
-      setState('none');
-      void drafts.drop(key);
+      begin();
+      unfinishedSaves.delete(key);
+      void settleDraft(key);
     },
   };
 }

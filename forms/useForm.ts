@@ -1,40 +1,22 @@
 import { currentLanguage } from '@concierge/i18n';
-import { explainFields } from '@concierge/rules';
+import { explainIssue } from '@concierge/rules';
 import { asFailure, explainFailure } from '@concierge/ui';
-import { toNestErrors } from '@hookform/resolvers';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
   type Path,
-  type Resolver,
   useForm as useHookForm,
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { editsIn, fieldsIn } from './edits';
+import { differs, editsIn, fieldsIn } from './edits';
 import { useLeaveGuard } from './useLeaveGuard';
 
-/** Words each issue as the server would, in the reader's language. */
-export function messagesByField({ issues }: z.ZodError): Record<string, string> {
-  const wordings = Object.entries(explainFields(issues));
-  return Object.fromEntries(wordings.map(([name, wording]) => [name, wording[currentLanguage()]]));
-}
-
-function resolverOf<Input extends FieldValues, Output>(
-  schema: z.ZodType<Output, Input>,
-): Resolver<Input, unknown, Output> {
-  return (values, _context, options) => {
-    const result = schema.safeParse(values, { reportInput: true });
-    if (result.success) return { values: result.data, errors: {} };
-    const errors = Object.entries(messagesByField(result.error)).map(([name, message]) => [
-      name,
-      { type: 'rule', message },
-    ]);
-    return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
-  };
-}
+/** Words an issue as the server would, in the reader's language. */
+const inWords = (issue: z.core.$ZodRawIssue) => explainIssue(issue as z.core.$ZodIssue)[currentLanguage()];
 
 /** Updates untouched fields when the record changes. During a save, it waits for the save to end. */
 function useFollowRecord<Input extends FieldValues, Output>(
@@ -44,7 +26,7 @@ function useFollowRecord<Input extends FieldValues, Output>(
   const { defaultValues, isSubmitting } = useFormState({ control });
   const followed = useRef(record);
   useEffect(() => {
-    if (isSubmitting || Object.keys(editsIn(record, followed.current)).length === 0) return;
+    if (isSubmitting || !differs(record, followed.current)) return;
     followed.current = record;
     const edits = editsIn(getValues(), defaultValues);
     for (const [name, value] of Object.entries(record))
@@ -71,7 +53,10 @@ export function useForm<Input extends FieldValues, Output extends object>(
   options: FormOptions<Input, Output>,
 ) {
   const { schema, defaultValues, onSubmit, guard = true } = options;
-  const form = useHookForm<Input, unknown, Output>({ defaultValues, resolver: resolverOf(schema) });
+  const form = useHookForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: inWords }),
+  });
   const [failure, setFailure] = useState<string>();
   const running = useRef(false);
   const { isDirty, isSubmitting, defaultValues: base } = useFormState({ control: form.control });
@@ -108,5 +93,5 @@ export function useForm<Input extends FieldValues, Output extends object>(
       form.resetDefaultValues(typed);
     });
 
-  return { ...form, edits, run, submit, isDirty, busy: isSubmitting, failure };
+  return { ...form, edits, run, submit, isDirty, busy: isSubmitting, failure, setFailure };
 }

@@ -73,13 +73,27 @@ test('a change that is undone is sent again after a lost reply, and not after a 
   expect(changesSent(save)).toEqual([{ plate: 'XYZ9876' }, { color: 'Blue' }, { color: 'Red' }]);
 });
 
-test('what was adjusted after a lost reply can be applied to the record that it made', async () => {
-  const save = jest.fn().mockRejectedValue({ status: 409, code: 'already_saved', recordId: 'first' });
-  const [update, leave] = [jest.fn().mockResolvedValue('updated'), jest.fn()];
-  await openForm({ save, leave, created: { link: () => '/', update } });
+test('fields take no typing while they are being sent', async () => {
+  const { promise, reject } = Promise.withResolvers();
+  const save = jest.fn(() => promise);
+  await openForm({ save });
   await type('Color', 'Blue');
   await press('Save');
-  await press('Apply the changes to it');
-  await waitFor(() => expect(leave).toHaveBeenCalledWith('updated'));
-  expect(update).toHaveBeenCalledWith('first', { plate: 'ABC1234', color: 'Blue' }, expect.anything());
+  await waitFor(() => expect(save).toHaveBeenCalled());
+  await type('Color', 'Green');
+  expect(screen.getByLabelText('Color')).toHaveDisplayValue('Blue');
+  reject({ status: 0, offline: true });
+  await screen.findByRole('button', { name: 'Save', busy: false });
+  await type('Color', 'Green');
+  expect(screen.getByLabelText('Color')).toHaveDisplayValue('Green');
+});
+
+test("a broken rule is explained in the reader's language", async () => {
+  await openForm({ save: jest.fn() });
+  await act(async () => setLanguage('pt'));
+  await type('Plate', 'AB');
+  await type('Color', '');
+  await press('Salvar');
+  expect(await screen.findByText('Preencha este campo.')).toBeOnTheScreen();
+  expect(screen.getByText(/placa/)).toBeOnTheScreen();
 });

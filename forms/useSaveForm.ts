@@ -2,13 +2,17 @@ import { common, useStrings } from '@concierge/i18n';
 import { goBack } from '@concierge/navigation';
 import { asFailure, type FormNotice, isRefusal, toast } from '@concierge/ui';
 import { router, useIsFocused } from 'expo-router';
-import { use, useEffect, useRef, useState } from 'react';
-import type { FieldValues, Path } from 'react-hook-form';
-import { draftKey, ResidentIdContext, startSave } from './drafts';
-import { fieldsIn } from './edits';
+import { useEffect, useRef, useState } from 'react';
+import { type FieldValues, type Path, useWatch } from 'react-hook-form';
+import { recordOf } from './draftRecords';
+import { closeBanner, draftKey } from './drafts';
+import { differs, fieldsIn } from './edits';
+import { useHiddenBanner } from './failedSaves';
+import { startSave, unfinishedSaves } from './saves';
 import { useDraft } from './useDraft';
-import { type FormOptions, messagesByField, useForm } from './useForm';
+import { type FormOptions, useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useResidentId } from './useResidentId';
 
 /** The options to give a generated call. */
 interface SaveRequest {
@@ -32,120 +36,136 @@ export interface SaveFormOptions<Input extends FieldValues, Output, Result> exte
   /** The toast once it is saved. */
   done: string;
   /** Runs after a save, once the form is in sight; never when it has been closed. Goes back by default. */
-  leave?: (result: NoInfer<Result>) => void;
-  /** For a form that creates a record: how to open or edit that record when a save worked but its reply was lost. */
-  created?: {
-    link: (id: string) => string;
-    /** Makes that record match the form, if it can be edited. */
-    update?: (id: string, values: NoInfer<Output>, request: SaveRequest) => Promise<NoInfer<Result>>;
-  };
+  leave?: (result: Saved<NoInfer<Result>>) => void;
+  /** For a form that creates a record: the link to it. The form then asks whether a save whose reply was lost made one. */
+  createdLink?: (id: string) => string;
 }
+
+/** After a lost reply, only the new record's id is known. */
+type Saved<Result> = Result | { id: string };
+
+/** The server or the form itself said no, so nothing was saved. */
+const wasRefused = (error: unknown) => isRefusal(error) || differs(asFailure(error).fields ?? {});
+
+/** Like the server's `already_saved`. */
+const savedEarlier = (recordId: string) =>
+  Object.assign(new Error('An earlier try was saved.'), { recordId });
 
 /** `useForm` with a save that outlives the screen: the draft is kept until the server has it, and the outcome is told. */
 export function useSaveForm<Input extends FieldValues, Output extends object, Result>(
   options: SaveFormOptions<Input, Output, Result>,
 ) {
-  const { schema, defaultValues, link, title, save, done, leave = goBack, created, guard = true } = options;
+  const {
+    schema,
+    defaultValues,
+    link,
+    title,
+    save,
+    done,
+    leave = goBack,
+    createdLink,
+    guard = true,
+  } = options;
   const t = useStrings(common);
-  const residentId = use(ResidentIdContext);
-  const key = draftKey({ residentId, link });
-  const form = useForm({ schema, defaultValues, guard: false, onSubmit: () => attempt(save) });
+  const residentId = useResidentId();
+  const key = draftKey(residentId, link);
+  const form = useForm({ schema, defaultValues, guard: false, onSubmit: () => attempt() });
   const preparations = useRef(new Set<Promise<unknown>>());
-  const saved = useRef<{ result: Result }>(undefined);
-  const [firstRecordId, setFirstRecordId] = useState<string>();
+  /** What to do about the last save, once the resident has the form in sight. */
+  const whenSeen = useRef<() => unknown>(undefined);
 
   const draft = useDraft(key, form, (edits, earlierSave) => {
     for (const [name, value] of Object.entries(edits))
       form.setValue(name as Path<Input>, value, { shouldDirty: true });
-    if (earlierSave) void form.run(() => showOutcome(earlierSave as Promise<Result>, form.getValues));
+    if (earlierSave) void form.run(() => showOutcome(earlierSave as Promise<Result>));
   });
-  useLeaveGuard(guard && !form.busy && (form.isDirty || draft.state !== 'none'), draft.discard);
+  const typed = differs(useWatch({ control: form.control }), { ...defaultValues, ...draft.restored });
+  useLeaveGuard(guard && !form.busy && form.isDirty && typed, draft.discard);
 
   const inSight = useIsFocused();
+  useHiddenBanner(key, inSight);
   useEffect(() => {
-    if (!saved.current || !inSight || form.busy) return;
-    const { result } = saved.current;
-    saved.current = undefined;
-    leave(result);
+    if (!inSight || form.busy) return;
+    const act = whenSeen.current;
+    whenSeen.current = undefined;
+    act?.();
   });
 
-  async function showOutcome(saving: Promise<Result>, sent: () => Input): Promise<void> {
+  async function showOutcome(saving: Promise<Saved<Result>>): Promise<void> {
     try {
       const result = await saving;
-      form.resetDefaultValues(sent());
+      form.resetDefaultValues({ ...form.getValues() });
       draft.markSaved();
-      setFirstRecordId(undefined);
-      saved.current = { result };
+      whenSeen.current = () => leave(result);
     } catch (error) {
       const { recordId } = asFailure(error);
-      if (!recordId || !created) throw error;
-      setFirstRecordId(recordId);
+      if (recordId) return void draft.end(recordId);
+      whenSeen.current = () => {
+        unfinishedSaves.delete(key);
+        // The resident has read why it cannot be saved, and needs no reminder.
+        if (wasRefused(error)) void closeBanner(key);
+      };
+      throw error;
     }
   }
 
-  function attempt(call: typeof save): Promise<void> {
-    let typed = form.getValues();
-    const send = async () => {
-      typed = { ...form.getValues() };
-      const { data: values, error: invalid } = schema.safeParse(typed, { reportInput: true });
-      if (invalid) throw Object.assign(invalid, { fields: messagesByField(invalid) });
-      const sent = draft.current();
-      const request = { residentId, draftId: sent.id };
-      return call(values, { changes: fieldsIn(values, sent.edits), request }).catch((error: unknown) => {
-        if (!isRefusal(error)) draft.markUnanswered(sent);
-        throw error;
-      });
-    };
-    draft.markStored();
-    const saving = startSave({
-      residentId,
-      link,
-      title,
-      prepare: () => Promise.all(preparations.current),
-      draft: draft.current,
-      send,
-      onSaved: () => toast.done(done),
+  async function send(): Promise<Saved<Result>> {
+    // Parsed again, since photos may have come while the save waited.
+    const values = schema.parse(form.getValues());
+    const sent = draft.current();
+    const findRecord = async () => createdLink && recordOf(sent.id, residentId);
+    // A repeat would be answered as a success, even if its record has since been cancelled.
+    const earlier = draft.mayHaveArrived() && (await findRecord());
+    if (earlier) throw savedEarlier(earlier);
+    const request = { residentId, draftId: sent.id };
+    return save(values, { changes: fieldsIn(values, sent.edits), request }).catch(async (error: unknown) => {
+      if (wasRefused(error)) throw error;
+      draft.markUnanswered(sent);
+      const id = await findRecord().catch(() => null);
+      if (!id) throw error;
+      if (sent.adjusted) throw savedEarlier(id);
+      return { id };
     });
-    return showOutcome(saving, () => typed);
   }
 
-  const submit = () => form.run(() => attempt(save));
-
-  function noticeOfFirstRecord(id: string): FormNotice {
-    const { link: linkTo, update } = created!;
-    const message = t('draft.alreadySaved');
-    const open = { label: t('draft.open'), onPress: () => router.navigate(linkTo(id)) };
-    const saveAnother = {
-      label: t('draft.saveAnother'),
-      onPress() {
-        draft.renewId();
-        setFirstRecordId(undefined);
-        return submit();
-      },
-    };
-    if (!update) return { message, choice: { main: open, other: saveAnother } };
-    const applyChanges = {
-      label: t('draft.applyChanges'),
-      onPress: () => form.run(() => attempt((values, { request }) => update(id, values, request))),
-    };
-    return { message, action: open, choice: { main: applyChanges, other: saveAnother } };
+  function attempt(): Promise<void> {
+    // Nothing tells whether an edit that got no answer was made.
+    const banner = (error: unknown) =>
+      t(createdLink || wasRefused(error) ? 'draft.failed' : 'draft.unsure', { title });
+    return showOutcome(
+      startSave(key, {
+        prepare: () => Promise.all(preparations.current),
+        draft: (error) => ({ ...draft.current(), banner: banner(error) }),
+        send,
+        onSaved: () => toast.done(done),
+      }),
+    );
   }
 
-  const startOver = () => {
-    draft.discard();
-    form.reset();
+  const discard = {
+    label: t('discard.action'),
+    onPress() {
+      draft.discard();
+      form.reset();
+    },
   };
-  const restoredNotice = {
-    message: t('draft.restored'),
-    action: { label: t('discard.action'), onPress: startOver },
-  };
-  const showsRestored = draft.state === 'restored' && !form.busy;
+
+  function notice(): FormNotice | undefined {
+    const { earlierRecordId, restored } = draft;
+    if (earlierRecordId && createdLink) {
+      const open = () => router.navigate(createdLink(earlierRecordId));
+      return { message: t('draft.savedEarlier'), action: { label: t('draft.open'), onPress: open } };
+    }
+    return restored && { message: t('draft.restored'), action: discard };
+  }
 
   return {
     ...form,
     link,
-    submit,
-    notice: firstRecordId ? noticeOfFirstRecord(firstRecordId) : showsRestored ? restoredNotice : undefined,
+    submit: () => form.run(attempt),
+    notice: form.busy ? undefined : notice(),
+    /** The action that drops the draft and empties the form. */
+    discard,
     /** Stores what is typed, in case the system ends the app. */
     storeDraft: draft.store,
     /** Makes a save wait for this work, and fail with it. */

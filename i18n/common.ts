@@ -49,11 +49,9 @@ export const common = defineStrings('common', {
     draft: {
       restored: 'Your draft is back.',
       failed: '{{title}}: saving did not finish. Your draft is kept.',
-      firstTrySaved: '{{title}}: your first try went through, without the later changes.',
+      unsure: '{{title}}: no answer came, so this may not be saved. Your draft is kept.',
       open: 'Open',
-      alreadySaved: 'Your first try went through, without the changes that you made since.',
-      applyChanges: 'Apply the changes to it',
-      saveAnother: 'Add this one too',
+      savedEarlier: 'Your first try went through. Saving this form adds another.',
     },
     discard: {
       title: 'Discard your changes?',
@@ -110,11 +108,9 @@ export const common = defineStrings('common', {
     draft: {
       restored: 'Rascunho recuperado.',
       failed: '{{title}}: o envio não terminou. Seu rascunho está guardado.',
-      firstTrySaved: '{{title}}: a primeira tentativa foi salva, sem as últimas alterações.',
+      unsure: '{{title}}: sem resposta, talvez não tenha sido salvo. Seu rascunho está guardado.',
       open: 'Abrir',
-      alreadySaved: 'Sua primeira tentativa foi salva, sem as alterações que você fez depois.',
-      applyChanges: 'Aplicar as alterações',
-      saveAnother: 'Adicionar mesmo assim',
+      savedEarlier: 'Sua primeira tentativa foi salva. Salvar agora cria mais um registro.',
     },
     discard: {
       title: 'Descartar as alterações?',

@@ -32,6 +32,7 @@ export * from './form/pickerField';
 export * from './form/submitButton';
 export * from './form/textField';
 export * from './form/toggleField';
+export * from './form/useField';
 export * from './period/dateFilter';
 export * from './period/usePeriod';
 export * from './photos/photo';

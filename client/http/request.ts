@@ -13,7 +13,7 @@ export interface RequestOptions {
   token?: string;
   /** Lets the server recognise a retry with the same content. */
   idempotencyKey?: string;
-  /** From `useSaveForm`: the server makes one record at most for it, even if the content changes between tries. */
+  /** The server makes one record at most for it, even if the content changes between tries. */
   draftId?: string;
   /** In milliseconds. */
   timeout?: number;

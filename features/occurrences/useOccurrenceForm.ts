@@ -32,10 +32,10 @@ export function useOccurrenceForm() {
     link: start.subject ? links.filledOccurrence(start) : links.newOccurrence,
     title: t('add'),
     async save(values, { request }) {
-      await createOccurrence({ ...values, photos: await Promise.all(values.photos.map(fileOf)) }, request);
-      void refreshLists('/occurrences');
+      const photos = await Promise.all(values.photos.map(fileOf));
+      await createOccurrence({ ...values, photos }, request).finally(() => void refreshLists('/occurrences'));
     },
     done: t('sent'),
-    created: { link: links.occurrence },
+    createdLink: links.occurrence,
   });
 }

@@ -8,7 +8,7 @@ import {
 import { useSaveForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { type Day, links } from '@concierge/rules';
-import { asFailure } from '@concierge/ui';
+import { asFailure, useDates, useNow } from '@concierge/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -52,19 +52,29 @@ export function useBooking(area: CommonArea) {
     },
     done: t('slots.done'),
     leave: () => router.dismissTo(links.reservations),
-    created: { link: links.reservation },
+    createdLink: links.reservation,
+    // Nothing is typed here, and choosing again takes two taps.
+    guard: false,
   });
   const [day, slot] = useWatch({ control: form.control, name: ['day', 'slot'] });
+  // A draft, or a screen left open, can outlast the time that it holds.
+  const now = useNow();
+  const { today } = useDates();
+  const hasPassed = !!slot && Date.parse(slot.starts_at) <= now;
 
   return {
-    day,
-    slot,
+    day: day < today ? '' : day,
+    slot: hasPassed ? null : slot,
     choose(chosenDay: Day, chosen: Slot | null) {
       if (form.busy) return;
       form.setValue('day', chosenDay);
       form.setValue('slot', chosen);
       setChoseSinceTry(true);
     },
-    form: { ...form, failure: choseSinceTry ? undefined : form.failure },
+    form: {
+      ...form,
+      failure: choseSinceTry || hasPassed ? undefined : form.failure,
+      notice: hasPassed ? { message: t('slots.passed'), action: form.discard } : form.notice,
+    },
   };
 }

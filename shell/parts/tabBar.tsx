@@ -3,7 +3,7 @@ import { SavedInbox } from '@concierge/features/inbox/components/savedInbox';
 import { useAlertDelivery } from '@concierge/features/inbox/useAlertDelivery';
 import { AlarmNotices } from '@concierge/features/panic/components/alarmNotices';
 import { Situations } from '@concierge/features/panic/components/situations';
-import { FailedSaves, ResidentIdContext, useReturnToPhoto } from '@concierge/forms';
+import { FailedSaves, useDraftChecks, useReturnToPhoto } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { Icon, type IconDefinition, ScreenNoticesContext, TimeZoneContext, useFeatures } from '@concierge/ui';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
@@ -66,16 +66,15 @@ export function TabBar() {
   const { total } = useUnread();
   useLiveUpdates(useFeatures());
   useAlertDelivery();
+  useDraftChecks();
   useReturnToPhoto(id);
   return (
     <TimeZoneContext value={condominium.time_zone}>
-      <ResidentIdContext value={id}>
-        <ScreenNoticesContext value={notices}>
-          <Situations>
-            <Navigator count={total} />
-          </Situations>
-        </ScreenNoticesContext>
-      </ResidentIdContext>
+      <ScreenNoticesContext value={notices}>
+        <Situations>
+          <Navigator count={total} />
+        </Situations>
+      </ScreenNoticesContext>
       <SavedInbox />
     </TimeZoneContext>
   );

@@ -3,7 +3,7 @@ import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Calendar } from '../calendar/calendar';
 import { useDates } from '../calendar/dates';
@@ -12,6 +12,7 @@ import { Sheet } from '../dialogs/sheet';
 import { Text } from '../base/text';
 import { Touchable } from '../base/touchable';
 import { FieldFrame, type FieldProps, useFieldStyle } from './fieldFrame';
+import { useField } from './useField';
 
 /** A field whose value is a `YYYY-MM-DD` day, picked on the calendar in a sheet. */
 export function DateField<Values extends FieldValues, Output>(
@@ -20,7 +21,7 @@ export function DateField<Values extends FieldValues, Output>(
   const { control, name, label, hint, min, max, onPicked } = props;
   const t = useStrings(common);
   const dates = useDates();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, locked } = useField({ control, name });
   const [open, setOpen] = useState(false);
   const { box } = useFieldStyle({ invalid: fieldState.invalid, focused: open });
   const day: Day | undefined = field.value || undefined;
@@ -29,6 +30,7 @@ export function DateField<Values extends FieldValues, Output>(
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <Touchable
         aria-label={`${label}: ${text}`}
+        disabled={locked}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);

@@ -2,12 +2,13 @@ import { common, useStrings } from '@concierge/i18n';
 import { useColors } from '@concierge/theme';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { Picker } from '@react-native-picker/picker';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Platform, type TextStyle } from 'react-native';
 import { Icon } from '../base/icon';
 import { Column } from '../base/layout';
 import type { Option } from '../controls/segments';
 import { FieldFrame, type FieldProps, useFieldStyle } from './fieldFrame';
+import { useField } from './useField';
 
 interface SelectProps<Value extends string> {
   /** The screen-reader name. */
@@ -16,6 +17,7 @@ interface SelectProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   invalid?: boolean;
+  disabled?: boolean;
 }
 
 /** The platform's picker: a wheel on iOS, a menu on Android and in a browser. */
@@ -25,6 +27,7 @@ export function Select<Value extends string>({
   value,
   onChange,
   invalid,
+  disabled,
 }: SelectProps<Value>) {
   const colors = useColors();
   const { box, text } = useFieldStyle({ invalid });
@@ -36,7 +39,9 @@ export function Select<Value extends string>({
         {...Platform.select({ web: { 'aria-label': label }, default: { accessibilityLabel: label } })}
         mode="dropdown"
         selectedValue={value}
-        onValueChange={(picked) => onChange(picked)}
+        enabled={!disabled}
+        // iOS's wheel cannot be disabled.
+        onValueChange={(picked) => disabled || onChange(picked)}
         dropdownIconColor={colors.muted}
         style={[text, Platform.select({ web: browserStyle })]}
         itemStyle={{ ...text, height: 132 }}
@@ -59,7 +64,7 @@ export function PickerField<Values extends FieldValues, Output>(
 ) {
   const { control, name, label, hint, options } = props;
   const t = useStrings(common);
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, locked } = useField({ control, name });
   const value: string = field.value ?? '';
   const known = options.some((option) => option.value === value);
   return (
@@ -70,6 +75,7 @@ export function PickerField<Values extends FieldValues, Output>(
         value={value}
         onChange={field.onChange}
         invalid={fieldState.invalid}
+        disabled={locked}
       />
     </FieldFrame>
   );

@@ -1,8 +1,9 @@
 import { useColors } from '@concierge/theme';
 import { useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FieldFrame, type FieldProps, useFieldStyle } from './fieldFrame';
+import { useField } from './useField';
 
 type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<TextInputProps, 'value'>;
@@ -13,7 +14,8 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error, invalid },
-  } = useController({ control, name });
+    locked,
+  } = useField({ control, name });
   const [focused, setFocused] = useState(false);
   const { box, text } = useFieldStyle({ invalid, focused });
   const colors = useColors();
@@ -29,7 +31,10 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
         cursorColor={colors.accent}
         {...input}
         value={value ?? ''}
+        // On a phone it would close the keyboard, and a refused field could not take the focus.
+        readOnly={Platform.select({ web: locked })}
         onChangeText={(typed) => {
+          if (locked) return;
           onChange(typed);
           onChangeText?.(typed);
         }}

@@ -1,9 +1,8 @@
 import { PhotoButtons } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { maxOccurrencePhotos as most } from '@concierge/rules';
-import { Column, FieldFrame, Icon, Photo, Row, Touchable } from '@concierge/ui';
+import { Column, FieldFrame, Icon, Photo, Row, Touchable, useField } from '@concierge/ui';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useController } from 'react-hook-form';
 import { strings } from '../strings';
 import type { useOccurrenceForm } from '../useOccurrenceForm';
 
@@ -11,7 +10,7 @@ const corner = { position: 'absolute', top: 0, right: 0, alignItems: 'center' } 
 
 export function PhotosField({ form }: { form: ReturnType<typeof useOccurrenceForm> }) {
   const t = useStrings(strings);
-  const { field, fieldState } = useController({ control: form.control, name: 'photos' });
+  const { field, fieldState, locked } = useField({ control: form.control, name: 'photos' });
   const photos = field.value;
   return (
     <FieldFrame
@@ -27,6 +26,7 @@ export function PhotosField({ form }: { form: ReturnType<typeof useOccurrenceFor
               <Touchable
                 aria-label={t('photos.remove', { number: index + 1 })}
                 onPress={() => field.onChange(photos.filter((_, other) => other !== index))}
+                disabled={locked}
                 style={corner}
               >
                 <Column padding={6} borderRadius="pill" backgroundColor="accent">

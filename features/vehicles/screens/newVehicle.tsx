@@ -1,4 +1,4 @@
-import { createVehicle, updateVehicle } from '@concierge/client';
+import { createVehicle } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { VehicleForm } from '../components/vehicleForm';
@@ -13,10 +13,7 @@ export function NewVehicleScreen() {
       link={links.newVehicle}
       defaultValues={{ plate: '', make: '', model: '', color: '', type: 'car' }}
       save={(values, { request }) => createVehicle(values, request).finally(refreshVehicles)}
-      created={{
-        link: links.vehicle,
-        update: (id, values, request) => updateVehicle(id, values, request).finally(refreshVehicles),
-      }}
+      createdLink={links.vehicle}
     />
   );
 }

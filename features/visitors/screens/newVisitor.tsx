@@ -1,4 +1,4 @@
-import { createVisitor, type CreateVisitorBody, updateVisitor, useVisitor } from '@concierge/client';
+import { createVisitor, type CreateVisitorBody, useVisitor } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links, validityOfDays } from '@concierge/rules';
 import { QueryFallback, Screen, useDates } from '@concierge/ui';
@@ -34,11 +34,7 @@ export function NewVisitorScreen() {
       save={(values, { request }) => createVisitor(withInstants(values), request).finally(refreshVisitors)}
       done={t('added')}
       leave={({ id }) => router.replace(links.visitor(id))}
-      created={{
-        link: links.visitor,
-        update: (id, values, request) =>
-          updateVisitor(id, withInstants(values), request).finally(refreshVisitors),
-      }}
+      createdLink={links.visitor}
     />
   );
 }
