@@ -2,14 +2,7 @@ import { senderRoles, toastLength } from '@concierge/rules';
 import { expect, test } from 'vitest';
 import { alertWordings } from '../alertWordings.ts';
 
-const instant = '2026-03-10T15:00:00.000Z';
-const params = {
-  day: '2026-03-10',
-  date: '2026-03-10',
-  valid_from: instant,
-  valid_until: instant,
-  time_zone: 'UTC',
-};
+const params = { date: '2026-03-10', from: '2026-03-10', to: '2026-03-10' };
 /** What a new alert's title depends on. */
 const variants = senderRoles.flatMap((sender_role) => [false, true].map((again) => ({ sender_role, again })));
 

@@ -49,7 +49,7 @@ export function wordBatteryAlert(params: BatteryAlertParams): AlertWords {
   const type = battery_type ? ` (${battery_type})` : '';
   return {
     title: again
-      ? { pt: 'Controle com bateria fraca de novo', en: 'Remote battery low again' }
+      ? { pt: 'Bateria fraca de novo', en: 'Remote battery low again' }
       : { pt: 'Controle com bateria fraca', en: 'Remote battery low' },
     body: {
       pt: `O controle ${remote} ${level.pt}. Troque a bateria${type} para não ficar do lado de fora.`,
