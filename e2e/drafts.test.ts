@@ -1,6 +1,6 @@
 import { links } from '@concierge/rules';
+import { allItems } from '@concierge/server/testing';
 import {
-  allItems,
   button,
   expect,
   expectAccessible,

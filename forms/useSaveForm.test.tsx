@@ -75,15 +75,19 @@ test('a change that is undone is sent again after a lost reply, and not after a 
 
 test('fields take no typing while they are being sent', async () => {
   const { promise, reject } = Promise.withResolvers();
-  const save = jest.fn(() => promise);
+  const sent = Promise.withResolvers();
+  const save = () => {
+    sent.resolve();
+    return promise;
+  };
   await openForm({ save });
   await type('Color', 'Blue');
-  await press('Save');
-  await waitFor(() => expect(save).toHaveBeenCalled());
+  const pressed = press('Save');
+  await sent.promise;
   await type('Color', 'Green');
   expect(screen.getByLabelText('Color')).toHaveDisplayValue('Blue');
   reject({ status: 0, offline: true });
-  await screen.findByRole('button', { name: 'Save', busy: false });
+  await pressed;
   await type('Color', 'Green');
   expect(screen.getByLabelText('Color')).toHaveDisplayValue('Green');
 });
