@@ -41,6 +41,8 @@ export async function prepareRequests(server) {
       .toBuffer(),
   ]);
   await ok(ana.post('/panic'));
+  const complaint = { type: 'complaint', subject: 'Barulho', body: 'Obra depois das 22h.' };
+  await ok(ana.post('/occurrences', complaint, { 'draft-id': 'draft' }));
   const { items: occurrences } = await ok(ana.get('/occurrences'));
   const photoIds = occurrences.flatMap(({ photos }) => photos.map((url) => url.split('/').at(-1)));
 

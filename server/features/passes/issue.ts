@@ -66,7 +66,8 @@ export async function ownPass(db: Db, resident: CurrentResident, id: string, now
   const pass = await db
     .selectFrom('access_passes')
     .selectAll()
-    .where((row) => row.and({ id, resident_id: resident.id }))
+    .where('id', '=', id)
+    .where(sql<boolean>`${resident.id}::uuid = any(shown_to)`)
     .executeTakeFirstOrThrow(notFound);
   const visitor = await visitorInPath(db, resident, pass.visitor_id, now);
   const area = await areaNamed(db, resident.condominium_id, pass.area_id ?? entrance.name);
