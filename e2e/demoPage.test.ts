@@ -83,3 +83,24 @@ test("a newcomer signs in with the page's code, and the app beside it follows ea
   await press('A package comes', 'The demo is not answering');
   await expect(page.getByRole('alert')).toContainText('The demo is not answering');
 });
+
+test('a double click plays once, even when the first click is answered before the second', async ({
+  page,
+  demo,
+}) => {
+  const played = [];
+  page.on(
+    'request',
+    (request) => request.method() === 'POST' && played.push(request.url().split('/').at(-1)),
+  );
+  await page.goto(`${demo.url}/demo`);
+  await button(page, 'Three share a phone').click();
+  await expect(shown(page, 'Arrived: 0 by e-mail, 1 by SMS')).toBeVisible();
+  await button(page, 'Three share a phone').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await button(page, 'Only a landline').press('Enter');
+  await expect(shown(page, 'Arrived: 0 by e-mail, 0 by SMS')).toBeVisible();
+  expect(played).toEqual(['sharedPhone', 'onlyLandline']);
+  await expect(shown(page, '4 controles com bateria fraca')).toBeVisible();
+});

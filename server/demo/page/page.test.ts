@@ -4,9 +4,10 @@ import { createBuilders, testProviderKey } from '../../testing/builders.ts';
 import { ok, openTestDatabase } from '../../testing/index.ts';
 import { prepareServe, startServe } from '../../testing/process.ts';
 import { resolveInstant } from '../../time/zones.ts';
-import { addDays, dayOf, defaultTimeZone } from '@concierge/rules';
+import { addDays, dayOf, defaultTimeZone, hourMs } from '@concierge/rules';
 import { sample, sampleRemoteSerial } from '../cast.ts';
 import { createDemo } from '../createDemo.ts';
+import { actions } from './actions.ts';
 
 const sent = [];
 const server = await createDemo({
@@ -60,9 +61,9 @@ test('a low battery alerts once a week, is followed by a message, and each press
   expect(message.text).toContain('15%');
   expect(message.code).toBeUndefined();
 
-  expect(await outcomeOf('batteryReplaced')).toContain('reported 100%. It was at 15%.');
+  expect(await outcomeOf('batteryReplaced')).toContain('reported 100%. It was at 15%. Its alert is settled');
   expect(await outcomeOf('batteryReplaced')).toContain('It was full already.');
-  expect(await outcomeOf('batteryLow')).toContain('no alert');
+  expect(await outcomeOf('batteryLow')).toContain('that same alert stands again');
   expect(await alerts('remote_battery_low')).toBe(before + 1);
 });
 
@@ -132,6 +133,42 @@ test('a package alerts the unit, unless the condominium is suspended', async () 
   await ok(provider.put(`/condominiums/${condominium.id}`, { ...condominium, status: 'suspended' }));
   expect(await outcomeOf('packageArrives')).toContain('Nobody was alerted');
   await ok(provider.put(`/condominiums/${condominium.id}`, condominium));
+});
+
+test('a serial without its zeros alerts, and lost remotes are retired until none has an alert', async () => {
+  expect(await outcomeOf('serialLosesZeros')).toContain(bothAlerted);
+  for (const outcome of ['retired “Garagem”', 'retired “Moto do Bruno”', 'No other remote'])
+    expect(await outcomeOf('remoteLost')).toContain(outcome);
+  const { items } = await ok(ana.get('/alerts?type=remote_battery_low&unread=true'));
+  expect(items).toMatchObject([{ body: expect.stringContaining(sampleRemoteSerial) }]);
+});
+
+test('a remote reports every minute for a month', async () => {
+  const { outcome, calls } = await press('remoteReportsOften');
+  expect([outcome, calls.join().length < 10_000]).toEqual([expect.stringContaining('43,200 readings'), true]);
+  const [{ id }] = (await ok(ana.get('/remotes'))).items;
+  const { readings } = (await ok(ana.get(`/remotes/${id}`))).history;
+  expect([readings[0].battery_pct, readings.at(-1).battery_pct]).toEqual([95, 66]);
+});
+
+test.each([
+  ['levelWavers', '0 by e-mail, 1 by SMS'],
+  ['sharedPhone', '0 by e-mail, 1 by SMS'],
+  ['onlyLandline', '0 by e-mail, 0 by SMS'],
+  ['faultyReceiver', '250 inboxes have the alert. 200 SMS go today, and 50 wait'],
+  ['oldBackup', '0 by e-mail, 0 by SMS'],
+  ['mailRefused', '0 by e-mail, 1 by SMS'],
+  ['mailSlow', '3 by e-mail, 0 by SMS'],
+  ['mailHangs', '0 by e-mail, 1 by SMS'],
+  ['mailRefused', '0 by e-mail, 1 by SMS'],
+])('%s ends with %s, at any hour', async (action, outcome) => {
+  clock.advance(5 * hourMs);
+  expect(await outcomeOf(action)).toContain(outcome);
+});
+
+test('the page has a button for each action', async () => {
+  const { body } = await request('GET', '/');
+  expect(body.match(/(?<=data-action=")\w+/g).sort()).toEqual(Object.keys(actions).sort());
 });
 
 test('serve has no such page', async () => {

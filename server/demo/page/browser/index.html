@@ -35,9 +35,12 @@
       <section aria-labelledby="actions-title" class="actions">
         <h2 id="actions-title">Play the gate and the staff</h2>
         <div class="card amber" role="group" aria-labelledby="remote-title">
-          <h3 id="remote-title">Ana's gate remote</h3>
+          <h3 id="remote-title">Ana's gate remotes</h3>
           <button data-action="batteryLow">The battery runs low</button>
           <button data-action="batteryReplaced">The battery is replaced</button>
+          <button data-action="serialLosesZeros">A serial loses its zeros</button>
+          <button data-action="remoteLost">A lost remote is retired</button>
+          <button data-action="remoteReportsOften">A remote reports every minute</button>
           <div role="status"></div>
         </div>
         <div class="card blue" role="group" aria-labelledby="visitors-title">
@@ -55,6 +58,19 @@
           <h3 id="panic-title">A panic alarm, raised in the app</h3>
           <button data-action="panicAnswered">An operator answers</button>
           <button data-action="panicClosed">The operator closes it</button>
+          <div role="status"></div>
+        </div>
+        <div class="card amber" role="group" aria-labelledby="closed-title">
+          <h3 id="closed-title">Battery messages, with the app closed</h3>
+          <p class="detail">Each plays in a building of its own, and skips the 30 minutes' wait.</p>
+          <button data-action="levelWavers">19%, then 21%</button>
+          <button data-action="sharedPhone">Three share a phone</button>
+          <button data-action="onlyLandline">Only a landline</button>
+          <button data-action="faultyReceiver">A faulty receiver</button>
+          <button data-action="oldBackup">An old backup</button>
+          <button data-action="mailRefused">An e-mail is refused</button>
+          <button data-action="mailSlow">The mail server is slow</button>
+          <button data-action="mailHangs">The mail server hangs</button>
           <div role="status"></div>
         </div>
         <p class="detail">Each button calls the provider API. <a href="/docs">Read its reference</a>.</p>
