@@ -85,7 +85,7 @@ export function selectPeople(db: Db, filter: Filter) {
       full join ${invitedPeople(filter)} as invited using (person_id)
     )
     select person_id, person.visitor_id, person.name, person.name_key,
-      ${includesToday ? statusToday(filter) : statusAtEnd(filter)} as status,
+      ${now < end ? statusToday(filter) : statusAtEnd(filter)} as status,
       case when visits > 0 or lone_exits > 0 then 'came'
         when entered_at is not null then 'no_exit'
         when least(found.valid_until, ${end}) > ${now} and found.valid_until is not null then 'expected'

@@ -19,7 +19,10 @@ export const statementQuery = dateRangeQuery.extend({ visitor_id: visitorId });
 
 export const exportQuery = filterQuery.extend({
   format: z.enum(['csv', 'pdf']).default('csv'),
-  view: z.enum(['visits', 'visitors']).default('visits'),
+  view: z
+    .enum(['visits', 'visitors', 'statement'])
+    .default('visits')
+    .describe('A statement needs `visitor_id`'),
 });
 
 const personId = id.describe(
@@ -107,7 +110,7 @@ export const personShape = z
     status: z
       .enum(visitorStatuses)
       .describe(
-        "Active while any registration is; otherwise that of the latest. As of the range's end, unless it includes today",
+        'Active while any registration is; otherwise that of the latest. For a past range, as of its end',
       ),
     attendance: z
       .enum(attendances)

@@ -9,8 +9,8 @@ import { speaker } from './wording.ts';
 const delimiters: Record<Language, string> = { pt: ';', en: ',' };
 
 /** The totals and notes go in one extra cell, since rows above or under the table would spoil sorting and sums. */
-function aboutColumn<Row>([firstRow]: Row[], { period, figures, notes }: Heading, language: Language) {
-  const totals = [period, ...figures.map(({ label, value }) => `${label}: ${value}`)].join(' · ');
+function aboutColumn<Row>([firstRow]: Row[], { title, period, figures, notes }: Heading, language: Language) {
+  const totals = [title, period, ...figures.map(({ label, value }) => `${label}: ${value}`)].join(' · ');
   const about = [`${totals}.`, ...notes].join(' ');
   return { title: speaker(language)('about'), value: (row: Row) => (row === firstRow ? about : null) };
 }

@@ -68,7 +68,7 @@ test('the PDF has the unit, range, totals, every row and page numbers, with name
   );
 });
 
-test('both files carry the figures and notes of the screen, and say who is inside', async () => {
+test('both files carry the figures and notes of the screen, and say who is inside only for a range with today', async () => {
   const { get, addVisitor, stay, event, report } = await homeWithGate(server);
   const maria = await addVisitor({ name: 'Maria' });
   await stay(maria, '2026-03-09T19:00', '2026-03-10T07:00');
@@ -91,16 +91,19 @@ test('both files carry the figures and notes of the screen, and say who is insid
       /Visits:? 3/,
       /Total time:? 7 h/,
       /Typical stay:? 31 h/,
-      /Inside now:? 1/,
+      /4 days to check/,
       /1 visit began before the period/,
       /leaves out 1 visit with no exit, 1 exit with no entry and 50 h from 1 stay over 24 h/,
       /1 visit counts only its time inside/,
       /let in 1 person by name alone/,
-      /Inside now: Maria, since 20 Mar 2026, 08:00/,
     ]) {
       expect(about).toMatch(said);
       expect(page).toMatch(said);
     }
+    expect(about + page).not.toMatch(/Inside now|Active|Expired/);
+    expect(String(await get(`/visit-records/export?view=${view}`))).toContain(
+      'Inside now: Maria, since 20 Mar 2026, 08:00',
+    );
   }
   expect((await csv('visits')).at(-1)).toMatchObject({
     Minutes: '420',
@@ -109,7 +112,7 @@ test('both files carry the figures and notes of the screen, and say who is insid
   });
   expect(await pdf('visits')).toContain('7 h of 12 h');
   expect(await csv('visitors')).toMatchObject([
-    { Visitor: 'Maria', Days: '1', Minutes: '420', 'Inside since': '2026-03-20 08:00' },
+    { Visitor: 'Maria', Days: '1', Minutes: '420', 'Days to check': '1', Status: '', 'Inside since': '' },
     { Visitor: 'Hóspede', Minutes: '', 'Minutes in stays over 24 h': '3000' },
     { Visitor: 'Rui', Attendance: 'Came', 'Exits without an entry': '1' },
     {

@@ -1,27 +1,25 @@
-import { type Language, maxExportRows } from '@concierge/rules';
+import { type Language, searchKey } from '@concierge/rules';
 import type { z } from 'zod';
-import { readInPages } from '../../../database/readInPages.ts';
 import type { Db } from '../../../database/tables.ts';
-import { tooLarge } from '../../../http/errors.ts';
 import { letRequestsRun } from '../../../time/turns.ts';
 import { condominiumInPath } from '../../buildings/lookups.ts';
 import type { Filter } from '../filter.ts';
 import { selectPeople } from '../byVisitor.ts';
+import { readAllRows } from '../readAllRows.ts';
 import type { exportQuery } from '../shapes.ts';
+import { readStatement } from '../statement.ts';
 import { readExtras } from '../summary.ts';
 import { selectExportedVisits } from '../visits.ts';
 import { writeCsv } from './csv.ts';
-import { describeReport, namedDays } from './heading.ts';
+import { type Contents, namedDays, reportContents, toHeading } from './heading.ts';
 import { peopleTable } from './peopleTable.ts';
-import type { Table } from './table.ts';
+import { statementContents, statementTable } from './statementFile.ts';
+import type { Table, TableWithTotals } from './table.ts';
 import { visitsTable } from './visitsTable.ts';
 import { speaker } from './wording.ts';
 
-const tooManyRows = () =>
-  tooLarge({
-    pt: `O relatório passa de ${maxExportRows.toLocaleString('pt-BR')} linhas. Escolha um período menor.`,
-    en: `The report has more than ${maxExportRows.toLocaleString('en')} rows. Choose a shorter period.`,
-  });
+/** Only plain letters and digits, so that any header, phone and mail program takes it. */
+const fileNamePart = (text: string) => (searchKey(text).match(/[a-z\d]+/g) ?? []).join('-').slice(0, 60);
 
 /** The whole file is built before it is sent, so a slow download does not tie up the database or the heavy-work queue. */
 async function collect(parts: AsyncIterable<string | Buffer>, signal: AbortSignal): Promise<Buffer> {
@@ -42,13 +40,12 @@ export async function exportReport(
 ) {
   const say = speaker(language);
 
-  async function toFile<Row>(table: Table<Row>) {
-    const name = `${[say(view).toLowerCase(), ...namedDays(filter)].join('_')}.${format}`;
-    await letRequestsRun();
-    const figures = { ...(await readExtras(db, filter)), ...table.totals };
+  async function toFile<Row>(table: Table<Row>, contents: Contents, whose = '') {
+    const nameParts = [fileNamePart(say(view)), fileNamePart(whose), ...namedDays(filter)];
+    const name = `${nameParts.filter(Boolean).join('_')}.${format}`;
     await letRequestsRun();
     const condominium = await condominiumInPath(db, filter.resident.condominium_id);
-    const heading = describeReport(say(`${view}Title`), condominium.name, filter, figures, language);
+    const heading = toHeading(contents, condominium.name, filter, language);
     if (format === 'csv') {
       const content = await collect(writeCsv(table, heading, language), signal);
       return { name, type: 'text/csv; charset=utf-8', content };
@@ -61,9 +58,24 @@ export async function exportReport(
     return { name, type: 'application/pdf', content };
   }
 
-  const limits = { maxRows: maxExportRows, refusal: tooManyRows, signal };
-  if (view === 'visitors')
-    return toFile(peopleTable(await readInPages(db, selectPeople(db, filter), limits), filter, language));
-  const visits = selectExportedVisits(db, filter);
-  return toFile(visitsTable(await readInPages(db, visits, limits), filter, language));
+  async function toReport<Row>(title: string, table: TableWithTotals<Row>) {
+    await letRequestsRun();
+    const figures = { ...(await readExtras(db, filter)), ...table.totals };
+    return toFile(table, reportContents(title, filter, figures, language));
+  }
+
+  if (view === 'statement') {
+    const statement = await readStatement(db, filter, signal);
+    return toFile(
+      statementTable(statement, filter, language),
+      statementContents(statement, language),
+      statement.name,
+    );
+  }
+  if (view === 'visitors') {
+    const people = await readAllRows(db, selectPeople(db, filter), signal);
+    return toReport(say('visitorsTitle'), peopleTable(people, filter, language));
+  }
+  const visits = await readAllRows(db, selectExportedVisits(db, filter), signal);
+  return toReport(say('visitsTitle'), visitsTable(visits, filter, language));
 }

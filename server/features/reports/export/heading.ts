@@ -1,6 +1,7 @@
 import {
   beganEarlierNote,
   type Day,
+  daysToCheckNote,
   formatDay,
   formatInstant,
   formatMinutes,
@@ -29,15 +30,24 @@ function periodOf(filter: Filter, language: Language) {
 /** How many of the people inside are named. More would push the table off the first page. */
 const mostNamedInside = 30;
 
-/** Everything that a file says around its table: the figures and notes of the screen. */
-export function describeReport(
+/** What one view says around its table. */
+export interface Contents {
+  title: string;
+  /** What the file is, when the title does not say. */
+  subject?: string;
+  figures: { label: string; value: string }[];
+  notes: (string | false)[];
+  /** Who signs under the table. */
+  signatures?: string[];
+}
+
+export function reportContents(
   title: string,
-  condominium: string,
   filter: Filter,
   summary: Totals & Extras,
   language: Language,
-) {
-  const { resident, now, person, search } = filter;
+): Contents {
+  const { resident, person, search, includesToday } = filter;
   const say = speaker(language);
   const when = (instant: string) => formatInstant(instant, resident.time_zone, language);
   const lengthOf = (minutes: number | null) => (minutes === null ? '–' : formatMinutes(minutes));
@@ -46,25 +56,36 @@ export function describeReport(
   if (inside.length > mostNamedInside) inside.splice(mostNamedInside, Infinity, '…');
   return {
     title,
-    place: `${condominium} · ${resident.unit_label}`,
-    period: periodOf(filter, language),
     figures: [
       { label: say('visits'), value: String(summary.visits) },
       { label: say('visitors'), value: String(summary.visitors) },
       { label: say('totalTime'), value: lengthOf(hasTimedVisits(summary) ? summary.minutes : null) },
       { label: say('typicalStay'), value: lengthOf(summary.median_minutes) },
-      { label: say('insideNow'), value: String(summary.inside.length) },
+      ...(includesToday ? [{ label: say('insideNow'), value: String(summary.inside.length) }] : []),
     ],
     notes: [
       narrowedTo.length > 0 && say('only', narrowedTo.join(', ')),
-      filter.cutByHistory && say('cut', formatDay(firstDay(resident), language)),
+      summary.days_to_check > 0 && `${daysToCheckNote(summary.days_to_check, language)}.`,
       ...totalNotes(summary, language),
       summary.began_earlier > 0 && beganEarlierNote(summary.began_earlier, language),
       summary.name_only > 0 && nameOnlyNote(summary.name_only, language),
-      inside.length > 0 && `${say('insideNow')}: ${inside.join('; ')}.`,
-    ].filter((note) => typeof note === 'string'),
-    issued: `${say('issued', when(now.toISOString()))} (${resident.time_zone})`,
+      includesToday && inside.length > 0 && `${say('insideNow')}: ${inside.join('; ')}.`,
+    ],
   };
 }
 
-export type Heading = ReturnType<typeof describeReport>;
+/** Adds what every file says: the place, the period and when it was made. */
+export function toHeading(contents: Contents, condominium: string, filter: Filter, language: Language) {
+  const { resident, now, cutByHistory } = filter;
+  const say = speaker(language);
+  const historyNote = cutByHistory && say('cut', formatDay(firstDay(resident), language));
+  return {
+    ...contents,
+    place: `${condominium} · ${resident.unit_label}`,
+    period: [contents.subject, periodOf(filter, language)].filter(Boolean).join(' · '),
+    notes: [historyNote, ...contents.notes].filter((note) => typeof note === 'string'),
+    issued: `${say('issued', formatInstant(now.toISOString(), resident.time_zone, language))} (${resident.time_zone})`,
+  };
+}
+
+export type Heading = ReturnType<typeof toHeading>;

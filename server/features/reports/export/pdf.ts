@@ -1,14 +1,24 @@
 import type { Language } from '@concierge/rules';
 import { letRequestsRun, inSlices } from '../../../time/turns.ts';
 import type { Heading } from './heading.ts';
-import { colors, drawFooter, drawHeading, frame, openPdf, type Pdf, pen } from './pdfPage.ts';
+import {
+  colors,
+  drawFooter,
+  drawHeading,
+  drawSignatures,
+  frame,
+  openPdf,
+  type Pdf,
+  pen,
+  signaturesHeight,
+} from './pdfPage.ts';
 import type { Table } from './table.ts';
 import { speaker } from './wording.ts';
 
-const [textSize, detailSize, padding, gutter, headHeight] = [9, 7, 5, 8, 20];
+const [textSize, detailSize, headPadding, gutter, headHeight] = [9, 7, 5, 8, 20];
 
 /** Lays the columns across the page, and measures and draws their rows. */
-function tableOn<Row>(pdf: Pdf, { pdf: columns, note }: Table<Row>) {
+function tableOn<Row>(pdf: Pdf, { pdf: columns, note = () => '', rowPadding: padding = 5 }: Table<Row>) {
   let edge = frame.left;
   const boxes = columns.map((column) => {
     const x = column.align ? edge + gutter : edge;
@@ -53,7 +63,7 @@ function tableOn<Row>(pdf: Pdf, { pdf: columns, note }: Table<Row>) {
 
     drawHead(y: number): void {
       pen(pdf, 'strong', 8, 'accent');
-      for (const box of boxes) write(box.title, box, y + padding);
+      for (const box of boxes) write(box.title, box, y + headPadding);
       rule(y + headHeight, colors.accent, 1);
     },
 
@@ -102,7 +112,9 @@ export async function* writePdf<Row>(
     for (const row of slice) {
       signal.throwIfAborted();
       const height = measure(row);
-      if (y + height > frame.bottom) {
+      // Signatures share a page with the last row, so that nobody signs a blank sheet.
+      const below = heading.signatures && row === table.rows.at(-1) ? signaturesHeight : 0;
+      if (y + height + below > frame.bottom) {
         pages.push((page = { top: frame.top, lines: [] }));
         y = page.top + headHeight;
       }
@@ -116,6 +128,7 @@ export async function* writePdf<Row>(
     drawHead(top);
     for (const line of lines) drawRow(line.row, line.y, line.height);
     if (table.rows.length === 0) pen(pdf, 'regular', 10, 'muted').text(say('empty'), frame.left, y + 12);
+    if (heading.signatures && index === pages.length - 1) drawSignatures(pdf, heading.signatures);
     drawFooter(pdf, heading, say('page', index + 1, pages.length));
     const drawn = pdf.read() as Buffer | null;
     if (drawn) yield drawn;

@@ -50,6 +50,24 @@ export function drawHeading(pdf: Pdf, { title, place, period, figures, notes }: 
   return pdf.y + 10;
 }
 
+export const signaturesHeight = 54;
+
+/** A line for each to sign on, side by side at the foot of the page. */
+export function drawSignatures(pdf: Pdf, names: string[]): void {
+  const [gap, y] = [32, frame.bottom - 20];
+  const width = (frame.width + gap) / names.length - gap;
+  names.forEach((name, index) => {
+    const x = frame.left + index * (width + gap);
+    pdf.rect(x, y, width, 0.5).fill(colors.text);
+    pen(pdf, 'regular', 8.5, 'muted').text(name, x, y + 4, {
+      width,
+      height: 12,
+      align: 'center',
+      ellipsis: true,
+    });
+  });
+}
+
 export function drawFooter(pdf: Pdf, { place, issued }: Heading, pageNumber: string): void {
   const { left, width, bottom } = frame;
   pen(pdf, 'regular', 7.5, 'muted')

@@ -1,6 +1,7 @@
 import {
   attendanceNames,
   beganEarlierNote,
+  daysToCheckNote,
   enteredNote,
   formatInstant,
   formatMinutes,
@@ -13,7 +14,7 @@ import type { Filter } from '../filter.ts';
 import type { PersonRow } from '../shapes.ts';
 import { sum } from '../sums.ts';
 import { visitTotals } from '../visits.ts';
-import { type Cell, sheetTime, type Table, type Totals } from './table.ts';
+import { type Cell, sheetTime, type TableWithTotals, type Totals } from './table.ts';
 import { speaker } from './wording.ts';
 
 function totalsOf(rows: PersonRow[]) {
@@ -22,11 +23,15 @@ function totalsOf(rows: PersonRow[]) {
   return { ...Object.fromEntries(added), visitors: sum(rows, ({ visits }) => visits > 0) } as Totals;
 }
 
-export function peopleTable(rows: PersonRow[], { resident }: Filter, language: Language): Table<PersonRow> {
+export function peopleTable(
+  rows: PersonRow[],
+  { resident, includesToday }: Filter,
+  language: Language,
+): TableWithTotals<PersonRow> {
   const say = speaker(language);
   const zone = resident.time_zone;
   const when = (instant: string) => formatInstant(instant, zone, language);
-  const status = (person: PersonRow) => visitorStatusNames[person.status][language];
+  const status = (person: PersonRow) => (includesToday ? visitorStatusNames[person.status][language] : '');
   const attendance = (person: PersonRow) => attendanceNames[person.attendance][language];
 
   function lastVisit(person: PersonRow): Cell {
@@ -42,6 +47,7 @@ export function peopleTable(rows: PersonRow[], { resident }: Filter, language: L
         last_arrived_at &&
         `${enteredNote(when(last_arrived_at), language)}.`,
       person.visits === 0 && last_lone_exit_at && `${say('leftWithoutEntry', when(last_lone_exit_at))}.`,
+      person.days_to_check > 0 && `${daysToCheckNote(person.days_to_check, language)}.`,
       began_earlier > 0 && beganEarlierNote(began_earlier, language),
       ...totalNotes(person, language),
     ]
@@ -56,7 +62,7 @@ export function peopleTable(rows: PersonRow[], { resident }: Filter, language: L
     pdf: [
       { title: say('visitor'), share: 0.28, cell: ({ name }) => ({ text: name }) },
       {
-        title: say('status'),
+        title: includesToday ? say('status') : '',
         share: 0.17,
         cell: (person) =>
           person.inside_now ? { text: say('insideNow'), tone: 'good' } : { text: status(person) },
@@ -88,6 +94,7 @@ export function peopleTable(rows: PersonRow[], { resident }: Filter, language: L
       { title: say('inProgress'), value: ({ still_inside }) => still_inside },
       { title: say('insideSince'), value: (person) => sheetTime(person.inside_since, zone) },
       { title: say('note'), value: note },
+      { title: say('daysToCheck'), value: ({ days_to_check }) => days_to_check },
     ],
   };
 }

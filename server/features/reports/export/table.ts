@@ -26,12 +26,17 @@ export type Totals = Record<keyof typeof visitTotals | 'visitors', number>;
 /** One view of the report, ready for either format. */
 export interface Table<Row> {
   rows: Row[];
-  /** Added up from the rows, so that the two agree even when an event arrives while the file is being made. */
-  totals: Totals;
   pdf: PdfColumn<Row>[];
   /** A small line under a row of the PDF, across the page. */
-  note(row: Row): string;
+  note?(row: Row): string;
+  /** The points above and below a row of the PDF. */
+  rowPadding?: number;
   csv: CsvColumn<Row>[];
+}
+
+export interface TableWithTotals<Row> extends Table<Row> {
+  /** Added up from the rows, so that the two agree even when an event arrives while the file is being made. */
+  totals: Totals;
 }
 
 /** A local time that spreadsheets read as one in every locale. */

@@ -6,24 +6,25 @@ import {
   longStayName,
   methodNames,
   shareNote,
+  type VisitState,
   visitStateNames,
 } from '@concierge/rules';
 import type { Filter } from '../filter.ts';
-import { countedMinutes, longStayMinutes, sum } from '../sums.ts';
+import { countedMinutes, isCut, longStayMinutes, sum } from '../sums.ts';
 import type { ExportedVisit } from '../visits.ts';
-import { type Cell, sheetTime, type Table } from './table.ts';
+import { type Cell, sheetTime, type TableWithTotals } from './table.ts';
 import { speaker } from './wording.ts';
-
-const isCut = ({ minutes, minutes_in_range }: ExportedVisit) => minutes !== minutes_in_range;
 
 export function visitsTable(
   rows: ExportedVisit[],
-  { resident }: Filter,
+  { resident, includesToday }: Filter,
   language: Language,
-): Table<ExportedVisit> {
+): TableWithTotals<ExportedVisit> {
   const say = speaker(language);
   const zone = resident.time_zone;
   const method = (used: AccessMethod | null) => used && methodNames[used][language];
+  const stateName = (state: VisitState) =>
+    state === 'inside' && !includesToday ? say('ongoing') : visitStateNames[state][language];
   const passage = (at: string, gate: string | null, used: AccessMethod | null): Cell => ({
     text: formatInstant(at, zone, language),
     detail: `${gate} · ${method(used)}`,
@@ -64,7 +65,7 @@ export function visitsTable(
         cell: ({ left_at, departure_gate, departure_method, state }) =>
           left_at
             ? passage(left_at, departure_gate, departure_method)
-            : { text: visitStateNames[state][language], tone: state === 'inside' ? 'good' : 'warning' },
+            : { text: stateName(state), tone: state === 'inside' ? 'good' : 'warning' },
       },
       {
         title: say('stay'),
@@ -83,7 +84,7 @@ export function visitsTable(
       { title: say('arrival'), value: (visit) => sheetTime(visit.arrived_at, zone) },
       { title: say('departure'), value: (visit) => sheetTime(visit.left_at, zone) },
       { title: say('minutes'), value: countedMinutes },
-      { title: say('state'), value: (visit) => visitStateNames[visit.state][language] },
+      { title: say('state'), value: (visit) => stateName(visit.state) },
       { title: say('arrivalGate'), value: (visit) => visit.arrival_gate },
       { title: say('arrivalMethod'), value: (visit) => method(visit.arrival_method) },
       { title: say('departureGate'), value: (visit) => visit.departure_gate },

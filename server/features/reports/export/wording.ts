@@ -39,6 +39,27 @@ const wordings = {
   only: { pt: 'Somente: {}.', en: 'Only: {}.' },
   cut: { pt: 'O histórico começa em {}, data da mudança.', en: 'History starts on {}, the move-in date.' },
   issued: { pt: 'Emitido em {}', en: 'Issued on {}' },
+  statement: { pt: 'Extrato', en: 'Statement' },
+  statementTitle: { pt: 'Extrato de visitas', en: 'Statement of visits' },
+  day: { pt: 'Dia', en: 'Day' },
+  date: { pt: 'Data', en: 'Date' },
+  weekday: { pt: 'Dia da semana', en: 'Weekday' },
+  times: { pt: 'Entrada e saída', en: 'In and out' },
+  hours: { pt: 'Horas', en: 'Hours' },
+  toCheck: { pt: 'A conferir', en: 'To check' },
+  daysToCheck: { pt: 'Dias a conferir', en: 'Days to check' },
+  ongoing: { pt: 'Em andamento', en: 'In progress' },
+  namedAt: { pt: '“{}”, às {}.', en: '“{}”, at {}.' },
+  gateTimes: {
+    pt: 'Os horários são os registrados pela portaria. Nenhum horário que falta foi estimado.',
+    en: 'The times are those recorded by the gate. No missing time was guessed.',
+  },
+  longStaysApart: {
+    pt: 'As horas não incluem {} de estadias de mais de 24 h, em que pode ter faltado uma saída e uma entrada.',
+    en: 'The hours leave out {} from stays over 24 h, in which an exit and an entry may be missing.',
+  },
+  onlyInPeriod: { pt: 'Só conta o tempo dentro do período.', en: 'Only the time inside the period counts.' },
+  resident: { pt: 'Morador(a)', en: 'Resident' },
   page: { pt: 'Página {} de {}', en: 'Page {} of {}' },
 } satisfies Record<string, Wording>;
 
