@@ -46,6 +46,10 @@ function clockProblem(at: Date, { now, maxAheadMs }: TimeRule): string | undefin
     return `${inWords(aheadMs)} ahead of the server's clock; the limit is ${inWords(maxAheadMs)}. Check the device's clock and time zone.`;
 }
 
+/** A numeric `at`, such as a Unix time, is checked as text, so that its refusal names the format. */
+const withTimeAsText = (row: unknown) =>
+  row instanceof Object && 'at' in row && typeof row.at === 'number' ? { ...row, at: String(row.at) } : row;
+
 /** A batch being read. Each step passes on the rows it keeps and records why it dropped the others. */
 export class Batch {
   readonly #rejected: BatchReply['rejected'] = [];
@@ -63,7 +67,7 @@ export class Batch {
   /** The well-formed rows with a believable time. Their `at`, where they have one, comes back in UTC. */
   async read<Row extends { at: string | null }>(shape: z.ZodType<Row>, rule: TimeRule) {
     const readRow = ([index, given]: [number, unknown]): (Row & { index: number })[] => {
-      const { data, error } = shape.safeParse(given, { reportInput: true });
+      const { data, error } = shape.safeParse(withTimeAsText(given), { reportInput: true });
       if (error) {
         const problems = Object.entries(explainFields(error.issues)).map(
           ([field, { en }]) => `${field}: ${en}`,

@@ -25,18 +25,44 @@ interface Span {
 type Passage = Pick<Row<'access_logs'>, 'id' | 'unit_id' | 'person_name' | 'direction' | 'gate' | 'method'> &
   Change & {
     visitor_id: string;
+    unsure: boolean;
     stretch: number;
-    /** A visit begins right after the stretch that this passage is in. */
+    /** An entry comes right after the stretch that this passage is in. */
     followed: boolean;
   };
 
 const secondGate = sql`${sql.lit(`${secondGateMs} milliseconds`)}::interval`;
 
-/** A stretch starts at the last visit or lone exit before the change. Earlier reads cannot affect what follows it. */
+/** Keeps the `access_logs` that pairing takes: those of the unit, and entries that may have been. */
+const isPaired = sql`voided_at is null and (standing = 'sure' or (standing = 'unsure' and direction = 'in'))`;
+
+/** Pairing cannot start at an instant at which an earlier visit ended, since it would not know of that visit. */
+const endsNoVisit = (time: string) => sql`${sql.ref(time)} is distinct from (
+  select left_at from visits where person_id = span.person_id and arrived_at < ${sql.ref(time)}
+  order by arrived_at desc limit 1
+)`;
+
+/** How many possible starts of a stretch to try. Finding none is safe: it then starts earlier. */
+const lookBack = sql.lit(4);
+
+/**
+ * A stretch starts at the last visit, lone exit or unsure entry before the change, since earlier reads cannot affect
+ * what follows those. It skips a visit that the change may turn into a stray read.
+ */
 const stretchStart = sql`coalesce(greatest(
-  (select arrived_at from visits where person_id = span.person_id and arrived_at < span.first and not after_exit
+  (select arrived_at from (
+     select * from visits where person_id = span.person_id and arrived_at < span.first
+     order by arrived_at desc limit ${lookBack}
+   ) as visit
+   where not after_exit or (left_at < span.first and ${endsNoVisit('visit.arrived_at')})
    order by arrived_at desc limit 1),
-  (select at from lone_exits where person_id = span.person_id and at < span.first order by at desc limit 1)
+  (select at from lone_exits where person_id = span.person_id and at < span.first order by at desc limit 1),
+  (select at from (
+     select * from access_logs where person_id = span.person_id and standing = 'unsure' and at < span.first
+     order by at desc limit ${lookBack}
+   ) as entry
+   where ${isPaired} and ${endsNoVisit('entry.at')}
+   order by at desc limit 1)
 ), '-infinity')`;
 
 /** How far to look for the end of a stretch. Finding none is safe: it then runs to the person's last passage. */
@@ -46,12 +72,12 @@ const lookAheadPassages = 50;
 const stretchEnd = sql`coalesce((
   select at from (
     select id, at, direction from access_logs
-    where person_id = span.person_id and voided_at is null and at > span.last + ${secondGate}
+    where person_id = span.person_id and ${isPaired} and at > span.last + ${secondGate}
     order by at limit ${sql.lit(lookAheadPassages)}
   ) as entry
   where direction = 'in' and not exists (
     select from access_logs
-    where person_id = span.person_id and voided_at is null and at between entry.at - ${secondGate} and entry.at
+    where person_id = span.person_id and ${isPaired} and at between entry.at - ${secondGate} and entry.at
       and id <> entry.id
     offset 0
   )
@@ -79,8 +105,9 @@ async function clearStretches(tx: Tx, spans: Span[]): Promise<Passage[]> {
     ), old_visits as (${clear('visits', 'arrived_at')}), old_lone_exits as (${clear('lone_exits', 'at')})
     select passage.*, stretch, isfinite(until) as followed
     from stretches, lateral (
-      select id, unit_id, visitor_id, person_id, person_name, at, direction, gate, method from access_logs
-      where person_id = stretches.person_id and voided_at is null and at >= since and at < until offset 0
+      select id, unit_id, visitor_id, person_id, person_name, at, direction, gate, method, standing = 'unsure' as unsure
+      from access_logs
+      where person_id = stretches.person_id and ${isPaired} and at >= since and at < until offset 0
     ) as passage
     order by stretch, at, id`.execute(tx);
   return rows;
@@ -88,6 +115,7 @@ async function clearStretches(tx: Tx, spans: Span[]): Promise<Passage[]> {
 
 function deriveRows(passages: Passage[]) {
   const { stays, loneExits } = pairReads(passages);
+  const lastUnsureAt = passages.findLast(({ unsure }) => unsure)?.at ?? '';
   const visits = stays.map(({ entry, exit, afterExit }, index): Row<'visits'> => ({
     id: entry.id,
     unit_id: entry.unit_id,
@@ -96,7 +124,7 @@ function deriveRows(passages: Passage[]) {
     visitor_name: entry.person_name,
     arrived_at: entry.at,
     left_at: exit?.at ?? null,
-    followed: entry.followed || index < stays.length - 1,
+    followed: entry.followed || index < stays.length - 1 || entry.at < lastUnsureAt,
     after_exit: afterExit,
     arrival_gate: entry.gate,
     arrival_method: entry.method,
@@ -126,19 +154,35 @@ async function deriveSpans(tx: Tx, spans: Span[]) {
   await insertAll(tx, 'lone_exits', loneExits);
 }
 
-/**
- * Derives visits again around changes, given sorted by person and time. Only the stretch next to each can differ, so
- * the work does not grow with history. Call it holding `lockUnits`, so that it sees every earlier change.
- */
-export function deriveAround(tx: Tx, changes: Change[]): Promise<void> {
-  const spans: Span[] = [];
-  for (const { person_id, at } of changes) {
+/** Joins changes that are at most a day apart. */
+export function toSpans(changes: Change[]) {
+  const spans: Pick<Span, 'first' | 'last'>[] = [];
+  for (const at of changes.map((change) => change.at).sort()) {
     const span = spans.at(-1);
-    if (span?.person_id === person_id && Date.parse(at) - Date.parse(span.last) <= dayMs) span.last = at;
-    else spans.push({ person_id, first: at, last: at });
+    if (span && Date.parse(at) - Date.parse(span.last) <= dayMs) span.last = at;
+    else spans.push({ first: at, last: at });
   }
-  return deriveSpans(tx, spans);
+  return spans;
 }
+
+/**
+ * Derives visits again around changes. Only the stretch next to each can differ, so the work does not grow with history.
+ * Call it holding `lockUnits`, so that it sees every earlier change.
+ */
+export const deriveAround = (tx: Tx, changes: Change[]): Promise<void> =>
+  deriveSpans(
+    tx,
+    [...Map.groupBy(changes, ({ person_id }) => person_id)].flatMap(([person_id, own]) =>
+      toSpans(own).map((times) => ({ person_id, ...times })),
+    ),
+  );
+
+/** The same for the whole history of these people. */
+export const deriveHistories = (tx: Tx, personIds: string[]): Promise<void> =>
+  deriveSpans(
+    tx,
+    personIds.map((person_id) => ({ person_id, first: '-infinity', last: 'infinity' })),
+  );
 
 const peoplePerCommit = 50;
 
@@ -157,10 +201,9 @@ export async function deriveAfterUpgrade(db: Db): Promise<void> {
       tx,
       people.map(({ unit_id }) => unit_id),
     );
-    const allTime = { first: '-infinity', last: 'infinity' };
-    await deriveSpans(
+    await deriveHistories(
       tx,
-      people.map(({ person_id }) => ({ person_id, ...allTime })),
+      people.map(({ person_id }) => person_id),
     );
     return true;
   };

@@ -1,11 +1,12 @@
 // Turns the terms that a gate knows (a document, a serial, a unit's label) into a unit and a person.
-import { documentField, searchKey, serialKey } from '@concierge/rules';
+import { documentField, restoreCpfZeros, searchKey, serialKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
+import { findRemotesBySerial, severalFit, unitFinder } from '../buildings/spellings.ts';
 import { remoteLabel } from '../remotes/lookups.ts';
-import { restoreCpfZeros, unitKey } from '../roster/cells.ts';
-import { findRegistrations } from '../visitors/atGate.ts';
+import { type Candidate, findRegistrations } from '../visitors/atGate.ts';
 import type { GateEvent } from './shapes.ts';
+import type { Standing } from './standings.ts';
 
 /** Who passed, and for which unit. */
 export interface Passer {
@@ -14,13 +15,15 @@ export interface Passer {
   person_id: string | null;
   remote_id: string | null;
   person_name: string;
+  /** Set when the read may be about several units. */
+  standing_by_dates: Standing | null;
 }
 
 interface Problem {
   problem: string;
 }
 
-const nobody = { visitor_id: null, person_id: null, remote_id: null };
+const nobody = { visitor_id: null, person_id: null, remote_id: null, standing_by_dates: null };
 
 const given = (events: GateEvent[], field: 'unit_id' | 'unit' | 'visitor_id' | 'document' | 'serial') =>
   [...new Set(events.map((event) => event[field]))].filter((value) => value !== null);
@@ -35,26 +38,44 @@ async function findUnits(db: Db, condominiumId: string, events: GateEvent[]) {
   const wanted = usesLabels ? all : all.where(sql<boolean>`id = any(${ids}::uuid[])`);
   const units = usesLabels || ids.length > 0 ? await wanted.execute() : [];
   const known = new Set(units.map(({ id }) => id));
-  const labelled = Map.groupBy(usesLabels ? units : [], ({ label }) => unitKey(label));
+  const unitsLabelled = unitFinder(units);
 
   return ({ unit_id, unit }: GateEvent): { id: string | null } | Problem => {
     if (unit_id)
       return known.has(unit_id) ? { id: unit_id } : { problem: 'unit_id: No such unit in this condominium.' };
     if (!unit) return { id: null };
-    const [first, second] = labelled.get(unitKey(unit)) ?? [];
-    if (second) return { problem: 'unit: Several units have this label. Give `unit_id`.' };
-    return first ?? { problem: 'unit: No unit has this label in this condominium.' };
+    const found = unitsLabelled(unit);
+    const labels = found.map(({ label }) => label);
+    if (found.length > 1) return { problem: `unit: ${severalFit('units', labels)} Give \`unit_id\`.` };
+    return found[0] ?? { problem: 'unit: No unit has this label in this condominium.' };
   };
 }
 
-async function findRemotes(db: Db, condominiumId: string, serials: string[]) {
-  const query = db
-    .selectFrom('remotes')
-    .select(['id', 'unit_id', 'serial', 'serial_key', 'reassigned_at', remoteLabel.as('label')])
-    .where('condominium_id', '=', condominiumId)
-    .where(sql<boolean>`serial_key = any(${serials.map(serialKey)}::text[])`);
-  const remotes = serials.length > 0 ? await query.execute() : [];
-  return new Map(remotes.map((remote) => [remote.serial_key, remote]));
+const findRemotes = (db: Db, condominiumId: string, serials: string[]) =>
+  findRemotesBySerial(serials, (filter) =>
+    db
+      .selectFrom('remotes')
+      .select(['id', 'unit_id', 'serial', 'reassigned_at', remoteLabel.as('label')])
+      .where('condominium_id', '=', condominiumId)
+      .where(filter)
+      .execute(),
+  );
+
+function toPassers(candidates: Candidate[]): Passer[] {
+  const covering = candidates.filter(({ covers }) => covers).length;
+  function standingByDates(covers: boolean) {
+    if (candidates.length === 1 && covers) return null;
+    if (covering > 0 && !covers) return 'explained';
+    return covering === 1 ? 'sure' : 'unsure';
+  }
+  return candidates.map(({ unit_id, visitor_id, person_id, name, covers }) => ({
+    unit_id,
+    visitor_id,
+    person_id,
+    remote_id: null,
+    person_name: name,
+    standing_by_dates: standingByDates(covers),
+  }));
 }
 
 /** Who and where, as the gate sent them. A passage's id is made from this, so later edits cannot hide a replay. */
@@ -74,7 +95,7 @@ function termsSent({ visitor_id, document, serial, person_name }: GateEvent, uni
  */
 export async function identifierFor(db: Db, condominiumId: string, events: GateEvent[]) {
   const unitOf = await findUnits(db, condominiumId, events);
-  const remotes = await findRemotes(db, condominiumId, given(events, 'serial'));
+  const remotesWith = await findRemotes(db, condominiumId, given(events, 'serial'));
   const registrations = await findRegistrations(db, condominiumId, {
     ids: given(events, 'visitor_id'),
     documents: given(events, 'document')
@@ -82,10 +103,11 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
       .flatMap((document) => [document, restoreCpfZeros(document)]),
   });
 
-  function asVisitor({ visitor_id, document, person_name, at }: GateEvent, unitId: string | null) {
+  function asVisitor(event: GateEvent, unitId: string | null) {
+    const { visitor_id, document, at } = event;
     if (visitor_id) return registrations.byId(visitor_id, at);
     if (!document) return undefined;
-    const find = (cleaned: string) => registrations.byDocument(cleaned, at, unitId, person_name);
+    const find = (cleaned: string) => registrations.byDocument(cleaned, event, unitId);
     const found = find(cleanDocument(document));
     // A reader that keeps a CPF as a number drops its leading zeros.
     return 'unknown' in found ? find(restoreCpfZeros(cleanDocument(document))) : found;
@@ -95,7 +117,10 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
     { serial, person_name, at }: GateEvent,
     unitId: string | null,
   ): Passer | Problem | undefined {
-    const remote = serial && remotes.get(serialKey(serial));
+    const found = serial ? remotesWith(serial) : [];
+    const serials = found.map((remote) => remote.serial);
+    if (found.length > 1) return { problem: `serial: ${severalFit('remotes', serials)}` };
+    const [remote] = found;
     if (!remote) return undefined;
     // A press from before the remote changed unit belongs to the old unit, and does not show the new unit's label.
     const unit_id = remote.reassigned_at && at < remote.reassigned_at ? unitId : remote.unit_id;
@@ -105,19 +130,16 @@ export async function identifierFor(db: Db, condominiumId: string, events: GateE
     return { ...nobody, unit_id, remote_id: remote.id, person_name: person_name ?? label ?? remote.serial };
   }
 
-  function whoPassed(event: GateEvent, unitId: string | null): Passer | Problem {
+  function whoPassed(event: GateEvent, unitId: string | null): Passer[] | Problem {
     const visitor = asVisitor(event, unitId);
-    if (visitor && !('problem' in visitor)) {
-      const { unit_id, visitor_id, person_id, name } = visitor;
-      return { ...nobody, unit_id, visitor_id, person_id, person_name: name };
-    }
+    if (visitor && !('problem' in visitor)) return toPassers(visitor);
     if (visitor && !visitor.unknown) return visitor;
     const remote = asRemote(event, unitId);
-    if (remote) return remote;
+    if (remote) return 'problem' in remote ? remote : [remote];
     const { person_name } = event;
     if (!person_name) return visitor ?? { problem: 'serial: No remote has this serial in this condominium.' };
     if (!unitId) return { problem: 'unit: Give `unit` or `unit_id` for someone who is known by name alone.' };
-    return { ...nobody, unit_id: unitId, person_name };
+    return [{ ...nobody, unit_id: unitId, person_name }];
   }
 
   return (event: GateEvent) => {

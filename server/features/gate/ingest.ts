@@ -13,7 +13,7 @@ import { condominiumInPath } from '../buildings/lookups.ts';
 import { ingestReadingsInEvents } from '../remotes/ingest.ts';
 import { identifierFor } from './identify.ts';
 import { eventRow, type EventsReply, type GateEvent } from './shapes.ts';
-import { type NewPassage, storePassages } from './storePassages.ts';
+import { type NewPassage, storeReads } from './storePassages.ts';
 
 const compiledRow = z.compile(eventRow);
 
@@ -23,9 +23,10 @@ interface Unidentified {
   problem: string;
 }
 
-async function toPassages(db: Db, condominiumId: string, events: (GateEvent & { index: number })[]) {
+/** A read is one passage, or a copy for each unit that it may be about. */
+async function toReads(db: Db, condominiumId: string, events: (GateEvent & { index: number })[]) {
   const identify = await identifierFor(db, condominiumId, events);
-  const passages: NewPassage[] = [];
+  const reads: NewPassage[][] = [];
   const unidentified: Unidentified[] = [];
   for await (const slice of inSlices(events))
     for (const event of slice) {
@@ -33,13 +34,21 @@ async function toPassages(db: Db, condominiumId: string, events: (GateEvent & { 
       const { who, terms } = identify(event);
       const id = idFromText(JSON.stringify([condominiumId, terms, gate, direction, at]));
       if ('problem' in who) unidentified.push({ index, id: terms ? id : null, problem: who.problem });
-      else {
-        const numbered_id = event.id == null ? null : idFromText(`${condominiumId} ${event.id}`);
-        const person_key = searchKey(who.person_name);
-        passages.push({ ...who, id, numbered_id, person_key, direction, gate, method, at });
-      }
+      else
+        reads.push(
+          who.map((passer, copy) => ({
+            ...passer,
+            id: copy === 0 ? id : idFromText(`${id} ${passer.unit_id}`),
+            shared_read_id: passer.standing_by_dates ? id : null,
+            person_key: searchKey(passer.person_name),
+            direction,
+            gate,
+            method,
+            at,
+          })),
+        );
     }
-  return { passages, unidentified };
+  return { reads, unidentified };
 }
 
 /** Rejects the events that identify nobody, except replays: their document or remote may have changed hands since. */
@@ -57,14 +66,11 @@ async function rejectUnlessStored(db: Db, batch: Batch, unidentified: Unidentifi
 }
 
 /** Drops repeats, and sorts by person and time, so that each slice has few people's visits to derive. */
-function inStoringOrder(passages: NewPassage[]): NewPassage[] {
-  const byKey = new Map<string, NewPassage>();
-  for (const passage of passages) {
-    const { unit_id, person_id, remote_id, person_key, at, direction, gate } = passage;
-    const key = [unit_id, person_id ?? remote_id ?? person_key, at, direction, gate].join('\n');
-    if (!byKey.has(key)) byKey.set(key, passage);
-  }
-  return [...byKey].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, passage]) => passage);
+function inStoringOrder(reads: NewPassage[][]): NewPassage[][] {
+  const keyOf = ({ unit_id, person_id, remote_id, person_key, at, direction, gate }: NewPassage) =>
+    [unit_id, person_id ?? remote_id ?? person_key, at, direction, gate].join('\n');
+  const byKey = Map.groupBy(reads, (copies) => copies.map(keyOf).join('\n'));
+  return [...byKey].sort(([a], [b]) => (a < b ? -1 : 1)).flatMap(([, repeats]) => repeats.slice(0, 1));
 }
 
 export async function ingestEvents(
@@ -82,15 +88,15 @@ export async function ingestEvents(
     now: clock.now(),
     maxAheadMs: clockToleranceMs,
   });
-  const { passages, unidentified } = await toPassages(db, condominiumId, events);
+  const { reads, unidentified } = await toReads(db, condominiumId, events);
   await rejectUnlessStored(db, batch, unidentified);
 
   const changedUnits: string[] = [];
   try {
-    const accepted = await storeInSlices(db, inStoringOrder(passages), async (tx, slice) => {
-      const stored = await storePassages(tx, slice);
-      changedUnits.push(...stored.map(({ unit_id }) => unit_id));
-      return new Set(stored.map(({ id }) => id)).size;
+    const accepted = await storeInSlices(db, inStoringOrder(reads), async (tx, slice) => {
+      const stored = await storeReads(tx, condominiumId, slice);
+      changedUnits.push(...stored.changedUnits);
+      return stored.accepted;
     });
     return {
       ...batch.reply(accepted),

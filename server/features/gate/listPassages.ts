@@ -18,13 +18,20 @@ import {
 /** Keeps the `access_logs` of people whom an operator recorded with no registration. They make no visit. */
 export const byNameAlone = sql<boolean>`person_id is null and remote_id is null and method = 'operator'`;
 
+/** A visitor is found by any name that they were registered under, as in reports. */
+const isFoundBy = (typed: string) =>
+  hasWords(
+    sql`concat_ws(' ', person_key, (select all_names from people where people.id = person_id))`,
+    typed,
+  );
+
 function matchingPassages(db: Db, range: DateRange, query: PassagesQuery) {
   let passages = db
     .selectFrom('access_logs')
     .select(['id', 'unit_id', 'visitor_id', 'remote_id', 'person_name', 'direction', 'gate', 'method', 'at'])
     .where(withinRange('at', range, query.cursor));
   if (query.direction) passages = passages.where('direction', '=', query.direction);
-  if (query.person) passages = passages.where(hasWords(sql.ref('person_key'), query.person));
+  if (query.person) passages = passages.where(isFoundBy(query.person));
   if (query.visitor_id) passages = passages.where('person_id', '=', personIdOf(query.visitor_id));
   if (query.name_only) passages = passages.where(byNameAlone);
   return passages;
@@ -33,6 +40,7 @@ function matchingPassages(db: Db, range: DateRange, query: PassagesQuery) {
 export function pageForResident({ db, clock }: Context, resident: CurrentResident, query: PassagesQuery) {
   const passages = matchingPassages(db, visibleRange(query, resident, clock.now()), query)
     .where('unit_id', '=', resident.unit_id)
+    .where('standing', '=', 'sure')
     .where('voided_at', 'is', null);
   return newestFirst(db, accessLogShape, passages, ['at', 'id'], query);
 }
@@ -42,7 +50,7 @@ export async function pageForProvider({ db, clock }: Context, query: z.output<ty
     ? unitInBody(db, query.unit_id)
     : condominiumInBody(db, query.condominium_id ?? ''));
   const ofUnit = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
-    .select('voided_at')
+    .select(['voided_at', 'standing'])
     .where('unit_id', '=', sql.ref<string>('units.id'));
   // The index is by unit, so a condominium's page is picked from one page of each unit and not from all its history.
   const candidates = sql<InferResult<typeof ofUnit>[number]>`(

@@ -5,16 +5,18 @@ export interface Read {
   /** ISO 8601 in UTC. */
   at: string;
   direction: Direction;
+  /** An entry that may have been for another unit. It begins no stay, and leaves an open one with no exit. */
+  unsure?: boolean;
 }
 
 export interface Stay<Passage> {
   entry: Passage;
   exit?: Passage;
-  /** The entry came within seconds of an exit. It could have been stray, so pairing must not start from it. */
+  /** The entry came within seconds of an exit. Whether it was stray depends on the reads up to its own exit. */
   afterExit: boolean;
 }
 
-const msBetween = (first: Read, second: Read) => Date.parse(second.at) - Date.parse(first.at);
+export const msBetween = (first: Read, second: Read) => Date.parse(second.at) - Date.parse(first.at);
 
 /** Each instant's first entry and first exit. More reads of one instant and direction tell nothing new. */
 function byInstant<Passage extends Read>(reads: Passage[]) {
@@ -66,6 +68,10 @@ export function pairReads<Passage extends Read>(reads: Passage[]) {
     const inOrder = (open ? [exit, entry] : [entry, exit]).filter((read) => read !== undefined);
     const later = instants[index + 1];
     for (const [position, read] of inOrder.entries()) {
+      if (read.unsure) {
+        open = lastBelieved = undefined;
+        continue;
+      }
       const next = inOrder[position + 1] ?? later?.entry ?? later?.exit;
       if (turnsBack(lastBelieved, read) && isStray(read, next)) continue;
       if (read.direction === 'in') enter(read);

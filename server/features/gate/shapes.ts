@@ -17,6 +17,7 @@ import { dateRangeQuery } from '../../lists/dateRange.ts';
 import { nameSearchField } from '../../lists/nameSearch.ts';
 import { pagingQuery } from '../../lists/paging.ts';
 import { id, instant, queryFlag } from '../../http/shapes.ts';
+import { standings } from './standings.ts';
 
 export const accessLogShape = z
   .object({
@@ -33,7 +34,14 @@ export const accessLogShape = z
   .meta({ id: 'AccessLog' });
 
 export const providerAccessLogShape = accessLogShape
-  .extend({ voided_at: instant.nullable() })
+  .extend({
+    voided_at: instant.nullable(),
+    standing: z
+      .enum(standings)
+      .describe(
+        'A read that may be for several units has a copy in each. Residents see only those that are `sure`',
+      ),
+  })
   .meta({ id: 'ProviderAccessLog' });
 
 export const passagesQuery = pagingQuery.extend({

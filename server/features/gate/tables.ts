@@ -1,9 +1,7 @@
 import type { AccessMethod, Direction } from '@concierge/rules';
 import type { Generated } from 'kysely';
 import type { Instant, OptionalInstant } from '../../database/tables.ts';
-
-/** Whether a passage was its unit's business: it was, it may have been, or another read accounts for it. */
-export type Standing = 'sure' | 'unsure' | 'explained';
+import type { Standing } from './standings.ts';
 
 declare module '../../database/tables.ts' {
   interface Tables {
@@ -12,7 +10,7 @@ declare module '../../database/tables.ts' {
       /** Derived from the event as the gate sent it. */
       id: string;
       unit_id: string;
-      /** A visitor's passage has both of these, and any other has neither. */
+      /** A visitor's passage has both of these, and any other has neither. A correction moves `person_id`. */
       visitor_id: string | null;
       person_id: string | null;
       remote_id: string | null;
@@ -27,8 +25,8 @@ declare module '../../database/tables.ts' {
       voided_at: OptionalInstant;
       /** Always `sure`, except on the copies of a shared read, where settleSharedReads.ts keeps it. */
       standing: Generated<Standing>;
-      /** A read that may be for several units is stored once for each. These are the people who have a copy. */
-      shared_with: string[] | null;
+      /** A read that may be for several units is stored once for each. This is the id of its first copy. */
+      shared_read_id: string | null;
       /** A copy's standing when no other read tells whose it was. */
       standing_by_dates: Standing | null;
     };
@@ -42,7 +40,7 @@ declare module '../../database/tables.ts' {
       visitor_name: string;
       arrived_at: Instant;
       left_at: OptionalInstant;
-      /** The person has a later visit. Kept up only for a visit that may still be `inside`. */
+      /** The person entered again later. Kept up only for a visit that may still be `inside`. */
       followed: boolean;
       /** See `Stay.afterExit`. */
       after_exit: boolean;

@@ -7,7 +7,7 @@ import { withinRange } from '../../lists/dateRange.ts';
 import { type Paging, readCursor, readPage } from '../../lists/paging.ts';
 import { byNameAlone } from '../gate/listPassages.ts';
 import { historyStart } from '../households/access.ts';
-import { mayBeOneName, nameWords } from '../visitors/nameWords.ts';
+import { mayBeOnePerson, nameWords } from '../visitors/nameWords.ts';
 import type { Filter } from './filter.ts';
 import { invitationsInRange } from './invitations.ts';
 import { type DayToCheck, dayToCheckShape, type StatementDay } from './shapes.ts';
@@ -45,15 +45,17 @@ const unsureReads = (db: Db, filter: Filter) => sql`
 /** A full join is always hashed. An inner one can turn quadratic where the planner has no statistics. */
 const namesLetIn = (db: Db, filter: Filter) => sql`(
   with entry as materialized (
-    select at, ${localDay(sql`at`, filter)} as day, person_name, ${nameWords(sql`person_name`)} as words
-    from ${entriesByNameAlone(db, filter).select(['at', 'person_name'])} as passage
+    select at, ${localDay(sql`at`, filter)} as day, person_name, ${nameWords(sql`person_key`)} as words
+    from ${entriesByNameAlone(db, filter).select(['at', 'person_name', 'person_key'])} as passage
   ), invited as materialized (
-    select person_id, ${nameWords(sql`name`)} as words, ${localDay(sql`valid_from`, filter)} as first_day,
+    select person_id, ${nameWords(sql`name_key`)} as words, ${localDay(sql`valid_from`, filter)} as first_day,
       ${localDay(sql`(valid_until - interval '1 millisecond')`, filter)} as last_day
-    from ${invitationsInRange(filter)} as invitation where exists (select from entry)
+    from ${invitationsInRange(filter)} as invitation,
+      string_to_table((select all_names from people where id = person_id), chr(10)) as name_key
+    where exists (select from entry)
   ), matched as materialized (
     select person_id, day, at, person_name from entry full join invited
-      on ${mayBeOneName(sql`entry.words`, sql`invited.words`)} and day between first_day and last_day
+      on ${mayBeOnePerson(sql`entry.words`, sql`invited.words`)} and day between first_day and last_day
   )
   select distinct person_id, day, 'name_only', at, person_name from matched
   where person_id is not null and day is not null

@@ -29,7 +29,7 @@ async function findNearbyDays(db: Db, filter: Filter) {
   const sources = [
     sql`select arrived_at as at from visits where ${people}`,
     sql`select at from lone_exits where ${people}`,
-    sql`select at from access_logs where ${people} and shared_with is not null and standing = 'unsure' and voided_at is null`,
+    sql`select at from access_logs where ${people} and standing = 'unsure' and voided_at is null`,
   ];
   const dayOf = (pick: 'min' | 'max', within: RawBuilder<unknown>) => {
     const picked = sources.map(

@@ -60,7 +60,7 @@ const countsOf = (visits, loneExits) => ({
 });
 const minutesOf = (visits) => sum(visits, ({ minutes, share }) => minutes <= 1440 && share);
 
-async function expectAgreement({ api, get }, query, { visits, loneExits, inside, stayDays }) {
+async function expectAgreement({ api, get }, query, { visits, loneExits, inside, includesToday, stayDays }) {
   const listed = await allItems(api, `/visit-records?limit=7&${query}`);
   expect(
     sorted(
@@ -96,8 +96,12 @@ async function expectAgreement({ api, get }, query, { visits, loneExits, inside,
       const [own, exits, ownInside] = [visits, loneExits, inside].map((rows) =>
         rows.filter(({ person }) => person === name),
       );
-      const days = new Set(own.filter(({ earlier }) => !earlier).map(({ day }) => day)).size;
-      const figures = { days, minutes: minutesOf(own), inside_now: ownInside.length };
+      const counted = [
+        ...own.filter(({ earlier }) => !earlier),
+        ...exits.filter(({ day }) => !own.some((visit) => visit.day <= day && day <= visit.lastDay)),
+      ];
+      const days = new Set(counted.map(({ day }) => day)).size;
+      const figures = { days, minutes: minutesOf(own), inside_now: includesToday ? ownInside.length : 0 };
       return { name, attendance: 'came', ...countsOf(own, exits), ...figures };
     })
     .sort((a, b) => b.visits - a.visits || a.name.localeCompare(b.name));
@@ -111,7 +115,8 @@ async function expectAgreement({ api, get }, query, { visits, loneExits, inside,
   );
   expect(byVisit.map(([name]) => name)).toEqual(listed.map((row) => row.visitor_name));
   expect(sum(byVisit, (row) => row[3])).toBe(minutesOf(visits));
-  if (visits.length > 0) expect(byVisit[0].at(-1)).toBe(byVisitor[0].at(-1));
+  if (visits.length > 0)
+    expect(byVisit[0].at(-1)).toBe(byVisitor[0].at(-1).replace('Visitor report', 'Visit report'));
 }
 
 const scenario = fc.record({
@@ -185,6 +190,7 @@ test('for any events and voids in any order, every report agrees with the whole 
           ...visit,
           earlier: visit.arrived < start,
           day: dayOf(Math.max(visit.arrived, start)),
+          lastDay: dayOf(visit.last),
           share: visit.left
             ? minuteOf(Math.min(visit.left, end)) - minuteOf(Math.max(visit.arrived, start))
             : null,
@@ -192,15 +198,18 @@ test('for any events and voids in any order, every report agrees with the whole 
       await expectAgreement(home, `from=${from}&to=${to}${onePerson ? '&q=joao' : ''}`, {
         visits,
         inside: seen.filter(({ state }) => state === 'inside'),
-        loneExits: history.loneExits.filter(({ person, at }) => {
-          const ms = Date.parse(at);
-          return isSeen(person, ms) && ms >= start && ms < end;
-        }),
+        includesToday: start <= now && now < end,
+        loneExits: history.loneExits
+          .filter(({ person, at }) => {
+            const ms = Date.parse(at);
+            return isSeen(person, ms) && ms >= start && ms < end;
+          })
+          .map((exit) => ({ ...exit, day: dayOf(Date.parse(exit.at)) })),
         stayDays: Array.from({ length: length + 1 }, (_, step) => addDays(from, step)).filter((date) =>
           visits.some(({ day, last }) => day <= date && date <= dayOf(last)),
         ),
       });
     }
   };
-  await fc.assert(fc.asyncProperty(scenario, check), { seed: 3, numRuns: 25 });
+  await fc.assert(fc.asyncProperty(scenario, check), { seed: 3, numRuns: 25, endOnFailure: true });
 });

@@ -1,5 +1,5 @@
 // Finds the registration that a gate event is about.
-import { isPlaceholderDocument, isSamePerson } from '@concierge/rules';
+import { believableStayMs, type Direction, isPlaceholderDocument, isSamePerson } from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { inSlices } from '../../time/turns.ts';
@@ -11,8 +11,24 @@ export interface Registration {
   name: string;
 }
 
-/** `unknown` is set when no registration fits. Without it, the problem is a wrong id or that several fit. */
-export type Found = Registration | { problem: string; unknown?: true };
+/** A registration that a read may be about. */
+export interface Candidate extends Registration {
+  /** False when its dates had ended, so that the read is its own only if it ends a visit. */
+  covers: boolean;
+}
+
+/**
+ * One candidate for each unit. `unknown` is set when no registration fits. Without it, the problem is a wrong id or that
+ * several fit.
+ */
+export type Found = Candidate[] | { problem: string; unknown?: true };
+
+interface Read {
+  /** ISO 8601 in UTC. */
+  at: string;
+  direction: Direction;
+  person_name?: string | null;
+}
 
 /** A visitor's record as it stands, or as it stood before an edit. */
 interface Holder extends Registration {
@@ -21,6 +37,8 @@ interface Holder extends Registration {
   /** Cut short by a cancellation or an edit. */
   valid_until: string;
   replaced: boolean;
+  /** When this document was corrected to another. */
+  corrected_at: string | null;
 }
 
 /** Who a visitor's record was for until `replaced_at`, which is null for the record as it stands. */
@@ -49,19 +67,20 @@ async function versionsOf(db: Db, condominiumId: string, ids: string[]) {
 /** The latest first. A registration that was loaded after it had expired counts as made back then. */
 async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
   const { rows } = await sql<Holder>`
-    select visitor_id, people.unit_id, people.id as person_id, held.name, document, valid_from, valid_until,
-      version is not null as replaced
+    select visitor_id, people.unit_id, person_id, held.name, document, valid_from,
+      least(valid_until, corrected_at) as valid_until, corrected_at,
+      (version is not null or corrected_at is not null) as replaced
     from people
     join units on units.id = people.unit_id and units.condominium_id = ${condominiumId}
     cross join lateral (
-      select id as visitor_id, name, valid_from, least(valid_until, cancelled_at) as valid_until,
+      select id as visitor_id, person_id, name, valid_from, least(valid_until, cancelled_at) as valid_until,
         least(created_at, valid_until) as made_at, serial, null::bigint as version
-      from visitors where person_id = people.id
+      from visitors where person_id = coalesce(corrected_to, people.id)
       union all
-      select visitor_id, earlier.name, earlier.valid_from, least(earlier.valid_until, replaced_at),
+      select visitor_id, earlier.person_id, earlier.name, earlier.valid_from, least(earlier.valid_until, replaced_at),
         least(created_at, earlier.valid_until), visitors.serial, earlier.serial
       from earlier_registrations as earlier join visitors on visitors.id = visitor_id
-      where earlier.person_id = people.id
+      where earlier.person_id = coalesce(corrected_to, people.id)
     ) as held
     where document = any(${documents}::text[])
     order by made_at desc, serial desc, version desc nulls first
@@ -72,8 +91,22 @@ async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
 const differIn = (field: 'unit_id' | 'person_id', holders: Holder[]) =>
   holders.some((holder) => holder[field] !== holders[0]?.[field]);
 
-function chooseHolder(holders: Holder[], document: string, at: string, name?: string | null): Found {
+/** In each unit, the newest registration that covers the read, or else one that had ended within a day of it. */
+function candidatesAmong(valid: Holder[], possible: Holder[], at: string): Candidate[] {
+  const dayBefore = new Date(Date.parse(at) - believableStayMs).toISOString();
+  const justEnded = possible.filter(
+    ({ valid_from, valid_until }) =>
+      valid_from < valid_until && dayBefore <= valid_until && valid_until <= at,
+  );
+  return [...Map.groupBy([...valid, ...justEnded], ({ unit_id }) => unit_id).values()]
+    .flatMap((ofUnit) => ofUnit.slice(0, 1))
+    .map((holder) => ({ ...holder, covers: at < holder.valid_until }));
+}
+
+function chooseHolders(all: Holder[], document: string, { at, direction, person_name: name }: Read): Found {
   const isPlaceholder = isPlaceholderDocument(document);
+  // A gate may go on knowing someone by a document that was corrected. A placeholder may be anyone's from then on.
+  const holders = all.filter(({ corrected_at }) => !isPlaceholder || !corrected_at || at < corrected_at);
   const named = name ? holders.filter((holder) => isSamePerson(holder, { name, document })) : holders;
   // Readers spell names their own way, so with a real document a name that matches nobody is ignored.
   const possible = named.length > 0 || isPlaceholder ? named : holders;
@@ -85,9 +118,13 @@ function chooseHolder(holders: Holder[], document: string, at: string, name?: st
   const counted = [...valid, ...possible.filter(({ replaced }) => !replaced)];
   if (isPlaceholder && !name && differIn('person_id', counted))
     return { problem: 'document: Several people hold this placeholder. Give `person_name` or `visitor_id`.' };
+  const isShared = !isPlaceholder && differIn('unit_id', possible);
+  const candidates =
+    isShared && (valid.length > 0 || direction === 'out') ? candidatesAmong(valid, possible, at) : [];
+  if (candidates.length > 0) return candidates;
   if (differIn('unit_id', fitting))
     return { problem: 'document: This document is registered in several units. Give `unit` or `unit_id`.' };
-  return newest;
+  return [{ ...newest, covers: true }];
 }
 
 /** Looks up all of a batch's visitor ids and cleaned documents at once. */
@@ -107,17 +144,19 @@ export async function findRegistrations(
 
   return {
     /** The record as it stood at that time. It may have been edited into someone else before a late event arrives. */
-    byId: (visitorId: string, at: string): Found =>
-      ofId
+    byId(visitorId: string, at: string): Found {
+      const version = ofId
         .get(visitorId)
-        ?.find(({ created_at, replaced_at }) => !replaced_at || (created_at <= at && at < replaced_at)) ?? {
-        problem: 'visitor_id: No such visitor in this condominium.',
-      },
+        ?.find(({ created_at, replaced_at }) => !replaced_at || (created_at <= at && at < replaced_at));
+      return version
+        ? [{ ...version, covers: true }]
+        : { problem: 'visitor_id: No such visitor in this condominium.' };
+    },
 
-    /** The newest registration that was valid at that time (ISO 8601 in UTC), or else the latest. */
-    byDocument(document: string, at: string, unitId?: string | null, name?: string | null): Found {
+    /** The newest registration that was valid at that time, or else the latest. */
+    byDocument(document: string, read: Read, unitId?: string | null): Found {
       const inReach = (ofDocument.get(document) ?? []).filter(({ unit_id }) => !unitId || unit_id === unitId);
-      return chooseHolder(inReach, document, at, name);
+      return chooseHolders(inReach, document, read);
     },
   };
 }

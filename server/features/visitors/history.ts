@@ -5,11 +5,11 @@ import { startOfDay } from '../../time/zones.ts';
 
 /** When each person was free to come: their registrations, up to any cancelling, and the past days of earlier ones. */
 export const registrationPeriods = sql`(
-  select id as visitor_id, unit_id, person_id, name, greatest(valid_from, counts_from) as valid_from,
+  select id as visitor_id, unit_id, person_id, greatest(valid_from, counts_from) as valid_from,
     least(valid_until, cancelled_at) as valid_until, valid_until as planned_until
   from visitors where greatest(valid_from, counts_from) < least(valid_until, cancelled_at)
   union all
-  select visitor_id, unit_id, person_id, name, counts_from, counts_until, counts_until
+  select visitor_id, unit_id, person_id, counts_from, counts_until, counts_until
   from earlier_registrations where counts_from < counts_until
 )`;
 

@@ -112,8 +112,9 @@ test('the lookup gives the registrations of a document, as typed, in this unit a
 async function finder({ condominium }, document) {
   const found = await findRegistrations(server.db, condominium.id, { ids: [], documents: [document] });
   return (day, unitId?, name?) => {
-    const holder = found.byDocument(document, `2026-03-${day}T15:00:00.000Z`, unitId, name);
-    return holder.problem ?? holder.name;
+    const read = { at: `2026-03-${day}T15:00:00.000Z`, direction: 'in', person_name: name };
+    const holders = found.byDocument(document, read, unitId);
+    return holders.problem ?? holders.map((holder) => holder.name).join();
   };
 }
 
@@ -135,7 +136,7 @@ test('a document finds its newest registration that was valid then, or else its 
   expect((await finder(await setUp(), maria.document))(20)).toMatch(/No visitor is registered/);
 });
 
-test('a shared placeholder needs a name, and a document that fits two units needs the unit', async () => {
+test('a shared placeholder needs a name, and a document that fits two units finds both', async () => {
   const home = await setUp();
   await home.edit(await home.invite({ name: 'João', document: '00000' }), { name: 'João Lima' });
   expect((await finder(home, '00000'))(21)).toBe('João Lima');
@@ -149,6 +150,7 @@ test('a shared placeholder needs a name, and a document that fits two units need
   const other = await server.addUnit(home.condominium);
   await home.addVisitor({ ...maria, unit_id: other.id, name: 'Maria S.', ...march(20) });
   const cleaner = await finder(home, maria.document);
-  expect(cleaner(20)).toMatch(/several units/);
+  expect(cleaner(20)).toBe('Maria S.,Maria Souza');
+  expect(cleaner(10)).toMatch(/several units/);
   expect([cleaner(20, other.id), cleaner(19)]).toEqual(['Maria S.', 'Maria Souza']);
 });

@@ -14,7 +14,17 @@ export const visitorIdOf = (personId: Expression<unknown>) =>
 
 /** The person behind any of their registrations, or behind an id from `visitorIdOf`. */
 export const personIdOf = (visitorId: string) =>
-  sql<string>`coalesce((select person_id from visitors as own where own.id = ${visitorId}), ${visitorId}::uuid)`;
+  sql<string>`coalesce(
+    (select person_id from visitors as own where own.id = ${visitorId}),
+    (select corrected_to from people as own where own.id = ${visitorId}),
+    ${visitorId}::uuid
+  )`;
+
+/** The value of `people.all_names` with these names too, given one a line. */
+export const withNames = (keys: string) =>
+  sql<string>`(
+    select string_agg(distinct line, chr(10)) from string_to_table(people.all_names || chr(10) || ${keys}, chr(10)) as line
+  )`;
 
 /** Gives the id of the person that a registration is for, who is added when new. */
 export async function recordPerson(tx: Tx, unitId: string, { name, document }: Named): Promise<string> {
@@ -24,7 +34,9 @@ export async function recordPerson(tx: Tx, unitId: string, { name, document }: N
     .values({ unit_id: unitId, document, identity, name, name_key: key, all_names: key })
     .onConflict((conflict) =>
       conflict.columns(['document', 'unit_id', 'identity']).doUpdateSet({
-        all_names: sql`people.all_names || case when strpos(people.all_names, ${key}) = 0 then ${` ${key}`} else '' end`,
+        all_names: withNames(key),
+        corrected_to: null,
+        corrected_at: null,
       }),
     )
     .returning('id')

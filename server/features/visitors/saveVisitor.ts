@@ -1,5 +1,13 @@
 import { dayOf, isSamePerson, validityProblem, type visitorSchema } from '@concierge/rules';
 import { sql } from 'kysely';
+import {
+  dayOf,
+  isDocumentCorrection,
+  isSamePerson,
+  type Named,
+  validityProblem,
+  type visitorSchema,
+} from '@concierge/rules';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
@@ -12,6 +20,7 @@ import { lockResident, lockUnit } from '../buildings/locks.ts';
 import { cannotMove, unitInBody } from '../buildings/lookups.ts';
 import { voidPassesOf } from '../passes/voidPasses.ts';
 import { cancelVisitors } from './cancellation.ts';
+import { correctDocument } from './correction.ts';
 import { saveEarlierRegistration } from './history.ts';
 import { selectVisitors } from './lookups.ts';
 import { recordPerson, refreshName } from './personRecords.ts';
@@ -24,6 +33,9 @@ export const visitorCancelled = () =>
     pt: 'Este visitante foi cancelado. Cadastre-o de novo.',
     en: 'This visitor was cancelled. Register them again.',
   });
+
+const isSomeoneElse = (before: Named, after: Named) =>
+  !isSamePerson(before, after) && !isDocumentCorrection(before, after);
 
 const oneVisitor = (tx: Tx, id: string, now: Date) =>
   selectVisitors(tx, now).where('id', '=', id).executeTakeFirstOrThrow();
@@ -118,7 +130,8 @@ export async function putVisitor(
     .execute();
   const after = await changeVisitor(tx, id, Object.fromEntries(changes), now);
   // An edit into another person has alerted already.
-  if (before.status === 'expired' && isSamePerson(before, after)) await alertUnit(tx, after, time_zone, now);
+  if (before.status === 'expired' && !isSomeoneElse(before, after))
+    await alertUnit(tx, after, time_zone, now);
   return after;
 }
 
@@ -134,7 +147,7 @@ async function lockVisitor(tx: Tx, id: string, now: Date) {
 
 /**
  * A later `valid_until` makes an expired visitor active again, but not their codes. An edit into another person voids
- * the codes and alerts the unit.
+ * the codes and alerts the unit. A corrected document keeps the codes and the history.
  */
 export async function changeVisitor(tx: Tx, id: string, changes: Partial<Fields>, now: Date) {
   const before = await lockVisitor(tx, id, now);
@@ -142,8 +155,10 @@ export async function changeVisitor(tx: Tx, id: string, changes: Partial<Fields>
   const { time_zone } = await unitInBody(tx, before.unit_id);
   const recurring = changes.recurring ?? before.recurring;
   const columns = toColumns({ ...before, ...changes, recurring }, time_zone, now);
-  const isSomeoneElse = !isSamePerson(before, columns);
+  const replacesPerson = isSomeoneElse(before, columns);
   const person_id = await recordPerson(tx, before.unit_id, columns);
+  if (isDocumentCorrection(before, columns))
+    await correctDocument(tx, id, { ...columns, to: person_id }, now);
   await saveEarlierRegistration(tx, id, { ...columns, person_id }, time_zone, now);
   await tx
     .updateTable('visitors')
@@ -152,9 +167,9 @@ export async function changeVisitor(tx: Tx, id: string, changes: Partial<Fields>
     .execute();
   await refreshName(tx, person_id);
   if (before.status === 'expired') await voidPassesOf(tx, id, 'expired');
-  else if (isSomeoneElse) await voidPassesOf(tx, id, 'cancelled');
+  else if (replacesPerson) await voidPassesOf(tx, id, 'cancelled');
   const after = await announce(tx, id, now);
-  if (isSomeoneElse) await alertUnit(tx, after, time_zone, now);
+  if (replacesPerson) await alertUnit(tx, after, time_zone, now);
   return after;
 }
 

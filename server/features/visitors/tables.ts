@@ -39,8 +39,11 @@ declare module '../../database/tables.ts' {
       name: string;
       /** The `searchKey` of `name`. */
       name_key: string;
-      /** The `searchKey` of every name that the person was ever registered under, so that a search finds all of them. */
+      /** The `searchKey` of every name that the person was ever registered under, one a line. */
       all_names: string;
+      /** Set once the document was corrected. The row then only leads to the person, from their old id or document. */
+      corrected_to: string | null;
+      corrected_at: OptionalInstant;
     };
     /** What a visitor's record said before it got new dates, or was edited into someone else. */
     earlier_registrations: {

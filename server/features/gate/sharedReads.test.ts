@@ -1,0 +1,172 @@
+// A cleaner who works for units A and B, at a gate whose face reader knows only her document.
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { allItems, homeWithGate, ok } from '../../testing/index.ts';
+import { serverForFile } from '../../testing/suite.ts';
+
+const server = await serverForFile();
+const march = (time) => `2026-03-${time}`;
+const allMonth = '01T00:00 30T00:00';
+
+/** A story lists reads as `in 10T08:00`, with `A` or `B` after one that was by that unit's QR code. */
+async function setUp({ A = allMonth, B = allMonth, document = '284179035' } = {}) {
+  const home = await homeWithGate(server);
+  const neighbour = await server.addResident(await server.addUnit(home.condominium, { label: '101' }));
+  async function register(api, dates) {
+    const [valid_from, valid_until] = dates.split(' ').map(march);
+    return {
+      api,
+      ...(await ok(api.post('/visitors', { name: 'Maria', document, valid_from, valid_until }))),
+    };
+  }
+  const hosts = { A: await register(home.api, A), B: await register(neighbour.api, B) };
+  const eventsOf = (story) =>
+    story.split(', ').map((step) => {
+      const [direction, at, host] = step.split(' ');
+      const who = host ? { visitor_id: hosts[host].id, method: 'qr' } : { document, method: 'face' };
+      return { ...who, direction, at: march(at), gate: 'Portaria' };
+    });
+  const statementOf = ({ api, id }) => ok(api.get(`/visit-records/statement?visitor_id=${id}`));
+  const brief = ({ date, counted, minutes, check }) =>
+    [date.slice(8), ...(counted ? [`${minutes}min`] : []), ...check].join(' ');
+  const days = () =>
+    Promise.all(
+      Object.values(hosts).map(async (host) => (await statementOf(host)).rows.map(brief).join(', ')),
+    );
+  return { ...home, neighbour, hosts, eventsOf, statementOf, days };
+}
+
+const endsAtNoon = { A: '10T00:00 10T12:00' };
+const [unsure, both] = ['10 unit_unsure', '10 unit_unsure, 12 unit_unsure'];
+
+test.each([
+  ["in by A's code, out by face", 'in 10T08:00 A, out 10T16:00', '10 480min', ''],
+  ['in and out by face', 'in 10T08:00, out 10T16:00', unsure, unsure],
+  ['a night by face', 'in 10T19:00, out 11T07:00', unsure, unsure],
+  ['only an exit by face', 'out 10T16:00', unsure, unsure],
+  ['an exit too long after the entry to be sure', 'in 10T08:00, out 12T16:00', both, both],
+  [
+    "the same after A's code",
+    'in 10T08:00 A, out 12T16:00',
+    '10 0min long_stay, 12 long_stay',
+    '12 unit_unsure',
+  ],
+  ["in by face, out by A's code", 'in 10T08:00, out 10T16:00 A', '10 0min no_entry unit_unsure', unsure],
+  [
+    'second gates by face',
+    'in 10T07:59, in 10T08:00 A, in 10T08:01, out 10T16:00, out 10T16:01',
+    '10 480min',
+    '',
+  ],
+  ['stray reads by face', 'in 10T08:00 A, out 10T08:00:04, out 10T16:00, in 10T16:00:05', '10 480min', ''],
+  [
+    'an unsure entry in between',
+    'in 09T20:00 A, in 10T08:00, out 10T16:00',
+    `09 0min no_exit, ${unsure}`,
+    unsure,
+  ],
+  [
+    "the same before A's own exit",
+    'in 09T20:00 A, in 10T08:00, out 10T16:00 A',
+    '09 0min no_exit, 10 0min no_entry unit_unsure',
+    unsure,
+  ],
+  ["B's entry in between", 'in 09T20:00 A, in 10T08:00 B, out 10T16:00', '09 0min no_exit', '10 480min'],
+  [
+    'one unit after the other',
+    'in 10T08:00 A, out 10T12:00, in 10T12:00 B, out 10T17:00',
+    '10 240min',
+    '10 300min',
+  ],
+  [
+    'a pass that ends while she is inside',
+    'in 10T08:00 A, out 10T16:00, out 10T16:01, in 10T16:01:05',
+    '10 480min',
+    '',
+    endsAtNoon,
+  ],
+  [
+    'both passes end while she is inside',
+    'in 10T08:00 A, out 10T16:00',
+    '10 480min',
+    '',
+    { ...endsAtNoon, B: endsAtNoon.A },
+  ],
+  ["an unsure visit that outlasts A's pass", 'in 10T08:00, out 10T16:00', unsure, unsure, endsAtNoon],
+  [
+    'an exit over a day after the pass ended',
+    'in 10T08:00 A, out 11T12:01',
+    '10 0min no_exit',
+    '11 0min no_entry',
+    endsAtNoon,
+  ],
+  [
+    'day passes',
+    'in 10T08:00, out 10T16:00',
+    '10 480min',
+    '',
+    { A: '10T00:00 10T23:59', B: '09T00:00 09T23:59' },
+  ],
+])('%s', async (_case, story, inA, inB, dates?) => {
+  for (const batchesOf of [(events) => [events], (events) => events.toReversed().map((event) => [event])]) {
+    const { report, eventsOf, days } = await setUp(dates);
+    const events = eventsOf(story);
+    for (const batch of batchesOf(events))
+      expect(await report(batch)).toEqual({ accepted: batch.length, ignored: 0, rejected: [] });
+    expect(await report(events)).toMatchObject({ accepted: 0, rejected: [] });
+    expect(await days()).toEqual([inA, inB]);
+  }
+});
+
+test('an unsure entry tells a unit its date and nothing else', async () => {
+  const { api, get, report, eventsOf, statementOf, hosts } = await setUp();
+  await report(eventsOf('in 19T20:00 A, in 20T08:37'));
+  const summary = await get('/visit-records/summary');
+  expect(summary).toMatchObject({ visits: 1, no_exit: 1, inside_now: 0, days_to_check: 2 });
+  const lists = ['/access-logs', '/visit-records', '/visit-records/by-visitor', '/visit-records/to-check'];
+  const file = String(await get(`/visit-records/export?view=statement&visitor_id=${hosts.A.id}`));
+  expect(file).toContain('QR code');
+  const told = [
+    summary,
+    file,
+    await statementOf(hosts.A),
+    await Promise.all(lists.map((path) => allItems(api, path))),
+  ];
+  expect(JSON.stringify(told)).not.toMatch(new RegExp(`:37|${hosts.B.id}|${hosts.B.unit_id}`));
+});
+
+test('the provider settles a read by sending it again with its unit, and voids it for all units at once', async () => {
+  const { unit, report, eventsOf, days } = await setUp();
+  const events = eventsOf('in 10T08:00, out 10T16:00, in 11T08:00');
+  await report(events);
+  expect(await report([{ ...events[0], unit: '101' }, ...events])).toMatchObject({ accepted: 1, ignored: 3 });
+  const passages = await allItems(server.provider, `/access-logs?unit_id=${unit.id}`);
+  expect(passages.map(({ standing }) => standing)).toEqual(['unsure', 'explained', 'explained']);
+  await ok(server.provider.delete(`/access-logs/${passages[0].id}`));
+  await report(events);
+  expect(await days()).toEqual(['', '10 480min']);
+});
+
+test('voiding the entry that explained an exit makes it unsure again', async () => {
+  const { api, report, eventsOf, days } = await setUp();
+  await report(eventsOf('in 10T08:00 A, out 10T16:00'));
+  const [, entry] = await allItems(api, '/access-logs');
+  await ok(server.provider.delete(`/access-logs/${entry.id}`));
+  expect([await days(), await allItems(api, '/access-logs')]).toEqual([[unsure, unsure], []]);
+});
+
+test('a placeholder that two units hold is still rejected', async () => {
+  const { report, eventsOf } = await setUp({ document: '00000' });
+  const [event] = eventsOf('in 10T08:00');
+  expect((await report([event, { ...event, person_name: 'Maria' }])).rejected).toHaveLength(2);
+});
+
+test('a new unsure entry pairs none of the history before the last one again', async () => {
+  const { unit, report, eventsOf } = await setUp();
+  await report(eventsOf('in 02T08:00 A, out 02T16:00, in 03T08:00, in 04T08:00'));
+  const versions = async () =>
+    (await sql`select xmin::text from visits where unit_id = ${unit.id}`.execute(server.db)).rows;
+  const before = await versions();
+  await report(eventsOf('in 05T08:00'));
+  expect([before.length, await versions()]).toEqual([1, before]);
+});
