@@ -11,7 +11,7 @@ const now = new Date();
 
 /** The resident routes that name no record: lists, totals and files. */
 const overviews = ofAudience('resident').filter(
-  ([, { method, path }]) => method === 'GET' && !path.includes('{'),
+  ([, { method, path }]) => method === 'GET' && !path.includes('{') && !path.endsWith('/statement'),
 );
 const range = { from: '2020-01-01', to: dayOf(now, defaultTimeZone) };
 const files = ['csv', 'pdf'].flatMap((format) =>
@@ -139,6 +139,16 @@ test.each(overviews)('%s tells an empty home nothing of the others', async (name
     if (status !== 404) expect(body).toEqual(empty[0]);
   }
 });
+
+test.each(['statement?', 'export?view=statement&'])(
+  "/visit-records/%s is only for the visitor's own unit",
+  async (route) => {
+    const [{ id }] = (await ok(ana.get('/visitors'))).items;
+    const path = `/visit-records/${route}visitor_id=${id}`;
+    await ok(ana.get(path));
+    for (const api of [outsider, neighbour]) expect(await refusal(api.get(path))).toBe('404 not_found');
+  },
+);
 
 test("a neighbour's messages are those for the whole condominium", async () => {
   const unitsIn = async (api, path) => new Set((await ok(api.get(path))).items.map(({ unit_id }) => unit_id));

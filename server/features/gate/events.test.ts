@@ -254,3 +254,37 @@ test('two people who pass together are two passages, on a gate that sends serial
   );
   expect((await entries(api)).sort()).toEqual(['Ana in', 'Rui in']);
 });
+
+test('a numeric time is told the format', async () => {
+  const { event, report } = await homeWithGate(server);
+  const { rejected } = await report([event('Rui', 'in', 1773919800)]);
+  expect(rejected).toEqual([
+    { index: 0, reason: expect.stringMatching(/^at: Use an ISO 8601 date and time/) },
+  ]);
+});
+
+test('a near spelling finds the only unit or remote that fits, and is refused with the names when several do', async () => {
+  const { condominium, unit, report } = await homeWithGate(server);
+  const units = {};
+  for (const label of ['Bloco B 01', 'Bloco 1 101', 'Bloco 11 01', 'Bloco A 1', 'Torre A 1'])
+    units[label] = (await server.addUnit(condominium, { label })).id;
+  for (const serial of ['0012345', '77123', 'AB-12-CD', '0900', '00900'])
+    await server.addRemote(unit, { serial });
+  const { rejected } = await report(
+    [
+      ...['B 1', 'B-01', 'Torre B 01', 'Bloco B Apto 01', '1-101', 'A 1'].map((label) => ({
+        unit: label,
+        person_name: 'Rui',
+      })),
+      ...[12345, '0000077123', 'ab12cd', 900].map((serial) => ({ serial })),
+    ].map((who, minute) => read(`19T08:0${minute}`, who)),
+  );
+  expect(rejected.map(({ reason }) => reason)).toEqual([
+    'unit: Several units fit: "Bloco A 1", "Torre A 1". Give `unit_id`.',
+    'serial: Several remotes fit: "00900", "0900".',
+  ]);
+  const passages = await allItems(server.provider, `/access-logs?condominium_id=${condominium.id}`);
+  expect(
+    passages.reverse().map((passage) => (passage.remote_id ? passage.person_name : passage.unit_id)),
+  ).toEqual([...Array(4).fill(units['Bloco B 01']), units['Bloco 1 101'], '0012345', '77123', 'AB-12-CD']);
+});

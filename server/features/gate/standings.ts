@@ -1,6 +1,6 @@
 // Decides whose business a read was, when it names no unit and the person is registered in several. Nobody is in two
 // places at once, so their reads in all units are paired as one history of trips through the gate.
-import { believableStayMs } from '@concierge/rules';
+import { believableStayMs, secondGateMs } from '@concierge/rules';
 import { msBetween, pairReads, type Read } from './pairing.ts';
 
 /** A passage was its unit's business, or may have been, or another read accounts for it. */
@@ -44,7 +44,12 @@ function toTrips<Passage extends Read>(passages: Passage[]): Trip<Passage>[] {
 
 /** Who the trip was for: the units that the gate named as it began, or else the only one whose dates covered that. */
 function hostsOf({ first, passages }: Trip<UnitsRead>) {
-  const named = passages.filter((passage) => passage.direction === first.direction && namesUnit(passage));
+  const named = passages.filter(
+    (passage) =>
+      namesUnit(passage) &&
+      passage.direction === first.direction &&
+      msBetween(first, passage) <= secondGateMs,
+  );
   const byDates = passages.filter(
     (copy) => keyOf(copy) === keyOf(first) && copy.standing_by_dates === 'sure',
   );

@@ -155,3 +155,18 @@ test('overlapping batches sent at once store each event once and pair them all',
   expect(await stays(api)).toEqual(Array(300).fill(60));
   expect(await stays(neighbour.api)).toEqual(Array(150).fill(60));
 });
+
+test('a new read after many quick turns derives only the last visit again', async () => {
+  const { unit, addVisitor, event, report } = await homeWithGate(server);
+  const visitor = await addVisitor();
+  const turns = Array.from({ length: 61 }, (_, step) =>
+    event(visitor, step % 2 ? 'out' : 'in', new Date(Date.UTC(2026, 2, 19, 8, 0, 5 * step))),
+  );
+  await report(turns.slice(0, -1));
+  await report(turns.slice(-1));
+  const { rows } = await sql`
+    select count(*)::int from visits where unit_id = ${unit.id} group by xmin::text order by 1`.execute(
+    server.db,
+  );
+  expect(rows).toEqual([{ count: 1 }, { count: 29 }]);
+});

@@ -1,5 +1,3 @@
-import { dayOf, isSamePerson, validityProblem, type visitorSchema } from '@concierge/rules';
-import { sql } from 'kysely';
 import {
   dayOf,
   isDocumentCorrection,
@@ -8,6 +6,7 @@ import {
   validityProblem,
   type visitorSchema,
 } from '@concierge/rules';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { CurrentResident } from '../../context.ts';
 import { jsonb } from '../../database/sqlParts.ts';
