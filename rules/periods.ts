@@ -17,7 +17,7 @@ export const defaultPreset: PeriodPreset = '30-days';
 /** A period as a route holds it: a preset, which moves with the days, or else fixed dates. */
 export type PeriodChoice = { period?: string; from?: string; to?: string };
 
-const wholeMonth = (day: Day) => ({ from: monthStart(day), to: monthEnd(day) });
+export const wholeMonth = (day: Day) => ({ from: monthStart(day), to: monthEnd(day) });
 
 export function presetPeriod(preset: PeriodPreset, today: Day): Period {
   return {

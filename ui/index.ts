@@ -39,6 +39,7 @@ export * from './photos/photo';
 export * from './query/detail';
 export * from './query/list';
 export * from './query/queryFallback';
+export * from './query/useWhenPast';
 export * from './query/queryParts';
 export type { QueryState } from './query/queryState';
 export * from './screen/feature';

@@ -1,57 +1,49 @@
 import {
-  useGetVisitSummary,
-  useListVisitRecordsInfinite,
-  useListVisitsByVisitorInfinite,
+  type DayToCheck,
+  getVisitSummary,
+  listDaysToCheck,
+  listVisitRecords,
+  listVisitsByVisitor,
+  type VisitorTotals,
+  type VisitRecord,
 } from '@concierge/client';
-import { useOnline } from '@concierge/device';
 import type { Period } from '@concierge/rules';
-import { type ListQuery, useLoadedFilter } from '@concierge/ui';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { reportQuery } from './reportQuery';
 
-export type ReportView = 'visits' | 'visitors';
+const lists = { visits: listVisitRecords, visitors: listVisitsByVisitor, 'to-check': listDaysToCheck };
 
-export interface VisitFilter extends Period {
+export type ReportView = keyof typeof lists;
+export type ReportItem = VisitRecord | VisitorTotals | DayToCheck;
+
+export const readView = (text = '') => (Object.hasOwn(lists, text) ? (text as ReportView) : 'visits');
+
+export interface ReportFilter extends Period {
+  view: ReportView;
   q?: string;
-  visitor_id?: string;
 }
 
-function useReportQueries(filter: VisitFilter, enabled: boolean) {
-  // Searches would crowd whole periods out of the saved copy.
-  const options = { query: { enabled, meta: { saved: !filter.q } } };
-  return {
-    summary: useGetVisitSummary(filter, options),
-    visits: useListVisitRecordsInfinite(filter, options),
-    people: useListVisitsByVisitorInfinite(filter, options),
-  };
+/** The first page also holds the totals. */
+async function fetchPage(filter: ReportFilter, cursor: string | undefined, signal: AbortSignal) {
+  const { view, ...params } = filter;
+  const [{ items, next_cursor }, summary] = await Promise.all([
+    lists[view]({ ...params, cursor }, undefined, signal),
+    cursor ? undefined : getVisitSummary(params, undefined, signal),
+  ]);
+  return { filter, summary, items: items as ReportItem[], next_cursor };
 }
 
-/** Loads the report for the wanted filter, and gives the last filter whose report is in. */
-export function useLoadedReport(wanted: VisitFilter): VisitFilter {
-  const loading = Object.values(useReportQueries(wanted, true)).some((query) => query.isPending);
-  return useLoadedFilter(wanted, loading);
-}
-
-/** Totals and both lists for the filter that `useLoadedReport` gave. They refresh together, so they always agree. */
-export function useVisitReport(filter: VisitFilter) {
-  const { summary, visits, people } = useReportQueries(filter, false);
-  const online = useOnline();
-  const parts = [summary, visits, people];
-
-  const asList = <Item>(list: ListQuery<Item>): ListQuery<Item> => ({
-    // Rows that came ahead of the totals would jump down the screen.
-    data: summary.isPending ? undefined : list.data,
-    error: parts.find((part) => part.error)?.error,
-    refetch: (options) => Promise.all(parts.map((part) => part.refetch(options))),
-    hasNextPage: list.hasNextPage,
-    isFetching: list.isFetching,
-    isFetchingNextPage: list.isFetchingNextPage,
-    fetchNextPage: list.fetchNextPage,
+/** The totals and the rows are one query that names its own filter, so they change together and under the right heading. */
+export function useVisitReport(wanted: ReportFilter) {
+  const query = useInfiniteQuery({
+    ...reportQuery,
+    queryKey: ['infinite', '/visit-records', wanted],
+    queryFn: ({ pageParam, signal }) => fetchPage(wanted, pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next_cursor,
+    // Searches would crowd whole periods out of the saved copy.
+    meta: { saved: !wanted.q },
   });
-  return {
-    summary: summary.data,
-    /** When the totals were fetched, while they cannot be fetched again. */
-    savedAt: !online || summary.error ? summary.dataUpdatedAt : undefined,
-    visits: asList(visits),
-    people: asList(people),
-    firstPerson: people.data?.pages[0]?.items[0],
-  };
+  const first = query.data?.pages[0];
+  return { query, summary: first?.summary, filter: first?.filter ?? wanted };
 }

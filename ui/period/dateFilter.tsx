@@ -110,7 +110,9 @@ export function DateFilter({
         </Stepper>
       </Column>
       {!!historyFrom && (cutByHistory || (shown.from ?? shown.to) < historyFrom) && !saved && (
-        <Banner tone="muted" message={t('movedIn', { day: dates.day(historyFrom) })} />
+        <Text kind="caption" textAlign="center" marginTop={-6}>
+          {t('movedIn', { day: dates.day(historyFrom) })}
+        </Text>
       )}
       {saved && (
         <Banner

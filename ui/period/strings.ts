@@ -21,7 +21,7 @@ export const strings = defineStrings('period', {
     wider: { '30-days': 'Show the last 30 days', all: 'Show all dates' },
     saved: 'Saved on this phone: {{period}}',
     open: 'Show',
-    movedIn: 'Your history starts on {{day}}, your move-in day.',
+    movedIn: 'Your history starts on {{day}}.',
   },
   pt: {
     preset: {
@@ -43,6 +43,6 @@ export const strings = defineStrings('period', {
     wider: { '30-days': 'Ver os últimos 30 dias', all: 'Ver todas as datas' },
     saved: 'Salvo neste celular: {{period}}',
     open: 'Ver',
-    movedIn: 'Seu histórico começa em {{day}}, o dia da sua mudança.',
+    movedIn: 'Seu histórico começa em {{day}}.',
   },
 });

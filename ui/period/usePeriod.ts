@@ -6,12 +6,21 @@ import type { ButtonProps } from '../controls/button';
 import { useDates } from '../calendar/dates';
 import { strings } from './strings';
 
-/** The screen's period, which lives in its route so that it survives going back and a reload. */
-export function usePeriod() {
+const isChosen = ({ period, from, to }: PeriodChoice) => !!(period ?? from ?? to);
+
+/** Whether the screen's route names a period. */
+export const useIsPeriodChosen = () => isChosen(useLocalSearchParams<PeriodChoice>());
+
+/**
+ * The screen's period, which lives in its route so that it survives going back and a reload. Until one is chosen it is
+ * `initial`, or else the default.
+ */
+export function usePeriod(initial?: Period) {
   const t = useStrings(strings);
   const { today } = useDates();
   const navigation = useNavigation<{ setParams(choice: PeriodChoice): void }>();
-  const { preset, ...period } = readPeriod(useLocalSearchParams<PeriodChoice>(), today);
+  const inRoute = useLocalSearchParams<PeriodChoice>();
+  const { preset, ...period } = readPeriod(initial && !isChosen(inRoute) ? initial : inRoute, today);
   // All three are set, so that a preset clears the dates and dates clear the preset.
   const choose = (next: PeriodChoice) =>
     navigation.setParams({ period: next.period, from: next.from, to: next.to });

@@ -1,31 +1,16 @@
-import { refreshLists, type VisitorInside } from '@concierge/client';
-import { useStrings } from '@concierge/i18n';
-import { believableStayMs } from '@concierge/rules';
-import { radius, space, type Tone, useColors } from '@concierge/theme';
-import { Column, Group, Icon, LinkRow, Row, Sheet, Text, Touchable, useDates, useNow } from '@concierge/ui';
+import type { VisitorInside } from '@concierge/client';
+import { links } from '@concierge/rules';
+import { radius, space, type Tone, touchTarget, useColors } from '@concierge/theme';
+import { Column, Group, Icon, LinkRow, Row, Sheet, Text, Touchable } from '@concierge/ui';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { useEffect, useState } from 'react';
-import { strings } from '../strings';
-
-interface InsideNowProps {
-  /** The last to arrive first. */
-  inside: VisitorInside[];
-  /** When the list was fetched, if it could not be fetched again since. */
-  savedAt?: number;
-  onOpen: (personId: string) => void;
-}
-
-/** A visit stops counting as inside after a day, and no gate event tells of that. */
-function useRefreshAfterADay(inside: VisitorInside[]): void {
-  const now = useNow();
-  const isOverdue = inside.some(({ arrived_at }) => now - Date.parse(arrived_at) >= believableStayMs);
-  useEffect(() => {
-    if (isOverdue) void refreshLists('/visit-records');
-  }, [isOverdue, now]);
-}
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useInside } from '../useInside';
+import { useVisitWords } from '../useVisitWords';
 
 const frame = {
-  paddingVertical: space.inner + 1,
+  minHeight: touchTarget,
+  paddingVertical: space.inner,
   paddingHorizontal: space.margin,
   borderRadius: radius.surface,
 };
@@ -59,29 +44,23 @@ function Strip({ title, text, tone = 'muted', onPress }: StripProps) {
   );
 }
 
-/** Holds the strip's place while there is no report, so that the date filter stays under the finger. */
-export function InsideUnknown({ loading }: { loading: boolean }) {
-  const t = useStrings(strings);
-  return <Strip title={t('inside.now')} text={loading ? '…' : t('inside.unknown')} />;
-}
+// The period on screen may not hold the visit in progress.
+const openStatement = ({ person_id }: VisitorInside) =>
+  router.navigate({ pathname: links.visitorReport(person_id), params: { period: 'this-month' } });
 
 /** Who is inside at this moment. It stands above the date filter, which does not govern it. */
-export function InsideNow({ inside, savedAt, onOpen }: InsideNowProps) {
-  const t = useStrings(strings);
-  const dates = useDates();
+export function InsideNow() {
+  const { t, today, dayOf, timeOn } = useVisitWords();
+  const { inside, failed, asOf } = useInside();
   const [listing, setListing] = useState(false);
-  useRefreshAfterADay(inside);
+  if (!inside) return <Strip title={t('inside.now')} text={failed ? t('inside.unknown') : '…'} />;
 
   const [latest] = inside;
   if (!latest && listing) setListing(false);
-  const title = savedAt
-    ? t('inside.then', { when: dates.instant(new Date(savedAt).toISOString()) })
+  const title = asOf
+    ? t(dayOf(asOf) === today ? 'inside.atTime' : 'inside.onDay', { when: timeOn(today, asOf) })
     : t('inside.now');
-  const since = ({ arrived_at }: VisitorInside) => {
-    const [day, time] = [dates.dayOf(arrived_at), dates.time(arrived_at)];
-    const when = day === dates.today ? time : `${dates.day(day, { short: true, year: false })}, ${time}`;
-    return t('inside.since', { when });
-  };
+  const since = ({ arrived_at }: VisitorInside) => t('inside.since', { when: timeOn(today, arrived_at) });
   if (!latest) return <Strip title={title} text={t('inside.nobody')} />;
 
   const others = inside.length - 1;
@@ -89,13 +68,13 @@ export function InsideNow({ inside, savedAt, onOpen }: InsideNowProps) {
     <>
       <Strip
         title={title}
-        tone={savedAt ? 'muted' : 'good'}
+        tone={asOf ? 'muted' : 'good'}
         text={
           others
             ? t('inside.andOthers', { name: latest.name, count: others })
             : `${latest.name}, ${since(latest)}`
         }
-        onPress={() => (others ? setListing(true) : onOpen(latest.person_id))}
+        onPress={() => (others ? setListing(true) : openStatement(latest))}
       />
       <Sheet title={title} open={listing} onClose={() => setListing(false)}>
         <Group>
@@ -106,7 +85,7 @@ export function InsideNow({ inside, savedAt, onOpen }: InsideNowProps) {
               value={since(person)}
               onPress={() => {
                 setListing(false);
-                onOpen(person.person_id);
+                openStatement(person);
               }}
             />
           ))}

@@ -1,7 +1,7 @@
 import { download } from '@concierge/client';
 import { shareFile, useOnline } from '@concierge/device';
 import { common, useLanguage, useStrings } from '@concierge/i18n';
-import { capitalize, formatPeriod } from '@concierge/rules';
+import { capitalize, formatPeriod, type Period } from '@concierge/rules';
 import { Banner, Button, Column, explainFailure, IconButton, Sheet, Text } from '@concierge/ui';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
@@ -9,11 +9,13 @@ import { faTable } from '@fortawesome/free-solid-svg-icons/faTable';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { strings } from '../strings';
-import type { ReportView, VisitFilter } from '../useVisitReport';
+import type { ReportView } from '../useVisitReport';
 
 interface ShareReportProps {
-  filter: VisitFilter;
-  view: ReportView;
+  period: Period;
+  view: Exclude<ReportView, 'to-check'> | 'statement';
+  q?: string;
+  visitorId?: string;
   /** What the file is about: the view, or the visitor's name. */
   subject: string;
 }
@@ -24,17 +26,26 @@ const formats = [
 ] as const;
 
 /** The server writes the file, so it holds the whole result and not only the pages loaded here. */
-function FormatChoice({ filter, view, subject, onShared }: ShareReportProps & { onShared: () => void }) {
+function FormatChoice({
+  period,
+  view,
+  q,
+  visitorId,
+  subject,
+  onShared,
+}: ShareReportProps & { onShared: () => void }) {
   const t = useStrings(strings);
   const shared = useStrings(common);
   const language = useLanguage();
   const online = useOnline();
   const share = useMutation({
     mutationFn: async (format: string) =>
-      shareFile(await download('/visit-records/export', { ...filter, view, format })),
+      shareFile(
+        await download('/visit-records/export', { ...period, q, visitor_id: visitorId, view, format }),
+      ),
   });
-  const about = [subject, capitalize(formatPeriod(filter, language))];
-  if (filter.q) about.push(t('share.named', { text: filter.q }));
+  const about = [subject, capitalize(formatPeriod(period, language))];
+  if (q) about.push(t('share.named', { text: q }));
   return (
     <>
       <Text color="muted">{about.join(' · ')}</Text>
@@ -62,11 +73,12 @@ function FormatChoice({ filter, view, subject, onShared }: ShareReportProps & { 
 export function ShareReport(props: ShareReportProps) {
   const t = useStrings(strings);
   const [open, setOpen] = useState(false);
+  const title = t(props.view === 'statement' ? 'share.statement' : 'share.title');
   const close = () => setOpen(false);
   return (
     <>
-      <IconButton icon={faArrowUpFromBracket} label={t('share.title')} onPress={() => setOpen(true)} />
-      <Sheet title={t('share.title')} open={open} onClose={close}>
+      <IconButton icon={faArrowUpFromBracket} label={title} onPress={() => setOpen(true)} />
+      <Sheet title={title} open={open} onClose={close}>
         <FormatChoice {...props} onShared={close} />
       </Sheet>
     </>

@@ -37,7 +37,7 @@ export function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
     return t('chart.monthTick', { month: month.slice(0, 3), year: from.slice(2, 4) });
   };
   return (
-    <Column paddingTop="gap">
+    <Column marginTop={-8} paddingBottom="gap">
       {size !== 'day' && (
         <Text kind="caption" textAlign="right" aria-hidden>
           {t(`chart.${size}`)}

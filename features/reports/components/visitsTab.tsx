@@ -1,96 +1,67 @@
-import { savedInstead, useResident, type VisitorTotals, type VisitRecord } from '@concierge/client';
+import { savedInstead, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
-import { DateFilter, List, type PeriodControl, useDates } from '@concierge/ui';
+import { DateFilter, List, usePeriod } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
 import { strings } from '../strings';
-import { type ReportView, useLoadedReport, useVisitReport, type VisitFilter } from '../useVisitReport';
-import { EntriesLink } from './entriesLink';
-import { InsideNow, InsideUnknown } from './insideNow';
+import { refreshInside } from '../useInside';
+import { type ReportView, useVisitReport } from '../useVisitReport';
+import { EntriesLinks } from './entriesLinks';
+import { InsideNow } from './insideNow';
+import { ItemRow, keyOfItem } from './itemRow';
 import { PeriodSummary } from './periodSummary';
-import { PersonCard } from './personCard';
 import { ViewChoice } from './viewChoice';
-import { VisitCard } from './visitCard';
-
-type ReportItem = VisitRecord | VisitorTotals;
-
-const isVisit = (row: ReportItem) => 'arrived_at' in row;
-const keyOf = (row: ReportItem) => (isVisit(row) ? row.id : row.person_id);
 
 interface VisitsTabProps {
-  control: PeriodControl;
-  filter: VisitFilter;
   view: ReportView;
+  q?: string;
   searching: boolean;
   onEndSearch: () => void;
 }
 
-/** Both views are rows of one list, so switching between them leaves the filter and the chart where they are. */
-export function VisitsTab({ control, filter: wanted, view, searching, onEndSearch }: VisitsTabProps) {
+/** The views are rows of one list, so switching between them leaves the filter and the chart where they are. */
+export function VisitsTab({ view, q, searching, onEndSearch }: VisitsTabProps) {
   const t = useStrings(strings);
-  const dates = useDates();
   const { moved_in_on } = useResident();
-  const filter = useLoadedReport(wanted);
-  const { summary, savedAt, visits, people } = useVisitReport(filter);
-  const { linkTo } = control;
+  const control = usePeriod();
+  const { query, summary, filter } = useVisitReport({ ...control.period, view, q });
   const openEntries = (narrowing?: { name_only: 'true' }) =>
-    router.navigate(linkTo(links.entries, { ...narrowing, ...(filter.q && { person: filter.q }) }));
-  const dayOf = (row: ReportItem) => (isVisit(row) ? dates.dayOf(row.arrived_at) : undefined);
-  const renderItem = (row: ReportItem) => {
-    const open = () => router.navigate(linkTo(links.visitorReport(row.person_id)));
-    return isVisit(row) ? (
-      <VisitCard visit={row} title={row.visitor_name} onPress={open} />
-    ) : (
-      <PersonCard person={row} onPress={open} />
-    );
-  };
+    router.navigate(control.linkTo(links.entries, { ...narrowing, ...(q && { person: q }) }));
 
   const header = (
     <>
-      {!summary && !filter.q && <InsideUnknown loading={!visits.error} />}
-      {/* A search narrows this too, and "nobody" would then be untrue. */}
-      {summary && !(filter.q && summary.inside_now === 0) && (
-        <InsideNow
-          inside={summary.inside}
-          savedAt={savedAt}
-          onOpen={(id) => router.navigate(linkTo(links.visitorReport(id)))}
-        />
-      )}
+      {!searching && <InsideNow />}
       <DateFilter
         control={control}
         shown={filter}
         historyFrom={summary?.history_from ?? moved_in_on}
         cutByHistory={summary?.cut_by_history}
-        saved={savedInstead(visits, '/visit-records')}
+        saved={savedInstead(query, '/visit-records', { view })}
         onShowSaved={onEndSearch}
       />
       {summary && (
-        <PeriodSummary
-          summary={summary}
-          period={filter}
-          onNarrow={searching ? undefined : control.choose}
-          onNameOnly={() => openEntries({ name_only: 'true' })}
-        />
+        <PeriodSummary summary={summary} period={filter} onNarrow={searching ? undefined : control.choose} />
       )}
       <ViewChoice view={view} onEntries={openEntries} />
     </>
   );
   return (
-    <List<ReportItem>
-      query={view === 'visits' ? visits : people}
+    <List
+      // The totals hold for every view. The rows of the last one give way to a spinner.
+      query={filter.view === view ? query : { data: undefined, error: null, refetch: query.refetch }}
       header={header}
+      onRefresh={refreshInside}
       searchKey={filter.q}
-      keyOf={keyOf}
-      dayOf={dayOf}
-      renderItem={renderItem}
+      keyOf={keyOfItem}
+      renderItem={(item) => <ItemRow item={item} period={filter} />}
       empty={{
         icon: faUserClock,
-        title: filter.q ? t('empty.named', { text: filter.q }) : t(`empty.${view}`),
-        body: filter.from || filter.q ? undefined : t('empty.visitsBody'),
+        title: filter.q && view !== 'to-check' ? t('empty.named', { text: filter.q }) : t(`empty.${view}`),
+        body: filter.from || filter.q || summary?.visits ? undefined : t('empty.visitsBody'),
         action: control.widen(filter),
       }}
-      footer={summary && <EntriesLink detail={t('entries.detail')} onPress={openEntries} />}
+      footer={summary && <EntriesLinks nameOnly={summary.name_only} onOpen={openEntries} />}
     />
   );
 }

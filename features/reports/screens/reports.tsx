@@ -8,6 +8,7 @@ import { NameSearch } from '../components/nameSearch';
 import { ShareReport } from '../components/shareReport';
 import { VisitsTab } from '../components/visitsTab';
 import { strings } from '../strings';
+import { readView } from '../useVisitReport';
 
 const tabs = ['visits', 'incidents'] as const;
 
@@ -26,17 +27,18 @@ export function ReportsScreen() {
   const t = useStrings(strings);
   const params = useLocalSearchParams<{ tab?: string; view?: string }>();
   const tab = params.tab === 'incidents' ? 'incidents' : 'visits';
-  const view = params.view === 'visitors' ? 'visitors' : 'visits';
-  const control = usePeriod();
+  const view = readView(params.view);
+  const { period } = usePeriod();
   // Not in the route, which a browser would keep in its history. Undefined while the search is closed.
   const [typed, setTyped] = useState<string>();
   const searching = typed !== undefined;
-  const filter = { ...control.period, q: useSettledText(typed ?? '') || undefined };
+  const q = useSettledText(typed ?? '') || undefined;
+  const fileView = view === 'to-check' ? 'visitors' : view;
 
   const actions = (
     <Row>
       {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={() => setTyped('')} />}
-      <ShareReport filter={filter} view={view} subject={t(`view.${view}`)} />
+      <ShareReport period={period} q={q} view={fileView} subject={t(`view.${fileView}`)} />
     </Row>
   );
   return (
@@ -45,15 +47,9 @@ export function ReportsScreen() {
         {searching ? <NameSearch text={typed} onChange={setTyped} /> : <TabChoice tab={tab} />}
       </Column>
       {tab === 'visits' ? (
-        <VisitsTab
-          control={control}
-          filter={filter}
-          view={view}
-          searching={searching}
-          onEndSearch={() => setTyped(undefined)}
-        />
+        <VisitsTab q={q} view={view} searching={searching} onEndSearch={() => setTyped(undefined)} />
       ) : (
-        <IncidentsTab control={control} />
+        <IncidentsTab />
       )}
     </Screen>
   );

@@ -1,1 +1,1 @@
-export { VisitorReportScreen as default } from '@concierge/features/reports/screens/visitorReport';
+export { StatementScreen as default } from '@concierge/features/reports/screens/statement';

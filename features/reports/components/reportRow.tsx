@@ -1,0 +1,43 @@
+import { radius, space, useColors } from '@concierge/theme';
+import { Column, Row, type Status, Text, Touchable } from '@concierge/ui';
+import type { PropsWithChildren } from 'react';
+
+interface ReportRowProps extends PropsWithChildren {
+  title: string;
+  /** Opposite the title: a length of time. */
+  value?: string;
+  detail?: string;
+  /** Ends the second line. */
+  status?: Status;
+  onPress?: () => void;
+}
+
+const frame = { paddingVertical: 10, paddingHorizontal: space.margin, borderRadius: radius.surface };
+
+/** A card of two lines, tighter than `AgendaCard` so that several show under a report's totals. */
+export function ReportRow({ title, value, detail, status, onPress, children }: ReportRowProps) {
+  const style = { ...frame, backgroundColor: useColors().card };
+  const content = (
+    <>
+      <Row columnGap="gap" flexWrap="wrap" justifyContent="space-between">
+        <Text kind="title">{title}</Text>
+        {!!value && <Text kind="label">{value}</Text>}
+      </Row>
+      <Text kind="detail">
+        {detail && status ? `${detail} · ` : detail}
+        {status && (
+          <Text kind="label" color={status.tone}>
+            {status.label}
+          </Text>
+        )}
+      </Text>
+      {children}
+    </>
+  );
+  if (!onPress) return <Column style={style}>{content}</Column>;
+  return (
+    <Touchable feedback="fill" onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  );
+}

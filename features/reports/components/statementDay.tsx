@@ -1,0 +1,48 @@
+import type { StatementDay as DayOfStatement } from '@concierge/client';
+import { formatMinutes, links, unitUnsureHint } from '@concierge/rules';
+import { Text } from '@concierge/ui';
+import { router } from 'expo-router';
+import { useVisitWords } from '../useVisitWords';
+import { ReportRow } from './reportRow';
+
+/** One day's times and why it is to check. It opens the gate's records of that day, where there are any to show. */
+export function StatementDay({ day, visitorId }: { day: DayOfStatement; visitorId: string }) {
+  const { t, language, weekdayAndDay, timeOn, timesOn, doubtOf } = useVisitWords();
+  const { date, visits, lone_exits, name_only, long_stay_left_at: lastExit, check } = day;
+
+  const reads = [
+    ...visits.map((visit) => ({ at: visit.arrived_at, words: timesOn(date, visit) })),
+    ...lone_exits.map((at) => ({ at, words: `? – ${timeOn(date, at)}` })),
+    ...name_only.map(({ at, name }) => ({
+      at,
+      words: t('statement.asName', { time: timeOn(date, at), name }),
+    })),
+  ];
+  if (lastExit && !visits.some(({ left_at }) => left_at === lastExit))
+    reads.push({ at: lastExit, words: t('statement.leftAt', { time: timeOn(date, lastExit) }) });
+  reads.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+
+  const timed = visits.filter(({ minutes, over_24_hours }) => minutes !== null && !over_24_hours);
+  const notes = [
+    !day.counted && t('statement.notCounted'),
+    timed.some((visit) => visit.minutes !== visit.minutes_in_range) && t('statement.cut'),
+    check.includes('unit_unsure') && unitUnsureHint[language],
+  ].filter(Boolean);
+  const whose = name_only.length === reads.length ? { name_only: 'true' } : { visitor_id: visitorId };
+  const open = () => router.navigate({ pathname: links.entries, params: { ...whose, from: date, to: date } });
+  return (
+    <ReportRow
+      title={weekdayAndDay(date)}
+      value={timed.length > 0 ? formatMinutes(day.minutes) : undefined}
+      detail={reads.map(({ words }) => words).join(' · ')}
+      status={doubtOf(check)}
+      onPress={reads.length > 0 ? open : undefined}
+    >
+      {notes.length > 0 && (
+        <Text kind="caption" paddingTop={2}>
+          {notes.join(' ')}
+        </Text>
+      )}
+    </ReportRow>
+  );
+}
