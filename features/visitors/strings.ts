@@ -9,12 +9,14 @@ export const strings = defineStrings('visitors', {
     edit: 'Edit visitor',
     added: 'Visitor added',
     saved: 'Visitor saved',
+    search: 'Search by name',
     filter: { active: 'Active', expired: 'Expired', cancelled: 'Cancelled' },
     empty: {
       active: 'No visitors expected',
       body: 'Add the people you expect, and the concierge will let them in.',
       expired: 'No expired visitors',
       cancelled: 'No cancelled visitors',
+      search: 'No visitor matches “{{text}}”',
     },
     name: 'Name',
     document: 'Document',
@@ -35,6 +37,17 @@ export const strings = defineStrings('visitors', {
     documentHeld: 'This document is registered to {{name}}. Check the number before you save.',
     becomesSomeoneElse:
       'Saving makes this another person. QR codes already sent stop working, and past visits stay with {{name}}.',
+    correction: {
+      body: 'This corrects the document of {{name}}, who keeps their visits and QR codes. Is it someone else?',
+      add: 'Add a new visitor',
+    },
+    cancelledBy: {
+      resident: 'Cancelled by someone in your unit.',
+      staff: 'Cancelled by the concierge.',
+      host_left:
+        'Cancelled because the person who registered them moved out. Invite them again if they still come.',
+      handover: 'Cancelled when the unit changed hands.',
+    },
     otherPass: {
       already: '{{name}} already has a pass: {{period}}.',
       another: 'Another pass still lets {{name}} in: {{period}}.',
@@ -55,7 +68,9 @@ export const strings = defineStrings('visitors', {
       mainEntrance: 'Main entrance',
       once: 'Works once',
       daily: 'Works once a day',
-      usedToday: 'This code was used today.',
+      usedToday: 'Used today at {{time}}.',
+      spent: 'Used at {{time}}. It no longer works.',
+      renew: 'Make a new code',
       share: 'Share QR code',
     },
   },
@@ -67,12 +82,14 @@ export const strings = defineStrings('visitors', {
     edit: 'Editar visitante',
     added: 'Visitante adicionado',
     saved: 'Visitante salvo',
+    search: 'Buscar por nome',
     filter: { active: 'Ativos', expired: 'Expirados', cancelled: 'Cancelados' },
     empty: {
       active: 'Nenhum visitante esperado',
       body: 'Adicione quem você espera, e a portaria libera a entrada.',
       expired: 'Nenhum visitante expirado',
       cancelled: 'Nenhum visitante cancelado',
+      search: 'Nenhum visitante com “{{text}}”',
     },
     name: 'Nome',
     document: 'Documento',
@@ -93,6 +110,17 @@ export const strings = defineStrings('visitors', {
     documentHeld: 'Este documento está cadastrado para {{name}}. Confira o número antes de salvar.',
     becomesSomeoneElse:
       'Ao salvar, o cadastro passa a ser de outra pessoa. Os QR codes já enviados deixam de valer, e as visitas passadas ficam com {{name}}.',
+    correction: {
+      body: 'Isto corrige o documento de {{name}}, que mantém as visitas e os QR codes. É outra pessoa?',
+      add: 'Novo visitante',
+    },
+    cancelledBy: {
+      resident: 'Alguém da sua unidade cancelou esta autorização.',
+      staff: 'A portaria cancelou esta autorização.',
+      host_left:
+        'A autorização foi cancelada porque quem a cadastrou se mudou. Se a pessoa ainda vem, convide-a de novo.',
+      handover: 'A autorização foi cancelada quando a unidade trocou de moradores.',
+    },
     otherPass: {
       already: '{{name}} já tem autorização: {{period}}.',
       another: 'Outra autorização ainda libera a entrada de {{name}}: {{period}}.',
@@ -113,7 +141,9 @@ export const strings = defineStrings('visitors', {
       mainEntrance: 'Entrada principal',
       once: 'Vale uma vez',
       daily: 'Vale uma vez por dia',
-      usedToday: 'Este código já foi usado hoje.',
+      usedToday: 'Usado hoje às {{time}}.',
+      spent: 'Usado às {{time}}. Não vale mais.',
+      renew: 'Gerar novo código',
       share: 'Compartilhar QR code',
     },
   },

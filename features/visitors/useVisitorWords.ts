@@ -1,14 +1,11 @@
 import type { Visitor } from '@concierge/client';
-import { useLanguage, useStrings } from '@concierge/i18n';
-import { type Day, visitorStatusNames } from '@concierge/rules';
-import { type Status, useDates } from '@concierge/ui';
+import { useStrings } from '@concierge/i18n';
+import type { Day, DayStyle } from '@concierge/rules';
+import { useDates } from '@concierge/ui';
 import { strings } from './strings';
-
-const tones = { active: 'good', expired: 'muted', cancelled: 'danger' } as const;
 
 export function useVisitorWords() {
   const t = useStrings(strings);
-  const language = useLanguage();
   const dates = useDates();
 
   /** The first and last days. A pass that ends at midnight does not reach into the new day. */
@@ -18,18 +15,16 @@ export function useVisitorWords() {
   });
 
   /** A day alone where the limit is the day's own edge, and with its time where the concierge set one. */
-  const limit = (instant: string, day: Day, edges: string[]) =>
-    edges.includes(dates.time(instant)) ? dates.day(day) : dates.instant(instant);
+  const limit = (instant: string, day: Day, edges: string[], style?: DayStyle) =>
+    edges.includes(dates.time(instant)) ? dates.day(day, style) : dates.instant(instant);
 
   return {
     t,
     daysOf,
-    statusOf: ({ status }: Visitor): Status => ({
-      label: visitorStatusNames[status][language],
-      tone: tones[status],
-    }),
-    startOf: (visitor: Visitor) => limit(visitor.valid_from, daysOf(visitor).first, ['00:00']),
-    endOf: (visitor: Visitor) => limit(visitor.valid_until, daysOf(visitor).last, ['23:59', '00:00']),
+    startOf: (visitor: Visitor, style?: DayStyle) =>
+      limit(visitor.valid_from, daysOf(visitor).first, ['00:00'], style),
+    endOf: (visitor: Visitor, style?: DayStyle) =>
+      limit(visitor.valid_until, daysOf(visitor).last, ['23:59', '00:00'], style),
     periodOf(visitor: Visitor) {
       const days = [...new Set(Object.values(daysOf(visitor)))];
       // Beside a date with its year, one without would read as the same year.

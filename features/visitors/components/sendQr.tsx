@@ -2,7 +2,16 @@ import { createPass, useListCommonAreas, type Visitor } from '@concierge/client'
 import { useOnline } from '@concierge/device';
 import { useStrings } from '@concierge/i18n';
 import { mainEntrance } from '@concierge/rules';
-import { Banner, Button, explainFailure, FieldFrame, Select, Sheet } from '@concierge/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  explainFailure,
+  FieldFrame,
+  Select,
+  Sheet,
+  useShortScreen,
+} from '@concierge/ui';
 import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -13,11 +22,13 @@ import { PassCode } from './passCode';
 export function SendQr({ visitor }: { visitor: Visitor }) {
   const t = useStrings(strings);
   const online = useOnline();
+  const isShort = useShortScreen();
   const [open, setOpen] = useState(false);
   const areas = useListCommonAreas({ limit: 200 }).data?.items ?? [];
   const pass = useMutation({
     mutationFn: (area: string) => createPass(visitor.id, { area }),
   });
+  const chosenArea = pass.variables ?? mainEntrance;
 
   const show = () => {
     setOpen(true);
@@ -34,21 +45,24 @@ export function SendQr({ visitor }: { visitor: Visitor }) {
     <>
       <Button icon={faQrcode} label={t('qr.send')} disabled={!online} onPress={show} />
       <Sheet holdsPicker title={t('qr.title')} open={open} onClose={() => setOpen(false)}>
-        {areas.length > 0 && (
-          <FieldFrame label={t('qr.area')}>
-            <Select
-              label={t('qr.area')}
-              options={options}
-              value={pass.variables ?? mainEntrance}
-              onChange={(area) => pass.mutate(area)}
-            />
-          </FieldFrame>
-        )}
-        {pass.error ? (
-          <Banner tone="danger" message={explainFailure(pass.error)} />
-        ) : (
-          <PassCode visitor={visitor} pass={pass.data} />
-        )}
+        {/* On the smallest phones the area goes last, so that the button stays in view. */}
+        <Column gap="margin" flexDirection={isShort ? 'column-reverse' : 'column'}>
+          {areas.length > 0 && (
+            <FieldFrame label={t('qr.area')}>
+              <Select
+                label={t('qr.area')}
+                options={options}
+                value={chosenArea}
+                onChange={(area) => pass.mutate(area)}
+              />
+            </FieldFrame>
+          )}
+          {pass.error ? (
+            <Banner tone="danger" message={explainFailure(pass.error)} />
+          ) : (
+            <PassCode visitor={visitor} pass={pass.data} onRenew={() => pass.mutate(chosenArea)} />
+          )}
+        </Column>
       </Sheet>
     </>
   );

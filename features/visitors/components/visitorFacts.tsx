@@ -1,14 +1,17 @@
 import type { Visitor } from '@concierge/client';
 import { formatDocument, formatPhone } from '@concierge/rules';
-import { Group, StatusWord, ValueRow } from '@concierge/ui';
+import { Banner, Group, StatusWord, ValueRow } from '@concierge/ui';
+import { usePassStatus } from '../useExpiry';
 import { useVisitorWords } from '../useVisitorWords';
 
 export function VisitorFacts({ visitor }: { visitor: Visitor }) {
-  const { t, statusOf, startOf, endOf } = useVisitorWords();
+  const { t, startOf, endOf } = useVisitorWords();
+  const status = usePassStatus(visitor);
   return (
     <>
+      {visitor.cancel_reason && <Banner tone="muted" message={t(`cancelledBy.${visitor.cancel_reason}`)} />}
       <Group title={t('access')} note={visitor.created_by ? undefined : t('byConcierge')}>
-        <ValueRow label={t('status')} value={<StatusWord {...statusOf(visitor)} />} />
+        <ValueRow label={t('status')} value={<StatusWord {...status} />} />
         <ValueRow label={t('validFrom')} value={startOf(visitor)} />
         <ValueRow label={t('validUntil')} value={endOf(visitor)} />
         <ValueRow label={t('recurring')} value={t(visitor.recurring ? 'yes' : 'no')} />

@@ -11,6 +11,7 @@ import { OtherPass } from '../components/otherPass';
 import { SendQr } from '../components/sendQr';
 import { VisitorFacts } from '../components/visitorFacts';
 import { strings } from '../strings';
+import { useExpiry } from '../useExpiry';
 import { useHolders } from '../useHolders';
 
 export function VisitorScreen() {
@@ -21,6 +22,7 @@ export function VisitorScreen() {
   const query = useVisitor(id);
   const { data } = query;
   const { pass: otherPass } = useHolders(data, id);
+  useExpiry([data, otherPass].filter((pass) => !!pass));
   const inviteAgain = useAddAction(t('inviteAgain'), links.inviteAgain(id));
   const mainAction = (visitor: Visitor) => {
     if (visitor.status !== 'active') return <Button {...inviteAgain} />;
