@@ -13,6 +13,7 @@ export const visitors: Feature = {
   alerts: {
     visitor_registered: {
       link: links.visitor,
+      shownAt: (id) => [links.visitors, links.newVisitor, links.visitor(id), links.editVisitor(id)],
       chip: { en: 'Visitors', pt: 'Visitantes' },
       toggle: { en: 'New visitors', pt: 'Novos visitantes' },
     },

@@ -16,6 +16,8 @@ export interface FeatureAlert {
   link: (refId: string) => string;
   /** The feature's own card on Home shows the chosen unit's unread ones, so the row of alerts leaves them out. */
   onHomeCard?: boolean;
+  /** The screens that tell of the record themselves, so that the alert needs no toast there. */
+  shownAt?: (refId: string) => string[];
   /** The label of its filter in the inbox. */
   chip: Wording;
   chipShownWhen?: (condominium: CondominiumSwitches) => boolean;
