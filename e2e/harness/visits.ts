@@ -1,4 +1,5 @@
 import { gateOf } from '@concierge/server/testing';
+import { readFile } from 'node:fs/promises';
 import { test as base } from './fixtures.ts';
 
 /** Wednesday 8 July at 06:30 in the condominium, while it is still Tuesday in the browser. */
@@ -48,4 +49,28 @@ export async function addHousehold(gate) {
   await gate.visitor('Téo Técnico', [['07-08 06:10']]);
   await gate.visitor('Nuno Faltou', [], ['07-01', '07-02']);
   await gate.visitor('Eva Futura', [], ['07-08', '07-10']);
+}
+
+/** A cleaner's June: six full days, one with only an exit, and one on which an operator let her in by name. */
+export async function addCleaner(gate) {
+  const shifts = ['02', '05', '12', '16', '23', '26'].map((day) => [`06-${day} 08:00`, `06-${day} 16:05`]);
+  const cleaner = await gate.visitor('Maria das Graças Silva', shifts);
+  await gate.report([
+    gate.event(cleaner, 'out', '2026-06-08T16:00'),
+    gate.event('Maria das Graças', 'in', '2026-06-18T08:10', { method: 'operator' }),
+  ]);
+  return cleaner;
+}
+
+export const periodHeading = (page) => page.getByRole('button', { name: /^Choose dates:/ });
+export const chip = (page, name) => page.getByRole('button', { name, exact: true });
+export const total = (page, name) => page.getByRole('group', { name, exact: true });
+
+/** Taps a format in the open share sheet, and gives the file's name and text. */
+export async function sharedFile(page, format) {
+  const saved = page.waitForEvent('download');
+  await page.getByRole('button', { name: format }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  const file = await saved;
+  return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
 }

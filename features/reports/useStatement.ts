@@ -1,6 +1,6 @@
 import { getVisitorStatement } from '@concierge/client';
 import { type Period, wholeMonth } from '@concierge/rules';
-import { useDates, useIsPeriodChosen, usePeriod } from '@concierge/ui';
+import { useDates, useHasPeriodInRoute, usePeriod } from '@concierge/ui';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { reportQuery } from './reportQuery';
 
@@ -18,13 +18,13 @@ const statementOf = (visitor_id: string, period: Period) =>
 /** A visitor's statement for the route's period, or else for the month of their last visit. */
 export function useStatement(visitorId: string) {
   const { today } = useDates();
-  const isChosen = useIsPeriodChosen();
-  const thisMonth = useQuery({ ...statementOf(visitorId, wholeMonth(today)), enabled: !isChosen });
+  const hasPeriod = useHasPeriodInRoute();
+  const thisMonth = useQuery({ ...statementOf(visitorId, wholeMonth(today)), enabled: !hasPeriod });
   const control = usePeriod(wholeMonth(thisMonth.data?.statement.last_visit_on ?? today));
   const query = useQuery({
     ...statementOf(visitorId, control.period),
     // This month's empty result must not show on the way to the month of the last visit.
-    ...(!isChosen && { placeholderData: undefined }),
+    ...(!control.isChosen && { placeholderData: undefined }),
   });
   return { control, query, statement: query.data?.statement, period: query.data?.period ?? control.period };
 }

@@ -1,7 +1,7 @@
 import { useStrings } from '@concierge/i18n';
 import { type Period, type PeriodChoice, readPeriod, widerPreset } from '@concierge/rules';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ButtonProps } from '../controls/button';
 import { useDates } from '../calendar/dates';
 import { strings } from './strings';
@@ -9,25 +9,49 @@ import { strings } from './strings';
 const isChosen = ({ period, from, to }: PeriodChoice) => !!(period ?? from ?? to);
 
 /** Whether the screen's route names a period. */
-export const useIsPeriodChosen = () => isChosen(useLocalSearchParams<PeriodChoice>());
+export const useHasPeriodInRoute = () => isChosen(useLocalSearchParams<PeriodChoice>());
+
+const textOf = ({ period, from, to }: PeriodChoice) => [period, from, to].join();
 
 /**
- * The screen's period, which lives in its route so that it survives going back and a reload. Until one is chosen it is
- * `initial`, or else the default.
+ * The choice is state, with a copy in the route so that it survives a reload. A change of route renders every navigator,
+ * so the copy is made by `keepInRoute`, once the result is on screen.
  */
+function useChoice() {
+  const navigation = useNavigation<{ setParams(choice: PeriodChoice): void }>();
+  const { period, from, to } = useLocalSearchParams<PeriodChoice>();
+  const [choice, choose] = useState<PeriodChoice>({ period, from, to });
+  const inRoute = useRef(textOf(choice));
+
+  // A link, or a browser's Back, changes the route first.
+  useEffect(() => {
+    const linked = { period, from, to };
+    if (textOf(linked) === inRoute.current) return;
+    inRoute.current = textOf(linked);
+    choose(linked);
+  }, [period, from, to]);
+
+  const keepInRoute = () => {
+    if (textOf(choice) === inRoute.current) return;
+    inRoute.current = textOf(choice);
+    // All three are set, so that a preset clears the dates and dates clear the preset.
+    navigation.setParams({ period: choice.period, from: choice.from, to: choice.to });
+  };
+  return { choice, choose, keepInRoute };
+}
+
+/** The screen's period. Until one is chosen it is `initial`, or else the default. */
 export function usePeriod(initial?: Period) {
   const t = useStrings(strings);
   const { today } = useDates();
-  const navigation = useNavigation<{ setParams(choice: PeriodChoice): void }>();
-  const inRoute = useLocalSearchParams<PeriodChoice>();
-  const { preset, ...period } = readPeriod(initial && !isChosen(inRoute) ? initial : inRoute, today);
-  // All three are set, so that a preset clears the dates and dates clear the preset.
-  const choose = (next: PeriodChoice) =>
-    navigation.setParams({ period: next.period, from: next.from, to: next.to });
+  const { choice, choose, keepInRoute } = useChoice();
+  const { preset, ...period } = readPeriod(initial && !isChosen(choice) ? initial : choice, today);
   return {
     period,
     preset,
     choose,
+    keepInRoute,
+    isChosen: isChosen(choice),
     /** A link to another screen, for the same period. */
     linkTo: (pathname: string, narrowing?: Record<string, string | undefined>) => ({
       pathname,

@@ -1,13 +1,12 @@
 import { savedInstead, useListIncidentReportsInfinite } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { AgendaCard, DateFilter, List, useDates, useLoadedFilter, usePeriod } from '@concierge/ui';
+import { AgendaCard, DateFilter, List, type PeriodControl, useDates, useLoadedFilter } from '@concierge/ui';
 import { faClipboardCheck } from '@fortawesome/free-solid-svg-icons/faClipboardCheck';
 import { strings } from '../strings';
 
-export function IncidentsTab() {
+export function IncidentsTab({ control }: { control: PeriodControl }) {
   const t = useStrings(strings);
   const dates = useDates();
-  const control = usePeriod();
   const period = useLoadedFilter(control.period, useListIncidentReportsInfinite(control.period).isPending);
   const query = useListIncidentReportsInfinite(period, { query: { enabled: false } });
   return (

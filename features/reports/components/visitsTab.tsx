@@ -1,7 +1,7 @@
 import { savedInstead, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
-import { DateFilter, List, usePeriod } from '@concierge/ui';
+import { DateFilter, List, type PeriodControl } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
 import { strings } from '../strings';
@@ -14,6 +14,7 @@ import { PeriodSummary } from './periodSummary';
 import { ViewChoice } from './viewChoice';
 
 interface VisitsTabProps {
+  control: PeriodControl;
   view: ReportView;
   q?: string;
   searching: boolean;
@@ -21,10 +22,9 @@ interface VisitsTabProps {
 }
 
 /** The views are rows of one list, so switching between them leaves the filter and the chart where they are. */
-export function VisitsTab({ view, q, searching, onEndSearch }: VisitsTabProps) {
+export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTabProps) {
   const t = useStrings(strings);
   const { moved_in_on } = useResident();
-  const control = usePeriod();
   const { query, summary, filter } = useVisitReport({ ...control.period, view, q });
   const openEntries = (narrowing?: { name_only: 'true' }) =>
     router.navigate(control.linkTo(links.entries, { ...narrowing, ...(q && { person: q }) }));

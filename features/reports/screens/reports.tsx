@@ -28,7 +28,7 @@ export function ReportsScreen() {
   const params = useLocalSearchParams<{ tab?: string; view?: string }>();
   const tab = params.tab === 'incidents' ? 'incidents' : 'visits';
   const view = readView(params.view);
-  const { period } = usePeriod();
+  const control = usePeriod();
   // Not in the route, which a browser would keep in its history. Undefined while the search is closed.
   const [typed, setTyped] = useState<string>();
   const searching = typed !== undefined;
@@ -38,7 +38,7 @@ export function ReportsScreen() {
   const actions = (
     <Row>
       {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={() => setTyped('')} />}
-      <ShareReport period={period} q={q} view={fileView} subject={t(`view.${fileView}`)} />
+      <ShareReport period={control.period} q={q} view={fileView} subject={t(`view.${fileView}`)} />
     </Row>
   );
   return (
@@ -49,7 +49,7 @@ export function ReportsScreen() {
       {tab === 'visits' ? (
         <VisitsTab q={q} view={view} searching={searching} onEndSearch={() => setTyped(undefined)} />
       ) : (
-        <IncidentsTab />
+        <IncidentsTab control={control} />
       )}
     </Screen>
   );
