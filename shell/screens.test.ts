@@ -84,7 +84,7 @@ const screens = [
   ['Visits', () => links.reports, 'João Pereira'],
   ['Visits by visitor', () => `${links.reports}?view=visitors`, 'João Pereira'],
   ['Incidents', () => `${links.reports}?tab=incidents`, 'Lift stopped'],
-  ['Statement', () => links.visitorReport(made.visitor.id), /Inside now/],
+  ['Statement', () => links.visitorReport(made.visitor.id), /^since/],
   ['Occurrences', () => links.occurrences, 'Bicycle rack'],
   ['Occurrence', () => links.occurrence(made.occurrence.id), 'Could it have a roof?'],
   ['New occurrence', () => links.newOccurrence, 'Gallery'],

@@ -11,16 +11,17 @@ export function useVisitWords() {
 
   const shortDay = (day: Day, weekday = false) =>
     dates.day(day, { short: true, weekday, year: day.slice(0, 4) !== dates.today.slice(0, 4) });
-  /** `08:00`, or `5 Jul, 08:00` when that is not on the given day. */
+  /** `08:00`, or `08:00 (5 Jul)` when that is not on the given day. */
   const timeOn = (day: Day, instant: string) => {
     const ownDay = dates.dayOf(instant);
-    return ownDay === day ? dates.time(instant) : `${shortDay(ownDay)}, ${dates.time(instant)}`;
+    return ownDay === day ? dates.time(instant) : `${dates.time(instant)} (${shortDay(ownDay)})`;
   };
 
   return {
     t,
     language,
     dayOf: dates.dayOf,
+    instant: dates.instant,
     today: dates.today,
     shortDay,
     timeOn,

@@ -50,16 +50,14 @@ const openStatement = ({ person_id }: VisitorInside) =>
 
 /** Who is inside at this moment. It stands above the date filter, which does not govern it. */
 export function InsideNow() {
-  const { t, today, dayOf, timeOn } = useVisitWords();
+  const { t, today, timeOn } = useVisitWords();
   const { inside, failed, asOf } = useInside();
   const [listing, setListing] = useState(false);
   if (!inside) return <Strip title={t('inside.now')} text={failed ? t('inside.unknown') : '…'} />;
 
   const [latest] = inside;
   if (!latest && listing) setListing(false);
-  const title = asOf
-    ? t(dayOf(asOf) === today ? 'inside.atTime' : 'inside.onDay', { when: timeOn(today, asOf) })
-    : t('inside.now');
+  const title = asOf ? t('inside.then', { when: timeOn(today, asOf) }) : t('inside.now');
   const since = ({ arrived_at }: VisitorInside) => t('inside.since', { when: timeOn(today, arrived_at) });
   if (!latest) return <Strip title={title} text={t('inside.nobody')} />;
 

@@ -36,11 +36,11 @@ function VisitRow({ item: visit, onPress }: RowProps<VisitRecord>) {
 }
 
 function PersonRow({ item: person, onPress }: RowProps<VisitorTotals>) {
-  const { t, language, today, dayOf, shortDay, weekdayAndDay, timeOn, timesOn } = useVisitWords();
+  const { t, language, instant, dayOf, shortDay, weekdayAndDay, timesOn } = useVisitWords();
   const { attendance, days, days_to_check, last_arrived_at: arrived_at, last_left_at: left_at } = person;
 
   const describe = () => {
-    if (attendance === 'no_exit' && arrived_at) return enteredNote(timeOn(today, arrived_at), language);
+    if (attendance === 'no_exit' && arrived_at) return enteredNote(instant(arrived_at), language);
     if (attendance !== 'came') return attendanceNames[attendance][language];
     if (arrived_at && person.visits + person.lone_exits === 1) {
       const day = dayOf(arrived_at);

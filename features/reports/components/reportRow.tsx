@@ -6,7 +6,7 @@ interface ReportRowProps extends PropsWithChildren {
   title: string;
   /** Opposite the title: a length of time. */
   value?: string;
-  detail?: string;
+  detail: string;
   /** Ends the second line. */
   status?: Status;
   onPress?: () => void;
@@ -23,14 +23,16 @@ export function ReportRow({ title, value, detail, status, onPress, children }: R
         <Text kind="title">{title}</Text>
         {!!value && <Text kind="label">{value}</Text>}
       </Row>
-      <Text kind="detail">
-        {detail && status ? `${detail} · ` : detail}
-        {status && (
-          <Text kind="label" color={status.tone}>
-            {status.label}
-          </Text>
-        )}
-      </Text>
+      {!!detail && (
+        <Text kind="detail">
+          {status ? `${detail} · ` : detail}
+          {status && (
+            <Text kind="label" color={status.tone}>
+              {status.label}
+            </Text>
+          )}
+        </Text>
+      )}
       {children}
     </>
   );

@@ -1,6 +1,6 @@
 import type { StatementDay as DayOfStatement } from '@concierge/client';
 import { formatMinutes, links, unitUnsureHint } from '@concierge/rules';
-import { Text } from '@concierge/ui';
+import { StatusWord, Text } from '@concierge/ui';
 import { router } from 'expo-router';
 import { useVisitWords } from '../useVisitWords';
 import { ReportRow } from './reportRow';
@@ -28,6 +28,7 @@ export function StatementDay({ day, visitorId }: { day: DayOfStatement; visitorI
     timed.some((visit) => visit.minutes !== visit.minutes_in_range) && t('statement.cut'),
     check.includes('unit_unsure') && unitUnsureHint[language],
   ].filter(Boolean);
+  const doubt = doubtOf(check);
   const whose = name_only.length === reads.length ? { name_only: 'true' } : { visitor_id: visitorId };
   const open = () => router.navigate({ pathname: links.entries, params: { ...whose, from: date, to: date } });
   return (
@@ -35,9 +36,9 @@ export function StatementDay({ day, visitorId }: { day: DayOfStatement; visitorI
       title={weekdayAndDay(date)}
       value={timed.length > 0 ? formatMinutes(day.minutes) : undefined}
       detail={reads.map(({ words }) => words).join(' · ')}
-      status={doubtOf(check)}
       onPress={reads.length > 0 ? open : undefined}
     >
+      {doubt && <StatusWord {...doubt} />}
       {notes.length > 0 && (
         <Text kind="caption" paddingTop={2}>
           {notes.join(' ')}

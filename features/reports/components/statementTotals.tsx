@@ -50,7 +50,7 @@ export function StatementTotals({ statement }: { statement: VisitorStatement }) 
               value={days}
             />
             {/* "0 min" would be untrue of someone whose times are not known. */}
-            <Figure label={t('totals.hours')} value={minutes ? formatMinutes(minutes) : '–'} />
+            <Figure label={t('totals.time')} value={minutes ? formatMinutes(minutes) : '–'} />
             <Figure
               label={t('view.to-check')}
               value={days_to_check}

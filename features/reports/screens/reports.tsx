@@ -47,7 +47,13 @@ export function ReportsScreen() {
         {searching ? <NameSearch text={typed} onChange={setTyped} /> : <TabChoice tab={tab} />}
       </Column>
       {tab === 'visits' ? (
-        <VisitsTab q={q} view={view} searching={searching} onEndSearch={() => setTyped(undefined)} />
+        <VisitsTab
+          control={control}
+          q={q}
+          view={view}
+          searching={searching}
+          onEndSearch={() => setTyped(undefined)}
+        />
       ) : (
         <IncidentsTab control={control} />
       )}

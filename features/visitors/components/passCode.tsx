@@ -22,7 +22,7 @@ import { PassPicture, pictureSize } from './passPicture';
 /** The time at which the code was used, while that keeps it from working. It follows the gate. */
 function useUsedTime(visitor: Visitor, pass?: AccessPass) {
   const { today, dayOf, time } = useDates();
-  const { data = pass } = useGetPass(visitor.id, pass?.id ?? '', {
+  const { data = pass } = useGetPass(pass?.id ?? '', {
     query: { enabled: !!pass, meta: { saved: false } },
   });
   const at = data?.used_at;
