@@ -93,9 +93,12 @@ test("a visitor's page says why they were cancelled", async ({ page, server, gat
 
   const lodger = await server.addResident(home.unit, { name: 'Otávio Reis', document: 'RG998877' });
   const { valid_from, valid_until } = guest;
-  const { body: invited } = await server
-    .as(lodger)
-    .post('/visitors', { name: 'Lia Campos', document: '413368521', valid_from, valid_until });
+  const { body: invited } = await lodger.api.post('/visitors', {
+    name: 'Lia Campos',
+    document: '413368521',
+    valid_from,
+    valid_until,
+  });
   await lodger.update({ moved_out: true, handover: false });
   await openApp(home.resident, links.visitor(invited.id));
   await expect(shown(page, /the person who registered them moved out/)).toBeVisible();
