@@ -10,7 +10,7 @@ import {
   total,
 } from './harness/visits.ts';
 
-const visitCards = (page) => button(page, / · (since )?\d\d:\d\d/);
+const visitCards = (page) => button(page, / · (since |desde )?\d\d:\d\d/);
 const technician = (page) => button(page, /^Téo Técnico/);
 
 /** Taps each in turn, and holds the question to the four taps that it may take. */

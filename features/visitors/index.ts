@@ -8,7 +8,7 @@ export const visitors: Feature = {
   strings,
   accent: 'blue',
   icon: faUserGroup,
-  follows: { visitors: ['/visitors'] },
+  follows: { visitors: ['/visitors', '/passes'] },
   home: { tile: links.visitors },
   alerts: {
     visitor_registered: {
