@@ -35,8 +35,11 @@ export type Follows = Partial<Record<Topic, string[]>>;
 export type TicketFrame =
   | { type: 'alert'; alert: { id: string; resident_id: string } }
   | { type: 'panic_status'; id: string; status: PanicStatus }
-  /** Something of these kinds that this resident can see is new or changed. */
-  | { type: 'changed'; resident_id: string; topics: Topic[] }
+  /**
+   * Something of these kinds that this resident can see is new or changed.
+   * When many are told, each fetches at a random moment within `spread_ms`.
+   */
+  | { type: 'changed'; resident_id: string; topics: Topic[]; spread_ms?: number }
   /** Alerts were marked read, perhaps on another device. */
   | { type: 'alerts_read'; resident_id: string }
   /** The account's units, or their condominiums, changed: fetch `/me` again. */

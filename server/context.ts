@@ -9,7 +9,6 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database } from './database/database.ts';
 import type { Db } from './database/tables.ts';
-import type { HeavyWork } from './http/heavyWork.ts';
 import type { Senders } from './senders.ts';
 import type { EventBus } from './realtime/events.ts';
 import type { Clock } from './time/clock.ts';
@@ -17,12 +16,12 @@ import type { Clock } from './time/clock.ts';
 /** What routes and jobs work with. */
 export interface Context {
   db: Db;
+  urgentDb: Database['urgentDb'];
   clock: Clock;
   events: EventBus;
   senders: Senders;
   /** The senders that may carry unread battery alerts. */
   batteryMessages: readonly MessageChannel[];
-  heavyWork: HeavyWork;
   providerKey: string;
   /** The provider's privacy policy, for the web app to link to. */
   privacyUrl?: string;
@@ -65,6 +64,8 @@ export type Audience = (typeof audiences)[number];
 /** What a feature folder exports. Each audience's routes get that audience's guard; the last two go under `/provider`. */
 export interface Feature extends Partial<Record<Audience, AddRoutes>> {
   jobs?: Job[];
+  /** Its routes go ahead of all others, and their `db` is `urgentDb`. */
+  urgent?: true;
 }
 
 /** The resident record that a request acts as. */

@@ -8,7 +8,6 @@ import * as features from './features/index.ts';
 import { setUpReviewer } from './features/reviewer/setUp.ts';
 import type { Senders } from './senders.ts';
 import { buildApp, type HttpOptions } from './http/app.ts';
-import { HeavyWork } from './http/heavyWork.ts';
 import { startJobs } from './jobs.ts';
 import { forgetFinishedMessages } from './outbox/rows.ts';
 import { relayEvents } from './realtime/events.ts';
@@ -35,14 +34,14 @@ export async function createServer({
   clock = systemClock,
   ...http
 }: ServerOptions) {
-  const { db, backUp, upkeep, checkpointIfDue } = database;
+  const { db, urgentDb, backUp, upkeep, checkpointIfDue } = database;
   const context: Context = {
     db,
+    urgentDb,
     clock,
     events: new EventEmitter(),
     senders,
     batteryMessages,
-    heavyWork: new HeavyWork(),
     providerKey,
     privacyUrl,
     reviewer,

@@ -23,7 +23,15 @@ async function ticketUrl(): Promise<string> {
 
 /** Keeps the account's socket open until the returned function is called. */
 export function openSocket(): () => void {
-  const socket = new ReconnectingWebSocket(ticketUrl, null, {
+  let isTicketUnanswered = false;
+  const nextUrl = async () => {
+    const url = await ticketUrl();
+    // The server answers, yet the last socket never got ready. A refused one is not told why: it may be a suspension.
+    if (isTicketUnanswered) void refreshLists(accountPath);
+    isTicketUnanswered = true;
+    return url;
+  };
+  const socket = new ReconnectingWebSocket(nextUrl, null, {
     // Spread out, so that a building's phones do not all return in the same instant.
     minReconnectionDelay: 500 + Math.random() * 1_000,
     reconnectionDelayGrowFactor: 1.6,
@@ -49,6 +57,7 @@ export function openSocket(): () => void {
   socket.onmessage = ({ data }) => {
     stopWaiting();
     const frame = JSON.parse(data) as TicketFrame;
+    isTicketUnanswered = false;
     refreshFor(frame);
     emitFrame(frame);
   };

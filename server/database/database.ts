@@ -11,6 +11,8 @@ export interface Listener {
 /** What the server needs of a database, embedded or not. */
 export interface Database {
   db: Db;
+  /** The same data, for panics. It never waits in line behind `db`. */
+  urgentDb: Db;
   /** Where the job scheduler keeps its own tables. */
   jobStore: ConstructorOptions;
   listen(channel: string, listener: Listener): Promise<void>;

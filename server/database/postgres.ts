@@ -5,6 +5,8 @@ import { columnParsers, type Database, type Listener } from './database.ts';
 import type { Tables } from './tables.ts';
 
 const maxPreparedStatements = 500;
+/** Panics have a pool of their own, and one of its connections stays open. */
+const poolSizes = { ordinary: { max: 10 }, urgent: { min: 1, max: 3 } };
 const retryMs = 500;
 const probeMs = 1_000;
 /** A database that takes longer than this to answer a probe, or to accept a connection, counts as lost. */
@@ -97,20 +99,30 @@ export function openPostgres(url: string): Database {
   const config = { connectionString: url, connectionTimeoutMillis: silenceMs, keepAlive: true };
   const types = new pg.TypeOverrides();
   for (const [type, parser] of Object.entries(columnParsers)) types.setTypeParser(Number(type), parser);
-  const pool = new pg.Pool({ ...config, types, onConnect: (client) => client.query(sessionSettings) });
   const connections = new Set<pg.Client>();
-  pool.on('error', ignore).on('remove', (client) => connections.delete(client));
-  pool.on('connect', (client) => connections.add(client.on('error', ignore)));
+  const openPool = (size: pg.PoolConfig) =>
+    new pg.Pool({ ...config, ...size, types, onConnect: (client) => client.query(sessionSettings) })
+      .on('error', ignore)
+      .on('remove', (client) => connections.delete(client))
+      .on('connect', (client) => connections.add(client.on('error', ignore)));
+  const [pool, urgentPool] = [openPool(poolSizes.ordinary), openPool(poolSizes.urgent)];
+  const handleOf = (source: pg.Pool) =>
+    new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(source) }) });
   // When the database's machine vanishes, queries would hold the whole pool until TCP gives up, many minutes later.
   const dropConnections = () => connections.forEach((client) => client.connection.stream.destroy());
   const closing = new AbortController();
   return {
-    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) }),
+    db: handleOf(pool),
+    urgentDb: handleOf(urgentPool),
     jobStore: { ...config, max: 2 },
-    listen: (channel, listener) => keepListening(config, channel, listener, closing.signal, dropConnections),
+    async listen(channel, listener) {
+      await keepListening(config, channel, listener, closing.signal, dropConnections);
+      // Only a server listens, and its first panic should find a connection ready.
+      (await urgentPool.connect()).release();
+    },
     async close() {
       closing.abort();
-      await pool.end();
+      await Promise.all([pool.end(), urgentPool.end()]);
     },
   };
 }

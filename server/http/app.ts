@@ -3,29 +3,36 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { applyAdmission, refuseUnroutable } from '../admission/admission.ts';
+import { socketOptions } from '../admission/frames.ts';
+import { limits } from '../admission/limits.ts';
 import { audiences, type Context } from '../context.ts';
 import * as features from '../features/index.ts';
 import { describeRoute, applyContract } from './contract.ts';
 import { notFound, sendError } from './errors.ts';
 import { createGuards } from './guards.ts';
-import { logSerializers } from './logging.ts';
+import { limitRepeats, logSerializers, type LogStream } from './logging.ts';
 import { closeSockets, drainOnClose } from './shutdown.ts';
-import { refusePlainHttp, type Transport } from './transport.ts';
+import { transportGuard, type Transport } from './transport.ts';
 import { serveWebApp } from './webApp.ts';
 
 export interface HttpOptions extends Transport {
   /** The folder of the app's web build. */
   webRoot?: string;
   /** Where log lines go; standard error by default. */
-  logStream?: { write(line: string): void };
+  logStream?: LogStream;
 }
 
 export async function buildApp(context: Context, options: HttpOptions = {}): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: 'warn', serializers: logSerializers, stream: options.logStream ?? process.stderr },
-    bodyLimit: 64 * 1024,
+    logger: {
+      level: 'warn',
+      serializers: logSerializers,
+      stream: limitRepeats(options.logStream ?? process.stderr),
+    },
+    bodyLimit: limits.smallBodyBytes,
     requestTimeout: 120_000,
-    frameworkErrors: sendError,
+    frameworkErrors: refuseUnroutable,
     return503OnClosing: false,
     https: options.tls ?? null,
     trustProxy: options.proxies,
@@ -46,8 +53,15 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
     done();
   });
   await applyContract(app);
-  await app.register(websocket, { options: { maxPayload: 1024 }, preClose: closeSockets });
-  refusePlainHttp(app, options);
+  await app.register(websocket, { options: socketOptions, preClose: closeSockets });
+  const refusePlainHttp = transportGuard(options);
+  applyAdmission(app, {
+    isBehindProxy: options.proxies !== undefined,
+    async identify(request) {
+      refusePlainHttp?.(request);
+      await request.routeOptions.config.guard?.(request);
+    },
+  });
 
   const health = {
     operationId: 'checkHealth',
@@ -59,7 +73,8 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
     return { status: 'ok' };
   });
 
-  const guards = createGuards(context);
+  const urgentContext = { ...context, db: context.urgentDb };
+  const [guards, urgentGuards] = [createGuards(context), createGuards(urgentContext)];
   for (const [name, feature] of Object.entries(features))
     for (const audience of audiences) {
       const addRoutes = feature[audience];
@@ -68,11 +83,14 @@ export async function buildApp(context: Context, options: HttpOptions = {}): Pro
         async (routes) => {
           routes.addHook('onRoute', (route) => {
             route.schema = describeRoute(route.schema, name, audience);
+            route.config = feature.urgent
+              ? { lane: 'urgent', ...route.config, guard: urgentGuards[audience] }
+              : { ...route.config, guard: guards[audience] };
           });
-          routes.addHook('onRequest', async (request) => {
-            await guards[audience](request);
-          });
-          await addRoutes(routes.withTypeProvider<ZodTypeProvider>(), context);
+          await addRoutes(
+            routes.withTypeProvider<ZodTypeProvider>(),
+            feature.urgent ? urgentContext : context,
+          );
         },
         { prefix: audience === 'provider' || audience === 'gate' ? '/provider' : '' },
       );

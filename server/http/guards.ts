@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import { lastLanguage, noteLanguage } from '../features/account/lastLanguage.ts';
@@ -14,12 +14,18 @@ export interface Session {
   identifier: string;
 }
 
+type Guard = (request: FastifyRequest) => unknown;
+
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on account and resident routes. */
     session: Session;
     /** Set on resident routes. */
     resident: CurrentResident;
+  }
+  interface FastifyContextConfig {
+    /** Set from the route's audience. */
+    guard?: Guard;
   }
 }
 
@@ -40,38 +46,51 @@ export function bearerToken(request: FastifyRequest): string {
 
 /**
  * Asks the database on every request, so a sign-out, a move-out or a suspension holds from the next one. Nothing is
- * remembered, but requests that arrive together share one query.
+ * remembered, but requests that arrive together share one query, and only one runs at a time.
  */
-function signInReader(db: Db) {
-  return new DataLoader(
+function secretReader<Row>(read: (anyHash: RawBuilder<string>) => Promise<(Row & { hash: string })[]>) {
+  let reading: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader(
     async (hashes: readonly string[]) => {
-      const rows = await sessionRecords(db)
-        .select([
-          'sessions.token_hash',
-          'sessions.shared',
-          'residents.id',
-          'residents.unit_id',
-          ...accessColumns,
-        ])
-        .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
-        .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
-        .select(lastLanguage.as('last_language'))
-        // The subquery hides the list's length, or PostgreSQL would plan anew for each.
-        .where(sql<boolean>`token_hash = any((select ${hashes}::text[])::text[])`)
-        .execute();
-      const byHash = Map.groupBy(rows, ({ token_hash }) => token_hash);
+      // The subquery hides the list's length, or PostgreSQL would plan anew for each.
+      const rows = read(sql`any((select ${[...new Set(hashes)]}::text[])::text[])`);
+      reading = rows.catch(() => {});
+      const byHash = Map.groupBy(await rows, ({ hash }) => hash);
       return hashes.map((hash) => byHash.get(hash) ?? []);
     },
-    { cache: false, batchScheduleFn: (read) => setImmediate(read) },
+    { cache: false, batchScheduleFn: (start) => setImmediate(() => reading.then(start)) },
   );
+  return (request: FastifyRequest) => loader.load(hashSecret(bearerToken(request)));
 }
+
+const signInReader = (db: Db) =>
+  secretReader((anyHash) =>
+    sessionRecords(db)
+      .select(['sessions.token_hash as hash', 'sessions.shared', 'residents.id', 'residents.unit_id'])
+      .select(accessColumns)
+      .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
+      .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
+      .select(lastLanguage.as('last_language'))
+      .where('token_hash', '=', anyHash)
+      .execute(),
+  );
+
+const gateKeyReader = (db: Db) =>
+  secretReader((anyHash) =>
+    db
+      .selectFrom('gate_keys')
+      .select(['key_hash as hash', 'condominium_id'])
+      .where('key_hash', '=', anyHash)
+      .execute(),
+  );
 
 type SignInReader = ReturnType<typeof signInReader>;
 
 async function signIn(request: FastifyRequest, reader: SignInReader, db: Db) {
-  const records = await reader.load(hashSecret(bearerToken(request)));
+  const records = await reader(request);
   if (!records[0]) throw unauthenticated();
   request.session = { id: records[0].session_id, identifier: records[0].identifier };
+  if (records[0].person_id) request.caller = { kind: 'person', id: records[0].person_id };
   await noteLanguage(db, request, records);
   return records;
 }
@@ -93,34 +112,35 @@ async function pickResident(request: FastifyRequest, reader: SignInReader, db: D
   if (!record) throw notEnabled();
   // A status means that every join matched, so no column is null.
   request.resident = record as CurrentResident;
+  request.caller = { kind: 'person', id: request.resident.person_id };
 }
 
 /** Comparing hashes tells a caller nothing by its timing. */
-const isProviderKey = (key: string, { providerKey }: Context) => hashSecret(key) === hashSecret(providerKey);
+const hasProviderKey = (request: FastifyRequest, { providerKey }: Context) =>
+  hashSecret(bearerToken(request)) === hashSecret(providerKey);
 
-export function checkProviderKey(key: string, context: Context): void {
-  if (!isProviderKey(key, context)) throw unauthenticated();
+export function checkProviderKey(request: FastifyRequest, context: Context): void {
+  if (!hasProviderKey(request, context)) throw unauthenticated();
+  request.caller = { kind: 'key', id: 'provider' };
 }
 
-async function checkGateKey(request: FastifyRequest, context: Context) {
-  const key = bearerToken(request);
-  if (isProviderKey(key, context)) return;
-  const { condominium_id } = await context.db
-    .selectFrom('gate_keys')
-    .select('condominium_id')
-    .where('key_hash', '=', hashSecret(key))
-    .executeTakeFirstOrThrow(unauthenticated);
+async function checkGateKey(request: FastifyRequest, reader: ReturnType<typeof gateKeyReader>) {
+  const [key] = await reader(request);
   const { id } = request.params as { id?: string };
-  if (id?.toLowerCase() !== condominium_id) throw unauthenticated();
+  if (!key || id?.toLowerCase() !== key.condominium_id) throw unauthenticated();
+  request.caller = { kind: 'key', id: key.condominium_id };
 }
 
-export function createGuards(context: Context): Record<Audience, (request: FastifyRequest) => unknown> {
-  const reader = signInReader(context.db);
+export function createGuards(context: Context): Record<Audience, Guard> {
+  const [reader, keyReader] = [signInReader(context.db), gateKeyReader(context.db)];
   return {
     anyone: () => {},
     account: (request) => signIn(request, reader, context.db),
     resident: (request) => pickResident(request, reader, context.db),
-    provider: (request) => checkProviderKey(bearerToken(request), context),
-    gate: (request) => checkGateKey(request, context),
+    provider: (request) => checkProviderKey(request, context),
+    gate: (request) =>
+      hasProviderKey(request, context)
+        ? checkProviderKey(request, context)
+        : checkGateKey(request, keyReader),
   };
 }

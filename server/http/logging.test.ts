@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { ok, openSocket, testProviderKey } from '../testing/index.ts';
 import { serverForFile } from '../testing/suite.ts';
 import { gateOf } from '../testing/visits.ts';
@@ -55,4 +55,16 @@ test('failures are logged with their route and cause, and with no token, code, d
     resident.email,
   ])
     expect(log).not.toContain(secret);
+});
+
+test('a message that floods is written 100 times and then once a minute, with a count, and hides no other', () => {
+  const now = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(() => now.mockRestore());
+  server.logs.length = 0;
+  for (let count = 0; count < 5_000; count++) server.app.log.error(`flood ${count}`);
+  server.app.log.error('another');
+  expect(server.logs).toHaveLength(101);
+  now.mockReturnValue(61_000);
+  for (let count = 0; count < 10; count++) server.app.log.error('flood 0');
+  expect(server.logs.slice(101).map((line) => JSON.parse(line))).toMatchObject([{ left_out: 4_900 }]);
 });

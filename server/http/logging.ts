@@ -1,4 +1,8 @@
 import type { FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { allowance } from '../admission/allowance.ts';
+
+const linesPerMessage = { atOnce: 100, perSecond: 1 / 60 };
 
 type LoggedError = Error & { code?: string };
 
@@ -16,3 +20,25 @@ export const logSerializers = {
     stack: error.stack?.replace(error.message, '') ?? '',
   }),
 };
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/** A message that repeats is written at a limited rate. Its next line has `left_out`, the number that were not. */
+export function limitRepeats(stream: LogStream): LogStream {
+  const messages = new LRUCache<string, { isAllowed(): boolean; leftOut: number }>({
+    max: 100,
+    memoMethod: () => ({ isAllowed: allowance(linesPerMessage), leftOut: 0 }),
+  });
+  return {
+    write(line) {
+      const entry = JSON.parse(line) as { msg?: string; err?: { code?: string } };
+      // A broken frame's message quotes numbers that its sender chose.
+      const message = messages.memo(`${entry.msg?.replace(/\d/g, '')} ${entry.err?.code}`);
+      if (!message.isAllowed()) return void message.leftOut++;
+      stream.write(`${JSON.stringify({ ...entry, left_out: message.leftOut || undefined })}\n`);
+      message.leftOut = 0;
+    },
+  };
+}

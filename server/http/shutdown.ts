@@ -1,10 +1,9 @@
 import type { Duplex } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
-import { closeCodes } from '../realtime/connection.ts';
+import { closeCodes, closeSoon } from '../realtime/connection.ts';
 
 /** How long requests may go on at shutdown. It is longer than sending a code may take. */
 export const graceMs = 10_000;
-const socketGraceMs = 1_000;
 
 /** Lets requests in flight finish, ends each connection as it falls idle, and cuts whatever outlasts the grace. */
 export function drainOnClose(app: FastifyInstance): void {
@@ -19,11 +18,8 @@ export function drainOnClose(app: FastifyInstance): void {
   });
 }
 
-/** Asks clients to connect again, to this server or another, and does not wait long for their answer. */
+/** Asks clients to connect again, to this server or another. */
 export async function closeSockets(this: FastifyInstance): Promise<void> {
-  for (const socket of this.websocketServer.clients) {
-    socket.close(closeCodes.restart);
-    setTimeout(() => socket.terminate(), socketGraceMs).unref();
-  }
+  for (const socket of this.websocketServer.clients) closeSoon(socket, closeCodes.restart);
   this.websocketServer.close();
 }

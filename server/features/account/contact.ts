@@ -1,12 +1,12 @@
 import { codeCheckSchema, codeRequestSchema, contactKind } from '@concierge/rules';
 import type { FastifyRequest } from 'fastify';
+import { addressOf } from '../../admission/caller.ts';
 import type { AddRoutes } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
 import type { Db, Tx } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { noContent } from '../../http/shapes.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
-import { addressOf } from '../signIn/address.ts';
 import { codeSender, isForeignPhone, refuseUnsent } from '../signIn/codeMessages.ts';
 import { type CodeRequest, issueCode, redeemCode } from '../signIn/codes.ts';
 import { holdsContact, personRecords } from '../signIn/reach.ts';

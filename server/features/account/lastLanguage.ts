@@ -16,6 +16,9 @@ export const lastLanguage = sql<Language>`coalesce(
   (select language from resident_languages where resident_id = residents.id), ${sql.lit(pickLanguage(undefined))}
 )`;
 
+/** This write comes before a request's turn, so each record has only one under way. A later request makes up for it. */
+const beingNoted = new Set<string>();
+
 /** Notes the language that a request names, for the records that last used another. The request goes on if this fails. */
 export async function noteLanguage(
   db: Db,
@@ -24,13 +27,15 @@ export async function noteLanguage(
 ): Promise<void> {
   const language = namedLanguage(request);
   const changed = records.flatMap(({ id, last_language }) =>
-    id && language && language !== last_language ? { resident_id: id, language } : [],
+    id && language && language !== last_language && !beingNoted.has(id) ? { resident_id: id, language } : [],
   );
   if (changed.length === 0) return;
+  for (const { resident_id } of changed) beingNoted.add(resident_id);
   await db
     .insertInto('resident_languages')
     .values(changed)
     .onConflict((conflict) => conflict.column('resident_id').doUpdateSet({ language }))
     .execute()
     .catch((err: unknown) => request.log.error({ err }, 'a language could not be noted'));
+  for (const { resident_id } of changed) beingNoted.delete(resident_id);
 }

@@ -7,12 +7,11 @@ import { changeOwnRecords, lockOwnRecords } from './ownRecords.ts';
 import { accountShape, loadAccount } from './records.ts';
 
 export const photoRoutes: AddRoutes = async (routes, context) => {
-  const { db, clock, heavyWork } = context;
+  const { db, clock } = context;
   await acceptPhotos(routes, 'photo', 1);
   routes.put(
     '/me/photo',
     {
-      onRequest: heavyWork.admit,
       schema: {
         operationId: 'setMyPhoto',
         summary: "Set the profile photo, in each of this person's units",

@@ -2,9 +2,6 @@ import { z } from 'zod';
 import type { Feature } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 
-/** Checkpoints wait for a backup, so one that nobody reads must end. */
-const stalledMs = 60_000;
-
 const notInFolder = () =>
   new ApiError(409, 'backup_unavailable', {
     pt: 'Este servidor não usa uma pasta de dados. No PostgreSQL, faça a cópia com pg_dump.',
@@ -34,7 +31,6 @@ export const backup: Feature = {
         if (!backUp) throw notInFolder();
         const stream = backUp();
         if (!stream) throw alreadyRunning();
-        reply.raw.setTimeout(stalledMs);
         return reply.type('application/gzip').send(stream);
       },
     );

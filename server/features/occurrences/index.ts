@@ -17,7 +17,7 @@ import { occurrenceShape } from './shapes.ts';
 
 export const occurrences: Feature = {
   async resident(routes, context) {
-    const { db, clock, heavyWork } = context;
+    const { db, clock } = context;
     await acceptPhotos(routes, 'photos', maxOccurrencePhotos);
 
     routes.get(
@@ -50,7 +50,6 @@ export const occurrences: Feature = {
     routes.post(
       '/occurrences',
       {
-        onRequest: heavyWork.admit,
         schema: {
           operationId: 'createOccurrence',
           summary: `Open an occurrence, as a form with up to ${maxOccurrencePhotos} photos or as JSON with none`,

@@ -14,6 +14,7 @@ import { unansweredAlarms } from './unanswered.ts';
 const maxKeyLength = 255;
 
 export const panic: Feature = {
+  urgent: true,
   jobs: [unansweredAlarms],
 
   resident(routes, { db, clock }) {

@@ -71,11 +71,11 @@ async function inspect(file: Buffer, field: string) {
 }
 
 /**
- * Re-encodes a resident's uploads in the heavy-work queue, or refuses them under the field's name. It is slow, so call it
+ * Re-encodes a resident's uploads in heavy turns, or refuses them under the field's name. It is slow, so call it
  * before opening a transaction.
  */
 export async function cleanPhotos(
-  { db, clock, heavyWork }: Context,
+  { db, clock }: Context,
   request: FastifyRequest,
   files: Buffer[],
   field: string,
@@ -84,6 +84,6 @@ export async function cleanPhotos(
   await checkAllowance(db, request.resident.id, files.length, clock.now());
   const photos = [];
   for (const decode of await Promise.all(files.map((file) => inspect(file, field))))
-    photos.push({ jpeg: await heavyWork.run(request, decode) });
+    photos.push({ jpeg: await request.place.heavy(decode) });
   return photos;
 }

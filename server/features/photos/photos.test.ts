@@ -2,6 +2,7 @@ import { crc32 } from 'node:zlib';
 import { dayMs, hourMs, maxPhotoBytes, photosPerDay } from '@concierge/rules';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { Place } from '../../admission/place.ts';
 import { formOf, ok, picture } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
@@ -139,7 +140,7 @@ test("past the day's photos, more are refused undecoded until the day is over, a
   server.clock.advance(hourMs);
   const last = await ok(report(api, 3, 'last'));
 
-  const decoding = vi.spyOn(server.context.heavyWork, 'run');
+  const decoding = vi.spyOn(Place.prototype, 'heavy');
   onTestFinished(() => decoding.mockRestore());
   for (const { status, headers, body } of [await report(api, 1), await upload(api, jpeg)])
     expect([status, headers.get('retry-after'), body.message]).toEqual([

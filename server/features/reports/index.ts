@@ -25,7 +25,7 @@ const file = { schema: z.unknown().meta({ type: 'string', format: 'binary' }) };
 
 export const reports: Feature = {
   resident(routes, context) {
-    const { db, heavyWork } = context;
+    const { db } = context;
 
     routes.get(
       '/visit-records',
@@ -98,7 +98,7 @@ export const reports: Feature = {
     routes.get(
       '/visit-records/export',
       {
-        onRequest: heavyWork.admit,
+        config: { lane: 'files' },
         schema: {
           operationId: 'exportVisits',
           summary: 'The whole filtered report as a file; 413 past 50,000 rows',
@@ -110,7 +110,7 @@ export const reports: Feature = {
       },
       async (request, reply) => {
         const filter = await readFilter(context, request.resident, request.query);
-        const { name, type, content } = await heavyWork.run(request, (left) =>
+        const { name, type, content } = await request.place.heavy((left) =>
           exportReport(db, filter, request.query, languageOf(request), left),
         );
         return reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content);

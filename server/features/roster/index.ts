@@ -40,11 +40,10 @@ async function loadRoster(
 }
 
 export const roster: Feature = {
-  provider(routes, { db, clock, heavyWork }) {
+  provider(routes, { db, clock }) {
     routes.post(
       '/condominiums/:id/roster',
       {
-        onRequest: heavyWork.admit,
         bodyLimit: batchBodyLimit,
         schema: {
           operationId: 'importRoster',
@@ -57,7 +56,7 @@ export const roster: Feature = {
         },
       },
       (request) =>
-        heavyWork.run(request, async (left) => {
+        request.place.heavy(async (left) => {
           const { params, body } = request;
           const { id: condominiumId, time_zone: timeZone } = await condominiumInPath(db, params.id);
           const now = clock.now();

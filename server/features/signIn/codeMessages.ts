@@ -44,6 +44,7 @@ export function codeSender({ senders }: Context, request: FastifyRequest, identi
   if (channel === 'sms' && !canGetSms(identifier)) throw invalid({ identifier: landline });
   return async ({ code }: IssuedCode): Promise<boolean> => {
     const { subject, text } = messages[languageOf(request)](code);
+    request.place.endTurn();
     try {
       await send({ to: identifier, subject, text: channel === 'sms' ? toGsm7(text) : text });
       return true;

@@ -8,9 +8,11 @@ import type { Db } from '../../database/tables.ts';
 import { type Session, sessionRecords } from '../../http/guards.ts';
 import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
 import type { Events } from '../../realtime/events.ts';
+import type { Clock } from '../../time/clock.ts';
 import { alertShape } from '../alerts/shapes.ts';
 import { wordAlert } from '../alerts/wording.ts';
 import { hasAccess } from '../households/access.ts';
+import { refetchSpreader } from './spread.ts';
 
 export const maxSocketsPerAccount = 20;
 
@@ -36,14 +38,20 @@ export class Hub {
   readonly #db: Db;
   readonly #log: FastifyBaseLogger;
   readonly #deliveries = new PQueue({ concurrency: 1 });
+  readonly #panicDeliveries = new PQueue({ concurrency: 1 });
+  readonly #spreadFor = refetchSpreader();
+  readonly #clock: Clock;
 
-  constructor({ db, events }: Context, log: FastifyBaseLogger) {
+  constructor({ db, urgentDb, clock, events }: Context, log: FastifyBaseLogger) {
     this.#db = db;
+    this.#clock = clock;
     this.#log = log;
     events.on('alerts_raised', ({ ids }) => this.#inTurn(() => this.#deliverAlerts(ids)));
     events.on('records_changed', (change) => this.#inTurn(() => this.#deliverChange(change)));
     events.on('resident_frame', ({ residentId, frame }) =>
-      this.#inTurn(() => this.#deliverFrame(residentId, frame)),
+      frame.type === 'panic_status'
+        ? this.#inTurn(() => this.#deliverFrame(residentId, frame, urgentDb), this.#panicDeliveries)
+        : this.#inTurn(() => this.#deliverFrame(residentId, frame, db)),
     );
     events.on('accounts_changed', ({ identifiers }) =>
       this.#inTurn(() => this.#accountsChanged(identifiers)),
@@ -68,9 +76,9 @@ export class Hub {
   }
 
   /** Keeps frames in the order of their events. If one cannot be delivered, clients reconnect and fetch what is new. */
-  #inTurn(deliver: () => Promise<void>): void {
+  #inTurn(deliver: () => Promise<void>, queue = this.#deliveries): void {
     if (this.#clients.size === 0) return;
-    this.#deliveries.add(deliver).catch((err: unknown) => {
+    queue.add(deliver).catch((err: unknown) => {
       this.#log.error({ err }, 'an event could not be delivered');
       this.#askAllToReconnect();
     });
@@ -105,8 +113,8 @@ export class Hub {
   }
 
   /** A row for each sign-in of each current resident. */
-  #signIns() {
-    return this.#db
+  #signIns(db = this.#db) {
+    return db
       .selectFrom('residents')
       .innerJoin('units', 'units.id', 'residents.unit_id')
       .innerJoin('sessions', (join) => join.on(sql<boolean>`sessions.resident_ids @> array[residents.id]`))
@@ -114,8 +122,8 @@ export class Hub {
       .where(hasAccess);
   }
 
-  #enabledSignIns() {
-    return this.#signIns()
+  #enabledSignIns(db = this.#db) {
+    return this.#signIns(db)
       .innerJoin('condominiums', 'condominiums.id', 'units.condominium_id')
       .where('condominiums.status', '=', 'active');
   }
@@ -146,13 +154,16 @@ export class Hub {
           : sql<boolean>`units.condominium_id = ${viewers.condominiumId}`,
       )
       .execute();
-    for (const signIn of signIns)
-      for (const client of this.#devicesOf(signIn))
-        this.#send(client, { type: 'changed', resident_id: signIn.resident_id, topics });
+    const apps = signIns.flatMap((signIn) =>
+      this.#devicesOf(signIn).map((client) => ({ client, resident_id: signIn.resident_id })),
+    );
+    const spread_ms = this.#spreadFor(apps.length, this.#clock.now());
+    for (const { client, resident_id } of apps)
+      this.#send(client, { type: 'changed', resident_id, topics, spread_ms });
   }
 
-  async #deliverFrame(residentId: string, frame: TicketFrame) {
-    const signIns = await this.#enabledSignIns().where('residents.id', '=', residentId).execute();
+  async #deliverFrame(residentId: string, frame: TicketFrame, db: Db) {
+    const signIns = await this.#enabledSignIns(db).where('residents.id', '=', residentId).execute();
     for (const client of signIns.flatMap((signIn) => this.#devicesOf(signIn))) this.#send(client, frame);
   }
 

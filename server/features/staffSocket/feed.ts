@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
 import PQueue from 'p-queue';
@@ -8,6 +9,13 @@ import { panicForStaff, panicsForStaff } from '../panic/events.ts';
 import { staffPanicShape } from '../panic/shapes.ts';
 
 const panicFrame = (row: unknown) => ({ type: 'panic', panic: staffPanicShape.parse(row) });
+
+const reads = new PQueue({ concurrency: 1 });
+
+/** However many consoles there are, they use one of the panics' connections, and let new panics in between reads. */
+function inLine<Rows>(read: () => Promise<Rows>): Promise<Rows> {
+  return reads.add(() => setImmediate().then(read));
+}
 
 /**
  * Sends a console every open alarm, `ready`, and then each change. It listens before it reads, and reads in turn, so
@@ -24,6 +32,7 @@ export function feedConsole(socket: WebSocket, { db, events }: Context, log: Fas
         for (const frame of await load()) await new Promise((sent) => sendFrame(socket, frame, sent));
       })
       .catch((err: unknown) => {
+        if (socket.readyState !== socket.OPEN) return;
         log.error({ err }, 'a console could not be told');
         askToReconnect();
       });
@@ -31,7 +40,9 @@ export function feedConsole(socket: WebSocket, { db, events }: Context, log: Fas
 
   const tell = ({ list, id }: Events['staff_list_changed']) =>
     inTurn(async () => [
-      list === 'panic-events' ? panicFrame(await panicForStaff(db, id)) : { type: 'list_changed', list, id },
+      list === 'panic-events'
+        ? panicFrame(await inLine(() => panicForStaff(db, id)))
+        : { type: 'list_changed', list, id },
     ]);
 
   events.on('staff_list_changed', tell).on('gap', askToReconnect);
@@ -42,10 +53,12 @@ export function feedConsole(socket: WebSocket, { db, events }: Context, log: Fas
   keepAlive(socket);
 
   inTurn(async () => {
-    const open = await panicsForStaff(db)
-      .where('panic_events.status', '<>', 'closed')
-      .orderBy('panic_events.created_at')
-      .execute();
+    const open = await inLine(() =>
+      panicsForStaff(db)
+        .where('panic_events.status', '<>', 'closed')
+        .orderBy('panic_events.created_at')
+        .execute(),
+    );
     return [...open.map(panicFrame), { type: 'ready' }];
   });
 }

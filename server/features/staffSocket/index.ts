@@ -6,6 +6,8 @@ import { issueTicket, redeemTicket, ticketReply } from '../sockets/tickets.ts';
 import { feedConsole } from './feed.ts';
 
 export const staffSocket: Feature = {
+  urgent: true,
+
   // The provider's guard reads only the header, which a console in a browser cannot set on a socket.
   anyone(routes, context) {
     // Each console is a listener, and there may be any number of them.
@@ -15,9 +17,8 @@ export const staffSocket: Feature = {
       url: '/provider/ws',
       schema: { hide: true, querystring: z.object({ token: z.string().default('') }) },
       async preHandler(request) {
-        const key = bearerToken(request);
         // Proxies log addresses, so the query takes a ticket and never the key.
-        if (key) checkProviderKey(key, context);
+        if (bearerToken(request)) checkProviderKey(request, context);
         else await redeemTicket(context, request.query.token, 'console');
       },
       handler() {
