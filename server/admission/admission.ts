@@ -2,7 +2,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import PQueue from 'p-queue';
 import { ApiError, sendError } from '../http/errors.ts';
-import { letRequestsRun } from '../time/turns.ts';
+import { letConnectionsIn, letRequestsRun } from '../time/turns.ts';
 import { callerOf } from './caller.ts';
 import { limitConnections, pipelined } from './connections.ts';
 import { FairQueue } from './fairQueue.ts';
@@ -97,6 +97,7 @@ export function applyAdmission(app: FastifyInstance, { identify, isBehindProxy }
       if (inLine.isOneTooMany) throw busy;
       await letRequestsRun();
     }
+    if (request.routeOptions.config.lane !== 'urgent') await letConnectionsIn();
     // A request that the guard refuses takes a place too, as its address.
     await identify(request).finally(() => takePlace(request, reply));
   });

@@ -9,7 +9,6 @@ const turnsOfARequest = 3;
 const mostTurns = 1_000;
 
 let connectionsAccepted = 0;
-subscribe('net.server.socket', () => connectionsAccepted++);
 
 async function waitForQuietTurns(): Promise<void> {
   // Node accepts one connection a turn. Waiting until none is left lets a whole burst in before the work goes on.
@@ -19,6 +18,15 @@ async function waitForQuietTurns(): Promise<void> {
     quietTurns = connectionsAccepted === before ? quietTurns + 1 : 0;
   }
 }
+
+let burst: Promise<void> | undefined;
+subscribe('net.server.socket', () => {
+  connectionsAccepted++;
+  burst ??= waitForQuietTurns().then(() => (burst = undefined));
+});
+
+/** Waits while connections are being accepted, and otherwise not at all. A panic's may be the last of thousands. */
+export const letConnectionsIn = () => burst;
 
 /** Long tasks resume one at a time, so that a request waits for one step and not for a step of each. */
 const resuming = new PQueue({ concurrency: 1 });
