@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { CurrentResident, Feature } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import { languageOf } from '../../http/language.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams, noContent, queryFlag } from '../../http/shapes.ts';
 import { publish } from '../../realtime/events.ts';
 import { resolveInstant } from '../../time/zones.ts';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { AddRoutes, Context, CurrentResident } from '../../context.ts';
 import type { Tx } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
-import { listOf, newestFirst, pagingQuery } from '../../http/paging.ts';
+import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
 import { tellUnits } from '../../realtime/events.ts';
 import { describeRemote } from './detail.ts';

@@ -1,4 +1,4 @@
-import { dayOf } from '@concierge/rules';
+import { dayOf, explainFields } from '@concierge/rules';
 import type { Feature } from '../../context.ts';
 import type { Tx } from '../../database/tables.ts';
 import { batchBodyLimit } from '../../http/batch.ts';
@@ -62,7 +62,8 @@ export const roster: Feature = {
           const now = clock.now();
           const today = dayOf(now, timeZone);
           const movedIn = dayFirstField(today).optional().safeParse(body.moved_in_on);
-          if (movedIn.error) throw refuseRoster({ moved_in_on: movedIn.error.issues[0]?.message ?? '' });
+          if (movedIn.error)
+            throw refuseRoster({ moved_in_on: explainFields(movedIn.error.issues).body?.en ?? '' });
           const listed = await readRoster(body.csv, today);
 
           const tx = await db.startTransaction().execute();
