@@ -31,6 +31,7 @@ catalog:
   '@fastify/swagger': 9.10.0
   '@fastify/swagger-ui': 6.1.5
   '@fastify/websocket': 11.3.8
+  '@fontsource/inter': 5.3.2
   '@fortawesome/fontawesome-svg-core': 7.3.1
   '@fortawesome/free-solid-svg-icons': 7.3.1
   '@fortawesome/react-native-fontawesome': 1.0.0
@@ -48,6 +49,7 @@ catalog:
   '@tanstack/react-query': 5.109.0
   '@tanstack/react-query-persist-client': 5.109.0
   '@testing-library/react-native': 14.2.0
+  '@types/chrome-remote-interface': 0.34.1
   '@types/luxon': ^3.7.0
   '@types/negotiator': 0.6.5
   '@types/node': ^24.0.0
@@ -58,6 +60,7 @@ catalog:
   axios: 1.23.0
   babel-preset-expo: 58.0.33
   burnt: 0.13.0
+  chrome-remote-interface: 0.34.0
   commander: 15.1.0
   concurrently: 10.1.0
   csv-parse: 7.0.3
@@ -104,6 +107,7 @@ catalog:
   limiter: 4.1.0
   lru-cache: 11.6.10
   luxon: 3.7.2
+  memoize: 11.0.0
   negotiator: 1.1.0
   nodemailer: 11.4.4
   nodemon: 3.1.15
@@ -115,6 +119,7 @@ catalog:
   pg: 8.23.1
   pg-boss: 12.40.0
   prettier: 3.10.3
+  quick-lru: 8.0.0
   react: 19.3.0
   react-dom: 19.3.0
   react-hook-form: 7.95.0

@@ -6,6 +6,11 @@ const id = 'app.condominiumconcierge';
 const version = '1.1.0';
 const buildNumber = buildNumberOf(version);
 
+/** Built into the app, so that a start waits for no font. */
+const fonts = ['400Regular', '600SemiBold', '700Bold'].map(
+  (weight) => `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+);
+
 export default {
   name: 'Concierge',
   slug: 'condominium-concierge',
@@ -40,6 +45,7 @@ export default {
     // All code loads at the start, so that a screen not yet visited, such as Panic, still opens offline.
     ['expo-router', { asyncRoutes: false, sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#7A3DB8' }],
+    ['expo-font', { fonts }],
     'expo-background-task',
     ...permissionPlugins,
     './plugins/withPinning.ts',

@@ -1,2 +1,3 @@
+import './parts/loadFonts';
 import '@concierge/client/background';
 import 'expo-router/entry';

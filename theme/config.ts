@@ -1,5 +1,6 @@
 import { createFont, createTamagui, createTokens } from '@tamagui/core';
-import { fontFamilies, radius, space } from './metrics';
+import { fontFamilies } from './fonts';
+import { radius, space } from './metrics';
 import { type AccentName, accentNames, type Palette, paletteOf, type Scheme } from './palette';
 
 const schemes: Scheme[] = ['light', 'dark'];

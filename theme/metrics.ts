@@ -7,10 +7,3 @@ export const touchTarget = 44;
 
 /** The widest that the app grows in a browser window. */
 export const columnWidth = 430;
-
-/** Each weight is a family of its own, which is the one way that iOS, Android and browsers all accept. */
-export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const;

@@ -47,9 +47,10 @@ const modules = readdirSync(generated)
   .map((name) => name.replace(/\.ts$/, ''))
   .filter((name) => name !== 'index')
   .sort();
+// `model` holds only types. Saying so keeps its many files out of the app.
 writeFileSync(
   join(generated, 'index.ts'),
-  header + modules.map((name) => `export * from './${name}';\n`).join(''),
+  header + modules.map((name) => `export ${name === 'model' ? 'type *' : '*'} from './${name}';\n`).join(''),
 );
 
 // The app drops its saved lists when this changes, since their rows may have another shape.

@@ -1,5 +1,4 @@
-import { columnWidth, fontFamilies, fontFiles, useColors, useScheme } from '@concierge/theme';
-import { useFonts } from 'expo-font';
+import { columnWidth, fontFamilies, useColors, useScheme } from '@concierge/theme';
 import { ThemeProvider } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
@@ -8,9 +7,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 const regular = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } as const;
 const semibold = { ...regular, fontFamily: fontFamilies.semibold };
 
-/** Wraps the whole app: its font, the navigators' colours, and a phone-width column in a wide browser window. */
+/** Wraps the whole app: the navigators' font and colours, and a phone-width column in a wide browser window. */
 export function Frame({ children }: PropsWithChildren) {
-  const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
   const colors = useColors();
   const navigationTheme = {
     dark: useScheme() === 'dark',
@@ -34,7 +32,7 @@ export function Frame({ children }: PropsWithChildren) {
           backgroundColor: colors.page,
         }}
       >
-        {(fontsLoaded || fontsFailed) && <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>}
+        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
       </View>
     </GestureHandlerRootView>
   );

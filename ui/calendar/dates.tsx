@@ -10,6 +10,8 @@ import {
   minuteMs,
   wallClock,
 } from '@concierge/rules';
+import memoize from 'memoize';
+import QuickLRU from 'quick-lru';
 import { createContext, use, useSyncExternalStore } from 'react';
 
 /** The condominium's time zone, which the shell provides. */
@@ -25,16 +27,8 @@ export function useNow(): number {
   return useSyncExternalStore(everyMinute, () => Math.floor(Date.now() / minuteMs) * minuteMs);
 }
 
-const readings = new Map<string, ReturnType<typeof wallClock>>();
-
 /** `Intl` is slow, and a list asks about each of its rows, and about the present minute, on every render. */
-function read(instant: string | number, timeZone: string) {
-  const key = `${instant} ${timeZone}`;
-  const reading = readings.get(key) ?? wallClock(instant, timeZone);
-  if (readings.size > 20_000) readings.clear();
-  readings.set(key, reading);
-  return reading;
-}
+const read = memoize(wallClock, { cacheKey: String, cache: new QuickLRU({ maxSize: 10_000 }) });
 
 const thisMinute = () => Math.floor(Date.now() / minuteMs) * minuteMs;
 
