@@ -1,4 +1,4 @@
-// Runs every check, or the checks and test files that are named, after building what they need. Runs on Node 20.
+// Runs every check, or the checks and test files that are named. Each first builds what it needs. Runs on Node 20.
 //   npm test -- server browser
 //   npm test -- server/features/remotes/batteryAlert.test.ts -t 'seven days'
 import { planChecks } from './checks.mjs';
@@ -13,17 +13,17 @@ try {
   console.error(error.message);
   process.exit(1);
 }
-const allChecks = stages.flatMap(({ checks }) => checks);
-await setUp(allChecks.flatMap(({ needs = [] }) => needs));
+await setUp([]);
 
 const results = { passed: [], failed: [], skipped: [] };
 const failureReports = [];
 
-async function runCheck({ name, folder, command, skip, args, env }, prefix) {
+async function runCheck({ name, folder, command, skip, args, env, needs = [] }, prefix) {
   if (skip) {
     console.log(`== ${name}: skipped; ${skip}`);
     return results.skipped.push(name);
   }
+  await setUp(needs);
   console.log(`== ${name}: running`);
   const onLine = (line) => console.log(prefix + line);
   const { ok, output, seconds } = await run(folder, command, { args, env, onLine });

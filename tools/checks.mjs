@@ -20,16 +20,16 @@ const light = [
     folder: '.',
     command: 'tsc -p . && tsc -p server && tsc -p server/demo/page/browser && tsc -p bench',
   },
-  { name: 'install', folder: 'tools', command: 'node --test install.test.mjs', needs: allBuilds },
   { name: 'prebuild', folder: 'tools', command: 'node --no-warnings --test prebuild.test.mjs' },
   { name: 'format', folder: '.', command: 'prettier --check --log-level warn .' },
   { name: 'rules', folder: 'rules', command: 'vitest run' },
   { name: 'tools', folder: 'tools', command: 'node --test check.test.mjs dev/proxy.test.mjs' },
 ];
 
-/** Each of these uses every core but also waits, so two run at once. */
+/** Each of these uses every core but also waits, so two run at once. `install` has the app built beside `server`. */
 const heavy = [
   { name: 'server', folder: 'server', command: 'vitest run', env: embedded },
+  { name: 'install', folder: 'tools', command: 'node --test install.test.mjs', needs: allBuilds },
   {
     name: 'postgres',
     folder: 'server',
