@@ -1,11 +1,11 @@
-// The real files of release 1.0.0, which also guard against a PGlite that can no longer read them.
+// The real files of earlier releases, which also guard against a PGlite that can no longer read them.
 import { hash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { extract } from 'tar';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { sample } from '../demo/cast.ts';
 import { allItems, ok, postgresUrl, startTestServer } from '../testing/index.ts';
 import { prepareServe, runCli, scratchFolder } from '../testing/process.ts';
@@ -13,9 +13,8 @@ import { rowsOf } from '../testing/releases.ts';
 import { openFolder } from './folder.ts';
 import { openPostgres } from './postgres.ts';
 
-const archive = fileURLToPath(new URL('../testing/files-1.0.0.tar.zst', import.meta.url));
-
-async function unpack() {
+async function unpack(version) {
+  const archive = fileURLToPath(new URL(`../testing/files-${version}.tar.zst`, import.meta.url));
   const cwd = scratchFolder();
   await extract({ file: archive, cwd, preserveOwner: false });
   return { cwd, facts: JSON.parse(readFileSync(join(cwd, 'facts.json'), 'utf8')) };
@@ -38,19 +37,21 @@ async function expectWhole(database, { now, token, code, lists, photos, rowCount
   expect(await ok(server.provider.post(validate, { code }))).toMatchObject({ valid: true });
 }
 
-test.skipIf(postgresUrl)('a data folder that 1.0.0 wrote opens whole', async () => {
-  const { cwd, facts } = await unpack();
-  await expectWhole(await openFolder(join(cwd, 'folder')), facts);
-});
+describe.each(['1.0.0', '1.1.0'])('release %s', (version) => {
+  test.skipIf(postgresUrl)('a data folder that it wrote opens whole', async () => {
+    const { cwd, facts } = await unpack(version);
+    await expectWhole(await openFolder(join(cwd, 'folder')), facts);
+  });
 
-test('a backup that 1.0.0 wrote is restored whole', { timeout: 300_000 }, async () => {
-  const { cwd, facts } = await unpack();
-  const file = join(cwd, 'backup.tar.gz');
-  writeFileSync(file, gzipSync(readFileSync(join(cwd, 'backup.tar')), { level: 1 }));
-  const target = postgresUrl ? (await prepareServe()).settings : { CONCIERGE_DATA_DIR: scratchFolder() };
-  expect(await runCli(['restore', file], target).ended).toMatchObject({ code: 0 });
-  await expectWhole(
-    postgresUrl ? openPostgres(target.DATABASE_URL) : await openFolder(target.CONCIERGE_DATA_DIR),
-    facts,
-  );
+  test('a backup that it wrote is restored whole', { timeout: 300_000 }, async () => {
+    const { cwd, facts } = await unpack(version);
+    const file = join(cwd, 'backup.tar.gz');
+    writeFileSync(file, gzipSync(readFileSync(join(cwd, 'backup.tar')), { level: 1 }));
+    const target = postgresUrl ? (await prepareServe()).settings : { CONCIERGE_DATA_DIR: scratchFolder() };
+    expect(await runCli(['restore', file], target).ended).toMatchObject({ code: 0 });
+    await expectWhole(
+      postgresUrl ? openPostgres(target.DATABASE_URL) : await openFolder(target.CONCIERGE_DATA_DIR),
+      facts,
+    );
+  });
 });
