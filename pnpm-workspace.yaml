@@ -60,6 +60,7 @@ catalog:
   axios: 1.23.0
   babel-preset-expo: 58.0.33
   burnt: 0.13.0
+  chrome-launcher: 1.2.3
   chrome-remote-interface: 0.34.0
   commander: 15.1.0
   concurrently: 10.1.0
