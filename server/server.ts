@@ -19,6 +19,8 @@ export interface ServerOptions extends HttpOptions, Pick<Context, 'privacyUrl' |
   senders: Senders;
   batteryMessages?: Context['batteryMessages'];
   clock?: Clock;
+  /** Gets the progress of an upgrade, a line at a time. */
+  onProgress?: (line: string) => void;
 }
 
 export const featureJobs = Object.values(features).flatMap((feature) => feature.jobs ?? []);
@@ -32,6 +34,7 @@ export async function createServer({
   privacyUrl,
   reviewer,
   clock = systemClock,
+  onProgress,
   ...http
 }: ServerOptions) {
   const { db, urgentDb, backUp, upkeep, checkpointIfDue } = database;
@@ -50,8 +53,8 @@ export async function createServer({
   const jobs: Job[] = [...featureJobs, forgetFinishedMessages];
   if (upkeep) jobs.push({ name: 'database-upkeep', cron: '*/10 * * * *', run: upkeep });
   if (checkpointIfDue) jobs.push({ name: 'database-checkpoint', everyMs: 500, run: checkpointIfDue });
-  await migrate(db);
-  await deriveAfterUpgrade(db);
+  await migrate(db, { onProgress });
+  await deriveAfterUpgrade(db, onProgress);
   await relayEvents(database, context.events);
   const app = await buildApp(context, http);
   await setUpReviewer(app, context);

@@ -25,7 +25,7 @@ async function openBackup(file: string, folder: string): Promise<Database> {
   if (![labelFile, 'PG_VERSION'].every((name) => existsSync(join(folder, name))))
     throw new Error('it is not a whole backup');
   const database = await openEmbedded({ dataDir: folder });
-  await migrate(database.db);
+  await migrate(database.db, { onProgress: console.log });
   return database;
 }
 

@@ -42,7 +42,13 @@ export async function serve(): Promise<void> {
   const database = await (databaseUrl ? connect(databaseUrl) : openFolder(settings.CONCIERGE_DATA_DIR));
   try {
     const providerKey = settings.CONCIERGE_PROVIDER_KEY;
-    const server = await createServer({ ...options, database, providerKey, webRoot });
+    const server = await createServer({
+      ...options,
+      database,
+      providerKey,
+      webRoot,
+      onProgress: console.log,
+    });
     console.log(`Listening on ${await listen(server, settings.HOST, settings.PORT)}`);
   } catch (error) {
     throw error instanceof pg.DatabaseError

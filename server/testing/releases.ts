@@ -21,6 +21,11 @@ export const migrationHashes = Object.fromEntries(
     .map((name) => [name, hash('sha256', sqlOf(migrations[name]))]),
 );
 
+/** A released table that has another name today, or none because what it held lives elsewhere. */
+const renamed = { stays: 'residencies', battery_messages: null, saved_drafts: null };
+
+export const tableToday = (table) => (table in renamed ? renamed[table] : table);
+
 export async function rowsOf(db, table) {
   const { rows } = await sql`select to_jsonb(t) as row from ${sql.table(table)} as t`.execute(db);
   return rows.map(({ row }) => row);
@@ -45,7 +50,7 @@ export async function openReleasedDatabase(version, edit = () => {}) {
   const { migrations, tables } = readRelease(version);
   edit(tables);
   const database = await openTestDatabase({ migrated: false });
-  await migrate(database.db, Object.keys(migrations).at(-1));
+  await migrate(database.db, { upTo: Object.keys(migrations).at(-1) });
   // Foreign keys are checked at the end of a statement, so in a single one the tables may come in any order.
   const inserts = Object.entries(tables).map(
     ([table, rows]) => sql`${sql.id(`fill_${table}`)} as (

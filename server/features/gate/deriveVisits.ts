@@ -190,13 +190,13 @@ const peoplePerCommit = 50;
  * Derives the whole history of the people whom a migration listed in `people_to_pair`. It runs after all migrations
  * and before the server listens, so it always meets today's schema. A start that is cut short carries on at the next.
  */
-export async function deriveAfterUpgrade(db: Db): Promise<void> {
+export async function deriveAfterUpgrade(db: Db, onProgress?: (line: string) => void): Promise<void> {
   const deriveSome = async (tx: Tx) => {
     const { rows: people } = await sql<{ person_id: string; unit_id: string }>`
       delete from people_to_pair where person_id = any(array(
         select person_id from people_to_pair order by person_id limit ${sql.lit(peoplePerCommit)} for update
       )) returning person_id, (select unit_id from people where id = person_id)`.execute(tx);
-    if (people.length === 0) return false;
+    if (people.length === 0) return 0;
     await lockUnits(
       tx,
       people.map(({ unit_id }) => unit_id),
@@ -205,9 +205,13 @@ export async function deriveAfterUpgrade(db: Db): Promise<void> {
       tx,
       people.map(({ person_id }) => person_id),
     );
-    return true;
+    return people.length;
   };
-  let derived = false;
-  while (await db.transaction().execute(deriveSome)) derived = true;
-  if (derived) await sql`analyze access_logs, visits, lone_exits`.execute(db);
+  const { length: total } = await db.selectFrom('people_to_pair').select('person_id').execute();
+  const tenthsOf = (count: number) => Math.floor((count * 10) / total);
+  let done = 0;
+  for (let count; (count = await db.transaction().execute(deriveSome)); done += count)
+    if (tenthsOf(done + count) > tenthsOf(done))
+      onProgress?.(`Pairing visits again: ${tenthsOf(done + count) * 10}%.`);
+  if (done > 0) await sql`analyze access_logs, visits, lone_exits`.execute(db);
 }
