@@ -25,6 +25,7 @@ alter table residencies
   add closed_until timestamptz(3),
   add backdated boolean not null default false,
   add leaves_on date,
+  add undone_at timestamptz(3),
   add departure_id uuid references departures;
 create index on residencies (leaves_on) where left_at is null and leaves_on is not null;
 

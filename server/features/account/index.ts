@@ -5,9 +5,10 @@ import { noContent } from '../../http/shapes.ts';
 import { contactRoutes } from './contact.ts';
 import { forgetOldContactChanges } from './contactChanges.ts';
 import { detailRoutes } from './details.ts';
+import { otherSignInRoutes } from './otherSignIns.ts';
 import { photoRoutes } from './photo.ts';
 import { accountShape, loadAccount } from './records.ts';
-import { signOutOthersRoute, signOutResidentRoute } from './signOut.ts';
+import { signOutResidentRoute } from './signOut.ts';
 
 export const account: Feature = {
   anyone(routes, context) {
@@ -40,7 +41,7 @@ export const account: Feature = {
 
   async resident(routes, context) {
     const { db } = context;
-    for (const addRoutes of [detailRoutes, contactRoutes, photoRoutes, signOutOthersRoute])
+    for (const addRoutes of [detailRoutes, contactRoutes, photoRoutes, otherSignInRoutes])
       await addRoutes(routes, context);
 
     routes.patch(

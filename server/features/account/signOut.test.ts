@@ -21,6 +21,21 @@ test("a resident signs out their other devices, by e-mail or phone, and nobody e
   expect(await Promise.all(tokens.map(reached))).toEqual([401, 401, only(ana), only(bruno)]);
 });
 
+test('that covers a unit with another contact, and names a spouse who shares a sign-in', async () => {
+  const ana = await addPerson({ email: newEmail() });
+  const beach = await addPerson({ document: ana.document });
+  const sharedWith = async () => (await ok(ana.api.get('/me/other-sign-ins'))).shared_with;
+  expect(await sharedWith()).toEqual([]);
+  const bruno = await server.addResident(ana.unit, newPerson({ name: 'Bruno Lima', phone: ana.phone }));
+  expect(await sharedWith()).toEqual(['Bruno Lima']);
+  expect(await ok(ana.api.post('/me/sign-out-others'))).toEqual({ signed_out: 2 });
+  expect(await Promise.all([beach.token, bruno.token, ana.token].map(reached))).toEqual([
+    401,
+    401,
+    only(ana),
+  ]);
+});
+
 test('the provider signs a person out of every unit, and nobody else', async () => {
   const ana = await addPerson();
   const beach = await addPerson({ document: ana.document });

@@ -7,27 +7,8 @@ import { idParams } from '../../http/shapes.ts';
 import { personRecords } from '../signIn/reach.ts';
 import { endSignIns } from '../signIn/sessions.ts';
 import { undoContactChanges } from './contactChanges.ts';
-import { lockOwnRecords } from './ownRecords.ts';
 
-const signedOut = z.object({ signed_out: z.number().int().describe('How many sign-ins ended') });
-
-export const signOutOthersRoute: AddRoutes = (routes, { db }) => {
-  routes.post(
-    '/me/sign-out-others',
-    {
-      schema: {
-        operationId: 'signOutOtherDevices',
-        summary: 'End every other sign-in that reaches this person',
-        response: { 200: signedOut },
-      },
-    },
-    ({ session, resident }) =>
-      db.transaction().execute(async (tx) => {
-        const records = await lockOwnRecords(tx, session.id, resident.id);
-        return { signed_out: await endSignIns(tx, records, session.id) };
-      }),
-  );
-};
+export const signedOut = z.object({ signed_out: z.number().int().describe('How many sign-ins ended') });
 
 /** Every record of the person who has this one, in any condominium, past ones included. */
 async function lockPerson(tx: Tx, residentId: string) {

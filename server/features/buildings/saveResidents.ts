@@ -3,6 +3,7 @@ import { searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tables, Tx } from '../../database/tables.ts';
+import { tellUnits } from '../../realtime/events.ts';
 import { findPersonIds } from '../households/personIds.ts';
 import type { AskedResidency } from '../households/planMove.ts';
 import { carryOutResidencies, prepareResidencies } from '../households/residencies.ts';
@@ -93,5 +94,9 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
   }));
   const changedIds = outcomes.flatMap(({ id, changed }) => (changed ? id : []));
   await updateSignIns(tx, changedIds, now, reassignedIds);
+  const changedUnits = residents.flatMap(({ id, unit_id }, index) =>
+    outcomes[index]?.changed ? [unit_id, storedById.get(id)?.unit_id ?? unit_id] : [],
+  );
+  await tellUnits(tx, ['housemates'], changedUnits);
   return { outcomes, ...effects };
 }

@@ -1,39 +1,11 @@
 import { describe, expect, test } from 'vitest';
+import { allYear, column, householdTools } from '../../testing/households.ts';
 import { allItems, homeWithGate, ok, openSocket } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
 const { provider } = server;
-
-const at = (localTime) => server.clock.set(`2026-${localTime}-03:00`);
-const allYear = { valid_from: '2026-01-01T00:00', valid_until: '2027-01-01T00:00', recurring: true };
-let documents = 500_000;
-const invite = ({ api }, name, dates = allYear) =>
-  ok(api.post('/visitors', { name, document: String(documents++), ...dates }));
-const codeFor = async ({ api }, visitor) => (await ok(api.post(`/visitors/${visitor.id}/passes`, {}))).code;
-const moveOut = ({ id }) => ok(provider.patch(`/residents/${id}`, { moved_out: true }));
-const addPerson = (unit, name, moved_in_on) =>
-  server.addResident(unit, { name, document: String(documents++), moved_in_on });
-const column = async (api, path, field) => (await allItems(api, path)).map((item) => item[field]).sort();
-const activeIn = async ({ id }) => ({
-  visitors: await column(provider, `/visitors?unit_id=${id}&status=active`, 'name'),
-  plates: await column(provider, `/vehicles?unit_id=${id}&status=active`, 'plate'),
-});
-
-/** A resident since 2015 on 20 March, with a cleaner who holds a code, a nurse from the gate, an old guest and a car. */
-async function settledHome() {
-  const home = await homeWithGate(server);
-  const cleaner = await invite(home, 'Cleaner');
-  const nurse = await home.addVisitor({ name: 'Nurse', ...allYear });
-  return {
-    ...home,
-    cleaner,
-    nurse,
-    oldGuest: await home.addVisitor({ name: 'Old guest', valid_until: '2026-03-24T00:00' }),
-    codes: [await codeFor(home, cleaner), await codeFor(home, nurse)],
-    car: await ok(server.addVehicle(home.resident, { plate: 'OLD1233' })),
-  };
-}
+const { at, invite, codeFor, moveOut, addPerson, activeIn, settledHome } = householdTools(server);
 
 describe('a household that leaves', () => {
   test.each([
@@ -260,7 +232,7 @@ test("a departure closes the leaver's socket, and tells the open apps of those w
 
   await moveOut(resident);
   expect(await leaving.closed).toBe(4403);
-  await expect.poll(topics).toEqual(new Set(['visitors', 'messages']));
+  await expect.poll(topics).toEqual(new Set(['visitors', 'messages', 'housemates']));
   await moveOut(partner);
   await expect.poll(() => [...topics()]).toEqual(expect.arrayContaining(['vehicles', 'alerts', 'passages']));
   staying.socket.close();

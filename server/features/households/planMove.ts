@@ -1,5 +1,5 @@
 // What the provider's word about one resident (this unit, these dates, moved out or not) does to their residencies.
-import type { Day } from '@concierge/rules';
+import { type Day, dayMs } from '@concierge/rules';
 import { findHandover, type PlannedDeparture, settleDeparture } from './handover.ts';
 import { type AskedDate, type DateRefusal, takeMoveInDate } from './moveInDate.ts';
 import { isHandover, isOpen, lastHouseholdEnd, type Residency, type Timeline } from './timeline.ts';
@@ -69,6 +69,7 @@ function addResidency(asked: AskedResidency, own: Residency[], isOver: boolean, 
     leaves_on: null,
     left_at: isOver ? added_at : null,
     departure_id: null,
+    undone_at: null,
   };
   timeline.residencies.push(residency);
   return residency;
@@ -85,10 +86,17 @@ function undoMove(asked: AskedResidency, own: Residency[], setting: Setting): Pa
   const undo_refused = whyNotUndone(departure, timeline, setting.now);
   if (undo_refused) return { undo_refused };
 
-  Object.assign(residency, { left_at: null, departure_id: null, leaves_on: null });
+  const undone_at = setting.now.toISOString();
+  Object.assign(residency, { left_at: null, departure_id: null, leaves_on: null, undone_at });
   timeline.residencies = timeline.residencies.filter((other) => other !== dropped);
   return { residency, dropped, redone: reopenHousehold(departure, timeline) };
 }
+
+/** An undo gives back the history that they had and no more, so its `backdate` opens nothing, also when it is retried. */
+const isPlainUndo = (asked: AskedResidency, { moved_in_on, undone_at }: Residency, now: Date) =>
+  undone_at !== null &&
+  now.getTime() - Date.parse(undone_at) < dayMs &&
+  (asked.moved_in_on ?? moved_in_on) === moved_in_on;
 
 /** Follows the staff's word about a departure that is already recorded. */
 function correctHandover(said: boolean, own: Residency[], setting: Setting): Partial<Move> {
@@ -99,6 +107,8 @@ function correctHandover(said: boolean, own: Residency[], setting: Setting): Par
   if (remaining.length === 0) return {};
   const undo_refused = whyNotUndone(departure, timeline, setting.now);
   if (undo_refused) return { undo_refused };
+  const hadEmptied = remaining.every(({ id = Infinity }) => id > departure.last_residency_id);
+  if (!said && hadEmptied) return { undo_refused: 'another_household' };
   if (!said) return { redone: reopenHousehold(departure, timeline) };
 
   const wasLastToLeave =
@@ -146,10 +156,8 @@ export function planMove(
     ...personal.filter(({ id }) => first.imported && id < (first.id ?? Infinity)),
   ];
   const dayBefore = residency.moved_in_on;
-  // An undo gives back the history that they had, and no more.
-  const isPlainUndo = undo.residency && (asked.moved_in_on ?? dayBefore) === dayBefore;
   const timeline = setting.timelineOf(asked.unit_id);
-  const refused_date = isPlainUndo
+  const refused_date = isPlainUndo(asked, residency, setting.now)
     ? undefined
     : takeMoveInDate(
         asked,

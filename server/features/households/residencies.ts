@@ -81,7 +81,9 @@ async function saveResidencies(tx: Tx, residencies: Residency[]) {
     id === undefined ? 'added' : 'changed',
   );
   const changing =
-    'moved_in_on date_source added_at closed_until backdated leaves_on left_at departure_id'.split(' ');
+    'moved_in_on date_source added_at closed_until backdated leaves_on left_at departure_id undone_at'.split(
+      ' ',
+    );
   const columns = sql.join(changing.map((column) => sql.ref(column)));
   const values = sql.join(changing.map((column) => sql.ref(`given.${column}`)));
   if (changed)

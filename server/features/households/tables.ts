@@ -26,6 +26,8 @@ declare module '../../database/tables.ts' {
       left_at: OptionalInstant;
       /** Null while it is open, and for one that was entered as already over, which only keeps its date. */
       departure_id: string | null;
+      /** When its move-out was last undone. */
+      undone_at: OptionalInstant;
     };
     /** Residents who left one unit together, with what an undo needs. */
     departures: {

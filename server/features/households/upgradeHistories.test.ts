@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, test } from 'vitest';
+import { sample } from '../../demo/cast.ts';
+import { householdTools } from '../../testing/households.ts';
+import { ok, startTestServer } from '../../testing/index.ts';
+import { openReleasedDatabase } from '../../testing/releases.ts';
+
+const leftAt = '2030-03-10T15:00Z';
+const people = {};
+
+/** In each unit, someone who was added in 2029 was moved out on 10 March 2030. These are the others. */
+const cases = [
+  ['owner', 'was added afterwards with an old date', true, '2015-01-01', '2030-03-12', '2030-03-10'],
+  ['buyer', 'was added just before with an old date', false, '2015-01-01', '2030-03-01', '2030-03-01'],
+  ['tenant', 'was added afterwards with a recent date', true, '2030-02-01', '2030-03-12', '2030-02-01'],
+  ['early', 'arrived 60 days before', true, '2030-01-09', '2030-01-20', '2030-01-09'],
+  ['partner', 'had lived there all along', false, '2018-01-01', '2029-06-01', '2018-01-01'],
+] as const;
+
+function addHouseholds({ units, residents, stays, vehicles }) {
+  const addUnit = (label) =>
+    units.at(units.push({ ...units[0], id: randomUUID(), label, condominium_id: sample.condominiumId }) - 1)
+      .id;
+  function addResident(name, unit_id, stay, document = `RG0${name.toUpperCase()}`) {
+    const provided = { name, email: `${name}@example.com`, phone: null };
+    const history_from = stay.left_at ? null : `${stay.moved_in_on}T03:00Z`;
+    const record = {
+      ...residents[0],
+      ...provided,
+      id: randomUUID(),
+      unit_id,
+      document,
+      provided,
+      history_from,
+    };
+    residents.push((people[name] = record));
+    stays.push({ ...stays[0], id: 9000 + stays.length, resident_id: record.id, unit_id, ...stay });
+  }
+  const past = { moved_in_on: '2020-01-01', added_at: '2029-01-01T15:00Z', left_at: leftAt, handover: true };
+  for (const [name, , handover, moved_in_on, added] of cases) {
+    const unit_id = addUnit(name);
+    addResident(`before${name}`, unit_id, { ...past, handover });
+    addResident(name, unit_id, { moved_in_on, added_at: `${added}T15:00Z` });
+  }
+  const unit_id = addUnit('emptied');
+  addResident('mistaken', unit_id, past);
+  addResident('Sr. Owner', addUnit('sold'), past, people.owner.document);
+  vehicles.push({
+    ...{
+      ...vehicles[0],
+      id: randomUUID(),
+      unit_id,
+      created_by: people.mistaken.id,
+      plate: 'OLD1A23',
+      plate_key: 'OLD1A23',
+    },
+    ...{ status: 'removal_requested', removal_requested_at: leftAt, household_left_at: leftAt },
+  });
+}
+
+const server = await startTestServer({ database: await openReleasedDatabase('1.1.0', addHouseholds) });
+afterAll(() => server.close());
+server.clock.set('2030-03-20T12:00Z');
+const { patch, historyFrom, addPerson } = householdTools(server);
+const startOf = async (name) =>
+  historyFrom({ api: server.callerFor(await server.signIn(people[name].email)) });
+
+test.each(cases)(
+  '1.1.0: the history of the %s who %s',
+  async (name, _how, _handover, date, _added, start) => {
+    expect(await startOf(name)).toBe(start);
+    await patch(people[name], { moved_in_on: date, leaves_on: '2031-01-01' });
+    expect(await startOf(name)).toBe(start);
+    await patch(people[name], { backdate: true });
+    expect(await startOf(name)).toBe(date);
+  },
+);
+
+test("1.1.0: a newcomer's history starts at a stored handover", async () => {
+  expect(await historyFrom(await addPerson({ id: people['Sr. Owner'].unit_id }, 'Nina', '2015-01-01'))).toBe(
+    '2030-03-10',
+  );
+});
+
+test('1.1.0: a stored move-out can be undone', async () => {
+  expect((await patch(people.mistaken, { moved_out: false, backdate: true })).restored).toMatchObject({
+    vehicles: 1,
+  });
+});
+
+test("1.1.0: one person's records are linked, and found by name", async () => {
+  const { items } = await ok(server.provider.get('/residents?q=owner'));
+  const personOf = (name) => items.find((item) => item.name === name).person_id;
+  expect(personOf('Sr. Owner')).toBe(personOf('owner'));
+  expect((await patch(people.beforeowner, {})).person_id).not.toBe(personOf('owner'));
+});
