@@ -32,6 +32,7 @@ test('Save changes the name, and a new phone and e-mail each after its code', as
   await expect(shown(page, 'Wrong code')).toBeVisible();
   await field(page, 'Code').fill(code);
   await expect(shown(page, `sent to ${email}`)).toBeVisible();
+  await expect(shown(page, `signed in with ${home.resident.email} will be signed out`)).toBeVisible();
   await field(page, 'Code').fill(server.lastCode(email));
   await expect(shown(page, 'Profile saved')).toBeVisible();
   await expect(field(page, 'Phone')).toHaveValue('(11) 98765-0101');
@@ -180,9 +181,26 @@ test('other devices are signed out from Profile', async ({ page, server, home, o
   await openApp({ ...home.resident, token: await server.signIn(home.resident.email) }, '/', secondDevice);
   await expect(secondDevice.getByRole('heading', { name: home.unit.label })).toBeVisible();
   await openApp(home.resident, links.profile);
+  await server.addResident(home.unit, newPerson({ name: 'Bruno Lima', email: home.resident.email }));
   await button(page, 'Sign out other devices').click();
+  await expect(page.getByRole('dialog')).toContainText(/Bruno Lima shares a sign-in[^]*SIM blocked/);
   await button(page.getByRole('dialog'), 'Sign them out').click();
   await expect(shown(page, 'Other devices signed out')).toBeVisible();
   await expect(field(secondDevice, 'E-mail or phone')).toBeVisible();
   await ok(home.api.get('/me'));
+});
+
+test('Profile names who else sees the unit, and follows the office', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const forgotten = await server.addResident(home.unit, newPerson({ name: 'Otávio Reis' }));
+  await openApp(home.resident, links.profile);
+  await expect(shown(page, 'Who else sees Bloco B 304')).toBeVisible();
+  await expect(shown(page, 'Otávio Reis')).toBeVisible();
+  await expectAccessible(page);
+  await forgotten.update({ moved_out: true });
+  await expect(shown(page, 'No other resident')).toBeVisible();
 });

@@ -8,5 +8,6 @@ export const profile: Feature = {
   strings,
   accent: 'purple',
   icon: faUser,
+  follows: { housemates: ['/housemates'] },
   home: { tile: links.profile },
 };

@@ -7,7 +7,8 @@ import { toast } from '../feedback/toast';
 
 interface ConfirmButtonProps {
   label: string;
-  question: Question;
+  /** A function, when the wording depends on what the server says at that moment. */
+  question: Question | (() => Promise<Question>);
   /** Whatever it throws is shown as a toast. */
   onConfirm: () => Promise<unknown>;
   /** The toast once it is done. */
@@ -18,11 +19,14 @@ interface ConfirmButtonProps {
 export function ConfirmButton({ label, question, onConfirm, done }: ConfirmButtonProps) {
   const online = useOnline();
   const [busy, setBusy] = useState(false);
-  const act = async () => {
-    if (!(await confirm({ destructive: true, ...question }))) return;
+  const whileBusy = <Result,>(work: Promise<Result>) => {
     setBusy(true);
-    await onConfirm().then(() => toast.done(done), toast.failed);
-    setBusy(false);
+    return work.catch(toast.failed).finally(() => setBusy(false));
+  };
+  const act = async () => {
+    const asked = typeof question === 'function' ? await whileBusy(question()) : question;
+    if (asked && (await confirm({ destructive: true, ...asked })))
+      await whileBusy(onConfirm().then(() => toast.done(done)));
   };
   return <Button variant="destructive" label={label} onPress={act} busy={busy} disabled={!online} />;
 }

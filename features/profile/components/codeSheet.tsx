@@ -1,3 +1,4 @@
+import { useResident } from '@concierge/client';
 import { useForm } from '@concierge/forms';
 import { useStrings } from '@concierge/i18n';
 import { codeCheckSchema, contactKind, formatPhone } from '@concierge/rules';
@@ -20,10 +21,13 @@ function CodeForm({ identifier, answers }: Required<PendingContact>) {
     guard: false,
     onSubmit: ({ code }) => answers.onCode(code),
   });
-  const shown = contactKind(identifier) === 'phone' ? formatPhone(identifier) : identifier;
+  const kind = contactKind(identifier);
+  const shown = (contact: string) => (kind === 'phone' ? formatPhone(contact) : contact);
+  const old = useResident()[kind];
   return (
     <>
-      <Text color="muted">{t('code.body', { identifier: shown })}</Text>
+      <Text color="muted">{t('code.body', { identifier: shown(identifier) })}</Text>
+      {!!old && old !== identifier && <Text color="warning">{t('code.signsOut', { old: shown(old) })}</Text>}
       <CodeField
         control={form.control}
         name="code"

@@ -3,6 +3,7 @@ import { useStrings } from '@concierge/i18n';
 import { Column, PrivacyLink, Screen } from '@concierge/ui';
 import { AlertToggles } from '../components/alertToggles';
 import { DetailsForm } from '../components/detailsForm';
+import { Housemates } from '../components/housemates';
 import { ProfilePhoto } from '../components/profilePhoto';
 import { SignOutButton } from '../components/signOutButton';
 import { SignOutOthersButton } from '../components/signOutOthersButton';
@@ -16,6 +17,7 @@ export function ProfileScreen() {
     <Screen large title={t('title')}>
       <ProfilePhoto />
       <DetailsForm key={id} />
+      <Housemates />
       <AlertToggles />
       <Column gap="gap">
         <SignOutOthersButton />
