@@ -204,3 +204,18 @@ test('Profile names who else sees the unit, and follows the office', async ({
   await forgotten.update({ moved_out: true });
   await expect(shown(page, 'No other resident')).toBeVisible();
 });
+
+test('Profile promises a battery SMS to a mobile, and none to a landline', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { resident } = await server.addHome({ resident: { phone: newPhone() } });
+  // A server with no mail sender, for a resident who signed in while it had one.
+  await page.route('**/battery-messages', (route) => route.fulfill({ json: { channels: ['sms'] } }));
+  await openApp(resident, links.profile);
+  await expect(shown(page, 'also texted to')).toBeVisible();
+  await resident.update({ phone: '(11) 3000-0101' });
+  await expect(field(page, 'Phone')).toHaveValue('(11) 3000-0101');
+  await expect(page.getByText('also texted to')).toHaveCount(0);
+});

@@ -22,7 +22,8 @@ function CodeForm({ identifier, answers }: Required<PendingContact>) {
     onSubmit: ({ code }) => answers.onCode(code),
   });
   const kind = contactKind(identifier);
-  const shown = (contact: string) => (kind === 'phone' ? formatPhone(contact) : contact);
+  const shown = (contact: string) =>
+    kind === 'phone' ? formatPhone(contact).replaceAll(' ', '\u00a0') : contact;
   const old = useResident()[kind];
   return (
     <>
