@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
-import { choosePersonIds, type Identified } from '../../features/households/samePerson.ts';
+import { choosePersonIds, type Identified, shareContact } from '../../features/households/samePerson.ts';
 import { jsonb } from '../sqlParts.ts';
 import type { Tx } from '../tables.ts';
 
@@ -38,13 +39,21 @@ create index on access_passes (voided_by) where voided_by is not null;
 const rowsPerUpdate = 5_000;
 
 async function linkRecords(tx: Tx) {
-  const { rows } = await sql<Identified & { id: string; own_name: string }>`
-    select id, document, email, phone, coalesce(provided ->> 'name', name) as name, name as own_name
+  const { rows } = await sql<Identified & { id: string; own_name: string; has_left: boolean }>`
+    select id, document, email, phone, coalesce(provided ->> 'name', name) as name, name as own_name,
+      history_from is null as has_left
     from residents order by created_at, id`.execute(tx);
   const personIds = choosePersonIds(
     rows.map((after) => ({ after })),
     [],
   );
+  // A past record's occurrences were shown only to a record with one of its contacts, and nobody may see more than before.
+  for (const records of Map.groupBy(rows, ({ id }) => personIds.get(id)).values()) {
+    const current = records.filter(({ has_left }) => !has_left);
+    for (const past of records.filter(({ has_left }) => has_left))
+      if (current.length > 0 && !current.some((record) => shareContact(record, past)))
+        personIds.set(past.id, randomUUID());
+  }
   for (let start = 0; start < rows.length; start += rowsPerUpdate) {
     const linked = rows
       .slice(start, start + rowsPerUpdate)
@@ -115,7 +124,8 @@ create temporary table successors on commit drop as
     and (next.added_at <= recorded_at or leaver.added_at = leaver.left_at),
   lateral (select (next.added_at at time zone time_zone)::date as day_added) as added,
   lateral (
-    select day_added > (leaver.added_at at time zone time_zone)::date and next.moved_in_on + 60 < day_added
+    select day_added > (leaver.added_at at time zone time_zone)::date
+      and next.moved_in_on + 60 < least(day_added, (recorded_at at time zone time_zone)::date)
       and next.moved_in_on <> leaver.moved_in_on as is_stale
   ) as dated;
 

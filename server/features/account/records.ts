@@ -16,7 +16,7 @@ export const accountShape = z
   .object({
     residents: z.array(
       residentShape
-        .omit({ moved_out: true, leaves_on: true })
+        .omit({ moved_out: true, leaves_on: true, history_from: true })
         .extend({
           auth_user_id: z.string().describe('The e-mail or phone that this sign-in verified'),
           shared_sign_in: z

@@ -22,7 +22,11 @@ describe('PATCH', () => {
     expect(await ok(patch({}))).toEqual(before);
     const changed = { ...before, document: '11122233305', phone: null };
     expect(await ok(patch({ document: '111.222.333-05', phone: null }))).toEqual(changed);
-    expect(await ok(patch({ moved_out: true }))).toMatchObject({ ...changed, moved_out: true });
+    expect(await ok(patch({ moved_out: true }))).toMatchObject({
+      ...changed,
+      history_from: null,
+      moved_out: true,
+    });
     expect((await api.get('/remotes')).status).toBe(403);
   });
 

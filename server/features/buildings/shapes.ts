@@ -33,6 +33,7 @@ export const residentShape = z
     phone: z.string().nullable(),
     photo_url: z.string().nullable().describe('A path; the provider puts `/provider` before it'),
     moved_in_on: day,
+    history_from: instant.nullable().describe('From when they see the unit; null once they have left'),
     leaves_on: day.nullable().describe('A leaving date still to come'),
     moved_out: z.boolean(),
     created_at: instant,

@@ -13,7 +13,7 @@ export type LinkedRecord = Identified & { id: string; person_id: string };
 /** The document alone is not enough, since an office may type one person's document for a whole family. */
 export const personKey = (record: Named) => `${record.document} ${identityOf(record)}`;
 
-const shareContact = (one: Identified, other: Identified) =>
+export const shareContact = (one: Identified, other: Identified) =>
   (one.email !== null && one.email === other.email) || (one.phone !== null && one.phone === other.phone);
 
 const isConfirmed = (one: Identified, other: Identified) =>
@@ -41,7 +41,10 @@ export function choosePersonIds(
     const key = personKey(after);
     const namesakes = byKey.get(key) ?? [];
     const matches = namesakes.filter((other) => isConfirmed(after, other));
-    const match = matches.find(({ person_id }) => person_id === before?.person_id) ?? matches[0];
+    const match =
+      matches.find(({ person_id }) => person_id === before?.person_id) ??
+      matches.find((other) => shareContact(after, other)) ??
+      matches.at(-1);
     const isSameAsBefore = before && keepsPerson(before, after, byPerson.get(before.person_id) ?? []);
     const person_id = match?.person_id ?? (isSameAsBefore ? before.person_id : randomUUID());
     const linked = { ...after, person_id };

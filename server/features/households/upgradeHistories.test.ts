@@ -45,6 +45,8 @@ function addHouseholds({ units, residents, stays, vehicles }) {
   const unit_id = addUnit('emptied');
   addResident('mistaken', unit_id, past);
   addResident('Sr. Owner', addUnit('sold'), past, people.owner.document);
+  people['Sr. Owner'].email = people.owner.email;
+  addResident('Owner Lima', addUnit('let'), past, people.owner.document);
   vehicles.push({
     ...{
       ...vehicles[0],
@@ -92,5 +94,6 @@ test("1.1.0: one person's records are linked, and found by name", async () => {
   const { items } = await ok(server.provider.get('/residents?q=owner'));
   const personOf = (name) => items.find((item) => item.name === name).person_id;
   expect(personOf('Sr. Owner')).toBe(personOf('owner'));
+  expect(personOf('Owner Lima'), 'with no shared contact, it would show more').not.toBe(personOf('owner'));
   expect((await patch(people.beforeowner, {})).person_id).not.toBe(personOf('owner'));
 });
