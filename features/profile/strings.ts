@@ -86,7 +86,7 @@ export const strings = defineStrings('profile', {
       shared: '{{name}} entra com o mesmo contato que você e também vai precisar de um novo código.',
       sim: 'Peça à operadora para bloquear o chip do celular perdido, ou quem estiver com ele poderá receber um código.',
       action: 'Desconectar',
-      done: 'Outros aparelhos desconectados',
+      done: 'Aparelhos desconectados',
     },
     signOut: {
       title: 'Sair da conta?',

@@ -21,6 +21,8 @@ const reshaped = {
     access_logs: ['person_name', 'person_key'],
   },
   '1.1.0': {
+    access_passes: ['resident_id'],
+    stays: ['date_given', 'handover'],
     panic_events: ['reminders', 'remind_at'],
     alerts: ['params'],
   },
@@ -31,6 +33,8 @@ const derivedAgain = { '1.0.0': ['visits'] };
 
 /** Folded into other tables. */
 const dropped = ['battery_messages', 'saved_drafts'];
+
+const renamed = { stays: 'residencies' };
 
 describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')))(
   'release %s',
@@ -53,7 +57,7 @@ describe.each(readdirSync(releasesFolder).map((file) => basename(file, '.jsonl')
         const moved = reshaped[version]?.[table] ?? [];
         const kept = (row) =>
           Object.fromEntries(Object.entries(row).filter(([name]) => !moved.includes(name)));
-        const migrated = await rowsOf(server.db, table);
+        const migrated = await rowsOf(server.db, renamed[table] ?? table);
         expect(migrated, table).toHaveLength(rows.length);
         expect(migrated, table).toEqual(
           expect.arrayContaining(rows.map((row) => expect.objectContaining(kept(row)))),
