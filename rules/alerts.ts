@@ -18,6 +18,7 @@ export interface AlertWords {
 /** The kinds of record whose changes are announced to the residents who can see them. */
 export type Topic =
   | 'alerts'
+  | 'housemates'
   | 'incidents'
   | 'messages'
   | 'occurrences'

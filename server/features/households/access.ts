@@ -73,7 +73,7 @@ export const vehiclesSeenBy = (resident: CurrentResident, now: Date) =>
     and (vehicles.status = 'active' or vehicles.removal_requested_at >= ${historyStart(resident)})
   ))`;
 
-/** Keeps the `alerts` that the resident got in their present stay, and can still open. */
+/** Keeps the `alerts` that the resident got in their present residency, and can still open. */
 export const alertsSeenBy = (resident: CurrentResident) =>
   sql<boolean>`alerts.resident_id = ${resident.id} and alerts.unit_id = ${resident.unit_id}
     and alerts.created_at >= ${historyStart(resident)} and not alerts.withdrawn`;

@@ -10,7 +10,7 @@ const invite = ({ api }, name, document) =>
   ok(api.post('/visitors', { name, document, ...validityOfDays('2026-03-20', '2026-04-10') }));
 const column = async (api, path, field) => (await allItems(api, path)).map((item) => item[field]).sort();
 
-describe('the date of an earlier stay', () => {
+describe('the date of an earlier residency', () => {
   /** A resident since 2015, and a unit next door that had a visit before today, 20 March. */
   async function nextDoor() {
     const home = await homeWithGate(server);

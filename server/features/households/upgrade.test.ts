@@ -68,7 +68,7 @@ test('1.0.0: what a household left stays hidden from the next, and a partner sti
   expect(await allItems(await signIn('rui'), '/visitors')).toMatchObject([{ name: 'Guest of lia' }]);
 });
 
-test("1.0.0: an earlier stay's date still needs `backdate`", async () => {
+test("1.0.0: an earlier residency's date still needs `backdate`", async () => {
   const send = async (more) =>
     (await ok(provider.patch(`/residents/${ids.rui}`, { moved_in_on: '2012-02-02', ...more }))).moved_in_on;
   expect([await send({}), await send({ backdate: true })]).toEqual(['2028-06-01', '2012-02-02']);
