@@ -213,3 +213,27 @@ test('Profile tells a resident with only a landline that no message can reach th
   );
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
+
+test("another unit's alert opens offline on its level", async ({
+  page,
+  server,
+  home,
+  openApp,
+  network,
+  runLow,
+}) => {
+  const beach = await server.addUnit(home.condominium, { label: 'Casa 7' });
+  const atBeach = await server.addResident(beach, { email: home.resident.email });
+  await openApp(home.resident);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain(`announced.${atBeach.id}`);
+  await runLow('Buggy', beach);
+  await expect(alerts(page)).toBeVisible();
+  await expectSaved(page, '"history"');
+  await network.cut();
+  await alerts(page).click();
+  await expect(page.getByRole('img', { name: 'Battery level: 15%' })).toBeVisible();
+  await expect(shown(page, 'Swap the battery')).toBeVisible();
+  await expect(changedButton(page)).toBeDisabled();
+});

@@ -1,11 +1,4 @@
-import {
-  type AlertPointer,
-  readAlert,
-  unitNameOf,
-  useAccount,
-  useOwnRecords,
-  useResident,
-} from '@concierge/client';
+import { type AlertPointer, readAlert, useAccount, useOwnRecords, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { useSession } from '@concierge/state';
@@ -18,13 +11,15 @@ export function useSwitchUnit() {
   const t = useStrings(strings);
   const { residents } = useAccount();
   const own = useOwnRecords();
-  const current = useResident().name;
+  const { name: current, condominium } = useResident();
   return async (id: string): Promise<boolean> => {
     const { residentId, chooseResident } = useSession.getState();
     const resident = residents.find((record) => record.id === id);
     if (!resident || id === residentId) return !!resident;
     if (own.includes(resident)) {
-      toast.notice(t('switched', { unit: unitNameOf(resident, own) }));
+      // A toast has room for one name.
+      const isNextDoor = resident.condominium.id === condominium.id;
+      toast.notice(t('switched', { unit: isNextDoor ? resident.unit.label : resident.condominium.name }));
     } else {
       const { name } = resident;
       const question = { title: t('person.title', { name }), body: t('person.body', { name, current }) };
