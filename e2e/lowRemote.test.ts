@@ -4,6 +4,7 @@ import {
   button,
   expect,
   expectAccessible,
+  expectSaved,
   field,
   holdNextWrite,
   loseNextReply,
