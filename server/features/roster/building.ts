@@ -27,7 +27,7 @@ export async function readBuilding(tx: Tx, condominiumId: string) {
     ),
     remotes: await tx
       .selectFrom('remotes')
-      .select(['id', 'unit_id', 'serial', 'label', 'retired'])
+      .select(['id', 'unit_id', 'serial', 'label', 'battery_type', 'retired'])
       .where('condominium_id', '=', condominiumId)
       .execute(),
   };

@@ -114,19 +114,30 @@ async function savePeople(tx: Tx, plan: Plan, target: Target) {
   };
 }
 
+const isAsStored = ({ row, record }: UnitPlan['remotes'][number], unit: UnitPlan) =>
+  record?.unit_id === unit.id &&
+  (['label', 'battery_type'] as const).every((field) => !row[field] || row[field] === record[field]);
+
 async function saveListedRemotes(tx: Tx, plan: Plan, { condominiumId, now }: Target) {
   const given = plan.units.flatMap((unit): GivenRemote[] => [
-    ...unit.remotes.map(({ row, record }) => ({
-      id: record?.id ?? randomUUID(),
-      unit_id: unit.id,
-      serial: record?.serial ?? row.serial,
-      label: row.label ?? record?.label ?? null,
-      battery_type: row.battery_type ?? undefined,
-    })),
+    ...unit.remotes
+      .filter((remote) => !isAsStored(remote, unit))
+      .map(({ row, record }) => ({
+        id: record?.id ?? randomUUID(),
+        unit_id: unit.id,
+        serial: record?.serial ?? row.serial,
+        label: row.label ?? record?.label ?? null,
+        battery_type: row.battery_type ?? undefined,
+      })),
     ...(plan.missing === 'remove' ? unit.missingRemotes.map((remote) => ({ ...remote, retired: true })) : []),
   ]);
-  const added = plan.units.flatMap(({ remotes }) => remotes.filter(({ record }) => !record));
-  return tally(given.length, added.length, await saveRemotes(tx, given, condominiumId, now));
+  const listed = plan.units.flatMap(({ remotes }) => remotes);
+  const [added, retired] = [listed.filter(({ record }) => !record), given.filter((remote) => remote.retired)];
+  return tally(
+    listed.length + retired.length,
+    added.length,
+    await saveRemotes(tx, given, condominiumId, now),
+  );
 }
 
 /** Call it under the `lockRoster` that the plan was made under. */

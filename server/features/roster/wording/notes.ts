@@ -77,6 +77,10 @@ const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Conce
 
 export function describeNotes(plan: Plan, { outcomeOf }: Result, target: Target): string[] {
   const { units } = plan;
+  const outcomes = units.map(({ label, people }) => ({
+    label,
+    people: people.map((person) => ({ person, outcome: outcomeOf(person) })),
+  }));
   const collator = new Intl.Collator('pt', { numeric: true });
   return [
     ...byUnit(
@@ -86,9 +90,9 @@ export function describeNotes(plan: Plan, { outcomeOf }: Result, target: Target)
       '\n  ',
     ),
     ...notesOnPeople(target).flatMap(([heading, concerns]) =>
-      byUnit(heading, units, ({ people }) =>
-        people.flatMap((person) => {
-          const detail = concerns(person, outcomeOf(person));
+      byUnit(heading, outcomes, ({ people }) =>
+        people.flatMap(({ person, outcome }) => {
+          const detail = concerns(person, outcome);
           if (!detail) return [];
           return detail === true ? nameAndLine(person) : `${nameAndLine(person)} ${detail}`;
         }),
