@@ -1,5 +1,6 @@
 // For each unit: who comes, who goes, and what follows from that.
 import { wholeName } from '@concierge/rules';
+import type { Departure } from '../../households/departure.ts';
 import type { Result } from '../carryOut.ts';
 import type { Plan, UnitPlan } from '../plan.ts';
 import type { PlannedPerson } from '../planPeople.ts';
@@ -8,11 +9,18 @@ import { about, dateOf, nameOf, storedNames } from './names.ts';
 
 const count = (number: number, thing: string) => `${number} ${thing}${number === 1 ? '' : 's'}`;
 
-function describeDeparture({ handover, cancelled }: Result['departures'][number]): string {
-  const kind = handover
-    ? 'This is a handover: the next household sees nothing of this one.'
-    : 'This is no handover: the rest of the household stays.';
-  return `${kind} It cancels ${count(cancelled.visitors, 'visitor')} and ${count(cancelled.vehicles, 'vehicle')}.`;
+/** Where someone was there already, dates decided whether it is a handover, so the office is told how to say otherwise. */
+function describeDeparture({ handover, cancelled, resident_ids }: Departure, staying: string[]): string[] {
+  const kind = handover ? 'a handover: the next household sees nothing of this one' : 'no handover';
+  const lost = `${count(cancelled.visitors, 'visitor')} and ${count(cancelled.vehicles, 'vehicle')}`;
+  return [
+    `This is ${kind}. It cancels ${lost}.`,
+    ...about(
+      staying,
+      (names) =>
+        `Staying, as ${handover ? 'the next' : 'part of the same'} household: ${names}. If that is wrong, send "handover": ${!handover} to PATCH /provider/residents/${resident_ids[0]} after the import.`,
+    ),
+  ];
 }
 
 function describeEdits(person: PlannedPerson, { outcomeOf }: Result): string[] {
@@ -30,7 +38,7 @@ function describeEdits(person: PlannedPerson, { outcomeOf }: Result): string[] {
   ].flatMap((line) => line || []);
 }
 
-function describeMoves(unit: UnitPlan, plan: Plan, { outcomeOf }: Result): string[] {
+function describeMoves(unit: UnitPlan, plan: Plan, { outcomeOf }: Result, departure?: Departure): string[] {
   const named = (keep: (person: PlannedPerson) => unknown) => unit.people.filter(keep).map(nameOf);
   const going = (verdict: string) => named((one) => one.verdict === verdict && outcomeOf(one)?.moved_out);
   const missing = (answer: Plan['missing']) => storedNames(plan.missing === answer ? unit.missing : []);
@@ -52,19 +60,19 @@ function describeMoves(unit: UnitPlan, plan: Plan, { outcomeOf }: Result): strin
     ),
     ...about(missing('remove'), (names) => `Moving out, as they are no longer in the file: ${names}.`),
     ...about(missing('keep'), (names) => `Kept, although no longer in the file: ${names}.`),
+    ...(departure ? describeDeparture(departure, staying) : []),
   ];
 }
 
 export function describeChanges(plan: Plan, result: Result): RosterReply['changes'] {
-  const departures = Map.groupBy(result.departures, ({ unit_id }) => unit_id);
+  const departures = new Map(result.departures.map((departure) => [departure.unit_id, departure]));
   return plan.units.flatMap((unit) => {
     const retired = plan.missing === 'remove' ? unit.missingRemotes : [];
     const reassigned = unit.remotes.flatMap(({ record }) =>
       record && record.unit_id !== unit.id ? record : [],
     );
     const lines = [
-      ...describeMoves(unit, plan, result),
-      ...(departures.get(unit.id) ?? []).map(describeDeparture),
+      ...describeMoves(unit, plan, result, departures.get(unit.id)),
       ...unit.people.flatMap((person) => describeEdits(person, result)),
       ...reassigned.map(({ serial }) => `Remote ${serial} moves here from another unit.`),
       ...retired.map(({ serial }) => `Remote ${serial} is retired, as it is no longer in the file.`),
