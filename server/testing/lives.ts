@@ -40,13 +40,15 @@ export function trueLife(monthlyEvents) {
   monthlyEvents.forEach((event, month) => {
     const present = spells.filter(livesIn(month));
     const household = present[0]?.household;
+    // An office that is a month late would never write down a shorter absence.
+    const ownersAreAway = spells.every((spell) => !spell.household.owns || spell.to < month - 1);
     const arrive = (person, into) => spells.push({ person, household: into, from: month, to: Infinity });
     const changeHands = (people, next) => {
       for (const spell of present) spell.to = month;
       for (const person of people) arrive(person, next);
     };
     if (event === 'sold') owners = { people: newCouple('Proprietário'), since: arrivalDay(month) };
-    if (event === 'sold' || (event === 'ownersMoveIn' && !household?.owns))
+    if (event === 'sold' || (event === 'ownersMoveIn' && ownersAreAway))
       changeHands(owners.people, { owns: true });
     if (event === 'let') changeHands(newCouple('Inquilino'), { owns: false });
     if (event === 'vacated' && !household?.owns) changeHands([], undefined);
@@ -80,7 +82,8 @@ export function rowsOf({ spells, ownersIn }, month, habits, askedAbout) {
     const hasLeft = !resides && !isOwner;
     if (hasLeft && habits.leavers === 'overwritten') return [];
     const isAhead = spell?.from > month;
-    const date = isOwner && !isAhead ? owners.since : arrivalDay(spell.from);
+    // An owner's row has the day of buying, unless their move was announced.
+    const date = isOwner && !(habits.late[0] < 0 && spell?.from) ? owners.since : arrivalDay(spell.from);
     return {
       person,
       spell,
