@@ -149,5 +149,3 @@ export const isSentence = (text: string) =>
 /** A block with no unit after it: `Torre B`. */
 export const isBlockAlone = (text: string) =>
   /^\S+ +(\p{L}+|\d{1,2})$/u.test(text) && kindOfWord(text.split(' ')[0] ?? '') === 'block';
-
-export { restoreCpfZeros, searchKey as unitKey } from '@concierge/rules';
