@@ -68,8 +68,8 @@ export const beganEarlierNote = counted({
 export const daysToCheckNote = counted({ pt: '# {dia|dias} a conferir', en: '# {day|days} to check' });
 
 export const nameOnlyNote = counted({
-  pt: 'Um operador liberou # {pessoa|pessoas} só pelo nome, fora deste relatório.',
-  en: 'An operator let in # {person|people} by name alone, who {is|are} not in this report.',
+  pt: 'Um operador liberou # {pessoa|pessoas} só pelo nome, fora destes totais.',
+  en: 'An operator let in # {person|people} by name alone, who {is|are} in none of these totals.',
 });
 
 /** For a visit that lies partly outside the period. */

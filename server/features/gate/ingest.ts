@@ -65,10 +65,25 @@ async function rejectUnlessStored(db: Db, batch: Batch, unidentified: Unidentifi
   }
 }
 
-/** Drops repeats, and sorts by person and time, so that each slice has few people's visits to derive. */
+/** Drops repeats, and sorts by person and time, so that each slice has a short stretch of few people's visits to derive. */
 function inStoringOrder(reads: NewPassage[][]): NewPassage[][] {
-  const keyOf = ({ unit_id, person_id, remote_id, person_key, at, direction, gate }: NewPassage) =>
-    [unit_id, person_id ?? remote_id ?? person_key, at, direction, gate].join('\n');
+  const passerOf = ({ unit_id, person_id, remote_id, person_key }: NewPassage) =>
+    `${unit_id} ${person_id ?? remote_id ?? person_key}`;
+  // Someone who is known to several units is sorted as one person.
+  const sortedAs = new Map(
+    reads
+      .filter((copies) => copies.length > 1)
+      .flatMap((copies) =>
+        copies
+          .map(passerOf)
+          .sort()
+          .map((passer, _, [first]) => [passer, first]),
+      ),
+  );
+  function keyOf(passage: NewPassage) {
+    const passer = passerOf(passage);
+    return [sortedAs.get(passer) ?? passer, passage.at, passage.direction, passage.gate, passer].join('\n');
+  }
   const byKey = Map.groupBy(reads, (copies) => copies.map(keyOf).join('\n'));
   return [...byKey].sort(([a], [b]) => (a < b ? -1 : 1)).flatMap(([, repeats]) => repeats.slice(0, 1));
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@concierge/rules';
 import { letRequestsRun, inSlices } from '../../../time/turns.ts';
+import { sum } from '../sums.ts';
 import type { Heading } from './heading.ts';
 import {
   colors,
@@ -18,7 +19,7 @@ import { speaker } from './wording.ts';
 const [textSize, detailSize, headPadding, gutter, headHeight] = [9, 7, 5, 8, 20];
 
 /** Lays the columns across the page, and measures and draws their rows. */
-function tableOn<Row>(pdf: Pdf, { pdf: columns, note = () => '', rowPadding: padding = 5 }: Table<Row>) {
+function tableOn<Row>(pdf: Pdf, { pdf: columns, note = () => '' }: Table<Row>, padding: number) {
   let edge = frame.left;
   const boxes = columns.map((column) => {
     const x = column.align ? edge + gutter : edge;
@@ -86,6 +87,16 @@ function tableOn<Row>(pdf: Pdf, { pdf: columns, note = () => '', rowPadding: pad
   };
 }
 
+const paddings = { least: 1.5, usual: 5, most: 7 };
+
+/** The points above and below each row, when the first page has this much room for them. */
+function rowPadding<Row>(pdf: Pdf, table: Table<Row>, room: number): number {
+  const { rows, fillsOnePage } = table;
+  if (!fillsOnePage || rows.length * textSize > room) return paddings.usual;
+  const spare = (room - sum(rows, tableOn(pdf, table, 0).measure) - 1) / (2 * rows.length);
+  return spare < paddings.least ? paddings.usual : Math.min(spare, paddings.most);
+}
+
 /** Rows are split into pages before drawing, so that each page can print the number of pages. */
 export async function* writePdf<Row>(
   table: Table<Row>,
@@ -101,9 +112,12 @@ export async function* writePdf<Row>(
     pdf.font(font).widthOfString(heading.title);
   }
   await letRequestsRun();
-  const { measure, drawHead, drawRow } = tableOn(pdf, table);
+  const firstTop = drawHeading(pdf, heading);
+  const roomToSign = heading.signatures ? signaturesHeight : 0;
+  const padding = rowPadding(pdf, table, frame.bottom - roomToSign - firstTop - headHeight);
+  const { measure, drawHead, drawRow } = tableOn(pdf, table, padding);
 
-  let page = { top: drawHeading(pdf, heading), lines: [] as { row: Row; y: number; height: number }[] };
+  let page = { top: firstTop, lines: [] as { row: Row; y: number; height: number }[] };
   const pages = [page];
   let y = page.top + headHeight;
   await letRequestsRun();
@@ -113,7 +127,7 @@ export async function* writePdf<Row>(
       signal.throwIfAborted();
       const height = measure(row);
       // Signatures share a page with the last row, so that nobody signs a blank sheet.
-      const below = heading.signatures && row === table.rows.at(-1) ? signaturesHeight : 0;
+      const below = row === table.rows.at(-1) ? roomToSign : 0;
       if (y + height + below > frame.bottom) {
         pages.push((page = { top: frame.top, lines: [] }));
         y = page.top + headHeight;

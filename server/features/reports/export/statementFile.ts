@@ -40,9 +40,6 @@ function timesOf(row: StatementDay, blank: string, zone: string, language: Langu
   return inOrder.map(({ text }) => text).join(' · ') || `${blank} – ${blank}`;
 }
 
-/** Up to this many rows are set wide apart. More are set close, so that a whole month fits on one page. */
-const mostRoomyRows = 16;
-
 export function statementTable(
   { rows, from, to }: Statement,
   { resident }: Filter,
@@ -61,7 +58,7 @@ export function statementTable(
 
   return {
     rows,
-    rowPadding: rows.length > mostRoomyRows ? 2 : 7,
+    fillsOnePage: true,
     pdf: [
       {
         title: say('day'),

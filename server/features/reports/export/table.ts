@@ -29,8 +29,8 @@ export interface Table<Row> {
   pdf: PdfColumn<Row>[];
   /** A small line under a row of the PDF, across the page. */
   note?(row: Row): string;
-  /** The points above and below a row of the PDF. */
-  rowPadding?: number;
+  /** Sets the PDF's rows as close or as far apart as suits one page, where they fit on one. */
+  fillsOnePage?: boolean;
   csv: CsvColumn<Row>[];
 }
 
