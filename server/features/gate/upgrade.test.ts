@@ -28,6 +28,13 @@ const sent = [
   ...who,
 }));
 
+async function startAt(now, database) {
+  const server = await startTestServer({ database });
+  onTestFinished(server.close);
+  server.clock.set(now);
+  return { server, ana: server.callerFor(await server.signIn(sample.ana.email)) };
+}
+
 /** As release 1.0.0 stored them: a visitor's passage had no name, and went by the latest one on the document. */
 function addHistory({ visitors, access_logs }) {
   const latest = { person_id: pedro.id, person_name: 'Pedro', person_key: 'pedro' };
@@ -49,10 +56,10 @@ function addHistory({ visitors, access_logs }) {
 }
 
 test("1.0.0: passages take their registration's name, visits are paired again, and replays stay ignored", async () => {
-  const server = await startTestServer({ database: await openReleasedDatabase('1.0.0', addHistory) });
-  onTestFinished(server.close);
-  server.clock.set('2030-03-20T12:00-03:00');
-  const ana = server.callerFor(await server.signIn(sample.ana.email));
+  const { server, ana } = await startAt(
+    '2030-03-20T12:00-03:00',
+    await openReleasedDatabase('1.0.0', addHistory),
+  );
   const march = 'from=2030-03-01';
 
   const names = async () =>
@@ -87,12 +94,44 @@ test('1.0.0: everyone is paired at the first start, however many they are', asyn
       access_logs.push({ ...sent[0], id: randomUUID(), visitor_id: id });
     }
   });
-  const server = await startTestServer({ database });
-  onTestFinished(server.close);
-  server.clock.set('2030-03-10T12:00-03:00');
-  const ana = server.callerFor(await server.signIn(sample.ana.email));
+  const { ana } = await startAt('2030-03-10T12:00-03:00', database);
   expect(await ok(ana.get('/visit-records/summary?from=2030-03-10'))).toMatchObject({
     visitors: 120,
     inside_now: 120,
   });
+});
+
+test('1.1.0: each name that a person was registered under can match an entry by name', async () => {
+  const database = await openReleasedDatabase('1.1.0', ({ people, visitors }) => {
+    const person = { unit_id, document: '900111222' };
+    people.push({
+      ...person,
+      id: maria.id,
+      identity: 'maria',
+      name: 'Maria Lima',
+      name_key: 'maria lima',
+      all_names: 'maria conceicao maria lima',
+    });
+    const dates = {
+      valid_from: '2030-03-01T03:00Z',
+      valid_until: '2030-03-30T03:00Z',
+      status: 'active',
+      cancelled_at: null,
+    };
+    for (const [index, name] of ['Maria Conceição', 'Maria Lima'].entries())
+      visitors.push({
+        ...visitors[0],
+        ...person,
+        ...dates,
+        id: randomUUID(),
+        serial: 900 + index,
+        name,
+        person_id: maria.id,
+      });
+  });
+  const { server, ana } = await startAt('2030-03-20T12:00-03:00', database);
+  const events = [{ ...sent.at(-1), serial: null, method: 'operator', person_name: 'Maria da Conceição' }];
+  await ok(server.provider.post(`/condominiums/${sample.condominiumId}/access-events`, { events }));
+  const { rows } = await ok(ana.get(`/visit-records/statement?visitor_id=${maria.id}`));
+  expect(rows).toMatchObject([{ date: '2030-03-11', check: ['name_only'] }]);
 });
