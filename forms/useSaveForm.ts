@@ -2,7 +2,7 @@ import { common, useStrings } from '@concierge/i18n';
 import { goBack } from '@concierge/navigation';
 import { asFailure, type FormNotice, isRefusal, toast } from '@concierge/ui';
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { type FieldValues, type Path, useWatch } from 'react-hook-form';
 import { recordOf } from './draftRecords';
 import { closeBanner, draftKey } from './drafts';
