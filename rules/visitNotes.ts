@@ -1,4 +1,4 @@
-// What a report says beside its figures. The screen, the PDF and the CSV all take their words from here.
+// What a report says beside its figures, on the screen or in a file.
 import { formatMinutes } from './formats.ts';
 import type { Language, Wording } from './wording.ts';
 
