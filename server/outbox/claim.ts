@@ -20,28 +20,50 @@ const unclaimedRows = (db: Db, kind: KindName, now: Date) =>
     .where(sql<boolean>`(claimed_until > ${now}) is not true`);
 
 export const dueRows = (db: Db, kind: KindName, now: Date) =>
-  unclaimedRows(db, kind, now).where('due_at', '<=', now.toISOString()).orderBy('due_at');
+  unclaimedRows(db, kind, now).where('due_at', '<=', now.toISOString());
+
+const lockDueRows = (tx: Tx, kind: KindName, now: Date) => dueRows(tx, kind, now).forUpdate().skipLocked();
+
+const noBundle = { bundle: null, channel: null };
 
 /** Rows with no bundle come first, so that a bundle is whole when it goes. It takes along those awaiting a retry. */
 async function lockNextRows(tx: Tx, kind: KindName, channels: MessageChannel[], now: Date) {
-  const due = dueRows(tx, kind, now).forUpdate().skipLocked();
-  const unbundled = await due.where('bundle', 'is', null).limit(reviewedAtOnce).execute();
-  if (unbundled.length > 0 || channels.length === 0) return unbundled;
+  const due = lockDueRows(tx, kind, now);
+  const unbundled = await due.where('channel', 'is', null).limit(reviewedAtOnce).execute();
+  if (unbundled.length > 0) return unbundled;
   // The message on its way to an address may turn out to cover the next.
   const isBundleFree = sql<boolean>`not exists (
     select from outbox as other
-    where other.kind = outbox.kind and other.bundle = outbox.bundle and other.due_at > ${now} and other.claimed_until > ${now}
-    offset 0
+    where other.bundle = outbox.bundle and other.due_at is not null and other.claimed_until > ${now} offset 0
   )`;
-  const oldest = await due.where('channel', 'in', channels).where(isBundleFree).limit(1).executeTakeFirst();
-  if (!oldest) return [];
-  return unclaimedRows(tx, kind, now).where('bundle', '=', oldest.bundle).forUpdate().skipLocked().execute();
+  const oldestFirst = due.where(isBundleFree).orderBy('due_at').limit(1);
+  for (const channel of channels) {
+    const oldest = await oldestFirst.where('channel', '=', channel).executeTakeFirst();
+    if (oldest)
+      return unclaimedRows(tx, kind, now)
+        .where('bundle', '=', oldest.bundle)
+        .forUpdate()
+        .skipLocked()
+        .execute();
+  }
+  return [];
+}
+
+/** What postpones one bundle, such as nightfall, usually holds for thousands. Without bundles they are reviewed in bulk. */
+async function undoBundles(tx: Tx, kind: KindName, channel: MessageChannel, now: Date) {
+  const due = lockDueRows(tx, kind, now).where('channel', '=', channel).clearSelect().select('ref_id');
+  await tx
+    .updateTable('outbox')
+    .set(noBundle)
+    .where('kind', '=', kind)
+    .where(sql<boolean>`ref_id = any(array${due.limit(5 * reviewedAtOnce)})`)
+    .execute();
 }
 
 /** The row as its review leaves it, or undefined if it can go as it stands. */
 function revisedRow(row: OutboxRow, verdict: Ready | Postponed | undefined): OutboxRow | undefined {
-  if (!verdict) return { ...row, bundle: null, due_at: null };
-  if ('until' in verdict) return { ...row, bundle: null, due_at: verdict.until.toISOString() };
+  if (!verdict) return { ...row, ...noBundle, due_at: null };
+  if ('until' in verdict) return { ...row, ...noBundle, due_at: verdict.until.toISOString() };
   const { bundle, channel } = verdict;
   return bundle === row.bundle ? undefined : { ...row, bundle, channel };
 }
@@ -64,7 +86,7 @@ function rowAfterTry<Item extends Ready>(
       due_at: dueIn(kind.repeatMs?.(times_sent)),
     };
   }
-  if (outcome === 'refused') return { ...row, refused_bundle: row.bundle, bundle: null, due_at: dueIn(0) };
+  if (outcome === 'refused') return { ...row, refused_bundle: row.bundle, ...noBundle, due_at: dueIn(0) };
   return {
     ...row,
     failed_tries: row.failed_tries + 1,
@@ -94,6 +116,8 @@ export async function claimNext<Item extends Ready>(
   const [first, ...others] = verdicts.filter((verdict): verdict is Item => !('until' in verdict));
   if (!first || revised.length > 0) {
     await saveRows(tx, revised);
+    const postponedOn = verdicts.find((verdict) => 'until' in verdict)?.row.channel;
+    if (postponedOn) await undoBundles(tx, kind.name, postponedOn, now);
     return 'revised';
   }
 

@@ -48,7 +48,8 @@ export async function queueMessages(tx: Tx, kind: KindName, refIds: string[], no
 export async function queueUnsentAgain(tx: Tx, kind: KindName, refIds: string[], now: Date, delayMs: number) {
   if (refIds.length === 0) return;
   await sql`
-    update outbox set queued_at = ${now}, due_at = ${timeAfter(now, delayMs)}, bundle = null, failed_tries = 0
+    update outbox set queued_at = ${now}, due_at = ${timeAfter(now, delayMs)},
+      bundle = null, channel = null, failed_tries = 0
     where kind = ${kind} and ref_id = any(array(
       select ref_id from outbox where kind = ${kind} and ref_id = any(${refIds}::uuid[]) and times_sent = 0
       order by ref_id for update

@@ -28,8 +28,9 @@ from (
 ) as recovered
 where alerts.id = recovered.id;
 
+-- With the remote first, the planner would also use it for other look-ups, and read all of a remote's rows.
 create index battery_readings_lowest
-  on battery_readings (remote_id, date_bin('12 hours', at, timestamptz '2000-01-01 00:00Z'), low desc, battery_pct, at);
+  on battery_readings (date_bin('12 hours', at, timestamptz '2000-01-01 00:00Z'), remote_id, low desc, battery_pct, at);
 
 create table battery_replacements (
   remote_id uuid not null references remotes,

@@ -13,8 +13,8 @@ create table outbox (
   refused_bundle text,
   primary key (kind, ref_id)
 );
-create index on outbox (kind, due_at) where due_at is not null;
-create index on outbox (kind, bundle, due_at) where due_at is not null;
+create index on outbox (kind, channel, due_at) where due_at is not null;
+create index on outbox (bundle, kind) where due_at is not null;
 
 insert into outbox (kind, ref_id, queued_at, due_at)
 select 'battery-messages', alert_id, created_at, due_at from battery_messages join alerts on alerts.id = alert_id;

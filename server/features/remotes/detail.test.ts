@@ -32,6 +32,6 @@ test("a remote's page reads no more rows when the remote reports 36 times as oft
   const seldom = await rowsRead('6 hours');
   expect(seldom).toBeGreaterThan(360);
   expect(await rowsRead('10 minutes')).toBeLessThan(seldom * 1.1);
-  await sql`analyze battery_readings`.execute(server.db);
+  await sql`vacuum analyze battery_readings`.execute(server.db);
   expect(await rowsRead('10 minutes')).toBeLessThan(seldom * 1.1);
 });
