@@ -66,5 +66,13 @@ test('a message that floods is written 100 times and then once a minute, with a 
   expect(server.logs).toHaveLength(101);
   now.mockReturnValue(61_000);
   for (let count = 0; count < 10; count++) server.app.log.error('flood 0');
-  expect(server.logs.slice(101).map((line) => JSON.parse(line))).toMatchObject([{ left_out: 4_900 }]);
+  expect(
+    server.logs
+      .splice(0)
+      .slice(101)
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([{ left_out: 4_900 }]);
+  for (let alarm_id = 0; alarm_id < 150; alarm_id++)
+    server.app.log.error({ alarm_id }, 'panic alarm unanswered');
+  expect(server.logs).toHaveLength(150);
 });

@@ -33,9 +33,9 @@ export function limitRepeats(stream: LogStream): LogStream {
   });
   return {
     write(line) {
-      const entry = JSON.parse(line) as { msg?: string; err?: { code?: string } };
-      // A broken frame's message quotes numbers that its sender chose.
-      const message = messages.memo(`${entry.msg?.replace(/\d/g, '')} ${entry.err?.code}`);
+      const entry = JSON.parse(line) as { msg?: string; err?: { code?: string }; alarm_id?: string };
+      // A broken frame's message quotes numbers that its sender chose. No alarm's line repeats another's.
+      const message = messages.memo(`${entry.msg?.replace(/\d/g, '')} ${entry.err?.code} ${entry.alarm_id}`);
       if (!message.isAllowed()) return void message.leftOut++;
       stream.write(`${JSON.stringify({ ...entry, left_out: message.leftOut || undefined })}\n`);
       message.leftOut = 0;

@@ -24,3 +24,4 @@ export { m0024AnsweredAlarms } from './0024AnsweredAlarms.ts';
 export { m0022SettledAlerts } from './0022SettledAlerts.ts';
 export { m0026Retries } from './0026Retries.ts';
 export { m0023Outbox } from './0023Outbox.ts';
+export { m0025MessageAlerts } from './0025MessageAlerts.ts';

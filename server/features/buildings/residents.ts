@@ -4,6 +4,7 @@ import type { AddRoutes } from '../../context.ts';
 import type { Db, Tx } from '../../database/tables.ts';
 import { invalid, notFound } from '../../http/errors.ts';
 import { listOf, newestFirst } from '../../lists/paging.ts';
+import { hasWords } from '../../lists/nameSearch.ts';
 import { matchesPerson, personSearchField } from '../../lists/personSearch.ts';
 import { idParams } from '../../http/shapes.ts';
 import { residentRecords } from '../households/records.ts';
@@ -38,7 +39,7 @@ async function saveResident(tx: Tx, given: GivenResident, timeZone: string, now:
 }
 
 const searched = {
-  nameKey: sql.ref('name_key'),
+  hasName: (typed: string) => hasWords(sql.ref('name_key'), typed),
   document: sql.ref('document'),
   phone: sql.ref('phone'),
   email: sql.ref('email'),

@@ -52,10 +52,13 @@ export async function pageForProvider({ db, clock }: Context, query: z.output<ty
   const ofUnit = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
     .select(['voided_at', 'standing'])
     .where('unit_id', '=', sql.ref<string>('units.id'));
-  // The index is by unit, so a condominium's page is picked from one page of each unit and not from all its history.
+  // The index is by unit. A page can hold passages only of the units whose newest ones are newest, so just those are read.
+  const latestUnits = sql`(
+    select units.id from units, lateral ${pageQuery(ofUnit, ['at', 'id'], { ...query, limit: 0 })} as newest
+    where ${inScope('units.id', query)} order by newest.at desc, newest.id desc limit ${query.limit + 1}
+  )`;
   const candidates = sql<InferResult<typeof ofUnit>[number]>`(
-    select passage.* from units, lateral ${pageQuery(ofUnit, ['at', 'id'], query)} as passage
-    where ${inScope('units.id', query)}
+    select passage.* from ${latestUnits} as units, lateral ${pageQuery(ofUnit, ['at', 'id'], query)} as passage
   )`;
   return newestFirst(
     db,

@@ -7,6 +7,7 @@ import { notFound } from '../../http/errors.ts';
 import { listOf, newestFirst, pagingQuery } from '../../lists/paging.ts';
 import { id, idParams, instant } from '../../http/shapes.ts';
 import { alertsSeenBy, historyStart } from '../households/access.ts';
+import { alertRemainingUnits } from './alertReaders.ts';
 import { saveMessage } from './saveMessage.ts';
 
 const messageShape = z
@@ -41,6 +42,10 @@ function messagesFor(db: Db, resident: CurrentResident) {
 }
 
 export const messages: Feature = {
+  jobs: [
+    { name: 'finish-message-alerts', cron: '*/10 * * * *', run: (context) => alertRemainingUnits(context) },
+  ],
+
   resident(routes, { db }) {
     routes.get(
       '/messages',
@@ -98,7 +103,8 @@ export const messages: Feature = {
     );
   },
 
-  provider(routes, { db, clock }) {
+  provider(routes, context) {
+    const { db, clock } = context;
     routes.put(
       '/messages/:id',
       {
@@ -110,7 +116,11 @@ export const messages: Feature = {
           response: { 200: messageShape },
         },
       },
-      ({ params, body }) => db.transaction().execute((tx) => saveMessage(tx, params.id, body, clock.now())),
+      async ({ params, body }) => {
+        const message = await db.transaction().execute((tx) => saveMessage(tx, params.id, body, clock.now()));
+        await alertRemainingUnits(context, message.id);
+        return message;
+      },
     );
   },
 };

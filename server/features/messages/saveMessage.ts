@@ -5,11 +5,11 @@ import type { Tx } from '../../database/tables.ts';
 import { invalid } from '../../http/errors.ts';
 import { pastInstant } from '../../http/pastInstant.ts';
 import { tellUnits } from '../../realtime/events.ts';
-import { raiseAlerts } from '../alerts/raise.ts';
 import { correctAlerts } from '../alerts/revise.ts';
 import { cannotMove, condominiumInBody } from '../buildings/lookups.ts';
+import { alertFirstUnits } from './alertReaders.ts';
 
-/** Stores a message, alerts its readers the first time, and corrects their alerts after that. */
+/** Stores a message, starts alerting its readers the first time, and corrects their alerts after that. */
 export async function saveMessage(tx: Tx, id: string, given: z.output<typeof messageSchema>, now: Date) {
   const { condominium_id, unit_id = null, sender_role, subject, body } = given;
   const { time_zone } = await condominiumInBody(tx, condominium_id);
@@ -39,17 +39,9 @@ export async function saveMessage(tx: Tx, id: string, given: z.output<typeof mes
     .onConflict((conflict) => conflict.column('id').doUpdateSet(message))
     .execute();
 
-  const params = { sender_role, subject };
-  if (before) await correctAlerts(tx, 'message', id, params);
-  else if (now.getTime() - Date.parse(sent_at) <= messageNewsMs) {
-    const alert = { ref_id: id, params, happened_at: unit_id ? sent_at : undefined };
-    await raiseAlerts(
-      tx,
-      'message',
-      unitIds.map((unitId) => ({ ...alert, unit_id: unitId })),
-      now,
-    );
-  }
+  if (before) await correctAlerts(tx, 'message', id, { sender_role, subject });
+  else if (now.getTime() - Date.parse(sent_at) <= messageNewsMs)
+    await alertFirstUnits(tx, message, unitIds, now);
   await tellUnits(tx, before ? ['messages', 'alerts'] : ['messages'], unitIds);
   return message;
 }

@@ -12,6 +12,8 @@ declare module '../../database/tables.ts' {
       subject: string;
       body: string;
       sent_at: Instant;
+      /** Null once everyone has been alerted. */
+      units_to_alert: string[] | null;
     };
   }
 }

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
 import { notFound } from '../../http/errors.ts';
+import { hasWords } from '../../lists/nameSearch.ts';
 import { newestFirst, type Paging } from '../../lists/paging.ts';
 import { matchesPerson } from '../../lists/personSearch.ts';
 import { visitorsSeenBy } from '../households/access.ts';
@@ -28,7 +29,9 @@ export const visitorInPath = (db: Db, resident: CurrentResident, id: string, now
 const isFoundBy = (typed: string) =>
   matchesPerson(
     {
-      nameKey: sql`(select all_names from people where people.id = visitors.person_id)`,
+      hasName: (words) => sql`exists (
+        select from people where people.id = visitors.person_id and ${hasWords(sql.ref('all_names'), words)}
+      )`,
       document: sql.ref('visitors.document'),
       phone: sql.ref('visitors.phone'),
     },
