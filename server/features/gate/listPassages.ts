@@ -5,6 +5,7 @@ import type { Db } from '../../database/tables.ts';
 import { type DateRange, resolveRange, withinRange } from '../../lists/dateRange.ts';
 import { hasWords } from '../../lists/nameSearch.ts';
 import { newestFirst, pageQuery } from '../../lists/paging.ts';
+import { inSlices } from '../../time/turns.ts';
 import { condominiumInBody, inScope, unitInBody } from '../buildings/lookups.ts';
 import { visibleRange } from '../households/access.ts';
 import { personIdOf } from '../visitors/personRecords.ts';
@@ -45,6 +46,9 @@ export function pageForResident({ db, clock }: Context, resident: CurrentResiden
   return newestFirst(db, accessLogShape, passages, ['at', 'id'], query);
 }
 
+/** A search by name may read a unit's whole history, and one statement holds up the embedded database. */
+const unitsSearchedAtOnce = 10;
+
 export async function pageForProvider({ db, clock }: Context, query: z.output<typeof providerPassagesQuery>) {
   const { time_zone } = await (query.unit_id
     ? unitInBody(db, query.unit_id)
@@ -52,19 +56,27 @@ export async function pageForProvider({ db, clock }: Context, query: z.output<ty
   const ofUnit = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
     .select(['voided_at', 'standing'])
     .where('unit_id', '=', sql.ref<string>('units.id'));
+  type Passage = InferResult<typeof ofUnit>[number];
+  /** Each unit's newest `limit + 1` passages. */
+  const pagesOf = (unitIds: string[], limit: number) => {
+    const page = pageQuery(ofUnit, ['at', 'id'], { cursor: query.cursor, limit });
+    const pages = sql<Passage>`(select page.* from unnest(${unitIds}::uuid[]) as units (id), lateral ${page} as page)`;
+    return db.selectFrom(pages.as('passages')).selectAll();
+  };
+
   // The index is by unit. A page can hold passages only of the units whose newest ones are newest, so just those are read.
-  const latestUnits = sql`(
-    select units.id from units, lateral ${pageQuery(ofUnit, ['at', 'id'], { ...query, limit: 0 })} as newest
-    where ${inScope('units.id', query)} order by newest.at desc, newest.id desc limit ${query.limit + 1}
-  )`;
-  const candidates = sql<InferResult<typeof ofUnit>[number]>`(
-    select passage.* from ${latestUnits} as units, lateral ${pageQuery(ofUnit, ['at', 'id'], query)} as passage
-  )`;
-  return newestFirst(
-    db,
-    providerAccessLogShape,
-    db.selectFrom(candidates.as('passages')).selectAll(),
-    ['at', 'id'],
-    query,
+  const units = await db.selectFrom('units').select('id').where(inScope('units.id', query)).execute();
+  const newest: Passage[] = [];
+  for await (const slice of inSlices(
+    units.map(({ id }) => id),
+    query.person ? unitsSearchedAtOnce : 1_000,
+  ))
+    newest.push(...(await pagesOf(slice, 0).execute()));
+  const position = ({ at, id }: Passage) => at + id;
+  const latest = newest.sort((a, b) => (position(a) < position(b) ? 1 : -1)).slice(0, query.limit + 1);
+  const candidates = pagesOf(
+    latest.map(({ unit_id }) => unit_id),
+    query.limit,
   );
+  return newestFirst(db, providerAccessLogShape, candidates, ['at', 'id'], query);
 }
