@@ -7,8 +7,8 @@ import {
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Audience } from '../context.ts';
+import { Page } from '../lists/paging.ts';
 import { invalidIssues, notFound } from './errors.ts';
-import { Page } from './paging.ts';
 
 const errorReply = z
   .object({
