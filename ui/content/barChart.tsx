@@ -1,40 +1,57 @@
 import { haptics } from '@concierge/device';
 import { fontFamilies, useColors } from '@concierge/theme';
-import { Pressable } from 'react-native';
-import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
+import { useDeferredValue } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 import { Column } from '../base/layout';
 
-export interface Bar {
+interface Bar {
   value: number;
-  /** What a screen reader says of it. */
-  label: string;
   /** Under it, on the axis. */
   tick?: string;
-  onPress: () => void;
+}
+
+interface BarsProps<Kind extends Bar> {
+  bars: Kind[];
+  /** What a screen reader says of a bar. */
+  labelOf: (bar: Kind) => string;
+  onPress: (bar: Kind) => void;
 }
 
 const top = 22;
 const floor = 76;
 const height = floor + 20;
+/** The bars are drawn this wide, about a phone's card, and stretched to fit. */
+const drawnWidth = 326;
 const mostBarsWithValues = 14;
 
 const percent = (share: number) => `${Math.round(share * 10_000) / 100}%` as const;
 
+/** The outline of a bar with round corners. `middle` and `width` are shares of the chart's width. */
+function outline(middle: number, width: number, rise: number): string {
+  const across = width * drawnWidth;
+  const r = Math.min(3, rise / 2, across / 2);
+  const corner = (x: number, y: number) => `a${r} ${r} 0 0 1 ${x * r} ${y * r}`;
+  const [side, edge] = [rise - 2 * r, across - 2 * r];
+  const start = `M${middle * drawnWidth - across / 2} ${floor - r}`;
+  return `${start}v${-side}${corner(1, -1)}h${edge}${corner(1, 1)}v${side}${corner(-1, 1)}h${-edge}${corner(-1, -1)}z`;
+}
+
 /** They lie unseen over the bars. */
-function BarButtons({ bars }: { bars: Bar[] }) {
+function BarButtons<Kind extends Bar>({ bars, labelOf, onPress }: BarsProps<Kind>) {
   const colors = useColors();
   // A bar takes half of an empty neighbour's room, since a month's bars are thin.
   const taken = (index: number) => (bars[index]?.value === 0 ? 0.5 : 0);
   return bars.map(
-    ({ value, label, onPress }, index) =>
-      value > 0 && (
+    (bar, index) =>
+      bar.value > 0 && (
         <Pressable
           key={index}
           role="button"
-          aria-label={label}
+          aria-label={labelOf(bar)}
           onPress={() => {
             haptics.select();
-            onPress();
+            onPress(bar);
           }}
           style={({ pressed }) => ({
             position: 'absolute',
@@ -50,7 +67,14 @@ function BarButtons({ bars }: { bars: Bar[] }) {
 }
 
 /** Each bar that has a value is a named button, so the buttons in turn are the chart's text equivalent. */
-export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
+export function BarChart<Kind extends Bar>({
+  label,
+  bars,
+  labelOf,
+  onPress,
+}: BarsProps<Kind> & { label: string }) {
+  // The buttons cannot be seen, so they are made after the chart is painted.
+  const pressable = useDeferredValue(bars);
   const colors = useColors();
   const slot = 1 / bars.length;
   const width = Math.min(slot * 0.66, 0.09);
@@ -63,6 +87,8 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
     return { ...bar, middle, rise };
   });
   const filled = placed.filter(({ value }) => value > 0);
+  const outlines = (some: typeof placed) =>
+    some.map(({ middle, rise }) => outline(middle, width, rise)).join('');
   return (
     <Column role="group" aria-label={label} height={height}>
       <Column aria-hidden>
@@ -75,18 +101,6 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
               </SvgText>
             </>
           )}
-          {/* An empty day keeps a grey stub, so that the days can be counted off. */}
-          {placed.map(({ value, middle, rise }, index) => (
-            <Rect
-              key={index}
-              x={percent(middle - width / 2)}
-              y={floor - rise}
-              width={percent(width)}
-              height={rise}
-              rx={value ? 3 : 2}
-              fill={value ? colors.accent : colors.hairline}
-            />
-          ))}
           {valued &&
             filled.map(({ value, middle, rise }, index) => (
               <SvgText key={index} {...type} x={percent(middle)} y={floor - rise - 4} textAnchor="middle">
@@ -104,8 +118,19 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }) {
             );
           })}
         </Svg>
+        <Svg
+          width="100%"
+          height={height}
+          viewBox={`0 0 ${drawnWidth} ${height}`}
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        >
+          {/* An empty day keeps a grey stub, so that the days can be counted off. */}
+          <Path d={outlines(placed.filter(({ value }) => value === 0))} fill={colors.hairline} />
+          <Path d={outlines(filled)} fill={colors.accent} />
+        </Svg>
       </Column>
-      <BarButtons bars={bars} />
+      <BarButtons bars={pressable} labelOf={labelOf} onPress={onPress} />
     </Column>
   );
 }

@@ -46,6 +46,24 @@ function Presets({ preset, choose, onPick }: PresetsProps) {
   );
 }
 
+/** Most periods load sooner than this, and a note would only flicker. */
+const noteAfterMs = 300;
+
+function LoadingNote({ words }: { words: string }) {
+  const t = useStrings(strings);
+  const [isLate, setIsLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLate(true), noteAfterMs);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isLate) return null;
+  return (
+    <Text kind="caption" numberOfLines={1}>
+      {t('loading', { period: words })}
+    </Text>
+  );
+}
+
 interface DateFilterProps {
   control: PeriodControl;
   /** The period of the result on screen, which lags the chosen one while that loads. */
@@ -105,11 +123,7 @@ export function DateFilter({
               <Text kind="title" maxFontSizeMultiplier={1.6}>
                 {words}
               </Text>
-              {loading && (
-                <Text kind="caption" numberOfLines={1}>
-                  {t('loading', { period: wordsOf(period) })}
-                </Text>
-              )}
+              {loading && <LoadingNote words={wordsOf(period)} />}
             </Column>
           </Touchable>
         </Stepper>

@@ -3,7 +3,7 @@ import type { Day } from '@concierge/rules';
 import { space } from '@concierge/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DayHeading } from '../content/agenda';
 import { Column } from '../base/layout';
 import { EmptyState, type EmptyStateProps, LoadingState } from '../feedback/states';
@@ -27,6 +27,8 @@ interface ListProps<Item> {
   dayOf?: (item: Item) => Day | undefined;
   /** Scrolls with the list and shows in every state: filters, totals. */
   header?: ReactNode;
+  /** The header fills much of the screen. FlashList draws as much of rows out of sight, which is enough until a scroll. */
+  tallHeader?: boolean;
   /** Under the last item. */
   footer?: ReactNode;
   /** Leave it out only where the header already tells the whole story. */
@@ -36,6 +38,11 @@ interface ListProps<Item> {
   /** Refreshes what the header shows, on a pull and on a return to the screen. */
   onRefresh?: () => Promise<unknown>;
 }
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.gap },
+  laterDay: { paddingBottom: space.gap, paddingTop: space.inner },
+});
 
 const keyOfRow = ({ key }: ListRow<unknown>) => key;
 const kindOfRow = ({ kind }: ListRow<unknown>) => kind;
@@ -57,6 +64,17 @@ function useNextPage<Item>(query: ListQuery<Item>, lastRowKey: string | undefine
   return () => setReachedKey(lastRowKey);
 }
 
+/** A hook of its own, so that the compiler keeps the rows while the data is the same, and FlashList leaves them alone. */
+function useRows<Item>(
+  data: ListData<Item> | undefined,
+  keyOf: ListProps<Item>['keyOf'],
+  dayOf: ListProps<Item>['dayOf'],
+) {
+  'use memo';
+  const rows = listRows(itemsOf(data), keyOf, dayOf);
+  return { rows, lastKey: rows.at(-1)?.key };
+}
+
 /** The scaffold of every list. Goes inside `<Screen scroll={false}>`. */
 export function List<Item>({
   query,
@@ -64,6 +82,7 @@ export function List<Item>({
   renderItem,
   dayOf,
   header,
+  tallHeader,
   footer,
   empty,
   searchKey,
@@ -72,19 +91,20 @@ export function List<Item>({
   const { data, offline } = useQueryView(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   useRefreshOnReturn(() => Promise.all([query.refetch({ cancelRefetch: false }), onRefresh?.()]));
-  const rows = listRows(itemsOf(data), keyOf, dayOf);
+  const { rows, lastKey } = useRows(data, keyOf, dayOf);
   const renderRow = ({ item: row, index }: { item: ListRow<Item>; index: number }) => (
-    <Column paddingBottom="gap" paddingTop={row.kind === 'day' && index > 0 ? 'inner' : 0}>
+    <View style={row.kind === 'day' && index > 0 ? styles.laterDay : styles.row}>
       {row.kind === 'day' ? <DayHeading day={row.day} /> : renderItem(row.item)}
-    </Column>
+    </View>
   );
   const list = useRef<FlashListRef<ListRow<Item>>>(null);
+  const [drawsAhead, setDrawsAhead] = useState(!tallHeader);
   const searched = useRef(searchKey);
   useEffect(() => {
     if (searched.current !== searchKey) list.current?.scrollToOffset({ offset: 0, animated: false });
     searched.current = searchKey;
   }, [searchKey]);
-  const onEndReached = useNextPage(query, rows.at(-1)?.key);
+  const onEndReached = useNextPage(query, lastKey);
   const isCut = query.hasNextPage && data !== undefined && (offline || !!query.error);
   return (
     <>
@@ -96,7 +116,8 @@ export function List<Item>({
         getItemType={kindOfRow}
         renderItem={renderRow}
         // 250 is a phone's default. A browser's would draw twice as many rows out of sight.
-        drawDistance={250}
+        drawDistance={drawsAhead ? 250 : 0}
+        onScroll={drawsAhead ? undefined : () => setDrawsAhead(true)}
         ListHeaderComponent={
           <Column gap="gap" paddingTop="gap" paddingBottom={header ? 'inner' : 0}>
             {header}

@@ -1,6 +1,7 @@
 import { radius, space, useColors } from '@concierge/theme';
-import { Column, Row, type Status, Text, Touchable } from '@concierge/ui';
+import { Column, type Status, Text, Touchable } from '@concierge/ui';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 interface ReportRowProps extends PropsWithChildren {
   title: string;
@@ -12,6 +13,16 @@ interface ReportRowProps extends PropsWithChildren {
   onPress?: () => void;
 }
 
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.gap,
+  },
+});
+
 const frame = { paddingVertical: 10, paddingHorizontal: space.margin, borderRadius: radius.surface };
 
 /** A card of two lines, tighter than `AgendaCard` so that several show under a report's totals. */
@@ -19,10 +30,10 @@ export function ReportRow({ title, value, detail, status, onPress, children }: R
   const style = { ...frame, backgroundColor: useColors().card };
   const content = (
     <>
-      <Row columnGap="gap" flexWrap="wrap" justifyContent="space-between">
+      <View style={styles.titleLine}>
         <Text kind="title">{title}</Text>
         {!!value && <Text kind="label">{value}</Text>}
-      </Row>
+      </View>
       {!!detail && (
         <Text kind="detail">
           {status ? `${detail} · ` : detail}

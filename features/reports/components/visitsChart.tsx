@@ -24,6 +24,8 @@ const mostTicks = 4;
 export function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
   const t = useStrings(strings);
   const language = useLanguage();
+  const labelOf = (bucket: Bucket) =>
+    `${formatPeriod(bucket, language)}: ${t('visits', { count: bucket.count })}`;
   const { size, buckets } = bucketDays(period, days);
   if (buckets.length < 2) return null;
 
@@ -46,11 +48,12 @@ export function VisitsChart({ period, days, onNarrow }: VisitsChartProps) {
       <BarChart
         label={t(`chart.${size}`)}
         bars={buckets.map((bucket, index) => ({
+          ...bucket,
           value: bucket.count,
-          label: `${formatPeriod(bucket, language)}: ${t('visits', { count: bucket.count })}`,
           tick: tickOf(bucket, index),
-          onPress: () => onNarrow(bucket),
         }))}
+        labelOf={labelOf}
+        onPress={onNarrow}
       />
     </Column>
   );

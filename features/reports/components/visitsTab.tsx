@@ -51,6 +51,7 @@ export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTa
       // The totals hold for every view. The rows of the last one give way to a spinner.
       query={filter.view === view ? query : { data: undefined, error: null, refetch: query.refetch }}
       header={header}
+      tallHeader
       onRefresh={refreshInside}
       searchKey={filter.q}
       keyOf={keyOfItem}

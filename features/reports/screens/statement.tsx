@@ -66,6 +66,7 @@ export function StatementScreen() {
       <List
         query={{ data: newestFirst, error: query.error, refetch: query.refetch }}
         header={header}
+        tallHeader
         keyOf={({ date }) => date}
         renderItem={(day) => <StatementDay day={day} visitorId={visitor_id} />}
         empty={{
