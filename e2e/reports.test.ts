@@ -47,10 +47,12 @@ test.describe('from Home', () => {
   test("the browser's Back and Forward show the period that each screen was left on", async ({ page }) => {
     await tap(button(page, 'Reports'), chip(page, 'Last month'));
     await expect(heading(page)).toHaveText('June 2026');
+    await expect(page).toHaveURL(/period=last-month/);
     await button(page, /Maria/).first().click();
     await expect(page.getByRole('heading', { name: 'Maria Conceição' })).toBeVisible();
     await button(page, 'Previous period').click();
     await expect(heading(page)).toHaveText('May 2026');
+    await expect(page).toHaveURL(/from=2026-05-01/);
 
     await page.goBack();
     await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();

@@ -4,6 +4,8 @@ import { capitalize, type CheckReason, checkReasonNames, type Day, formatMinutes
 import { type Status, useDates } from '@concierge/ui';
 import { strings } from './strings';
 
+export type VisitWords = ReturnType<typeof useVisitWords>;
+
 export function useVisitWords() {
   const language = useLanguage();
   const t = strings[language];

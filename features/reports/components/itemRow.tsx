@@ -11,18 +11,18 @@ import {
 } from '@concierge/rules';
 import { router } from 'expo-router';
 import type { ReportItem } from '../useVisitReport';
-import { useVisitWords } from '../useVisitWords';
+import type { VisitWords } from '../useVisitWords';
 import { ReportRow } from './reportRow';
 
-type RowProps<Item> = { item: Item; onPress: () => void };
+type RowProps<Item> = { item: Item; words: VisitWords; onPress: () => void };
 
 function reasonsOf({ state, over_24_hours }: VisitRecord): CheckReason[] {
   if (state === 'no_exit') return ['no_exit'];
   return over_24_hours ? ['long_stay'] : [];
 }
 
-function VisitRow({ item: visit, onPress }: RowProps<VisitRecord>) {
-  const { dayOf, weekdayAndDay, timesOn, lengthOf, doubtOf } = useVisitWords();
+function VisitRow({ item: visit, words, onPress }: RowProps<VisitRecord>) {
+  const { dayOf, weekdayAndDay, timesOn, lengthOf, doubtOf } = words;
   const day = dayOf(visit.arrived_at);
   return (
     <ReportRow
@@ -35,8 +35,8 @@ function VisitRow({ item: visit, onPress }: RowProps<VisitRecord>) {
   );
 }
 
-function PersonRow({ item: person, onPress }: RowProps<VisitorTotals>) {
-  const { t, language, instant, dayOf, shortDay, weekdayAndDay, timesOn } = useVisitWords();
+function PersonRow({ item: person, words, onPress }: RowProps<VisitorTotals>) {
+  const { t, language, instant, dayOf, shortDay, weekdayAndDay, timesOn } = words;
   const { attendance, days, days_to_check, last_arrived_at: arrived_at, last_left_at: left_at } = person;
 
   const describe = () => {
@@ -63,8 +63,8 @@ function PersonRow({ item: person, onPress }: RowProps<VisitorTotals>) {
   );
 }
 
-function DayToCheckRow({ item: { name, date, check }, onPress }: RowProps<DayToCheck>) {
-  const { weekdayAndDay, doubtOf } = useVisitWords();
+function DayToCheckRow({ item: { name, date, check }, words, onPress }: RowProps<DayToCheck>) {
+  const { weekdayAndDay, doubtOf } = words;
   return <ReportRow title={name} detail={weekdayAndDay(date)} status={doubtOf(check)} onPress={onPress} />;
 }
 
@@ -74,12 +74,20 @@ export function keyOfItem(item: ReportItem): string {
 }
 
 /** A row of any of the report's views. It opens that person's statement for the same period. */
-export function ItemRow({ item, period: { from, to } }: { item: ReportItem; period: Period }) {
+export function ItemRow({
+  item,
+  words,
+  period: { from, to },
+}: {
+  item: ReportItem;
+  words: VisitWords;
+  period: Period;
+}) {
   const open = () => router.navigate({ pathname: links.visitorReport(item.person_id), params: { from, to } });
-  if ('id' in item) return <VisitRow item={item} onPress={open} />;
+  if ('id' in item) return <VisitRow item={item} words={words} onPress={open} />;
   return 'date' in item ? (
-    <DayToCheckRow item={item} onPress={open} />
+    <DayToCheckRow item={item} words={words} onPress={open} />
   ) : (
-    <PersonRow item={item} onPress={open} />
+    <PersonRow item={item} words={words} onPress={open} />
   );
 }

@@ -1,12 +1,11 @@
 import { savedInstead, useResident } from '@concierge/client';
-import { useStrings } from '@concierge/i18n';
 import { links } from '@concierge/rules';
 import { DateFilter, List, type PeriodControl } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
-import { strings } from '../strings';
 import { refreshInside } from '../useInside';
 import { type ReportView, useVisitReport } from '../useVisitReport';
+import { useVisitWords } from '../useVisitWords';
 import { EntriesLinks } from './entriesLinks';
 import { InsideNow } from './insideNow';
 import { ItemRow, keyOfItem } from './itemRow';
@@ -23,7 +22,8 @@ interface VisitsTabProps {
 
 /** The views are rows of one list, so switching between them leaves the filter and the chart where they are. */
 export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTabProps) {
-  const t = useStrings(strings);
+  const words = useVisitWords();
+  const { t } = words;
   const { moved_in_on } = useResident();
   const { query, summary, filter } = useVisitReport({ ...control.period, view, q });
   const openEntries = (narrowing?: { name_only: 'true' }) =>
@@ -55,7 +55,7 @@ export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTa
       onRefresh={refreshInside}
       searchKey={filter.q}
       keyOf={keyOfItem}
-      renderItem={(item) => <ItemRow item={item} period={filter} />}
+      renderItem={(item) => <ItemRow item={item} words={words} period={filter} />}
       empty={{
         icon: faUserClock,
         title: filter.q && view !== 'to-check' ? t('empty.named', { text: filter.q }) : t(`empty.${view}`),
