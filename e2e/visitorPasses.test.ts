@@ -175,8 +175,9 @@ test('on the smallest phone, the QR sheet shares a captioned picture and notices
   await button(page, 'Make a new code').click();
   await expect(button(page, 'Share QR code')).toBeEnabled();
 
+  const renewed = await currentCode();
   await guest.update({ recurring: true });
-  await gate.scan(await currentCode());
+  await gate.scan(renewed);
   await expect(shown(page, 'Used today at 06:30.')).toBeVisible();
   await expect(button(page, 'Share QR code')).toBeInViewport({ ratio: 1 });
 });
