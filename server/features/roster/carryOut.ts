@@ -127,7 +127,8 @@ async function saveListedRemotes(tx: Tx, plan: Plan, { condominiumId, now }: Tar
         unit_id: unit.id,
         serial: record?.serial ?? row.serial,
         label: row.label ?? record?.label ?? null,
-        battery_type: row.battery_type ?? undefined,
+        battery_type: row.battery_type ?? record?.battery_type ?? null,
+        retired: record?.retired ?? false,
       })),
     ...(plan.missing === 'remove' ? unit.missingRemotes.map((remote) => ({ ...remote, retired: true })) : []),
   ]);

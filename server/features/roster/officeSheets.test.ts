@@ -184,6 +184,12 @@ G
     expect(await withAccess('phone')).toEqual(['1|Ivo|+5511933330031']);
   });
 
+  test('someone with only a landline is named as unable to sign in', async () => {
+    expect(await load('Apto;Nome;CPF;Telefone\n1;Ivo;31415926535;11 3222-0031')).toMatch(
+      /cannot sign in.*\n1: Ivo/,
+    );
+  });
+
   test('two names, a contact with no document, and a unit that no merged cell explains are refused', async () => {
     const csv =
       'Bloco,Apto,Nome,CPF,Celular\nA,1,Ivo; Lia,31415926535,\nA,2,Gil,,11911110003\nB,,Eva,14142135623,';

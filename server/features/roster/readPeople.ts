@@ -1,4 +1,4 @@
-import { type Day, restoreCpfZeros } from '@concierge/rules';
+import { canGetSms, type Day, restoreCpfZeros } from '@concierge/rules';
 import { cellFields, dayFirstField, phonesIn } from './cells.ts';
 import { type ColumnKind, headingWords, isAboutResident, type Party } from './columns.ts';
 import { type Fact, readOccupancy, saysYes } from './occupancy.ts';
@@ -27,14 +27,12 @@ export const hasLeft = ({ facts, left_on }: Listed, today: Day) =>
 
 type CellsOf = (kind: ColumnKind) => Cell[];
 
-const isMobile = (phone: string) => !/^\+55\d{10}$/.test(phone);
-
 function readPhone(reader: CellReader, cells: Cell[]) {
   const cell = firstFilled(cells, 'phone');
   const inCell = phonesIn(cell.text);
   if (inCell.length === 0) return { phone: reader.read(cell, cellFields.phone) ?? null, several: false };
   const phone =
-    inCell.find(isMobile) ?? cells.flatMap(({ text }) => phonesIn(text)).find(isMobile) ?? inCell[0];
+    inCell.find(canGetSms) ?? cells.flatMap(({ text }) => phonesIn(text)).find(canGetSms) ?? inCell[0];
   return { phone: phone ?? null, several: inCell.length > 1 };
 }
 

@@ -1,4 +1,5 @@
 // What the office should check. A note says one thing once, and then lists whom it is about, by unit.
+import { canGetSms } from '@concierge/rules';
 import type { Result, Target } from '../carryOut.ts';
 import type { Plan } from '../plan.ts';
 import type { PlannedPerson } from '../planPeople.ts';
@@ -26,6 +27,9 @@ type Concerns = (person: PlannedPerson, outcome: Outcome) => string | boolean | 
 
 const hasAccess = ({ step }: PlannedPerson) => step === 'comes' || step === 'stays';
 
+const canSignIn = ({ row, record }: PlannedPerson) =>
+  [row, record].some((one) => Boolean(one?.email) || (one?.phone && canGetSms(one.phone)));
+
 const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Concerns][] => [
   [
     'No access, as they were moved out, which an import does not undo. If they live there, send "moved_out": false and the "unit_id" to PATCH /provider/residents/{id}.',
@@ -44,10 +48,7 @@ const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Conce
     'Skipped, as they have no document and no contact. Add both if they are to use the app.',
     ({ step }) => step === 'skipped',
   ],
-  [
-    'They cannot sign in. Add an e-mail or a mobile.',
-    (person) => hasAccess(person) && [person.row, person.record].every((one) => !one?.email && !one?.phone),
-  ],
+  ['They cannot sign in. Add an e-mail or a mobile.', (person) => hasAccess(person) && !canSignIn(person)],
   [
     'A cell has several contacts, and only one signs in. To use another, put it first.',
     (person) =>
