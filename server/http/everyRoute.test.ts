@@ -40,6 +40,11 @@ server.clock.release();
 
 const { ana, validRequest } = await prepareRequests(server);
 const provider = createCaller(server.url, { authorization: `Bearer ${testProviderKey}` });
+// A sign-in that Ana shares with someone, which the sample data lacks.
+await server.addResident(
+  { id: sample.ana.unit_id },
+  { name: 'Téo Ribeiro', phone: sample.ana.phone, email: null },
+);
 const suspended = server.callerFor(await server.signIn(sample.paula.email));
 const neighbour = (await server.addResident(await server.addUnit({ id: sample.condominiumId }))).api;
 const { key: gateKey } = await ok(server.provider.post(`/condominiums/${sample.condominiumId}/gate-key`));
