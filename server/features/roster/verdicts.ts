@@ -36,6 +36,8 @@ export interface Unlisted {
   formerTenants: StoredResident[];
 }
 
+const isResident = ({ record }: MatchedRow) => record?.moved_out === false;
+
 /** Undefined when the row leaves it to the rest of the unit. */
 function ownVerdict(row: PersonRow, today: Day): Verdict | undefined {
   const { facts } = row;
@@ -53,10 +55,10 @@ function ownerJudge(tenants: MatchedRow[], unlisted: Unlisted, today: Day) {
     .concat(unlisted.formerTenants.map(({ left_on }) => left_on ?? today))
     .sort()
     .at(-1);
-  return ({ row, record }: MatchedRow): Verdict => {
+  return (owner: MatchedRow): Verdict => {
     if (isLet) return 'owner_beside_tenant';
-    if (record && !record.moved_out) return 'resides';
-    if (lastLetOn && lastLetOn >= (row.moved_in_on ?? '')) return 'owner_after_tenant';
+    if (isResident(owner)) return 'resides';
+    if (lastLetOn && lastLetOn >= (owner.row.moved_in_on ?? '')) return 'owner_after_tenant';
     return unlisted.someRemain ? 'owner_beside_unlisted' : 'resides';
   };
 }
@@ -87,16 +89,22 @@ export function judgeRows(
     facts.has('tenant') || (facts.has('relative') && tenantsDates.has(moved_in_on ?? ''));
 
   const judgeOwner = ownerJudge(tenants, unlisted, today);
-  const ownerMayBeAway = rows
+  const owners = rows
     .filter(({ row: { facts } }) => (facts.has('owner') || facts.has('landlord')) && !facts.has('relative'))
-    .map((owner) => ownVerdict(owner.row, today) ?? judgeOwner(owner))
-    .some((verdict) => verdict === 'elsewhere' || isDoubt(verdict));
+    .map((owner) => ownVerdict(owner.row, today) ?? judgeOwner(owner));
+  const ownerMayBeAway = owners.some((verdict) => verdict === 'elsewhere' || isDoubt(verdict));
+  // Where no owner lives, a relative who was there before the tenants may be the one who lets the unit.
+  const presentTenants = tenants.filter(({ row }) => !hasLeft(row, today));
+  const isNewlyLet =
+    presentTenants.some(({ row }) => row.document) &&
+    !presentTenants.some(isResident) &&
+    !owners.includes('resides');
 
   function judgeByOthers(matched: MatchedRow): Verdict {
     const { facts, line } = matched.row;
     if (facts.has('owner')) return facts.has('relative') && ownerMayBeAway ? 'relative' : judgeOwner(matched);
     if (isTenants(matched.row)) return 'resides';
-    if (facts.has('relative') && ownerMayBeAway) return 'relative';
+    if (facts.has('relative') && (ownerMayBeAway || (isNewlyLet && isResident(matched)))) return 'relative';
     if (facts.has('rented') && matched.row.document)
       problems.add(line, [
         'The unit is rented, and the row does not say whether this is the owner or the tenant. Say so under Tipo.',

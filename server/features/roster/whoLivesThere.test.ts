@@ -157,6 +157,13 @@ describe("a current resident's unclear row", () => {
     },
   );
 
+  test("a new tenant holds the unit of a late owner's wife", async () => {
+    await load('Ivo;Proprietário;Falecido', 'Lia;Cônjuge');
+    expect((await load('Lia;Cônjuge', 'Téo;Inquilino')).held).toMatchObject([{ names: ['Lia'] }]);
+    await load('Lia;Não residente', 'Téo;Inquilino');
+    expect(await living()).toEqual(['Téo']);
+  });
+
   test.each(['remove', 'keep'])('--missing %s does not answer for it', async (missing) => {
     await load('Ivo;Proprietário');
     expect((await answer(missing, 'Ivo;Proprietário', 'Téo;Inquilino')).held).toMatchObject([
