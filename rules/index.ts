@@ -65,7 +65,6 @@ export {
   reservationSchema,
   type ReservationStatus,
   reservationStatuses,
-  usualAreaHours,
 } from './reservations.ts';
 export { codeCheckSchema, codeField, codeRequestSchema } from './signIn.ts';
 export {

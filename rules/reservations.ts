@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, instantField, lineField } from './fields.ts';
+import { problem } from './wording.ts';
 
 /** How many confirmed reservations that have not begun a resident may hold. */
 export const maxFutureReservations = 2;
@@ -7,25 +8,32 @@ export const maxFutureReservations = 2;
 export const reservationStatuses = ['confirmed', 'cancelled'] as const;
 export type ReservationStatus = (typeof reservationStatuses)[number];
 
-/** An area's hours, unless the provider gives others. */
-export const usualAreaHours = { opens_hour: 8, closes_hour: 24 };
-
 const hourOr = (usual: number, hour: z.ZodInt) =>
   hour
-    .nullable()
+    .nullish()
     .transform((given) => given ?? usual)
-    .optional()
-    .describe(`Left out, it stays as it is. ${usual} for a new area, or when null`);
+    .describe(`Left out, ${usual}`);
 
-export const commonAreaSchema = z.object({
-  condominium_id: idField,
-  name: lineField(80),
-  slot_hours: z.int().min(1).max(24),
-  max_days_ahead: z.int().min(0).max(730),
-  cancel_cutoff_hours: z.int().min(0).max(8760),
-  opens_hour: hourOr(usualAreaHours.opens_hour, z.int().min(0).max(23)),
-  closes_hour: hourOr(usualAreaHours.closes_hour, z.int().min(1).max(24)),
-});
+export const commonAreaSchema = z
+  .object({
+    condominium_id: idField,
+    name: lineField(80),
+    slot_hours: z.int().min(1).max(24),
+    max_days_ahead: z.int().min(0).max(730),
+    cancel_cutoff_hours: z.int().min(0).max(8760),
+    opens_hour: hourOr(8, z.int().min(0).max(23)),
+    closes_hour: hourOr(24, z.int().min(1).max(24)),
+  })
+  .refine(
+    (area) => area.opens_hour + area.slot_hours <= area.closes_hour,
+    problem(
+      {
+        pt: 'O horário deve caber entre opens_hour e closes_hour.',
+        en: 'A slot must fit between opens_hour and closes_hour, which default to 8 and 24.',
+      },
+      'slot_hours',
+    ),
+  );
 
 export const reservationSchema = z.object({
   area_id: idField,

@@ -20,11 +20,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
         operationId: 'putRemote',
         summary: 'Create, update or retire a remote',
         params: idParams,
-        body: remoteSchema.extend({
-          label: remoteSchema.shape.label
-            .optional()
-            .describe('Left out, it stays as it is, unless the remote changes unit'),
-        }),
+        body: remoteSchema,
         response: { 200: remoteShape },
       },
     },
@@ -32,12 +28,7 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
       db.transaction().execute(async (tx) => {
         const { condominium_id } = await unitInBody(tx, body.unit_id);
         await lockRoster(tx, condominium_id);
-        const before = await tx
-          .selectFrom('remotes')
-          .select('label')
-          .where((row) => row.and({ id, unit_id: body.unit_id }))
-          .executeTakeFirst();
-        await saveRemotes(tx, [{ label: null, ...before, ...body, id }], condominium_id, clock.now());
+        await saveRemotes(tx, [{ ...body, id }], condominium_id, clock.now());
         return allRemotes(tx, clock.now())
           .where('id', '=', id)
           .where('condominium_id', '=', condominium_id)

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { AddRoutes } from '../../context.ts';
 import { listOf, newestFirst } from '../../lists/paging.ts';
 import { idParams } from '../../http/shapes.ts';
-import { inScope, providerListQuery } from '../buildings/lookups.ts';
+import { tellCondominium } from '../../realtime/events.ts';
+import { cannotMove, condominiumInBody, inScope, providerListQuery } from '../buildings/lookups.ts';
 import { reviewSample } from '../reviewer/sampleIds.ts';
 import { allReservations, cancelReservation, oneReservation } from './records.ts';
-import { saveArea } from './saveArea.ts';
 import { commonAreaShape, reservationShape, statusQuery } from './shapes.ts';
 
 export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
@@ -21,7 +21,22 @@ export const providerRoutes: AddRoutes = (routes, { db, clock }) => {
         response: { 200: commonAreaShape },
       },
     },
-    ({ params, body }) => db.transaction().execute((tx) => saveArea(tx, params.id, body, clock.now())),
+    ({ params, body }) =>
+      db.transaction().execute(async (tx) => {
+        await condominiumInBody(tx, body.condominium_id);
+        await tellCondominium(tx, ['reservations'], body.condominium_id);
+        return tx
+          .insertInto('common_areas')
+          .values({ ...body, id: params.id, created_at: clock.now() })
+          .onConflict((conflict) =>
+            conflict
+              .column('id')
+              .doUpdateSet(body)
+              .where('common_areas.condominium_id', '=', body.condominium_id),
+          )
+          .returningAll()
+          .executeTakeFirstOrThrow(() => cannotMove('condominium_id'));
+      }),
   );
 
   routes.get(

@@ -23,7 +23,7 @@ import { correctDocument } from './correction.ts';
 import { saveEarlierRegistration } from './history.ts';
 import { selectVisitors } from './lookups.ts';
 import { recordPerson, refreshName } from './personRecords.ts';
-import type { gateVisitor, Visitor } from './shapes.ts';
+import type { Visitor } from './shapes.ts';
 
 type Fields = z.output<typeof visitorSchema>;
 
@@ -101,17 +101,11 @@ export async function inviteVisitor(tx: Tx, host: CurrentResident, id: string, g
 export async function putVisitor(
   tx: Tx,
   id: string,
-  { unit_id, ...given }: z.output<typeof gateVisitor>,
+  { unit_id, ...given }: Fields & { unit_id: string },
   now: Date,
 ) {
   const { time_zone } = await unitInBody(tx, unit_id);
-  const added = await addVisitor(
-    tx,
-    { id, unit_id, created_by: null },
-    { phone: null, ...given },
-    time_zone,
-    now,
-  );
+  const added = await addVisitor(tx, { id, unit_id, created_by: null }, given, time_zone, now);
   if (added) return added;
 
   const before = await selectVisitors(tx, now)
@@ -124,7 +118,7 @@ export async function putVisitor(
 
   await tx
     .updateTable('visitors')
-    .set({ provided: jsonb({ ...before.provided, ...given }) })
+    .set({ provided: jsonb(given) })
     .where('id', '=', id)
     .execute();
   const after = await changeVisitor(tx, id, Object.fromEntries(changes), now);

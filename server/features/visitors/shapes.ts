@@ -25,10 +25,7 @@ export const visitorShape = z
 export type Visitor = z.infer<typeof visitorShape>;
 
 export const visitorChanges = visitorSchema.partial();
-export const gateVisitor = visitorSchema.extend({
-  unit_id: idField,
-  phone: visitorChanges.shape.phone.describe('Left out, it stays as it is'),
-});
+export const gateVisitor = visitorSchema.extend({ unit_id: idField });
 export const staffChanges = visitorChanges.extend({ status: z.literal('cancelled').optional() });
 
 export const visitorsQuery = z.object({ status: z.enum(visitorStatuses).optional(), q: personSearchField });
