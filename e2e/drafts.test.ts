@@ -120,6 +120,17 @@ test("a booking's draft cannot be confirmed after its day", async ({ page, serve
   await expect.poll(() => storedDrafts(page)).toEqual([]);
 });
 
+test('a refused booking whose day has passed says so', async ({ page, server, home, openApp }) => {
+  await chooseSlot({ page, server, home, openApp });
+  const json = { code: 'slot_unavailable', message: 'That time was just taken.' };
+  await page.route('**/reservations', (route) => route.fulfill({ status: 409, json }), { times: 1 });
+  await button(page, 'Confirm reservation').click();
+  await expect(shown(page, json.message)).toBeVisible();
+  await setTime({ page, server }, '2026-03-15T12:00-03:00');
+  await page.reload();
+  await expect(shown(page, 'The time that you chose has passed.')).toBeVisible();
+});
+
 test('a car that was removed since is not called saved, also by a draft that 1.1.0 stored', async ({
   page,
   server,
@@ -191,6 +202,56 @@ test("a second car that could not be sent outlasts the first one's draft, and a 
   await expect(wentThrough(page)).toBeVisible();
   await button(page, 'Save').click();
   await expect.poll(() => plates(home)).toEqual([uno.plate, gol.plate]);
+});
+
+/** Fails a save of the Uno before it reaches the server, and types the Gol over it. */
+async function correctFailedCar({ page, home, openApp }) {
+  await openApp(home.resident, links.newVehicle);
+  await typeCar(page, uno);
+  const save = await holdNextWrite(page, '/vehicles');
+  await button(page, 'Save').click();
+  await save.fail();
+  await expect(shown(page, 'The service is unavailable.')).toBeVisible();
+  await typeCar(page, gol);
+}
+
+test('a corrected try whose reply is lost ends as saved', async ({ page, home, openApp }) => {
+  await correctFailedCar({ page, home, openApp });
+  await loseNextReply(page, '/vehicles');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Vehicle saved')).toBeVisible();
+  expect([await plates(home), await storedDrafts(page)]).toEqual([[gol.plate], []]);
+});
+
+test('a corrected try that is found after a restart leaves no draft', async ({ page, home, openApp }) => {
+  await correctFailedCar({ page, home, openApp });
+  const answerAgain = await saveUnanswered(page, '/vehicles', 'Save');
+  await page.goto('/health');
+  answerAgain();
+  await openApp(home.resident);
+  await expect.poll(() => storedDrafts(page)).toEqual([]);
+  await expect(banner(page)).toHaveCount(0);
+});
+
+test('a correction that a slow first try overtakes is kept, and not called saved', async ({
+  page,
+  home,
+  openApp,
+}) => {
+  await correctFailedCar({ page, home, openApp });
+  const save = await holdNextWrite(page, '/vehicles');
+  const [request] = await Promise.all([
+    page.waitForRequest((sent) => 'draft-id' in sent.headers()),
+    button(page, 'Save').click(),
+  ]);
+  await ok(
+    home.api.post('/vehicles', { ...uno, type: 'car' }, { 'draft-id': request.headers()['draft-id'] }),
+  );
+  await save.pass();
+  await expect(wentThrough(page)).toBeVisible();
+  await expect(field(page, 'Plate')).toHaveValue(gol.plate);
+  await expect(shown(page, 'Vehicle saved')).toHaveCount(0);
+  expect(await plates(home)).toEqual([uno.plate]);
 });
 
 test('an open form learns by itself that its save went through', async ({ page, server, home, openApp }) => {

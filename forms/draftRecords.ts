@@ -1,7 +1,7 @@
 import { findDraftRecord, isEnabled, useAccount, useFrames } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { useEffect, useEffectEvent } from 'react';
-import { drafts, placeOf, remainsOf, settleDraft, showBanner } from './drafts';
+import { drafts, endDraft, placeOf, showBanner } from './drafts';
 import { sending, unfinishedSaves } from './saves';
 
 /** Shorter than usual, since it often follows a save that has already timed out. */
@@ -10,9 +10,6 @@ const timeout = 8_000;
 /** The id of the record that a draft made, or null. */
 export const recordOf = async (draftId: string, residentId: string) =>
   (await findDraftRecord({ draft_id: draftId }, { residentId, timeout })).record_id;
-
-/** The open forms, which hear when a draft turns out to have made its record. */
-export const recordListeners = new Set<(draftId: string, recordId: string) => void>();
 
 /** Ends a stored draft if its record exists. Otherwise, or if the server cannot say, shows its banner. */
 export async function checkDraft(key: string): Promise<void> {
@@ -23,8 +20,7 @@ export async function checkDraft(key: string): Promise<void> {
   if (draft?.id !== asked.id || sending.has(key)) return;
   if (!recordId) return showBanner(key, draft.banner);
   unfinishedSaves.delete(key);
-  void settleDraft(key, remainsOf(draft, recordId));
-  for (const listener of recordListeners) listener(draft.id, recordId);
+  endDraft(key, draft, recordId);
 }
 
 /** Checks the stored drafts at the start, when the connection returns, and whenever the server tells of a change. */

@@ -15,10 +15,6 @@ export interface Draft {
   banner?: string;
 }
 
-/** What is left of a draft once its record exists: nothing, unless the resident has typed more since. */
-export const remainsOf = ({ adjusted, ...draft }: Draft, recordId: string): Draft | undefined =>
-  adjusted ? { ...draft, id: randomId(), earlierRecordId: recordId } : undefined;
-
 const prefix = 'draft.';
 
 /** Each resident record has one draft for each form's link. */
@@ -55,6 +51,16 @@ export const drafts = {
 export function settleDraft(key: string, draft?: Draft): Promise<void> {
   showBanner(key, draft?.banner);
   return drafts.write(key, draft);
+}
+
+/** The open forms, which hear when a draft turns out to have made its record. */
+export const recordListeners = new Set<(draft: Draft, recordId: string) => void>();
+
+/** Ends a draft whose record exists. Edits that the record lacks go on as a new draft. */
+export function endDraft(key: string, draft: Draft, recordId: string): void {
+  const { adjusted, ...rest } = draft;
+  void settleDraft(key, adjusted ? { ...rest, id: randomId(), earlierRecordId: recordId } : undefined);
+  for (const listener of recordListeners) listener(draft, recordId);
 }
 
 export async function closeBanner(key: string): Promise<void> {

@@ -1,35 +1,26 @@
 import { common, useStrings } from '@concierge/i18n';
 import { Banner, Column } from '@concierge/ui';
-import { router, useIsFocused } from 'expo-router';
-import { useLayoutEffect } from 'react';
-import { create } from 'zustand';
-import { closeBanner, placeOf, useBanners } from './drafts';
+import { router, useIsFocused, usePathname } from 'expo-router';
+import { closeBanner, draftKey, placeOf, useBanners } from './drafts';
 import { useResidentId } from './useResidentId';
 
-const useKeyInSight = create<string | null>(() => null);
-
-/** A form that is in sight shows its own failure, so its draft's banner hides meanwhile. */
-export function useHiddenBanner(key: string, inSight: boolean): void {
-  useLayoutEffect(() => (inSight ? hideBanner(key) : undefined), [key, inSight]);
-}
-
-function hideBanner(key: string) {
-  useKeyInSight.setState(key, true);
-  return () => useKeyInSight.setState((shown) => (shown === key ? null : shown), true);
-}
-
-function FailedSaveBanner({ draftKey, message }: { draftKey: string; message: string }) {
+function FirstBanner() {
   const t = useStrings(common);
-  const { residentId, link } = placeOf(draftKey);
-  const isChosenUnit = residentId === useResidentId();
-  if (!useIsFocused()) return null;
+  const chosenId = useResidentId();
+  // A form that is in sight shows its own failure.
+  const inSight = draftKey(chosenId, usePathname());
+  const [key, message] =
+    Object.entries(useBanners()).find(([other, banner]) => banner && other.split('?')[0] !== inSight) ?? [];
+  if (!useIsFocused() || !key || !message) return null;
+  const { residentId, link } = placeOf(key);
+  const open = { label: t('draft.open'), onPress: () => router.navigate(link) };
   return (
     <Column paddingHorizontal="margin" paddingVertical="gap">
       <Banner
         tone="danger"
         message={message}
-        action={isChosenUnit ? { label: t('draft.open'), onPress: () => router.navigate(link) } : undefined}
-        onClose={() => closeBanner(draftKey)}
+        action={residentId === chosenId ? open : undefined}
+        onClose={() => closeBanner(key)}
       />
     </Column>
   );
@@ -37,8 +28,5 @@ function FailedSaveBanner({ draftKey, message }: { draftKey: string; message: st
 
 /** Tells other screens of a save that failed. A toast is too brief for that, and a dialog would block Panic. */
 export function FailedSaves() {
-  const inSight = useKeyInSight();
-  const [key, message] =
-    Object.entries(useBanners()).find(([other, banner]) => banner && other !== inSight) ?? [];
-  return key && message ? <FailedSaveBanner draftKey={key} message={message} /> : null;
+  return useBanners((banners) => Object.values(banners).some(Boolean)) && <FirstBanner />;
 }

@@ -1,5 +1,5 @@
 import { asFailure } from '@concierge/ui';
-import { type Draft, drafts, remainsOf, settleDraft, showBanner, useBanners } from './drafts';
+import { type Draft, drafts, endDraft, settleDraft, showBanner, useBanners } from './drafts';
 
 /** The keys of the drafts that are being sent. */
 export const sending = new Set<string>();
@@ -43,10 +43,12 @@ export function startSave<Result>(key: string, save: Save<Result>): Promise<Resu
       if (signedIn()) save.onSaved();
       return result;
     } catch (error) {
+      if (!signedIn()) throw error;
       const { recordId } = asFailure(error);
-      if (recordId) unfinishedSaves.delete(key);
-      const draft = save.draft(error);
-      if (signedIn()) await settleDraft(key, recordId ? remainsOf(draft, recordId) : draft);
+      if (recordId) {
+        unfinishedSaves.delete(key);
+        endDraft(key, save.draft(error), recordId);
+      } else await settleDraft(key, save.draft(error));
       throw error;
     } finally {
       sending.delete(key);

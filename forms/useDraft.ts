@@ -1,8 +1,8 @@
 import { randomId } from '@concierge/device';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { checkDraft, recordListeners } from './draftRecords';
-import { type Draft, drafts, remainsOf, settleDraft } from './drafts';
+import { checkDraft, recordOf } from './draftRecords';
+import { type Draft, drafts, recordListeners, settleDraft } from './drafts';
 import { differs, fieldsIn } from './edits';
 import { unfinishedSaves } from './saves';
 
@@ -41,14 +41,6 @@ export function useDraft(
     form.setFailure(undefined);
   }
 
-  /** From here on the form makes another record. It keeps only what was typed after the try that made this one. */
-  function end(recordId: string) {
-    const remains = remainsOf(current(), recordId);
-    begin(remains?.id, recordId);
-    if (!remains) form.reset();
-    return remains;
-  }
-
   const restore = useEffectEvent((draft: Draft) => {
     begin(draft.id, draft.earlierRecordId);
     unanswered.current = draft;
@@ -58,22 +50,29 @@ export function useDraft(
   });
   useEffect(() => void drafts.read(key).then((draft) => draft && restore(draft)), [key]);
 
-  const onRecord = useEffectEvent((draftId: string, recordId: string) => {
-    if (draftId === id.current) void settleDraft(key, end(recordId));
-  });
   useEffect(() => {
-    const listener = (draftId: string, recordId: string) => onRecord(draftId, recordId);
-    recordListeners.add(listener);
-    return () => void recordListeners.delete(listener);
-  }, []);
+    // From here on the form makes another record. It keeps only what was typed after the try that made this one.
+    function onRecord(ended: Draft, recordId: string) {
+      if (ended.id !== id.current) return;
+      unanswered.current = ended;
+      if (!current().adjusted) form.reset();
+      begin(randomId(), recordId);
+    }
+    recordListeners.add(onRecord);
+    return () => void recordListeners.delete(onRecord);
+  });
 
   return {
     /** The edits that the form opened with. */
     restored,
     earlierRecordId,
     current,
-    end,
-    mayHaveArrived: () => !!unanswered.current,
+    /** Fails, like the server's `already_saved`, if a try that got no answer made a record. Otherwise forgets that try. */
+    async ruleOutEarlierTry(residentId: string) {
+      const recordId = unanswered.current && (await recordOf(id.current, residentId));
+      if (recordId) throw Object.assign(new Error('An earlier try was saved.'), { recordId });
+      unanswered.current = undefined;
+    },
     markUnanswered: (draft: Draft) => void (unanswered.current = draft),
     markSaved: () => begin(),
     async store() {

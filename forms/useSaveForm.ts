@@ -7,7 +7,6 @@ import { type FieldValues, type Path, useWatch } from 'react-hook-form';
 import { recordOf } from './draftRecords';
 import { closeBanner, draftKey } from './drafts';
 import { differs, fieldsIn } from './edits';
-import { useHiddenBanner } from './failedSaves';
 import { startSave, unfinishedSaves } from './saves';
 import { useDraft } from './useDraft';
 import { type FormOptions, useForm } from './useForm';
@@ -47,10 +46,6 @@ type Saved<Result> = Result | { id: string };
 /** The server or the form itself said no, so nothing was saved. */
 const wasRefused = (error: unknown) => isRefusal(error) || differs(asFailure(error).fields ?? {});
 
-/** Like the server's `already_saved`. */
-const savedEarlier = (recordId: string) =>
-  Object.assign(new Error('An earlier try was saved.'), { recordId });
-
 /** `useForm` with a save that outlives the screen: the draft is kept until the server has it, and the outcome is told. */
 export function useSaveForm<Input extends FieldValues, Output extends object, Result>(
   options: SaveFormOptions<Input, Output, Result>,
@@ -83,7 +78,6 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
   useLeaveGuard(guard && !form.busy && form.isDirty && typed, draft.discard);
 
   const inSight = useIsFocused();
-  useHiddenBanner(key, inSight);
   useEffect(() => {
     if (!inSight || form.busy) return;
     const act = whenSeen.current;
@@ -98,8 +92,7 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
       draft.markSaved();
       whenSeen.current = () => leave(result);
     } catch (error) {
-      const { recordId } = asFailure(error);
-      if (recordId) return void draft.end(recordId);
+      if (asFailure(error).recordId) return;
       whenSeen.current = () => {
         unfinishedSaves.delete(key);
         // The resident has read why it cannot be saved, and needs no reminder.
@@ -109,21 +102,24 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
     }
   }
 
-  async function send(): Promise<Saved<Result>> {
+  async function prepare() {
+    await Promise.all(preparations.current);
+    // A repeat would be answered as a success, even if its record has since been cancelled.
+    if (createdLink) await draft.ruleOutEarlierTry(residentId);
+  }
+
+  function send(): Promise<Saved<Result>> {
     // Parsed again, since photos may have come while the save waited.
     const values = schema.parse(form.getValues());
     const sent = draft.current();
-    const findRecord = async () => createdLink && recordOf(sent.id, residentId);
-    // A repeat would be answered as a success, even if its record has since been cancelled.
-    const earlier = draft.mayHaveArrived() && (await findRecord());
-    if (earlier) throw savedEarlier(earlier);
     const request = { residentId, draftId: sent.id };
     return save(values, { changes: fieldsIn(values, sent.edits), request }).catch(async (error: unknown) => {
+      // A slow earlier try, with other content, got in first.
+      if (asFailure(error).recordId) draft.markUnanswered({ ...sent, adjusted: true });
       if (wasRefused(error)) throw error;
       draft.markUnanswered(sent);
-      const id = await findRecord().catch(() => null);
+      const id = createdLink && (await recordOf(sent.id, residentId).catch(() => null));
       if (!id) throw error;
-      if (sent.adjusted) throw savedEarlier(id);
       return { id };
     });
   }
@@ -134,7 +130,7 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
       t(createdLink || wasRefused(error) ? 'draft.failed' : 'draft.unsure', { title });
     return showOutcome(
       startSave(key, {
-        prepare: () => Promise.all(preparations.current),
+        prepare,
         draft: (error) => ({ ...draft.current(), banner: banner(error) }),
         send,
         onSaved: () => toast.done(done),

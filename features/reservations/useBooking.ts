@@ -60,7 +60,7 @@ export function useBooking(area: CommonArea) {
   // A draft, or a screen left open, can outlast the time that it holds.
   const now = useNow();
   const { today } = useDates();
-  const hasPassed = !!slot && Date.parse(slot.starts_at) <= now;
+  const hasPassed = slot ? Date.parse(slot.starts_at) <= now : !!day && day < today;
 
   return {
     day: day < today ? '' : day,
