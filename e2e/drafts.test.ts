@@ -225,7 +225,12 @@ test('a corrected try whose reply is lost ends as saved', async ({ page, home, o
 
 test('a corrected try that is found after a restart leaves no draft', async ({ page, home, openApp }) => {
   await correctFailedCar({ page, home, openApp });
-  const answerAgain = await saveUnanswered(page, '/vehicles', 'Save');
+  const answerAgain = await withholdAnswers(page);
+  // Only the question about the first try is answered.
+  await page.route('**/drafts/record?*', (route) => route.continue(), { times: 1 });
+  await loseNextReply(page, '/vehicles');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
   await page.goto('/health');
   answerAgain();
   await openApp(home.resident);
