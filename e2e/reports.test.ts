@@ -85,6 +85,8 @@ test.describe('from Home', () => {
     await expect(visitCards(page)).toHaveCount(2);
     await expect(button(page, /Lia Campos/)).toContainText('00:00 – 00:45');
     await expect(button(page, /João Prado/)).toContainText('2 h of 4 h');
+    await chip(page, 'By visitor').click();
+    await expect(button(page, /João Prado/)).toContainText('2 h in this period');
   });
 
   test('is the technician still inside?', async ({ page }) => {

@@ -50,6 +50,7 @@ export const strings = defineStrings('reports', {
       monthTick: '{{month}} ’{{year}}',
     },
     partOf: '{{part}} of {{whole}}',
+    inPeriod: '{{length}} in this period',
     lastOn: 'last on {{day}}',
     entries: {
       short: 'Entries',
@@ -126,6 +127,7 @@ export const strings = defineStrings('reports', {
       monthTick: '{{month}}/{{year}}',
     },
     partOf: '{{part}} de {{whole}}',
+    inPeriod: '{{length}} neste período',
     lastOn: 'último em {{day}}',
     entries: {
       short: 'Acessos',

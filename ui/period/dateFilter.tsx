@@ -80,7 +80,7 @@ interface DateFilterProps {
 
 /** Presets, then the period in words between arrows. The words open the calendar. */
 export function DateFilter({
-  control: { period, preset, choose },
+  control: { period, preset, choose, keepInRoute },
   shown,
   historyFrom,
   cutByHistory,
@@ -96,6 +96,11 @@ export function DateFilter({
     formatPeriod({ from: from && from <= to ? from : undefined, to }, language);
   const words = capitalize(wordsOf(shown));
   const loading = shown.from !== period.from || shown.to !== period.to;
+  useEffect(() => {
+    if (loading) return undefined;
+    const frame = requestAnimationFrame(keepInRoute);
+    return () => cancelAnimationFrame(frame);
+  }, [loading, keepInRoute]);
   const step = (direction: -1 | 1) => {
     const next = stepPeriod(period, direction, dates.today);
     return next && (() => choose(next));

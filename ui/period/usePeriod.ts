@@ -1,7 +1,7 @@
 import { useStrings } from '@concierge/i18n';
 import { type Period, type PeriodChoice, readPeriod, widerPreset } from '@concierge/rules';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ButtonProps } from '../controls/button';
 import { useDates } from '../calendar/dates';
 import { strings } from './strings';
@@ -15,11 +15,10 @@ const textOf = ({ period, from, to }: PeriodChoice) => [period, from, to].join()
 
 /**
  * The choice is state, with a copy in the route so that it survives a reload. A change of route renders every navigator,
- * so the copy waits until the screen has been drawn.
+ * so the copy is made by `keepInRoute`, once the result is on screen.
  */
 function useChoice() {
   const navigation = useNavigation<{ setParams(choice: PeriodChoice): void }>();
-  const setParams = useEffectEvent((params: PeriodChoice) => navigation.setParams(params));
   const { period, from, to } = useLocalSearchParams<PeriodChoice>();
   const [choice, choose] = useState<PeriodChoice>({ period, from, to });
   const inRoute = useRef(textOf(choice));
@@ -32,28 +31,26 @@ function useChoice() {
     choose(linked);
   }, [period, from, to]);
 
-  useEffect(() => {
-    if (textOf(choice) === inRoute.current) return undefined;
-    const frame = requestAnimationFrame(() => {
-      inRoute.current = textOf(choice);
-      // All three are set, so that a preset clears the dates and dates clear the preset.
-      setParams({ period: choice.period, from: choice.from, to: choice.to });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [choice]);
-  return [choice, choose] as const;
+  const keepInRoute = () => {
+    if (textOf(choice) === inRoute.current) return;
+    inRoute.current = textOf(choice);
+    // All three are set, so that a preset clears the dates and dates clear the preset.
+    navigation.setParams({ period: choice.period, from: choice.from, to: choice.to });
+  };
+  return { choice, choose, keepInRoute };
 }
 
 /** The screen's period. Until one is chosen it is `initial`, or else the default. */
 export function usePeriod(initial?: Period) {
   const t = useStrings(strings);
   const { today } = useDates();
-  const [choice, choose] = useChoice();
+  const { choice, choose, keepInRoute } = useChoice();
   const { preset, ...period } = readPeriod(initial && !isChosen(choice) ? initial : choice, today);
   return {
     period,
     preset,
     choose,
+    keepInRoute,
     isChosen: isChosen(choice),
     /** A link to another screen, for the same period. */
     linkTo: (pathname: string, narrowing?: Record<string, string | undefined>) => ({

@@ -38,11 +38,15 @@ function VisitRow({ item: visit, words, onPress }: RowProps<VisitRecord>) {
 function PersonRow({ item: person, words, onPress }: RowProps<VisitorTotals>) {
   const { t, language, instant, dayOf, shortDay, weekdayAndDay, timesOn } = words;
   const { attendance, days, days_to_check, last_arrived_at: arrived_at, last_left_at: left_at } = person;
+  const cameOnce = person.visits + person.lone_exits === 1;
+  const length = formatMinutes(person.minutes);
+  // One visit shows both of its times, which may reach outside the period.
+  const hours = cameOnce && person.cut_visits ? t('inPeriod', { length }) : length;
 
   const describe = () => {
     if (attendance === 'no_exit' && arrived_at) return enteredNote(instant(arrived_at), language);
     if (attendance !== 'came') return attendanceNames[attendance][language];
-    if (arrived_at && person.visits + person.lone_exits === 1) {
+    if (arrived_at && cameOnce) {
       const day = dayOf(arrived_at);
       const state = person.still_inside ? 'inside' : 'left';
       return `${weekdayAndDay(day)} · ${timesOn(day, { arrived_at, left_at, state })}`;
@@ -53,7 +57,7 @@ function PersonRow({ item: person, words, onPress }: RowProps<VisitorTotals>) {
   return (
     <ReportRow
       title={person.name}
-      value={hasTimedVisits(person) ? formatMinutes(person.minutes) : undefined}
+      value={hasTimedVisits(person) ? hours : undefined}
       detail={describe()}
       status={
         days_to_check ? { label: daysToCheckNote(days_to_check, language), tone: 'warning' } : undefined

@@ -3,6 +3,7 @@ import { links } from '@concierge/rules';
 import { DateFilter, List, type PeriodControl } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { refreshInside } from '../useInside';
 import { type ReportView, useVisitReport } from '../useVisitReport';
 import { useVisitWords } from '../useVisitWords';
@@ -26,8 +27,10 @@ export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTa
   const { t } = words;
   const { moved_in_on } = useResident();
   const { query, summary, filter } = useVisitReport({ ...control.period, view, q });
+  // Links look the same for every period, so they follow once the result is drawn.
+  const { linkTo } = useDeferredValue(control);
   const openEntries = (narrowing?: { name_only: 'true' }) =>
-    router.navigate(control.linkTo(links.entries, { ...narrowing, ...(q && { person: q }) }));
+    router.navigate(linkTo(links.entries, { ...narrowing, ...(q && { person: q }) }));
 
   const header = (
     <>
