@@ -41,6 +41,9 @@ function laneOf({ routeOptions: { config, bodyLimit, schema }, headers, caller }
   return caller?.kind === 'key' ? 'batches' : 'files';
 }
 
+const giveWay = ({ routeOptions }: FastifyRequest) =>
+  routeOptions.config.lane === 'urgent' ? undefined : letConnectionsIn();
+
 const refusals = new PQueue({ concurrency: 8 });
 
 /** A flood sends again as soon as it is answered. Refused all at once, it would fill every turn of the event loop. */
@@ -97,12 +100,12 @@ export function applyAdmission(app: FastifyInstance, { identify, isBehindProxy }
       if (inLine.isOneTooMany) throw busy;
       await letRequestsRun();
     }
-    if (request.routeOptions.config.lane !== 'urgent') await letConnectionsIn();
+    await giveWay(request);
     // A request that the guard refuses takes a place too, as its address.
     await identify(request).finally(() => takePlace(request, reply));
   });
 
-  app.addHook('preHandler', (request) => request.place.startHandler());
+  app.addHook('preHandler', (request) => request.place.startHandler().then(() => giveWay(request)));
   app.addHook('onSend', (request, _reply, _payload, done) => {
     // A request that was turned away has no place.
     request.place?.endHandler();
