@@ -35,12 +35,16 @@ export function visibleRange(
   return range.start < since ? { ...range, start: since } : range;
 }
 
-/** Whether a visitor or vehicle belongs to a household that has left, and one of these residents was part of it. */
+/**
+ * Whether a visitor or vehicle belongs to a household that has left, and one of these residents was part of it. What was
+ * registered between their household's end and its late recording is the next one's.
+ */
 function leftWith(table: 'visitors' | 'vehicles', residentIds: Expression<unknown>) {
   const row = sql.table(table);
   return sql<boolean>`exists (
-    select from residencies where resident_id = any(${residentIds}) and residencies.unit_id = ${row}.unit_id
-      and departure_id is not null and left_at between ${row}.created_at and ${row}.household_left_at
+    select from residencies join departures on departures.id = departure_id
+    where resident_id = any(${residentIds}) and residencies.unit_id = ${row}.unit_id
+      and ${row}.created_at <= least(left_at, household_ended_at) and left_at <= ${row}.household_left_at
   )`;
 }
 

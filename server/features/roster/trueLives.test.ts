@@ -175,14 +175,17 @@ const habits = fc.record({
   blockHeading: fc.constantFrom('Bloco', 'Torre'),
 });
 
+const punctual = { late: [0, 0], writesDates: true, blockHeading: 'Bloco' };
+
 /** Too rare for a short run to draw. */
-const ownersReturn = [
-  [['sold', 'let', 'vacated', 'ownersMoveIn']],
-  { late: [0, 0], leavers: 'overwritten', listsOwners: true, writesDates: true, blockHeading: 'Bloco' },
+const examples = [
+  [[['sold', 'let', 'vacated', 'ownersMoveIn']], { ...punctual, leavers: 'overwritten', listsOwners: true }],
+  [[['sold', 'oneLeaves', 'let']], { ...punctual, leavers: 'overwritten', listsOwners: true }],
+  [[['sold', 'let', 'nothing', 'ownersMoveIn']], { ...punctual, leavers: 'dated' }],
 ];
 
 test('however an office writes lives down, nobody ends up seeing another household or losing their own', async () => {
   const property = fc.asyncProperty(fc.tuple(life, life), habits, play);
-  await fc.assert(property, { seed: 17, numRuns: 25, examples: [ownersReturn], unbiased: true });
+  await fc.assert(property, { seed: 17, numRuns: 27, examples, unbiased: true });
   expect(answers).toEqual(new Set(['row', 'remove', 'return', 'undo']));
 });
