@@ -1,10 +1,11 @@
-// Writes a .gz beside each script and font in the given folder. The server sends it to browsers that accept it.
+// Writes a .br and a .gz beside each script in the given folder. The server sends the one that a browser accepts.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 const folder = process.argv[2];
-for (const name of readdirSync(folder, { recursive: true }).filter((file) => /\.(js|ttf)$/.test(file))) {
+for (const name of readdirSync(folder, { recursive: true }).filter((file) => file.endsWith('.js'))) {
   const file = join(folder, name);
+  writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file)));
   writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
 }

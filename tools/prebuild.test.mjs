@@ -91,6 +91,12 @@ describe('a release', () => {
     );
   });
 
+  test('has the fonts built in, so that the app need not load them', () => {
+    const files = ['Inter_400Regular.ttf', 'Inter_600SemiBold.ttf', 'Inter_700Bold.ttf'];
+    assert.deepEqual([...info.UIAppFonts], files);
+    for (const file of files) assert.notEqual(read(`android/app/src/main/assets/fonts/${file}`), '');
+  });
+
   test('pins the server and allows no cleartext on iOS', () => {
     assert.deepEqual(structuredClone(info.NSAppTransportSecurity), {
       NSAllowsArbitraryLoads: false,
