@@ -135,7 +135,7 @@ test('a later end moves the expiry of a code that has not expired', async () => 
 
 test.each([
   [{ name: 'Pedro' }, 'cancelled', 2],
-  [{ name: 'João Pereira', document: '228706419' }, 'cancelled', 2],
+  [{ name: 'João Matos', document: '228706419' }, 'cancelled', 2],
   [{ document: '228706419' }, 'valid', 1],
   [{ name: 'Seu JOAO da Silva', phone: '11987654321' }, 'valid', 1],
 ])('after the edit %j the code is %s', async (changes, expected, alerts) => {
