@@ -117,6 +117,20 @@ test('a month with no day off and a break at each lunch fits on one page, whatev
   expect(parse((await file('csv')).body)[1].at(-1)).toMatch(/^'=Zé/);
 });
 
+test('a long name stays on one line, each page names her, and no line parts an entry from its exit', async () => {
+  const name = 'Maria Aparecida das Graças Conceição de Albuquerque Nascimento';
+  const { maria, report, event, file } = await setUp({ name });
+  const days = Array.from({ length: 31 }, (_, index) => addDays(on('01'), index));
+  const hours = [10, 11, 12, 13, 14, 15];
+  await report(
+    days.flatMap((day) => hours.map((hour) => event(maria, hour % 2 ? 'out' : 'in', `${day}T${hour}:00`))),
+  );
+  const [first, signed] = await pagesOf((await file('pdf')).body);
+  expect(first).toContain(`${name}\nStatement`);
+  expect(first).toContain('10:00 – 11:00 · 12:00 – 13:00\n14:00 – 15:00');
+  expect(signed).toContain(`${name} · `);
+});
+
 test('a second exit after a night shift adds no day, also in a part of the period', async () => {
   const { maria, stay, report, event, statement } = await setUp();
   await stay(maria, on('10T19:00'), on('11T07:00'));

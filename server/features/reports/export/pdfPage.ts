@@ -28,11 +28,17 @@ export function openPdf({ title, place }: Heading, language: string): Pdf {
 export const pen = (pdf: Pdf, font: 'regular' | 'strong', size: number, color: keyof typeof colors) =>
   pdf.font(font).fontSize(size).fillColor(colors[color]);
 
+/** A strong pen of this size, or as much smaller as keeps the text on one line, down to half. */
+function penToFit(pdf: Pdf, text: string, size: number, width: number) {
+  const fit = (width - 2) / pen(pdf, 'strong', size, 'text').widthOfString(text);
+  return pdf.fontSize(size * Math.max(0.5, Math.min(1, fit)));
+}
+
 /** Draws the top of the first page, and returns where the table may start. */
 export function drawHeading(pdf: Pdf, { title, place, period, figures, notes }: Heading): number {
   const { left, top, width } = frame;
   pen(pdf, 'strong', 10, 'accent').text(place, left, top, { width });
-  pen(pdf, 'strong', 22, 'text').text(title, left, pdf.y + 4, { width });
+  penToFit(pdf, title, 22, width).text(title, left, pdf.y + 4, { width });
   pen(pdf, 'regular', 11, 'muted').text(period, left, pdf.y + 2, { width });
 
   const [y, gap, height, padding] = [pdf.y + 16, 8, 52, 10];
@@ -41,8 +47,7 @@ export function drawHeading(pdf: Pdf, { title, place, period, figures, notes }: 
     const x = left + index * step;
     pdf.roundedRect(x, y, step - gap, height, 8).fill(colors.fill);
     pen(pdf, 'regular', 8.5, 'muted').text(label, x + padding, y + padding, { lineBreak: false });
-    const fit = (step - gap - 2 * padding) / pen(pdf, 'strong', 15, 'text').widthOfString(value);
-    pdf.fontSize(15 * Math.min(1, fit)).text(value, x + padding, y + 24, { lineBreak: false });
+    penToFit(pdf, value, 15, step - gap - 2 * padding).text(value, x + padding, y + 24, { lineBreak: false });
   });
 
   pdf.y = y + height + 8;
@@ -61,17 +66,17 @@ export function drawSignatures(pdf: Pdf, names: string[]): void {
     pdf.rect(x, y, width, 0.5).fill(colors.text);
     pen(pdf, 'regular', 8.5, 'muted').text(name, x, y + 4, {
       width,
-      height: 12,
+      height: 24,
       align: 'center',
       ellipsis: true,
     });
   });
 }
 
-export function drawFooter(pdf: Pdf, { place, issued }: Heading, pageNumber: string): void {
+export function drawFooter(pdf: Pdf, { title, place, issued }: Heading, pageNumber: string): void {
   const { left, width, bottom } = frame;
   pen(pdf, 'regular', 7.5, 'muted')
-    .text(place, left, bottom + 10, { width: width - 100, height: 10, ellipsis: true })
+    .text(`${title} · ${place}`, left, bottom + 10, { width, height: 10, ellipsis: true })
     .text(issued, left, bottom + 20, { lineBreak: false })
     .text(pageNumber, left, bottom + 20, { width, align: 'right' });
 }

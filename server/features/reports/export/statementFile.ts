@@ -40,6 +40,9 @@ function timesOf(row: StatementDay, blank: string, zone: string, language: Langu
   return inOrder.map(({ text }) => text).join(' · ') || `${blank} – ${blank}`;
 }
 
+/** Left to itself, the PDF would wrap between a visit's entry and its exit. */
+const twoToALine = (times: string) => times.replaceAll(/( · .+?) · /g, '$1\n');
+
 export function statementTable(
   { rows, from, to }: Statement,
   { resident }: Filter,
@@ -67,12 +70,12 @@ export function statementTable(
       },
       {
         title: say('times'),
-        share: 0.3,
-        cell: (row) => ({ text: timesOf(row, '____:____', zone, language) }),
+        share: 0.35,
+        cell: (row) => ({ text: twoToALine(timesOf(row, '____:____', zone, language)) }),
       },
       {
         title: say('toCheck'),
-        share: 0.32,
+        share: 0.28,
         cell: (row) => ({ text: reasons(row.check), detail: detail(row), tone: 'warning' }),
       },
       {
@@ -83,7 +86,7 @@ export function statementTable(
       },
       {
         title: say('hours'),
-        share: 0.14,
+        share: 0.13,
         align: 'right',
         cell: (row) => ({ text: isTimed(row) ? formatMinutes(row.minutes) : '–' }),
       },
