@@ -8,7 +8,7 @@ import { type Paging, readCursor, readPage } from '../../lists/paging.ts';
 import { byNameAlone } from '../gate/listPassages.ts';
 import { historyStart } from '../households/access.ts';
 import { mayBeOnePerson, nameWords } from '../visitors/nameWords.ts';
-import type { Filter } from './filter.ts';
+import { type Filter, unsureReadsSeenBy } from './filter.ts';
 import { invitationsInRange } from './invitations.ts';
 import { type DayToCheck, dayToCheckShape, type StatementDay } from './shapes.ts';
 import { countedVisits, localDay, loneExitsInRange } from './visits.ts';
@@ -40,7 +40,8 @@ const exitsWithNoEntry = (db: Db, filter: Filter) => sql`
 /** It shows no time, since it may be another household's business. */
 const unsureReads = (db: Db, filter: Filter) => sql`
   select person_id, ${localDay(sql`at`, filter)}, 'unit_unsure', null, null
-  from ${passagesInRange(db, filter).selectAll()} as passage where standing = 'unsure' and ${filter.people}`;
+  from ${passagesInRange(db, filter).selectAll()} as access_logs
+  where ${unsureReadsSeenBy(filter.resident, filter.now)} and ${filter.people}`;
 
 /** A full join is always hashed. An inner one can turn quadratic where the planner has no statistics. */
 const namesLetIn = (db: Db, filter: Filter) => sql`(

@@ -29,6 +29,14 @@ export interface Filter extends DateRange {
   people: RawBuilder<boolean>;
 }
 
+/** Keeps the `access_logs` that may have been for this unit. Newcomers get none about the old household's visitors. */
+export const unsureReadsSeenBy = (resident: CurrentResident, now: Date) =>
+  sql<boolean>`(standing = 'unsure' and exists (
+    select from visitors
+    where (visitors.person_id = access_logs.person_id or visitors.id = access_logs.visitor_id)
+      and (${visitorsSeenBy(resident, now)}) is true offset 0
+  ))`;
+
 /** Someone whose only registration was edited into another person is still known by their passages. */
 function findPerson(db: Db, resident: CurrentResident, visitorId: string, now: Date) {
   return db
@@ -45,8 +53,8 @@ function findPerson(db: Db, resident: CurrentResident, visitorId: string, now: D
           ))) offset 0
         ) or exists (
           select from access_logs
-          where person_id = people.id and voided_at is null and standing <> 'explained'
-            and at >= ${historyStart(resident)} offset 0
+          where person_id = people.id and voided_at is null and at >= ${historyStart(resident)}
+            and (standing = 'sure' or ${unsureReadsSeenBy(resident, now)}) offset 0
         )
       )`,
     )

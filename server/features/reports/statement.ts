@@ -6,7 +6,7 @@ import { invalid } from '../../http/errors.ts';
 import { firstDay, historyStart, visitorsSeenBy } from '../households/access.ts';
 import { selectVisitors, statusAt } from '../visitors/lookups.ts';
 import { daysToCheck, type DoubtfulDay } from './daysToCheck.ts';
-import type { Filter } from './filter.ts';
+import { type Filter, unsureReadsSeenBy } from './filter.ts';
 import { readAllRows } from './readAllRows.ts';
 import type { Statement, StatementDay } from './shapes.ts';
 import { countedMinutes, longStayMinutes, sum } from './sums.ts';
@@ -25,11 +25,11 @@ const findPass = (db: Db, { resident, people, now }: Filter) =>
 type NearbyDays = Pick<Statement, 'last_visit_on' | 'earlier_visit_on' | 'later_visit_on'>;
 
 async function findNearbyDays(db: Db, filter: Filter) {
-  const { resident, people, start, end } = filter;
+  const { resident, people, start, end, now } = filter;
   const sources = [
     sql`select arrived_at as at from visits where ${people}`,
     sql`select at from lone_exits where ${people}`,
-    sql`select at from access_logs where ${people} and standing = 'unsure' and voided_at is null`,
+    sql`select at from access_logs where ${people} and ${unsureReadsSeenBy(resident, now)} and voided_at is null`,
   ];
   const dayOf = (pick: 'min' | 'max', within: RawBuilder<unknown>) => {
     const picked = sources.map(
