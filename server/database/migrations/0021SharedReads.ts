@@ -20,6 +20,7 @@ create index on access_logs (hashtextextended(unit_id::text || gate || coalesce(
 
 const corrections = `
 alter table people add column corrected_to uuid references people, add column corrected_at timestamptz(3);
+create index on people (corrected_to) where corrected_to is not null;
 `;
 
 const peoplePerUpdate = 5_000;

@@ -55,6 +55,7 @@ export async function pageForProvider({ db, clock }: Context, query: z.output<ty
     : condominiumInBody(db, query.condominium_id ?? ''));
   const ofUnit = matchingPassages(db, resolveRange(query, time_zone, clock.now()), query)
     .select(['voided_at', 'standing'])
+    .where('standing', '=', query.standing)
     .where('unit_id', '=', sql.ref<string>('units.id'));
   type Passage = InferResult<typeof ofUnit>[number];
   /** Each unit's newest `limit + 1` passages. */

@@ -81,3 +81,22 @@ export function pairReads<Passage extends Read>(reads: Passage[]) {
   }
   return { stays, loneExits };
 }
+
+/**
+ * The instants among these reads that begin a stay or are a lone exit, whatever was read earlier or later. A history can
+ * be cut there, and each part paired alone.
+ */
+export function freshStarts(reads: Read[]): string[] {
+  const instants = byInstant(reads).map(({ ms, ...ends }, index, all) => ({
+    ...ends,
+    quietMs: ms - (all[index - 1]?.ms ?? ms),
+  }));
+  return instants.flatMap(({ entry, exit, quietMs }, index) => {
+    const previous = instants[index - 1];
+    if (!previous || (entry && exit)) return [];
+    const isFresh = entry
+      ? quietMs > (previous.entry ? secondGateMs : strayReadMs)
+      : quietMs > secondGateMs && !previous.entry && previous.quietMs > strayReadMs;
+    return isFresh ? ((entry ?? exit)?.at ?? []) : [];
+  });
+}

@@ -36,11 +36,7 @@ export const accessLogShape = z
 export const providerAccessLogShape = accessLogShape
   .extend({
     voided_at: instant.nullable(),
-    standing: z
-      .enum(standings)
-      .describe(
-        'A read that may be for several units has a copy in each. Residents see only those that are `sure`',
-      ),
+    standing: z.enum(standings),
   })
   .meta({ id: 'ProviderAccessLog' });
 
@@ -54,7 +50,16 @@ export const passagesQuery = pagingQuery.extend({
 export type PassagesQuery = z.output<typeof passagesQuery>;
 
 export const providerPassagesQuery = passagesQuery
-  .extend({ condominium_id: idField.optional(), unit_id: idField.optional() })
+  .extend({
+    condominium_id: idField.optional(),
+    unit_id: idField.optional(),
+    standing: z
+      .enum(standings)
+      .default('sure')
+      .describe(
+        'A read that may be for several units has a copy in each: `sure` where residents see it, `unsure` where it is a date to check, or else `explained`',
+      ),
+  })
   .refine(
     ({ condominium_id, unit_id }) => condominium_id ?? unit_id,
     problem(

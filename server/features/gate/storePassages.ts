@@ -6,7 +6,8 @@ import { tellUnits } from '../../realtime/events.ts';
 import { lockUnits } from '../buildings/locks.ts';
 import { unitInBody } from '../buildings/lookups.ts';
 import { deriveAround } from './deriveVisits.ts';
-import { findHolders, settleSharedReads } from './settleSharedReads.ts';
+import { findHolders } from './holders.ts';
+import { settleSharedReads } from './settleSharedReads.ts';
 
 type Passage = Selectable<Tables['access_logs']>;
 export type NewPassage = Omit<Passage, 'voided_at' | 'standing'>;
@@ -28,11 +29,11 @@ async function changePassages(
   write: () => Promise<Changed[]>,
 ) {
   const people = peopleOf(passages);
-  let holders = await findHolders(tx, condominiumId, [...people]);
+  let holders = await findHolders(tx, condominiumId, people);
   await lockUnits(tx, unitsOf([...passages, ...holders]));
   const written = await write();
   const wasCorrectedMeanwhile = !peopleOf(written).isSubsetOf(people);
-  if (wasCorrectedMeanwhile) holders = await findHolders(tx, condominiumId, [...peopleOf(written)]);
+  if (wasCorrectedMeanwhile) holders = await findHolders(tx, condominiumId, peopleOf(written));
 
   const settled = await settleSharedReads(tx, holders, ofVisitors(written));
   const shown = written.filter(({ standing }) => standing !== 'explained');

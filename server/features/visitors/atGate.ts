@@ -1,5 +1,11 @@
 // Finds the registration that a gate event is about.
-import { believableStayMs, type Direction, isPlaceholderDocument, isSamePerson } from '@concierge/rules';
+import {
+  believableStayMs,
+  type Direction,
+  isPlaceholderDocument,
+  isSamePerson,
+  mayBeOneName,
+} from '@concierge/rules';
 import { sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { inSlices } from '../../time/turns.ts';
@@ -67,8 +73,7 @@ async function versionsOf(db: Db, condominiumId: string, ids: string[]) {
 /** The latest first. A registration that was loaded after it had expired counts as made back then. */
 async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
   const { rows } = await sql<Holder>`
-    select visitor_id, people.unit_id, person_id, held.name, document, valid_from,
-      least(valid_until, corrected_at) as valid_until, corrected_at,
+    select visitor_id, people.unit_id, person_id, held.name, document, valid_from, valid_until, corrected_at,
       (version is not null or corrected_at is not null) as replaced
     from people
     join units on units.id = people.unit_id and units.condominium_id = ${condominiumId}
@@ -88,6 +93,12 @@ async function holdersOf(db: Db, condominiumId: string, documents: string[]) {
   return rows;
 }
 
+type Named = Pick<Holder, 'name' | 'corrected_at'>;
+
+/** A gate may go on knowing someone by a document that was corrected. It stays theirs, unless it is someone else's. */
+export const keepsDocument = ({ name, corrected_at }: Named, registered: Named[]) =>
+  !corrected_at || registered.every((other) => mayBeOneName(name, other.name));
+
 const differIn = (field: 'unit_id' | 'person_id', holders: Holder[]) =>
   holders.some((holder) => holder[field] !== holders[0]?.[field]);
 
@@ -105,8 +116,13 @@ function candidatesAmong(valid: Holder[], possible: Holder[], at: string): Candi
 
 function chooseHolders(all: Holder[], document: string, { at, direction, person_name: name }: Read): Found {
   const isPlaceholder = isPlaceholderDocument(document);
-  // A gate may go on knowing someone by a document that was corrected. A placeholder may be anyone's from then on.
-  const holders = all.filter(({ corrected_at }) => !isPlaceholder || !corrected_at || at < corrected_at);
+  const registered = all.filter(({ replaced }) => !replaced);
+  const holders = all.filter(
+    (holder) =>
+      !holder.corrected_at ||
+      at < holder.corrected_at ||
+      (!isPlaceholder && keepsDocument(holder, registered)),
+  );
   const named = name ? holders.filter((holder) => isSamePerson(holder, { name, document })) : holders;
   // Readers spell names their own way, so with a real document a name that matches nobody is ignored.
   const possible = named.length > 0 || isPlaceholder ? named : holders;
