@@ -59,9 +59,9 @@ describe('stepping', () => {
     expect(stepPeriod({ to: today }, -1, today)).toBeUndefined();
   });
 
-  test('leaves no gap and no overlap', () => {
+  test('leaves no gap and no overlap', async () => {
     const adjoins = (period) => addDays(stepPeriod(period, -1, today).to, 1) === period.from;
-    fc.assert(fc.property(periods, adjoins), { seed: 3 });
+    await fc.assert(fc.property(periods, adjoins), { seed: 3 });
   });
 });
 
@@ -100,7 +100,7 @@ describe('chart bars', () => {
     ]);
   });
 
-  test('cover the period exactly and count each visit once', () => {
+  test('cover the period exactly and count each visit once', async () => {
     const property = fc.property(periods, (period) => {
       const days = [];
       for (let date = period.from; date <= period.to; date = addDays(date, 3)) days.push({ date, visits: 2 });
@@ -112,6 +112,6 @@ describe('chart bars', () => {
       expect(buckets.reduce((sum, { count }) => sum + count, 0)).toBe(days.length * 2);
       expect(buckets.length).toBeLessThanOrEqual(37);
     });
-    fc.assert(property, { seed: 3 });
+    await fc.assert(property, { seed: 3 });
   });
 });
