@@ -1,4 +1,4 @@
-import { minuteMs } from './calendar.ts';
+import { hourMs, minuteMs } from './calendar.ts';
 
 /** In the order that staff move an alarm through. */
 export const panicStatuses = ['sent', 'acknowledged', 'closed'] as const;
@@ -20,3 +20,6 @@ export const panicIntervalMs = minuteMs;
 
 /** How long an alarm waits for an operator before the app says to call and the server texts the duty phone. */
 export const panicUnansweredMs = 30_000;
+
+/** Operators do not always close an alarm. One that has been left open this long is no longer an emergency. */
+export const panicForgottenMs = 6 * hourMs;

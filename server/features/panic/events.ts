@@ -1,4 +1,4 @@
-import { panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
+import { panicForgottenMs, panicIntervalMs, panicStatuses, panicUnansweredMs } from '@concierge/rules';
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { CurrentResident } from '../../context.ts';
 import { lockName } from '../../database/sqlParts.ts';
@@ -50,11 +50,12 @@ async function updatePlace(tx: Tx, stored: Selectable<Tables['panic_events']>, {
     .executeTakeFirstOrThrow();
 }
 
-/** Puts a late location fix on the resident's newest open alarm. */
-export async function placePanic(tx: Tx, resident: CurrentResident, place: Place) {
+/** Puts a late location fix on the resident's newest open alarm, but never on one left open from long before. */
+export async function placePanic(tx: Tx, resident: CurrentResident, place: Place, now: Date) {
   await lockAlarmsOf(tx, resident.id);
   const open = await alarmsOf(tx, resident)
     .where('status', '<>', 'closed')
+    .where('created_at', '>', new Date(now.getTime() - panicForgottenMs).toISOString())
     .orderBy('created_at', 'desc')
     .limit(1)
     .executeTakeFirstOrThrow(notFound);

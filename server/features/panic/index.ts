@@ -53,7 +53,7 @@ export const panic: Feature = {
           response: { 200: panicShape },
         },
       },
-      ({ body, resident }) => db.transaction().execute((tx) => placePanic(tx, resident, body)),
+      ({ body, resident }) => db.transaction().execute((tx) => placePanic(tx, resident, body, clock.now())),
     );
 
     routes.get(

@@ -102,6 +102,15 @@ test('a late fix reaches the consoles on the newest open alarm, and raises none'
   expect(await allItems(api, '/panic')).toMatchObject([{ lat: null }, place, { lat: null }]);
 });
 
+test("a late fix does not move last week's alarm, which nobody closed", async () => {
+  const { api } = await server.addHome();
+  await ok(advance(await ok(press(api, undefined, place)), 'acknowledged'));
+  server.clock.advance(7 * 24 * hourMs);
+  await ok(advance(await ok(press(api)), 'closed'));
+  expect((await api.put('/panic/place', { lat: 1, lng: 1 })).status).toBe(404);
+  expect(await allItems(api, '/panic')).toMatchObject([{ lat: null }, place]);
+});
+
 test.each([
   ['one key', () => 'same', Array(8).fill(201)],
   ['different keys', (index) => `key ${index}`, [201, ...Array(7).fill(429)]],
