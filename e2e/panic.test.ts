@@ -35,6 +35,7 @@ test.beforeEach(({ page }) => page.clock.install());
 
 test('acceptance 8: offline, holding Panic shows "call the concierge" and the dial button', async ({
   page,
+  server,
   home,
   openApp,
   network,
@@ -53,8 +54,14 @@ test('acceptance 8: offline, holding Panic shows "call the concierge" and the di
     await button(page, 'Back').click();
     await expect(button(page, /^Panic/)).toContainText(noConnection);
     await network.restore();
+    await expect(shown(page, 'Panic alert sent')).toBeVisible();
     await expect(button(page, /^Panic/)).toContainText(sent);
     expect(await alarmsOf(home)).toHaveLength(1);
+  });
+
+  await test.step('an alarm that is closed unanswered does not just vanish', async () => {
+    await advance(server, (await alarmsOf(home))[0], 'closed');
+    await expect(shown(page, 'Panic alert closed')).toBeVisible();
   });
 });
 
@@ -89,12 +96,14 @@ test('an alarm carries the place, says when nobody answers, follows the operator
   await expect(shown(page, unanswered)).toBeVisible();
   await advance(server, alarm, 'acknowledged');
   await expect(shown(page, seen)).toBeVisible();
-  await expect(dialButton(page)).toHaveCount(0);
+  await expect(dialButton(page)).toBeVisible();
+  expect(await shown(page, 'An operator answered').count()).toBe(0);
 
   await test.step('a move made while the socket was down shows once it is back', async () => {
     for (const socket of server.app.websocketServer.clients) socket.terminate();
     await advance(server, alarm, 'closed');
     await expect(shown(page, 'Alert closed')).toBeVisible();
+    await expect(dialButton(page)).toBeVisible();
   });
 });
 
@@ -299,6 +308,18 @@ test('an attempt that failed stays "not sent" over an earlier acknowledgement, u
   await expect(shown(page, seen)).toBeVisible();
   await page.reload();
   await expect(shown(page, seen)).toBeVisible();
+
+  await test.step('dismissing it on Home does not pass the earlier answer off as news', async () => {
+    await network.cut();
+    await hold(page);
+    await expect(shown(page, noConnection)).toBeVisible();
+    await page.clock.fastForward(65_000);
+    await button(page, 'Back').click();
+    await button(page.getByRole('alert'), 'Dismiss').click();
+    await expect(button(page, /^Panic/)).toContainText(seen);
+    await page.clock.runFor(500);
+    expect(await page.getByText('An operator answered').count()).toBe(0);
+  });
 });
 
 test('taking the first of two alarms answers both, and closing the second ends nothing', async ({

@@ -1,5 +1,5 @@
 import type { KnownAlarm } from '@concierge/client';
-import { hourMs, minuteMs, type PanicStatus, panicUnansweredMs } from '@concierge/rules';
+import { minuteMs, panicForgottenMs, type PanicStatus, panicUnansweredMs } from '@concierge/rules';
 import type { Attempt } from './attempts';
 
 export type Stage = 'sending' | 'retrying' | 'failed' | 'limited' | 'unanswered' | 'unknown' | PanicStatus;
@@ -22,11 +22,8 @@ export interface Situation {
   failedAt?: number;
   /** When a resident who pressed again too soon may send another. */
   waitUntil?: number;
-  offersCall: boolean;
 }
 
-/** Operators do not always close an alarm, so an open one leaves the screen this long after its last step. */
-const openShownMs = 6 * hourMs;
 const closedShownMs = 5 * minuteMs;
 
 /** Nobody is known to be helping, and the resident should call. */
@@ -54,7 +51,7 @@ function standingOf({
   const shown = alarms.filter((alarm) => {
     const lastStep = Date.parse(alarm.closed_at ?? alarm.answered_at ?? alarm.created_at);
     const lastStepAt = raisedAt(alarm, attempt) + lastStep - Date.parse(alarm.created_at);
-    return now - lastStepAt < (alarm.status === 'closed' ? closedShownMs : openShownMs);
+    return now - lastStepAt < (alarm.status === 'closed' ? closedShownMs : panicForgottenMs);
   });
 
   const waiting = shown.find(awaitsAnswer);
@@ -74,16 +71,15 @@ export function situationOf(facts: Facts): Situation | undefined {
 
   // An attempt that the server lists was sent, even if every reply to it was lost.
   const unsent = alarms.some((alarm) => isAlarmOf(attempt, alarm)) ? undefined : attempt;
-  if (unsent?.phase === 'sending' || unsent?.phase === 'retrying')
-    return { stage: unsent.phase, offersCall: true };
+  if (unsent?.phase === 'sending' || unsent?.phase === 'retrying') return { stage: unsent.phase };
   if (unsent?.phase === 'failed' && !alarms.some((alarm) => raisedAt(alarm, attempt) > unsent.pressedAt))
-    return { stage: 'failed', failedAt: unsent.pressedAt, offersCall: true };
+    return { stage: 'failed', failedAt: unsent.pressedAt };
 
   const standing = standingOf(facts);
   if (attempt?.phase === 'limited' && now < attempt.until + closedShownMs) {
     // What became of the first alarm matters more than that the second was too soon.
     const stage = !standing || standing.stage === 'sent' ? 'limited' : standing.stage;
-    return { ...standing, stage, waitUntil: attempt.until, offersCall: true };
+    return { ...standing, stage, waitUntil: attempt.until };
   }
-  return standing && { ...standing, offersCall: !connected || !standing.alarm?.answered_at };
+  return standing;
 }

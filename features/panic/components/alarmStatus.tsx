@@ -3,9 +3,9 @@ import { useStrings } from '@concierge/i18n';
 import { panicStatuses } from '@concierge/rules';
 import type { Tone } from '@concierge/theme';
 import {
-  BlockRow,
   Button,
   CallConcierge,
+  Column,
   Group,
   IconBadge,
   type IconDefinition,
@@ -13,7 +13,6 @@ import {
   MediaRow,
   Text,
   useDates,
-  ValueRow,
 } from '@concierge/ui';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
@@ -40,45 +39,37 @@ const looks: Record<Stage, { icon: IconDefinition; tone: Tone }> = {
 
 const stamps = { sent: 'created_at', acknowledged: 'answered_at', closed: 'closed_at' } as const;
 
-/** What is happening to the alarm, the call to make until an operator has it, and the time of each step. */
-export function AlarmStatus({ stage, alarm, failedAt, waitUntil, offersCall }: Situation) {
+/** What is happening to the alarm, and the time of each step. The call is there whatever the stage. */
+export function AlarmStatus({ stage, alarm, failedAt, waitUntil }: Situation) {
   const t = useStrings(strings);
   const dates = useDates();
   const { id, condominium } = useResident();
   const when = (at: string) => (dates.dayOf(at) === dates.today ? dates.time(at) : dates.instant(at));
+  const steps = [
+    { step: 'tried', at: failedAt && new Date(failedAt).toISOString() } as const,
+    ...panicStatuses.map((step) => ({ step, at: alarm?.[stamps[step]] })),
+  ].flatMap(({ step, at }) => (at ? `${t(`steps.${step}`)}\u00a0${when(at)}` : []));
 
   return (
-    <Group>
-      <BlockRow>
-        <MediaRow media={<IconBadge {...looks[stage]} size={48} />}>
+    <Group note={steps.join(' · ')}>
+      <Column padding="margin" gap="inner">
+        <MediaRow media={<IconBadge {...looks[stage]} size={44} />}>
           <Text kind="heading" role="alert" maxFontSizeMultiplier={1.7}>
             {t(`${stage}.title`)}
           </Text>
-          {stage !== 'limited' && <Text color="muted">{t(`${stage}.body`)}</Text>}
-          {waitUntil !== undefined && (
-            <Text color="muted">
-              <Wait key={waitUntil} until={waitUntil} />
-            </Text>
-          )}
         </MediaRow>
-        {offersCall && (
-          <CallConcierge
-            phone={condominium.concierge_phone}
-            variant={isUrgent(stage) ? 'panic' : 'primary'}
-          />
+        {stage !== 'limited' && <Text color="muted">{t(`${stage}.body`)}</Text>}
+        {waitUntil !== undefined && (
+          <Text>
+            <Wait key={waitUntil} until={waitUntil} />
+          </Text>
         )}
-        {stage === 'failed' && (
-          <Button variant="plain" label={t('dismiss')} onPress={() => dismissAttempt(id, 'failed')} />
-        )}
-      </BlockRow>
-      {failedAt !== undefined && (
-        <ValueRow label={t('steps.tried')} value={when(new Date(failedAt).toISOString())} />
+        <CallConcierge phone={condominium.concierge_phone} variant={isUrgent(stage) ? 'panic' : 'primary'} />
+      </Column>
+      {stage === 'failed' && (
+        <Button variant="plain" label={t('dismiss')} onPress={() => dismissAttempt(id, 'failed')} />
       )}
       {isUnderWay(stage) && <LoadingState small />}
-      {panicStatuses.map((step) => {
-        const at = alarm?.[stamps[step]];
-        return at && <ValueRow key={step} label={t(`steps.${step}`)} value={when(at)} />;
-      })}
     </Group>
   );
 }

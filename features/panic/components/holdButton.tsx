@@ -27,6 +27,7 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
   const around = 2 * Math.PI * radius;
   const ring = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: ringWidth, fill: 'none' };
   const face = size - 2 * (ringWidth + ringGap);
+  const small = face < 160;
 
   return (
     <Column width={size} height={size} alignItems="center" justifyContent="center">
@@ -65,8 +66,8 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
           height: face,
           borderRadius: face / 2,
           alignItems: 'center',
-          gap: 8,
-          padding: 20,
+          gap: small ? 0 : 8,
+          padding: small ? 8 : 20,
           backgroundColor: colors.panic,
         }}
       >
@@ -79,7 +80,13 @@ export function HoldButton({ size, onHeld, onActivate }: HoldButtonProps) {
             </Text>
           )}
         </Column>
-        <Text kind="heading" color="onPanic" textAlign="center" maxFontSizeMultiplier={1.2} userSelect="none">
+        <Text
+          kind={small ? 'title' : 'heading'}
+          color="onPanic"
+          textAlign="center"
+          maxFontSizeMultiplier={1.2}
+          userSelect="none"
+        >
           {t(heldMs === undefined ? 'hold.label' : 'hold.holding')}
         </Text>
       </Touchable>

@@ -1,21 +1,33 @@
+import { useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
+import { links } from '@concierge/rules';
 import { toast } from '@concierge/ui';
+import { usePathname } from 'expo-router';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { Stage } from '../situation';
+import { attemptOf } from '../attempts';
 import { strings } from '../strings';
-import { SituationsContext, useWatchAlarms } from '../useSituations';
+import { type ResidentSituation, SituationsContext, useWatchAlarms } from '../useSituations';
 
-/** Draws nothing. Tells a screen reader of each stage, and says why the notice goes when an operator answers. */
-function Announcer({ stage }: { stage: Stage }) {
+/** Draws nothing. Tells a screen reader of each stage. Away from Panic, it toasts those that have no notice. */
+function Announcer({ stage, resident }: ResidentSituation) {
   const t = useStrings(strings);
-  const before = useRef(stage);
+  const chosen = useResident();
+  const isInView = usePathname() === links.panic && resident.id === chosen.id;
+  // A press that came too soon leaves the alarm before it sent.
+  const outcome = stage === 'limited' ? 'sent' : stage;
+  const before = useRef(outcome);
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(t(`${stage}.title`)), [stage, t]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t(`${stage}.title`));
-    if (stage === 'acknowledged' && ['sent', 'unanswered', 'unknown'].includes(before.current))
-      toast.notice(t('answered'));
-    before.current = stage;
-  }, [stage, t]);
+    // Dismissing "not sent" only uncovers an earlier alarm.
+    const isDismissed = before.current === 'failed' && !attemptOf(resident.id);
+    const isNews = outcome !== before.current && !isDismissed;
+    before.current = outcome;
+    if (!isNews || isInView) return;
+    if (outcome === 'sent') toast.notice(t('news.sent'));
+    if (outcome === 'acknowledged') toast.notice(t('news.acknowledged'));
+    if (outcome === 'closed') toast.notice(t('news.closed'));
+  }, [outcome, isInView, resident.id, t]);
   return null;
 }
 
@@ -25,8 +37,8 @@ export function Situations({ children }: PropsWithChildren) {
   return (
     <SituationsContext value={situations}>
       {children}
-      {situations.map(({ resident, stage }) => (
-        <Announcer key={resident.id} stage={stage} />
+      {situations.map((situation) => (
+        <Announcer key={situation.resident.id} {...situation} />
       ))}
     </SituationsContext>
   );

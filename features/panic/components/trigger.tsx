@@ -1,6 +1,6 @@
 import { useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { Button, Column, confirm, Text } from '@concierge/ui';
+import { Button, Column, confirm, Text, useShortScreen } from '@concierge/ui';
 import { raiseAlarm } from '../delivery';
 import { strings } from '../strings';
 import { HoldButton } from './holdButton';
@@ -9,15 +9,16 @@ import { HoldButton } from './holdButton';
 export function Trigger({ again }: { again: boolean }) {
   const t = useStrings(strings);
   const resident = useResident();
+  const sizes = useShortScreen() ? { first: 220, again: 168 } : { first: 280, again: 204 };
   const send = () => void raiseAlarm(resident);
   const who = { name: resident.name, unit: resident.unit.label };
   const ask = async () => {
     const body = t('ask.body', who);
-    if (await confirm({ title: t('ask.title'), body, action: t('ask.action'), destructive: true })) send();
+    if (await confirm({ title: t('ask.title'), body, action: t('ask.action') })) send();
   };
   return (
-    <Column flexGrow={1} alignItems="center" justifyContent="center" gap={again ? 'gap' : 'section'}>
-      <HoldButton size={again ? 204 : 280} onHeld={send} onActivate={ask} />
+    <Column flexGrow={1} alignItems="center" justifyContent="center" gap={again ? 'gap' : 'inner'}>
+      <HoldButton size={again ? sizes.again : sizes.first} onHeld={send} onActivate={ask} />
       <Text color="muted" textAlign="center" maxWidth={300}>
         {again ? t('hold.again') : t('hold.first', who)}
       </Text>
