@@ -18,13 +18,13 @@ export interface RecordKind<Detail extends Row = Row> {
   fetch: (id: string, request?: RequestOptions, signal?: AbortSignal) => Promise<Detail>;
 }
 
-/** Puts newer fields in a record's row, in each list that was fetched before `asOf`. */
-export function correctRows(client: QueryClient, kind: RecordKind, fields: Row, asOf = Infinity): void {
+/** Puts newer fields in a record's row, in each list that has not been fetched since `asOf`. */
+export function correctRows(client: QueryClient, kind: RecordKind, fields: Row, asOf: number): void {
   const corrected = (row: Row) => ({
     ...row,
     ...Object.fromEntries(Object.entries(fields).filter(([name]) => name in row)),
   });
-  for (const list of listsAt(kind.listKey()[0], client).filter(({ state }) => state.dataUpdatedAt < asOf))
+  for (const list of listsAt(kind.listKey()[0], client).filter(({ state }) => state.dataUpdatedAt <= asOf))
     rewritePages(list, (page) => ({
       ...page,
       items: page.items.map((row) => (row.id === fields.id ? corrected(row) : row)),
@@ -39,8 +39,9 @@ export const recordQuery = <Detail extends Row>(
   queryOptions<Detail, ApiError>({
     queryKey: kind.detailKey(id),
     async queryFn({ client, signal }) {
+      const askedAt = Date.now();
       const record = await kind.fetch(id, request, signal);
-      correctRows(client, kind, record);
+      correctRows(client, kind, record, askedAt);
       return record;
     },
   });
