@@ -44,13 +44,13 @@ test("every toast fits an iPhone's one line, in both languages", () => {
   expect(unfit).toEqual([]);
 });
 
-test("no part of a long unit's name is lost", () => {
+test.each([
+  ['Now in Torre das Palmeiras Apto 1304', 'Now in Torre das Palmeiras', 'Apto 1304'],
+  ['Remote battery low · Casa 7 · Praia Azul', 'Remote battery low', 'Casa 7 · Praia Azul'],
+])('no part of "%s" is lost', (text, title, message) => {
   const shown = jest.spyOn(jest.requireMock('burnt'), 'toast');
-  toast.notice('Now in Torre das Palmeiras Apto 1304');
+  toast.notice(text);
   expect(shown.mock.lastCall[0]).toMatchObject(
-    Platform.select({
-      ios: { title: 'Now in Torre das Palmeiras', message: 'Apto 1304' },
-      android: { title: 'Now in Torre das Palmeiras Apto 1304' },
-    }),
+    Platform.select({ ios: { title, message }, android: { title: text } }),
   );
 });

@@ -9,7 +9,10 @@ import { explainFailure } from './failure';
 
 /** iOS cuts a title short. Every wording fits, but a long unit's name in one goes on to the second line. */
 function linesOf(text: string) {
-  const cut = Platform.OS === 'ios' && text.length > toastLength ? text.lastIndexOf(' ', toastLength) : -1;
+  if (Platform.OS !== 'ios' || text.length <= toastLength) return { title: text };
+  const [title = text, ...places] = text.split(' · ');
+  if (places.length > 0) return { title, message: places.join(' · ') };
+  const cut = text.lastIndexOf(' ', toastLength);
   return cut < 0 ? { title: text } : { title: text.slice(0, cut), message: text.slice(cut + 1) };
 }
 
