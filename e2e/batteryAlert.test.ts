@@ -112,17 +112,9 @@ test('Home and an open remote follow the gate: 15%, 100%, 10%, and a new name', 
   await openLive(secondDevice, () => openApp(home.resident, links.remote(remote.id), secondDevice));
   const detail = secondDevice.getByRole('main');
   for (const [level, onHome, inDetail] of [
-    [
-      15,
-      ['Remote battery lowCar: 15%Replace the battery (CR2032)', 'Gate remotes1 remote'],
-      '15%Battery low',
-    ],
+    [15, ['Gate remotes1 with a low battery', 'Car: 15%Replace the battery (CR2032)'], '15%Battery low'],
     [100, ['Gate remotes1 remote · battery OK'], '100%Battery OK'],
-    [
-      10,
-      ['Remote battery lowCar: 10%Replace the battery (CR2032)', 'Gate remotes1 remote'],
-      '10%Battery low',
-    ],
+    [10, ['Gate remotes1 with a low battery', 'Car: 10%Replace the battery (CR2032)'], '10%Battery low'],
   ]) {
     await report(remote, level);
     await expect(button(page, /remote/i)).toHaveText(onHome);
@@ -163,9 +155,8 @@ test('a silent remote is never called good, not even by a copy saved before it f
   server.clock.set(now);
   await page.clock.setSystemTime(now);
   await openApp(home.resident);
-  await expect(button(page, 'Gate remotes')).toContainText(
-    'Spare: No signal since 5 FebPress it at the gate',
-  );
+  await expect(button(page, 'Gate remotes')).toHaveText('Gate remotes2 remotes');
+  await expect(button(page, /^Spare/)).toContainText('No signal since 5 FebPress it at the gate');
   await button(page, 'Gate remotes').click();
   await expect(button(page, /^Spare/)).toContainText('Last reading: 21%No signal since 5 Feb');
   await expect(button(page, /^Car/)).toContainText('Battery OK · 80%');
@@ -178,7 +169,7 @@ test('a silent remote is never called good, not even by a copy saved before it f
   await page.clock.setSystemTime(now + 5 * dayMs);
   await page.reload();
   await button(page, 'Back').click();
-  await expect(button(page, 'Gate remotes')).toContainText('Car: No signal since 1 Mar');
+  await expect(button(page, /^Car/)).toContainText('No signal since 1 MarPress it at the gate');
 });
 
 test('alerts raised while cut off arrive on reconnecting, with no gap and no double', async ({

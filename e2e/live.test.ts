@@ -102,8 +102,8 @@ test('offline, an alert opens on its own level, and is read at once and on the s
   await network.cut();
 
   for (const [name, level, left] of [
-    [/Car: 12%/, '12%', 'Inbox, 1 unread'],
-    [/Van: 7%/, '7%', 'Inbox'],
+    [/Car:\s12%/, '12%', 'Inbox, 1 unread'],
+    [/Van:\s7%/, '7%', 'Inbox'],
   ]) {
     await button(page, name).click();
     await expect(page.getByRole('img', { name: new RegExp(level) }).first()).toBeVisible();

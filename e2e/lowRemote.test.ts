@@ -1,4 +1,4 @@
-import { links } from '@concierge/rules';
+import { dayMs, links, minuteMs } from '@concierge/rules';
 import { allItems } from '@concierge/server/testing';
 import {
   button,
@@ -15,6 +15,7 @@ import {
 import { alerts, test } from './harness/remotes.ts';
 
 const unreadOf = async ({ api }) => (await ok(api.get('/alerts'))).unread_count;
+const oneLow = 'Gate remotes1 with a low battery';
 const changedButton = (page) => button(page, 'I changed the battery');
 const isCutOff = (card) =>
   card.evaluate((whole) =>
@@ -50,13 +51,14 @@ test('a low remote leads with what to do, and "I changed the battery" settles it
   await expect(button(secondDevice, /^Settled/)).toBeVisible();
   await expect(tab(secondDevice, 'Inbox')).toHaveAccessibleName('Inbox');
   await button(page, 'Back').click();
-  await expect(button(page, /remote/i)).toHaveText([/Car: Battery changedPress it at the gate/]);
+  await expect(button(page, /Car/)).toHaveText([/CarBattery changedPress it at the gate/]);
 
   await test.step('a low reading makes it stand again', async () => {
     server.clock.advance(3_600_000);
     await report(remote, 14);
-    await expect(alerts(page)).toHaveText([/Car: 14%/]);
+    await expect(alerts(page)).toHaveText([/Car:\s14%/]);
     await expect(tab(page, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
+    await expect(alerts(secondDevice)).toContainText(/was at 14%.*Since .*\d\d:\d\d$/);
   });
 });
 
@@ -132,11 +134,28 @@ test('after 19% and then 21%, nothing calls the battery good', async ({
   await report(remote, 19);
   await report(remote, 21);
   await openApp(home.resident);
-  await expect(button(page, /remote/i)).toHaveText([/Car: 21%Replace the battery$/, 'Gate remotes1 remote']);
+  await expect(button(page, /remote/i)).toHaveText([oneLow, 'Car: 21%Replace the battery']);
   await alerts(page).click();
   await expect(shown(page, 'Battery still weak')).toBeVisible();
   await changedButton(page).click();
   await expect(shown(page, 'The gate has yet to confirm it')).toBeVisible();
+});
+
+test('Home says one thing about a remote that fell silent with its alert unread', async ({
+  page,
+  server,
+  home,
+  openApp,
+  report,
+}) => {
+  const remote = await server.addRemote(home.unit, { label: 'Car' });
+  server.clock.advance(-20 * dayMs);
+  await report(remote, 19);
+  server.clock.advance(10 * minuteMs);
+  await report(remote, 21);
+  server.clock.release();
+  await openApp(home.resident);
+  await expect(button(page, /remote|Car/i)).toHaveText([oneLow, /“Car”.*was at 19%/]);
 });
 
 test('Home says when the remotes could not load, and still shows their alert', async ({
@@ -149,9 +168,9 @@ test('Home says when the remotes could not load, and still shows their alert', a
   const isList = ({ pathname }) => pathname === '/remotes';
   await page.route(isList, (route) => route.fulfill({ status: 500 }));
   await openApp(home.resident);
-  await expect(button(page, /remote/i)).toHaveText([/“Car”.*15%/, /Could not load/]);
+  await expect(button(page, /remote/i)).toHaveText([/Could not load/, /“Car”.*15%/]);
   await page.unroute(isList);
-  await expect(button(page, /remote/i)).toHaveText([/Car: 15%/, 'Gate remotes1 remote']);
+  await expect(button(page, /remote/i)).toHaveText([oneLow, /Car:\s15%/]);
 });
 
 test("on the smallest phone Home cuts off no warning, and names another condominium's unit of the same label", async ({

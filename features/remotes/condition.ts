@@ -42,7 +42,8 @@ export function useConditionOf() {
   return (remote: Remote) => {
     const condition = conditionOf(remote, now);
     const { name } = condition;
-    const pct = name === 'silent' || name === 'changed' ? null : remote.battery_pct;
-    return { ...condition, pct, needsBattery: name === 'low' || name === 'weak' };
+    const needsPress = name === 'silent' || name === 'changed';
+    const pct = needsPress ? null : remote.battery_pct;
+    return { ...condition, pct, needsPress, needsBattery: name === 'low' || name === 'weak' };
   };
 }

@@ -1,6 +1,6 @@
-import { useListAlertsInfinite, useResident } from '@concierge/client';
+import { type Alert, useListAlertsInfinite, useResident } from '@concierge/client';
 import { useStrings } from '@concierge/i18n';
-import { AgendaCard, IconBadge, List, Screen, useDates, useMoveInNotice } from '@concierge/ui';
+import { AgendaCard, IconBadge, List, Screen, type Status, useDates, useMoveInNotice } from '@concierge/ui';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { useIsFocused } from 'expo-router';
@@ -27,6 +27,10 @@ export function InboxScreen() {
   const resets = useInboxResets();
   const [shownResets, setShownResets] = useState(resets);
   if (useIsFocused() && shownResets !== resets) setShownResets(resets);
+
+  // An alert that stands again keeps its place in the list, but its words are of this later time.
+  const sinceOf = ({ stood_again_at: at, settled_at }: Alert): Status | undefined =>
+    at && !settled_at ? { tone: 'warning', label: t('since', { when: dates.instant(at) }) } : undefined;
 
   const empty =
     filter.type || filter.unread
@@ -58,6 +62,7 @@ export function InboxScreen() {
             title={alert.title}
             detail={alert.body}
             time={dates.time(alert.created_at)}
+            status={sinceOf(alert)}
             unread={!alert.read_at}
             leading={
               alert.settled_at ? <IconBadge icon={faCheck} tone="good" /> : <AlertBadge type={alert.type} />

@@ -1,7 +1,7 @@
-import { type Remote, useUnread } from '@concierge/client';
+import { type Alert, type Remote, useUnread } from '@concierge/client';
 import { useOnline } from '@concierge/device';
 import { links } from '@concierge/rules';
-import { AgendaCard, Column, IconBadge, type Status } from '@concierge/ui';
+import { AgendaCard, Column, Group, Icon, IconBadge } from '@concierge/ui';
 import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQuarter';
 import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import { router } from 'expo-router';
@@ -9,88 +9,93 @@ import { useConditionOf } from '../condition';
 import { useRemotes } from '../useRemotes';
 import { useRemoteWords } from '../useRemoteWords';
 
-interface WarningProps {
-  remoteId: string | null;
-  title: string;
-  detail: string;
-  status?: Status;
-  unread: boolean;
-}
+const open = (remoteId: string | null) => router.navigate(remoteId ? links.remote(remoteId) : links.remotes);
 
-function Warning({ remoteId, ...words }: WarningProps) {
+/** Solid, so that it stands out from Home's tinted icons. */
+function LowBadge() {
+  const { t } = useRemoteWords();
   return (
-    <Column borderWidth={2} borderColor="battery" borderRadius={16}>
-      <AgendaCard
-        {...words}
-        leading={<IconBadge icon={faBatteryQuarter} tone="warning" />}
-        onPress={() => router.navigate(remoteId ? links.remote(remoteId) : links.remotes)}
-      />
+    <Column
+      accessible
+      role="img"
+      aria-label={t('home.low')}
+      padding={10}
+      borderRadius="control"
+      backgroundColor="battery"
+    >
+      <Icon icon={faBatteryQuarter} size={20} color="onAccent" />
     </Column>
   );
 }
 
-function LowRemote({ remote, unread }: { remote: Remote; unread: boolean }) {
-  const { t, nameOf, levelOf } = useRemoteWords();
-  const { id, battery_pct, battery_type: type } = remote;
+/** A remote that needs a battery, or needs the gate to hear it. */
+function RemoteRow({ remote, unread }: { remote: Remote; unread: boolean }) {
+  const { t, nameOf, stateOf } = useRemoteWords();
+  const { needsBattery, pct, icon, tone } = useConditionOf()(remote);
+  const type = remote.battery_type;
+  const replace = type ? t('home.replaceWith', { type }) : t('home.replace');
   return (
-    <Warning
-      remoteId={id}
-      title={t('home.low')}
-      detail={battery_pct === null ? nameOf(remote) : `${nameOf(remote)}: ${levelOf(remote)}`}
-      status={{ tone: 'warning', label: type ? t('home.replaceWith', { type }) : t('home.replace') }}
+    <AgendaCard
+      title={pct === null ? nameOf(remote) : `${nameOf(remote)}:\u00a0${pct}%`}
+      detail={needsBattery ? undefined : stateOf(remote)}
+      status={{ tone, label: needsBattery ? replace : t('home.press') }}
+      leading={needsBattery ? <LowBadge /> : <IconBadge icon={icon} tone={tone} />}
       unread={unread}
+      onPress={() => open(remote.id)}
     />
   );
 }
 
-/** Leads to the list, and names the remotes that the gate needs to hear. */
-function AllRemotes({ remotes, failed, warned }: { remotes: Remote[]; failed: boolean; warned: boolean }) {
-  const { t, nameOf, stateOf } = useRemoteWords();
-  const conditionOf = useConditionOf();
-  const inCondition = (...names: string[]) =>
-    remotes.filter((remote) => names.includes(conditionOf(remote).name));
-  const toPress = inCondition('silent', 'changed').map((remote) => `${nameOf(remote)}: ${stateOf(remote)}`);
-  const count = t('home.count', { count: remotes.length });
-  const allOk = !failed && !warned && inCondition('ok').length === remotes.length;
-  const summary = toPress.join('\n') || (allOk ? t('home.allOk', { remotes: count }) : count);
-  const advice = failed
-    ? t('home.failed')
-    : toPress.length > 0 && t('home.silent', { count: toPress.length });
+function AlertRow({ alert: { title, body, ref_id } }: { alert: Alert }) {
   return (
-    <AgendaCard
-      title={t('title')}
-      detail={remotes.length > 0 ? summary : undefined}
-      status={advice ? { tone: 'warning', label: advice } : undefined}
-      leading={<IconBadge icon={faTowerBroadcast} />}
-      onPress={() => router.navigate(links.remotes)}
-    />
+    <AgendaCard title={title} detail={body} leading={<LowBadge />} unread onPress={() => open(ref_id)} />
   );
 }
 
 /**
- * One warning for each remote that needs a battery, read or not. It stands for the remote's alert, whose level may be
- * older. The alert speaks for itself only when the list does not show its remote as low.
+ * The way to the list, and under it one row for each remote that needs something. An unread alert's level may be older
+ * than the list's, so the alert gets a row only when the list does not show its remote as low.
  */
 export function RemotesHomeCard() {
+  const { t } = useRemoteWords();
   const conditionOf = useConditionOf();
   const online = useOnline();
   const { data, isError } = useRemotes();
+  const remotes = data ?? [];
   const unread = useUnread().here?.alerts.filter(({ type }) => type === 'remote_battery_low') ?? [];
-  const low = data?.filter((remote) => conditionOf(remote).needsBattery) ?? [];
   const newestAbout = (remoteId: string | null) => unread.find(({ ref_id }) => ref_id === remoteId);
+
+  const low = remotes.filter((remote) => conditionOf(remote).needsBattery);
   const unmatched = unread.filter(
     (alert) => alert === newestAbout(alert.ref_id) && !low.some(({ id }) => id === alert.ref_id),
   );
+  const toPress = remotes.filter((remote) => conditionOf(remote).needsPress && !newestAbout(remote.id));
+
+  // Offline, Home already says that what it shows is a saved copy.
+  const failed = isError && (online || !data);
+  const lowCount = low.length + unmatched.length;
+  const allOk = !failed && remotes.every((remote) => conditionOf(remote).name === 'ok');
+  const count = t('home.count', { count: remotes.length });
+  const noneLow = allOk ? t('home.allOk', { remotes: count }) : count;
+  const summary = lowCount > 0 ? t('home.lowCount', { count: lowCount }) : noneLow;
   return (
-    <Column gap="gap">
+    <Group>
+      <AgendaCard
+        title={t('title')}
+        detail={remotes.length > 0 ? summary : undefined}
+        status={failed ? { tone: 'warning', label: t('home.failed') } : undefined}
+        leading={<IconBadge icon={faTowerBroadcast} />}
+        onPress={() => open(null)}
+      />
       {low.map((remote) => (
-        <LowRemote key={remote.id} remote={remote} unread={!!newestAbout(remote.id)} />
+        <RemoteRow key={remote.id} remote={remote} unread={!!newestAbout(remote.id)} />
       ))}
-      {unmatched.map(({ id, ref_id, title, body }) => (
-        <Warning key={id} remoteId={ref_id} title={title} detail={body} unread />
+      {unmatched.map((alert) => (
+        <AlertRow key={alert.id} alert={alert} />
       ))}
-      {/* Offline, Home already says that what it shows is a saved copy. */}
-      <AllRemotes remotes={data ?? []} failed={isError && (online || !data)} warned={unread.length > 0} />
-    </Column>
+      {toPress.map((remote) => (
+        <RemoteRow key={remote.id} remote={remote} unread={false} />
+      ))}
+    </Group>
   );
 }
