@@ -67,7 +67,7 @@ function standingOf({
 
 /** What to tell the resident, or undefined when there is nothing to tell. */
 export function situationOf(facts: Facts): Situation | undefined {
-  const { alarms, attempt, connected, now } = facts;
+  const { alarms, attempt, now } = facts;
 
   // An attempt that the server lists was sent, even if every reply to it was lost.
   const unsent = alarms.some((alarm) => isAlarmOf(attempt, alarm)) ? undefined : attempt;

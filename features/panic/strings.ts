@@ -99,6 +99,6 @@ export const strings = defineStrings('panic', {
       wait: 'Ainda é cedo para um novo. Você poderá enviar outro em {{seconds}} s.',
       over: 'Você já pode enviar outro.',
     },
-    steps: { tried: 'Tentativa', sent: 'Enviado', acknowledged: 'Atendido', closed: 'Encerrado' },
+    steps: { tried: 'Tentativa', sent: 'Enviado', acknowledged: 'Em atendimento', closed: 'Encerrado' },
   },
 });
