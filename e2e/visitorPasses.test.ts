@@ -13,7 +13,9 @@ const addGuest = (gate, fields) =>
 
 test('a search finds visitors of every status', async ({ page, gate, home, openApp }) => {
   await addGuest(gate, { name: 'João Prado' });
+  server.clock.set('2026-07-08T06:30:01-03:00');
   await addGuest(gate, { name: 'Lia Campos' });
+  server.clock.set('2026-07-08T06:30:02-03:00');
   await gate.addVisitor({ name: 'João Antigo' });
   await openApp(home.resident, links.visitors);
   const rows = button(page, /.(Active|Expired)$/);
