@@ -109,18 +109,26 @@ export async function applyDepartures(tx: Tx, departures: PlannedDeparture[], at
   if (others) await cancelOwnVisitors(tx, others, at);
 }
 
-/** Undoes `applyDepartures`. A vehicle that staff have since removed, or left with the next household, stays as it is. */
+/** The same person was registered again, and someone then chose to cancel them. */
+const dismissedSince = sql`exists (
+  select from visitors as later where later.person_id = visitors.person_id
+    and later.created_at >= visitors.cancelled_at and later.cancel_reason in ('resident', 'staff')
+)`;
+
+/** Undoes `applyDepartures`. A vehicle stays as it is once it was removed, left with the next household or moved. */
 export async function takeBackDepartures(tx: Tx, departures: PlannedDeparture[], now: Date) {
   const notes = await tx
     .selectFrom('departures')
     .selectAll()
     .where(isAmong(idsOf(departures)))
     .execute();
-  const wasCancelled = isAmong(notes.flatMap(({ cancelled_ids }) => cancelled_ids));
-  const wasHidden = isAmong(notes.flatMap(({ hidden_ids }) => hidden_ids));
+  const stillThere = (ids: string[]) =>
+    sql<boolean>`${isAmong(ids)} and unit_id = any(${notes.map(({ unit_id }) => unit_id)}::uuid[])`;
+  const wasCancelled = stillThere(notes.flatMap(({ cancelled_ids }) => cancelled_ids));
+  const wasHidden = stillThere(notes.flatMap(({ hidden_ids }) => hidden_ids));
   const awaitsRemoval = sql<boolean>`${wasCancelled} and status = 'removal_requested' and household_left_at is not null`;
   await restorePasses(tx, idsOf(departures));
-  await restoreVisitors(tx, wasCancelled, now);
+  await restoreVisitors(tx, sql<boolean>`${wasCancelled} and not ${dismissedSince}`, now);
   await moveVehicles(tx, awaitsRemoval, 'active', now);
   for (const table of ['visitors', 'vehicles'] as const)
     await tx.updateTable(table).set({ household_left_at: null }).where(wasHidden).execute();

@@ -93,6 +93,32 @@ describe('undoing a move', () => {
     expect(await activeIn(unit)).toEqual({ ...everything, plates: [] });
   });
 
+  test('leaves a car that went on to another unit hidden from the household there', async () => {
+    const { condominium, unit, resident } = await settledHome();
+    const next = await server.addUnit(condominium, { label: '101' });
+    await patch(resident, { unit_id: next.id });
+    await ok(server.addVehicle(resident, { plate: 'OLD1233' }));
+    at('03-21T09:00');
+    await moveOut(resident);
+    const { api } = await addPerson(next, 'Nina', null);
+    expect((await undo(resident)).restored).toEqual({ visitors: 3, vehicles: 0, codes: 2 });
+    expect(await column(api, '/vehicles', 'plate')).toEqual([]);
+    await ok(server.addVehicle(resident, { plate: 'OLD1233' }));
+    expect(await activeIn(unit)).toEqual(everything);
+  });
+
+  test('lets in nobody whom the household has since taken on again and dismissed', async () => {
+    const { unit, resident, cleaner, codes, scan } = await settledHome();
+    const { api } = await addPerson(unit, 'Bruno', '2015-01-01');
+    await moveOut(resident);
+    const again = await ok(
+      api.post('/visitors', { name: 'Cleaner', document: cleaner.document, ...allYear }),
+    );
+    await ok(api.delete(`/visitors/${again.id}`));
+    await undo(resident);
+    expect([await scan(codes[0]), await scan(codes[1])]).toMatchObject([{ valid: false }, { valid: true }]);
+  });
+
   test('revives no code of a visitor who has since been edited into someone else', async () => {
     const { unit, resident, nurse, codes, scan } = await settledHome();
     const { api } = await addPerson(unit, 'Bruno', '2015-01-01');
