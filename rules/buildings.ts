@@ -43,7 +43,7 @@ export const residentSchema = z.object({
     .boolean()
     .nullish()
     .describe(
-      'Whether they are the last of their household to leave. Left out, the server decides. Sent later, it corrects the decision',
+      'Whether they are the last of their household to leave. Left out, the server decides. It is kept with a leaving date still to come. Sent afterwards, it corrects the decision',
     ),
 });
 

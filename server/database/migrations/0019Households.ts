@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { searchKey } from '@concierge/rules';
+import { isPlaceholderDocument, searchKey } from '@concierge/rules';
 import { sql } from 'kysely';
-import { choosePersonIds, type Identified, shareContact } from '../../features/households/samePerson.ts';
+import { type Identified, personKey, shareContact } from '../../features/households/samePerson.ts';
 import { jsonb } from '../sqlParts.ts';
 import type { Tx } from '../tables.ts';
 
@@ -26,11 +26,14 @@ alter table residencies
   add closed_until timestamptz(3),
   add backdated boolean not null default false,
   add leaves_on date,
+  add hands_over boolean,
   add undone_at timestamptz(3),
   add departure_id uuid references departures;
 create index on residencies (leaves_on) where left_at is null and leaves_on is not null;
 
-alter table residents add person_id uuid, add reassigned_at timestamptz(3), add name_key text, add listed_as text;
+alter table residents add person_id uuid, add name_key text, add listed_as text;
+alter table occurrences add former_holder text;
+alter table photos add former_holder text;
 alter table visitors add cancel_reason text check (cancel_reason in ('resident', 'staff', 'host_left', 'handover'));
 alter table access_passes add shown_to uuid[], add voided_by uuid references departures;
 create index on access_passes (voided_by) where voided_by is not null;
@@ -38,21 +41,36 @@ create index on access_passes (voided_by) where voided_by is not null;
 
 const rowsPerUpdate = 5_000;
 
-async function linkRecords(tx: Tx) {
-  const { rows } = await sql<Identified & { id: string; own_name: string; has_left: boolean }>`
-    select id, document, email, phone, coalesce(provided ->> 'name', name) as name, name as own_name,
-      history_from is null as has_left
-    from residents order by created_at, id`.execute(tx);
-  const personIds = choosePersonIds(
-    rows.map((after) => ({ after })),
-    [],
+type StoredRecord = Identified & { id: string; own_name: string; has_left: boolean; condominium_id: string };
+
+/** A past record's occurrences were shown only to a record with one of its contacts. */
+const wouldSeeMore = (current: StoredRecord, past: StoredRecord) =>
+  !current.has_left &&
+  past.has_left &&
+  current.condominium_id === past.condominium_id &&
+  !shareContact(current, past);
+
+/** Records with one document and first name are one person. Where that would show more, contacts must link them too. */
+function peopleAmong(namesakes: StoredRecord[]) {
+  const needsContact = namesakes.some(
+    (one) => isPlaceholderDocument(one.document) || namesakes.some((other) => wouldSeeMore(one, other)),
   );
-  // A past record's occurrences were shown only to a record with one of its contacts, and nobody may see more than before.
-  for (const records of Map.groupBy(rows, ({ id }) => personIds.get(id)).values()) {
-    const current = records.filter(({ has_left }) => !has_left);
-    for (const past of records.filter(({ has_left }) => has_left))
-      if (current.length > 0 && !current.some((record) => shareContact(record, past)))
-        personIds.set(past.id, randomUUID());
+  if (!needsContact) return [namesakes];
+  return namesakes.reduce<StoredRecord[][]>((people, record) => {
+    const linked = people.filter((records) => records.some((other) => shareContact(record, other)));
+    return [...people.filter((records) => !linked.includes(records)), [...linked.flat(), record]];
+  }, []);
+}
+
+async function linkRecords(tx: Tx) {
+  const { rows } = await sql<StoredRecord>`
+    select residents.id, document, email, phone, coalesce(provided ->> 'name', name) as name, name as own_name,
+      history_from is null as has_left, condominium_id
+    from residents join units on units.id = unit_id`.execute(tx);
+  const personIds = new Map<string, string>();
+  for (const records of [...Map.groupBy(rows, personKey).values()].flatMap(peopleAmong)) {
+    const personId = randomUUID();
+    for (const { id } of records) personIds.set(id, personId);
   }
   for (let start = 0; start < rows.length; start += rowsPerUpdate) {
     const linked = rows

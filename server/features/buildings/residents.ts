@@ -27,6 +27,11 @@ const unusableLeavingDate = {
   en: 'The leaving date is before the move-in, or has passed while "moved_out" is false.',
 };
 
+const alreadyLeft = {
+  pt: 'Este morador já saiu. Para que fique até essa data, envie também "moved_out": false e "backdate": true.',
+  en: 'This resident has left. To keep them until that date, also send "moved_out": false and "backdate": true.',
+};
+
 async function saveResident(tx: Tx, given: GivenResident, timeZone: string, now: Date) {
   const { leaves_on } = given;
   const hasLeft = leaves_on && (given.moved_out ?? leaves_on < dayOf(now, timeZone));
@@ -35,6 +40,7 @@ async function saveResident(tx: Tx, given: GivenResident, timeZone: string, now:
   const saved = await oneResident(tx, given.id);
   if (leaves_on && !saved.moved_out && saved.leaves_on !== leaves_on)
     throw invalid({ leaves_on: unusableLeavingDate });
+  if (leaves_on && !hasLeft && saved.moved_out) throw invalid({ leaves_on: alreadyLeft });
   return { ...outcomes[0], ...saved, cancelled: departures[0]?.cancelled, restored };
 }
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tables, Tx } from '../../database/tables.ts';
 import { tellUnits } from '../../realtime/events.ts';
-import { findPersonIds } from '../households/personIds.ts';
+import { changeHolders, findPersonIds } from '../households/personIds.ts';
 import type { AskedResidency } from '../households/planMove.ts';
 import { carryOutResidencies, prepareResidencies } from '../households/residencies.ts';
 import { isCorrection } from '../households/samePerson.ts';
@@ -41,6 +41,10 @@ const asProvided = <Record extends Details>(record: Record) => ({
   name: record.provided.name ?? record.name,
 });
 
+/** The provider may have the contacts that it gave, or those that the resident changed them to. */
+const namesSomeoneElse = (given: GivenResident, before: Details) =>
+  ![asProvided(before), { ...before, ...before.provided }].some((known) => isCorrection(known, given));
+
 /**
  * Stores the provider's view of residents of one condominium, under `lockRoster`. Gives the outcome for each, in the
  * order given, and the departures that followed. `changed` is also true for a resident who is new.
@@ -53,7 +57,10 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
   const edits = residents.flatMap((given) => {
     const before = storedById.get(given.id);
     const after = withDetails(given, before);
-    return isDeepStrictEqual(before, after) ? [] : { given, before, after };
+    if (isDeepStrictEqual(before, after)) return [];
+    const isReassigned = before && namesSomeoneElse(given, before);
+    // A contact that the former holder added would let them sign in as the next.
+    return { given, before, after: isReassigned ? withDetails(given) : after, isReassigned };
   });
   const identities = edits.map(({ before, after }) => ({
     before: before && asProvided(before),
@@ -61,9 +68,10 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
   }));
   const personIds = await findPersonIds(tx, identities);
   const personOf = (id: string) => personIds.get(id) ?? storedById.get(id)!.person_id;
-  const reassignedIds = new Set(
-    identities.flatMap(({ before, after }) => (before && !isCorrection(before, after) ? after.id : [])),
+  const reassigned = edits.flatMap(({ given, before, isReassigned }) =>
+    before && isReassigned ? { id: given.id, before: asProvided(before), after: given } : [],
   );
+  const reassignedIds = new Set(reassigned.map(({ id }) => id));
   const asked = residents.map((given) => ({ ...given, person_id: personOf(given.id) }));
   const plan = await prepareResidencies(tx, asked, stored, timeZone, now);
 
@@ -72,24 +80,25 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
     ...after,
     name_key: searchKey(after.name),
     person_id: personOf(id),
-    reassigned_at: reassignedIds.has(id) ? now : undefined,
     history_from: plan.historyStarts.get(id),
     listed_as,
   }));
   const edited = ['unit_id', 'person_id', 'document', 'name_key', 'provided', ...editableDetails];
   const columns = sql.join(edited.map((column) => sql.ref(column)));
   await sql`
-    insert into residents (id, ${columns}, reassigned_at, history_from, listed_as, created_at)
-    select id, ${columns}, reassigned_at, history_from, listed_as, ${now}
+    insert into residents (id, ${columns}, history_from, listed_as, created_at)
+    select id, ${columns}, history_from, listed_as, ${now}
     from jsonb_populate_recordset(null::residents, ${jsonb(rows)})
-    on conflict (id) do update set (${columns}) = (${sql.join(edited.map((column) => sql.ref(`excluded.${column}`)))}),
-      reassigned_at = coalesce(excluded.reassigned_at, residents.reassigned_at),
-      photo_url = case when excluded.reassigned_at is null then residents.photo_url end`.execute(tx);
+    on conflict (id) do update set (${columns}) = (${sql.join(edited.map((column) => sql.ref(`excluded.${column}`)))})`.execute(
+    tx,
+  );
+  await changeHolders(tx, reassigned);
   const historyStarts = new Map([...plan.historyStarts].filter(([id]) => storedById.has(id)));
   const effects = await carryOutResidencies(tx, { ...plan, historyStarts }, now);
 
   const outcomes = plan.outcomes.map((outcome) => ({
     ...outcome,
+    reassigned: reassignedIds.has(outcome.id) || undefined,
     changed: outcome.changed || personIds.has(outcome.id),
   }));
   const changedIds = outcomes.flatMap(({ id, changed }) => (changed ? id : []));

@@ -30,8 +30,6 @@ declare module '../../database/tables.ts' {
       document: string;
       /** The same for all of one person's records. See households/samePerson.ts. */
       person_id: string;
-      /** When the record was last given to someone else. */
-      reassigned_at: OptionalInstant;
       /** The `searchKey` of `name`. */
       name_key: string;
       /** How the last roster listed them. Null if none has, or if they were kept though it left them out. */

@@ -99,8 +99,7 @@ const ownRecordIds = (resident: CurrentResident) =>
 /** Keeps the rows that this person made, and not those of someone who had the record before them. */
 function madeBy(table: 'occurrences' | 'photos', resident: CurrentResident) {
   const row = sql.table(table);
-  return sql<boolean>`${row}.resident_id = any(${ownRecordIds(resident)})
-    and (${row}.created_at < (select reassigned_at from residents where id = ${row}.resident_id)) is not true`;
+  return sql<boolean>`${row}.resident_id = any(${ownRecordIds(resident)}) and ${row}.former_holder is null`;
 }
 
 /** Keeps the `occurrences` that this person opened in this condominium, from whichever unit. */

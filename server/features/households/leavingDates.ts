@@ -5,7 +5,7 @@ import { lockHouseholds, lockRoster } from '../buildings/locks.ts';
 import { saveResidents } from '../buildings/saveResidents.ts';
 import { allResidencies } from './residencies.ts';
 
-/** The current residents whose last day has ended. */
+/** The current residents whose last day has ended, the earliest first. */
 async function dueToLeave(db: Db, now: Date, condominiumId?: string) {
   const nearlyDue = await allResidencies(db)
     .innerJoin('residents', 'residents.id', 'resident_id')
@@ -13,6 +13,8 @@ async function dueToLeave(db: Db, now: Date, condominiumId?: string) {
     .where('left_at', 'is', null)
     .where('leaves_on', '<', addDays(dayOf(now, 'UTC'), 1))
     .where((row) => row.and({ condominium_id: condominiumId }))
+    .clearOrderBy()
+    .orderBy('leaves_on')
     .execute();
   return nearlyDue
     .filter(({ leaves_on, time_zone }) => leaves_on && leaves_on < dayOf(now, time_zone))
@@ -30,6 +32,8 @@ export async function carryOutLeavingDates({ db, clock }: Context): Promise<void
       await lockHouseholds(tx, expected).select('id').execute();
       // Read again, since a date may have been withdrawn, or carried out by another server, while this waited.
       const leavers = await dueToLeave(tx, clock.now(), condominiumId);
-      if (leavers[0]) await saveResidents(tx, leavers, leavers[0].time_zone, clock.now());
+      // A server that was down takes the days in order, so that the last to leave decides the handover.
+      for (const ofOneDay of Map.groupBy(leavers, ({ left_on }) => left_on).values())
+        await saveResidents(tx, ofOneDay, ofOneDay[0]!.time_zone, clock.now());
     });
 }

@@ -14,7 +14,7 @@ export interface AskedResidency extends AskedDate {
   left_on?: Day | null;
   /** A leaving date still to come. Null withdraws it. */
   leaves_on?: Day | null;
-  /** Whether their departure, this one or their last, is a handover. */
+  /** Whether their departure is a handover: this one, the one on their leaving date, or else their last. */
   handover?: boolean | null;
   /** It comes from a roster. */
   imported?: boolean;
@@ -67,6 +67,7 @@ function addResidency(asked: AskedResidency, own: Residency[], isOver: boolean, 
     closed_until: lastHouseholdEnd(timeline),
     backdated: false,
     leaves_on: null,
+    hands_over: null,
     left_at: isOver ? added_at : null,
     departure_id: null,
     undone_at: null,
@@ -126,6 +127,8 @@ function takeLeavingDate(asked: AskedResidency, residency: Residency, today: Day
   const { leaves_on = asked.moved_out === false ? null : undefined } = asked;
   if (leaves_on === null || (leaves_on && leaves_on >= today && !isBeforeMoveIn(leaves_on, residency)))
     residency.leaves_on = leaves_on;
+  if (isBeforeMoveIn(residency.leaves_on, residency)) residency.leaves_on = null;
+  residency.hands_over = residency.leaves_on ? (asked.handover ?? residency.hands_over) : null;
 }
 
 /**
@@ -170,7 +173,7 @@ export function planMove(
     residency.added_at = setting.now.toISOString();
   if (!isOut) takeLeavingDate(asked, residency, setting.today);
 
-  const isAboutLastDeparture = !ends && !undo.residency;
+  const isAboutLastDeparture = !ends && !undo.residency && (isOut || !residency.leaves_on);
   const correction =
     isAboutLastDeparture &&
     typeof asked.handover === 'boolean' &&

@@ -22,7 +22,7 @@ export interface ResidencyOutcome extends Pick<Move, 'refused_date' | 'undo_refu
   leaves_on: Day | null;
   /** The day on which their history starts, when the last household's end holds it back. */
   history_cut_to?: Day;
-  /** Whether their departure is a handover, when the call was about one. */
+  /** Whether their departure is a handover, when the call was about one, or whether staff said that it will be. */
   handover?: boolean;
   changed: boolean;
 }
@@ -52,7 +52,7 @@ function planDeparture(unit_id: string, leavers: Leaver[], setting: Setting) {
     ends.left_at = departure.recorded_at;
     ends.departure_id = departure.id;
   }
-  const [said] = leavers.flatMap(({ asked }) => asked.handover ?? []);
+  const [said] = leavers.flatMap(({ asked, ends }) => asked.handover ?? ends.hands_over ?? []);
   return settleDeparture(departure, timeline, findHandover(departure, timeline, said));
 }
 
@@ -94,13 +94,14 @@ export function planResidencies(allAsked: AskedResidency[], input: PlanInput) {
         !moved_out && residency.closed_until && historyStartOf(residency) > firstDayStart(residency);
       const isAboutDeparture = ends || asked.moved_out || typeof asked.handover === 'boolean';
       const left = isAboutDeparture ? lastDeparture(ends ? [ends] : own, setting) : undefined;
+      const saidAhead = ends || moved_out ? null : residency.hands_over;
       return {
         id: asked.id,
         moved_in_on,
         moved_out,
         leaves_on: moved_out ? null : leaves_on,
         history_cut_to: isCut ? dayOf(historyStartOf(residency), timeZone) : undefined,
-        handover: left && isHandover(left.departure),
+        handover: saidAhead ?? (left && isHandover(left.departure)),
         refused_date,
         undo_refused,
         changed:

@@ -75,15 +75,24 @@ async function saveDepartures(tx: Tx, departures: DepartureRow[]) {
     on conflict (id) do update set household_ended_at = excluded.household_ended_at`.execute(tx);
 }
 
+const changing: (keyof Residency)[] = [
+  'moved_in_on',
+  'date_source',
+  'added_at',
+  'closed_until',
+  'backdated',
+  'leaves_on',
+  'hands_over',
+  'left_at',
+  'departure_id',
+  'undone_at',
+];
+
 /** Updates those that have an id, and inserts the others in the order given. */
 async function saveResidencies(tx: Tx, residencies: Residency[]) {
   const { added, changed } = Object.groupBy(residencies, ({ id }) =>
     id === undefined ? 'added' : 'changed',
   );
-  const changing =
-    'moved_in_on date_source added_at closed_until backdated leaves_on left_at departure_id undone_at'.split(
-      ' ',
-    );
   const columns = sql.join(changing.map((column) => sql.ref(column)));
   const values = sql.join(changing.map((column) => sql.ref(`given.${column}`)));
   if (changed)

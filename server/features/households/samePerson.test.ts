@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { householdTools } from '../../testing/households.ts';
 import { allItems, formOf, homeWithGate, ok } from '../../testing/index.ts';
-import { newEmail, newPerson } from '../../testing/people.ts';
+import { newEmail, newPerson, signInTools } from '../../testing/people.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
@@ -57,6 +57,26 @@ test('a record keeps its person through one correction at a time, and not throug
   );
   expect(await readsIt({ api: server.callerFor(await server.signIn(resident.phone)) })).toBe(false);
 });
+
+test.each([
+  ['RG5506', 'RG5507'],
+  ['00000', '00000'],
+])(
+  'a record overwritten with the next tenant (%s, %s) keeps nothing personal, until it is put back',
+  async (document, nextDocument) => {
+    const otavio = newPerson({ name: 'Otávio Reis', document, email: null });
+    const resident = await complainer(otavio);
+    await signInTools(server).changeContact(resident.api, newEmail());
+    const signedIn = async ({ phone }) => ({ api: server.callerFor(await server.signIn(phone)) });
+
+    const priscila = await resident.update(
+      newPerson({ name: 'Priscila Luz', document: nextDocument, email: null }),
+    );
+    expect(priscila).toMatchObject({ reassigned: true, email: null });
+    expect(await readsIt(await signedIn(priscila))).toBe(false);
+    expect(await readsIt(await signedIn(await resident.update(otavio)))).toBe(true);
+  },
+);
 
 test('records that are saved at once in different condominiums are one person', async () => {
   const units = await Promise.all(

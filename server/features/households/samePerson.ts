@@ -1,6 +1,12 @@
 // Whether two resident records are one person. The answer is stored in `residents.person_id` when a record is saved.
 import { randomUUID } from 'node:crypto';
-import { identityOf, isDocumentCorrection, isPlaceholderDocument, type Named } from '@concierge/rules';
+import {
+  identityOf,
+  isDocumentCorrection,
+  isPlaceholderDocument,
+  mayBeOneName,
+  type Named,
+} from '@concierge/rules';
 
 /** A resident record. The name is the provider's, since residents can edit their own. */
 export interface Identified extends Named {
@@ -19,12 +25,14 @@ export const shareContact = (one: Identified, other: Identified) =>
 const isConfirmed = (one: Identified, other: Identified) =>
   !isPlaceholderDocument(one.document) || shareContact(one, other);
 
-export const isSameResident = (one: Identified, other: Identified) =>
-  personKey(one) === personKey(other) && isConfirmed(one, other);
-
-/** One of name and document may be corrected. When both change, the record has been given to someone else. */
-export const isCorrection = (before: Named, after: Named) =>
-  before.document === after.document || isDocumentCorrection(before, after);
+/**
+ * One of name and document may be corrected. When both change, the record has been given to someone else. A placeholder
+ * identifies nobody, so with one the same goes for another name and other contacts.
+ */
+export const isCorrection = (before: Identified, after: Identified) =>
+  before.document === after.document
+    ? isConfirmed(before, after) || mayBeOneName(before.name, after.name)
+    : isDocumentCorrection(before, after);
 
 /**
  * Gives the person of each record that is being saved, by the record's id. `others` are the stored records that have
@@ -41,10 +49,12 @@ export function choosePersonIds(
     const key = personKey(after);
     const namesakes = byKey.get(key) ?? [];
     const matches = namesakes.filter((other) => isConfirmed(after, other));
+    // Namesakes who are stored as two people become one only through a contact.
+    const isNewKey = !before || personKey(before) !== key;
     const match =
       matches.find(({ person_id }) => person_id === before?.person_id) ??
       matches.find((other) => shareContact(after, other)) ??
-      matches.at(-1);
+      (isNewKey ? matches.at(-1) : undefined);
     const isSameAsBefore = before && keepsPerson(before, after, byPerson.get(before.person_id) ?? []);
     const person_id = match?.person_id ?? (isSameAsBefore ? before.person_id : randomUUID());
     const linked = { ...after, person_id };

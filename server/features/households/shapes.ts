@@ -13,7 +13,10 @@ export const decisionsShape = z
     history_cut_to: day.describe(
       "Their history starts on this day, when the unit's last household ended. `backdate` opens it",
     ),
-    handover: z.boolean().describe('Whether their departure handed the unit over to another household'),
+    reassigned: z
+      .boolean()
+      .describe('The record now names someone else. That is no move: it keeps its history and visitors'),
+    handover: z.boolean().describe('Whether their departure hands the unit over to another household'),
     cancelled: countsShape.describe('What this call cancelled that still worked'),
     restored: countsShape.describe('What this undo brought back'),
     undo_refused: z.enum(undoRefusals).describe('Why the departure stays as it was decided'),

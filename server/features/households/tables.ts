@@ -22,6 +22,8 @@ declare module '../../database/tables.ts' {
       backdated: boolean;
       /** The last day, if one was given. While the residency is open, it is still to come. */
       leaves_on: Day | null;
+      /** Whether staff said that leaving on `leaves_on` will be a handover. */
+      hands_over: boolean | null;
       /** When the move-out was recorded. */
       left_at: OptionalInstant;
       /** Null while it is open, and for one that was entered as already over, which only keeps its date. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { sample } from '../../demo/cast.ts';
-import { householdTools } from '../../testing/households.ts';
+import { column, householdTools } from '../../testing/households.ts';
 import { ok, startTestServer } from '../../testing/index.ts';
 import { openReleasedDatabase } from '../../testing/releases.ts';
 
@@ -17,7 +17,7 @@ const cases = [
   ['partner', 'had lived there all along', false, '2018-01-01', '2029-06-01', '2018-01-01'],
 ] as const;
 
-function addHouseholds({ units, residents, stays, vehicles }) {
+function addHouseholds({ units, residents, stays, vehicles, occurrences }) {
   const addUnit = (label) =>
     units.at(units.push({ ...units[0], id: randomUUID(), label, condominium_id: sample.condominiumId }) - 1)
       .id;
@@ -47,6 +47,19 @@ function addHouseholds({ units, residents, stays, vehicles }) {
   addResident('Sr. Owner', addUnit('sold'), past, people.owner.document);
   people['Sr. Owner'].email = people.owner.email;
   addResident('Owner Lima', addUnit('let'), past, people.owner.document);
+  for (const name of ['father', 'son'])
+    for (const [when, stay] of Object.entries({ past, now: { moved_in_on: '2030-03-11' } })) {
+      addResident(name + when, addUnit(name + when), stay, 'RG0FAMILY');
+      const provided = { name: 'José Lima', email: `${name}@example.com`, phone: null };
+      Object.assign(people[name + when], provided, { provided });
+    }
+  occurrences.push({
+    ...occurrences[0],
+    id: randomUUID(),
+    resident_id: people.fatherpast.id,
+    unit_id: people.fatherpast.unit_id,
+    subject: 'Barulho',
+  });
   vehicles.push({
     ...{
       ...vehicles[0],
@@ -95,5 +108,16 @@ test("1.1.0: one person's records are linked, and found by name", async () => {
   const personOf = (name) => items.find((item) => item.name === name).person_id;
   expect(personOf('Sr. Owner')).toBe(personOf('owner'));
   expect(personOf('Owner Lima'), 'with no shared contact, it would show more').not.toBe(personOf('owner'));
+  expect((await patch(people['Owner Lima'], { phone: '(11) 90000-0778' })).person_id).toBe(
+    personOf('Owner Lima'),
+  );
   expect((await patch(people.beforeowner, {})).person_id).not.toBe(personOf('owner'));
+});
+
+test("1.1.0: a son listed under his father's name and document reads none of his occurrences, even once saved", async () => {
+  const subjects = async (name) =>
+    column(server.callerFor(await server.signIn(`${name}@example.com`)), '/occurrences', 'subject');
+  expect([await subjects('father'), await subjects('son')]).toEqual([['Barulho'], []]);
+  await patch(people.sonnow, { phone: '(11) 90000-0777' });
+  expect(await subjects('son')).toEqual([]);
 });
