@@ -11,7 +11,7 @@ const addGuest = (gate, fields) =>
     ...fields,
   });
 
-test('a search finds visitors of every status', async ({ page, gate, home, openApp }) => {
+test('a search finds visitors of every status', async ({ page, server, gate, home, openApp }) => {
   await addGuest(gate, { name: 'João Prado' });
   server.clock.set('2026-07-08T06:30:01-03:00');
   await addGuest(gate, { name: 'Lia Campos' });
