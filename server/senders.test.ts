@@ -1,6 +1,7 @@
 import { createServer as createHttpServer } from 'node:http';
 import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, test } from 'vitest';
 import { ok, postgresUrl } from './testing/index.ts';
@@ -129,11 +130,17 @@ describe.skipIf(postgresUrl)('the senders', () => {
     expect(slow.received).toHaveLength(2);
   });
 
+  test('a text may have gone if the hook waited for its own service, and then answered 502', async () => {
+    const office = await startPostOffice();
+    office.onText = () => setTimeout(3_100, 502);
+    expect(await failures(office.senders.sms)).toEqual(['unsure']);
+  });
+
   test.each([
     [204, undefined],
     [502, 'down'],
     [504, 'unsure'],
-  ])('an SMS hook that answers %i fails as: %s', async (status, failure) => {
+  ])('an SMS hook that answers %i at once fails as: %s', async (status, failure) => {
     const office = await startPostOffice();
     office.onText = () => status;
     expect(await failures(office.senders.sms)).toEqual([failure]);

@@ -111,14 +111,18 @@ async function postToHook(url: URL, auth: string | undefined, body: object): Pro
   }
 }
 
+/** A hook that takes longer to fail has probably given up waiting for its SMS service, which may still send the text. */
+const promptRefusalMs = 3_000;
+
 export function smsHookSender(address: string): Sender {
   const url = new URL(address);
   const auth = url.username || url.password ? unescape(`${url.username}:${url.password}`) : undefined;
   url.username = url.password = '';
   return async ({ to, text }) => {
+    const start = performance.now();
     const status = await postToHook(url, auth, { to, text });
-    // With 504 the hook says that its own SMS service did not answer.
-    if (status < 200 || status > 299)
-      throw new SendError(status === 504 ? 'unsure' : 'down', `The SMS hook answered ${status}.`);
+    if (status >= 200 && status <= 299) return;
+    const mayHaveGone = status === 504 || performance.now() - start > promptRefusalMs;
+    throw new SendError(mayHaveGone ? 'unsure' : 'down', `The SMS hook answered ${status}.`);
   };
 }
