@@ -64,7 +64,7 @@ export type Audience = (typeof audiences)[number];
 /** What a feature folder exports. Each audience's routes get that audience's guard; the last two go under `/provider`. */
 export interface Feature extends Partial<Record<Audience, AddRoutes>> {
   jobs?: Job[];
-  /** Its routes go ahead of all others, and their `db` is `urgentDb`. */
+  /** Its routes go ahead of all others, and they and its jobs get `urgentDb` as `db`. */
   urgent?: true;
 }
 

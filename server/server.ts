@@ -23,7 +23,14 @@ export interface ServerOptions extends HttpOptions, Pick<Context, 'privacyUrl' |
   onProgress?: (line: string) => void;
 }
 
-export const featureJobs = Object.values(features).flatMap((feature) => feature.jobs ?? []);
+const onUrgentDb = (job: Job): Job => ({
+  ...job,
+  run: (context, ...rest) => job.run({ ...context, db: context.urgentDb }, ...rest),
+});
+
+export const featureJobs = Object.values(features).flatMap(({ jobs = [], urgent }) =>
+  urgent ? jobs.map(onUrgentDb) : jobs,
+);
 
 /** The server on a migrated database, not yet listening. It closes the database when it closes. */
 export async function createServer({

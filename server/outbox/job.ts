@@ -1,6 +1,7 @@
 import { type MessageChannel, messageChannels } from '@concierge/rules';
 import PQueue from 'p-queue';
-import type { Context, Job } from '../context.ts';
+import type { Job } from '../context.ts';
+import type { Db } from '../database/tables.ts';
 import { letRequestsRun } from '../time/turns.ts';
 import { claimNext, dueRows } from './claim.ts';
 import type { MessageKind, OutboxRun, Ready } from './kind.ts';
@@ -13,7 +14,7 @@ interface Work {
 
 /** The job that sends one kind of message. A send holds up only those of its own kind and channel, past `atOnce`. */
 export function outboxJob<Item extends Ready>(kind: MessageKind<Item>): Job {
-  const workByServer = new WeakMap<Context, Work>();
+  const workByServer = new WeakMap<Db, Work>();
 
   async function startNext({ sending }: Work, run: OutboxRun) {
     const free = messageChannels.filter((channel) => sending[channel] < kind.atOnce[channel]);
@@ -34,11 +35,11 @@ export function outboxJob<Item extends Ready>(kind: MessageKind<Item>): Job {
     async run(context, log, stopping) {
       const { db, clock } = context;
       if (!(await dueRows(db, kind.name, clock.now()).limit(1).executeTakeFirst())) return;
-      const work = workByServer.get(context) ?? {
+      const work = workByServer.get(db) ?? {
         claims: new PQueue({ concurrency: 1 }),
         sending: { email: 0, sms: 0 },
       };
-      workByServer.set(context, work);
+      workByServer.set(db, work);
 
       const started = new Set<Promise<void>>();
       try {

@@ -3,7 +3,7 @@ import { hourMs, minuteMs } from '@concierge/rules';
 import { sql } from 'kysely';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { toGsm7 } from '../../sms.ts';
-import { ok, startTestServer } from '../../testing/index.ts';
+import { ok, postgresUrl, startTestServer } from '../../testing/index.ts';
 import { openReleasedDatabase } from '../../testing/releases.ts';
 import { startPostOffice } from '../../testing/postOffice.ts';
 import { serverForFile } from '../../testing/suite.ts';
@@ -65,6 +65,19 @@ test("an acknowledgement stops the texts for all of the resident's earlier alarm
   expect(await after(5 * minuteMs)).toBe(1);
   const later = await ok(api.post('/panic'));
   expect([await after(30_000), logged(later).length]).toEqual([2, 1]);
+});
+
+test.skipIf(!postgresUrl)('a text goes while other work holds every ordinary connection', async () => {
+  await raise();
+  const { promise: released, resolve: release } = Promise.withResolvers();
+  const held = Array.from({ length: 10 }, () => server.db.connection().execute(() => released));
+  const run = after(30_000);
+  try {
+    await expect.poll(() => texts()).toHaveLength(1);
+  } finally {
+    release();
+    await Promise.all([...held, run]);
+  }
 });
 
 test("a text that hangs does not delay another condominium's", async () => {
