@@ -11,7 +11,7 @@ import type { Events } from '../../realtime/events.ts';
 import type { Clock } from '../../time/clock.ts';
 import { alertShape } from '../alerts/shapes.ts';
 import { wordAlert } from '../alerts/wording.ts';
-import { hasAccess } from '../households/access.ts';
+import { hasAccess, livesThereSince } from '../households/access.ts';
 import { refetchSpreader } from './spread.ts';
 
 export const maxSocketsPerAccount = 20;
@@ -133,6 +133,9 @@ export class Hub {
       .innerJoin('alerts', 'alerts.resident_id', 'residents.id')
       .selectAll('alerts')
       .where(sql<boolean>`alerts.id = any(${ids}::uuid[])`)
+      // A battery alert can stand again after its resident has moved.
+      .whereRef('alerts.unit_id', '=', 'residents.unit_id')
+      .where(livesThereSince(sql.ref('alerts.created_at')))
       .execute();
     for (const alert of alerts)
       for (const client of this.#devicesOf(alert))
