@@ -37,11 +37,14 @@ export type OutboxRow = Selectable<Tables['outbox']>;
 
 export const timeAfter = (now: Date, ms: number) => new Date(now.getTime() + ms).toISOString();
 
+/** The statement of `queueMessages`, for use inside another. */
+export const insertMessages = (kind: KindName, refIds: string[], now: Date, delayMs: number) => sql`
+  insert into outbox (kind, ref_id, queued_at, due_at)
+  select ${kind}, unnest(${refIds}::uuid[]), ${now}, ${timeAfter(now, delayMs)}`;
+
 /** Queues a message about each record, in the transaction that stores the records. */
 export async function queueMessages(tx: Tx, kind: KindName, refIds: string[], now: Date, delayMs: number) {
-  await sql`
-    insert into outbox (kind, ref_id, queued_at, due_at)
-    select ${kind}, unnest(${refIds}::uuid[]), ${now}, ${timeAfter(now, delayMs)}`.execute(tx);
+  await insertMessages(kind, refIds, now, delayMs).execute(tx);
 }
 
 /** Starts the wait anew for those of these records' messages that have never gone. */

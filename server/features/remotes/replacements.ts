@@ -10,6 +10,14 @@ const takesBack = sql`later.remote_id = rise.remote_id
   and (later.low or later.battery_pct <= rise.old_pct + ${sql.lit(relapse.marginPct)})`;
 
 /**
+ * Whether a new reading, `later`, needs `followReplacements`, in the statement that stores it. A low one that comes in
+ * order can only take a rise back, so an alert seldom waits for that work.
+ */
+export const mayChangeReplacements = sql`(not later.low
+  or later.at <= (select last_seen from remotes where id = later.remote_id)
+  or exists (select from battery_replacements as rise where ${takesBack}))`;
+
+/**
  * Updates `battery_replacements` once readings at these times are stored. Call it holding the remotes' locks. A late
  * reading gives the next one a new reading before it, so both are judged.
  */

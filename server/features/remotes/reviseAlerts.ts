@@ -41,20 +41,32 @@ async function revise(tx: Tx, remoteIds: string[], which: Expression<unknown>, c
 /** The level at which an alert last began to stand, in a query on `alerts`. */
 export const alertLevel = sql<number | null>`(params ->> 'battery_pct')::int`;
 
-const settles: Record<SettledBy, Expression<unknown>> = {
-  reading: sql`not low and (${alertLevel} is null or battery_pct >= ${alertLevel} + ${sql.lit(replacementRisePct)})`,
-  resident: stillHeld,
-  removal: sql`not ${stillHeld}`,
-};
-
-/** Settles those of the remotes' standing alerts that this cause ends. */
-export async function settleAlerts(tx: Tx, remoteIds: string[], by: SettledBy, now: Date): Promise<void> {
+async function settle(tx: Tx, remoteIds: string[], by: SettledBy, which: Expression<unknown>, now: Date) {
   await revise(
     tx,
     remoteIds,
-    sql`settled_at is null and ${settles[by]}`,
+    sql`settled_at is null and ${which}`,
     sql`settled_at = ${now}, params = params || jsonb_build_object('settled_by', ${by}::text)`,
   );
+}
+
+const settles = { resident: stillHeld, removal: sql`not ${stillHeld}` };
+
+/** Settles those of the remotes' standing alerts that this cause ends. */
+export const settleAlerts = (tx: Tx, remoteIds: string[], by: keyof typeof settles, now: Date) =>
+  settle(tx, remoteIds, by, settles[by], now);
+
+/**
+ * Settles the alerts that these stored readings end. Any reading since a remote was last low counts, so it does not
+ * matter whether it came late or in a batch.
+ */
+export async function settleByReadings(tx: Tx, readings: { remote_id: string; at: string }[], now: Date) {
+  const [oldest] = readings.map(({ at }) => at).sort();
+  const recent = sql`battery_readings as reading where remote_id = remotes.id and at >= ${oldest}`;
+  const lastLow = sql`(select coalesce(max(at), '-infinity') from ${recent} and reading.low)`;
+  const highest = sql`greatest(battery_pct, (select max(reading.battery_pct) from ${recent} and at > ${lastLow}))`;
+  const recovered = sql`not low and (${alertLevel} is null or ${highest} >= ${alertLevel} + ${sql.lit(replacementRisePct)})`;
+  await settle(tx, [...new Set(readings.map(({ remote_id }) => remote_id))], 'reading', recovered, now);
 }
 
 /** These remotes have just read low, so their settled alerts of the last week stand again, at the new level. */

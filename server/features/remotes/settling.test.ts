@@ -14,12 +14,14 @@ beforeEach(async () => {
   remote = await server.addRemote(home.unit, { serial: 'AB-123', label: 'Carro' });
 });
 
+/** True and false are a flag-only receiver's "low" and "not low". */
+function nextReading(level) {
+  clock.advance(minuteMs);
+  return { serial: 'AB-123', ...(typeof level === 'boolean' ? { low: level } : { battery_pct: level }) };
+}
+
 async function reads(...levels) {
-  for (const level of levels) {
-    clock.advance(minuteMs);
-    const fields = typeof level === 'boolean' ? { low: level } : { battery_pct: level };
-    await ok(server.reportBattery(home.condominium, [{ serial: 'AB-123', ...fields }]));
-  }
+  for (const level of levels) await ok(server.reportBattery(home.condominium, [nextReading(level)]));
 }
 const inbox = async ({ api } = home) => (await ok(api.get('/alerts'))).items;
 const page = ({ api } = home) => ok(api.get(`/remotes/${remote.id}`));
@@ -54,6 +56,25 @@ describe('a reading', () => {
     expect((await page()).alert_stands).toBe(!settled);
     expect(alert.title).toBe(settled ? 'Settled: remote battery' : 'Remote battery low');
     expect([alert.body.includes('Replace'), 'record' in alert]).toEqual([!settled, !settled]);
+  });
+
+  describe.each([
+    ['one at a time', (rows) => rows.map((row) => [row])],
+    ['in one batch', (rows) => [rows]],
+    ['newest first', (rows) => rows.map((row) => [row]).reverse()],
+  ])('that arrives %s', (_name, inRequests) => {
+    test.each([
+      [[40, 39], true],
+      [[100, false], true],
+      [[12, 100, 30], true],
+      [[100, 14, 30], false],
+      [[100, true], false],
+    ])('after 15, %j settles the alert: %s', async (levels, settled) => {
+      await reads(15);
+      const rows = levels.map((level) => ({ ...nextReading(level), at: clock.now() }));
+      for (const request of inRequests(rows)) await ok(server.reportBattery(home.condominium, request));
+      expect([(await page()).alert_stands, await unread()]).toEqual([!settled, settled ? 0 : 1]);
+    });
   });
 
   test("leaves a standing alert at the level of the alert's time", async () => {
@@ -117,6 +138,18 @@ describe('standing again', () => {
     await told(2);
     const [{ id }] = await inbox();
     await expect.poll(() => frames.map(({ alert }) => alert.id)).toEqual([id, id]);
+  });
+
+  test('someone who has moved to another unit does not hear of it', async () => {
+    await server.addResident(home.unit);
+    await reads(15, 100);
+    const unit = await server.addUnit(home.condominium, { label: 'Casa 7' });
+    const own = await server.addRemote(unit);
+    await home.resident.update({ unit_id: unit.id });
+    const { frames } = await openSocket(`${server.url}/ws?token=${home.resident.token}`);
+    await reads(12);
+    await ok(server.reportBattery(home.condominium, [{ serial: own.serial, low: true }]));
+    await expect.poll(() => frames.map(({ alert }) => alert.ref_id)).toEqual([own.id]);
   });
 });
 
