@@ -111,11 +111,11 @@ default_pool_size = 13`;
   },
 );
 
-test.skipIf(postgresUrl)('the SMS adapter passes a text on, and a refusal back', async () => {
+test.skipIf(postgresUrl)('the SMS adapter passes a text on, and a refusal or timeout back', async () => {
   const received = [];
   const service = createServer(async (call, response) => {
     received.push([call.headers.authorization, Object.fromEntries(new URLSearchParams(await text(call)))]);
-    response.writeHead(received.length === 1 ? 201 : 402).end();
+    if (received.length < 3) response.writeHead(received.length === 1 ? 201 : 402).end();
   });
   const [file, port] = [join(scratchFolder(), 'smsAdapter.mjs'), await freePort()];
   writeFileSync(file, documentedExample('js').replace('8025', port));
@@ -128,5 +128,6 @@ test.skipIf(postgresUrl)('the SMS adapter passes a text on, and a refusal back',
   expect(received).toEqual([
     ['Bearer secret', { From: 'Portaria', To: '+5511900000001', Body: 'Olá & 1+1' }],
   ]);
-  await expect(send()).rejects.toThrow('502');
+  await expect(send()).rejects.toMatchObject({ failure: 'down' });
+  await expect(send()).rejects.toMatchObject({ failure: 'unsure' });
 });

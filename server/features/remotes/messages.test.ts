@@ -81,9 +81,13 @@ test.each([
   ],
   ['the condominium is suspended', (home) => home.condominium.update({ status: 'suspended' })],
 ])('none goes once %s', async (_name, change) => {
-  const home = await lowRemote();
+  const awaitsRetry = await lowRemote({ resident: byPhone() });
+  office.down = true;
+  await after(hourMs);
+  office.down = false;
+  const notYetDue = await lowRemote();
   clock.advance(minuteMs);
-  await change(home);
+  for (const home of [awaitsRetry, notYetDue]) await change(home);
   expect(await after(hourMs)).toEqual([]);
 });
 
