@@ -3,7 +3,7 @@ import { blockedPermissions, infoPlist, locales, permissionPlugins } from './plu
 import { buildNumberOf } from './plugins/releaseSettings.ts';
 
 const id = 'app.condominiumconcierge';
-const version = '1.1.0';
+const version = '1.2.0';
 const buildNumber = buildNumberOf(version);
 
 /** Built into the app, so that a start waits for no font. */
