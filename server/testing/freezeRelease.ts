@@ -1,11 +1,12 @@
 // Records this version's migrations, and sample rows in their schema, for database/releases.test.ts.
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dayMs } from '@concierge/rules';
+import { addDays, dayMs, dayOf, defaultTimeZone } from '@concierge/rules';
 import { sql } from 'kysely';
 import { addSampleData } from '../demo/addSampleData.ts';
 import { sample } from '../demo/cast.ts';
 import { ok, startTestServer } from './index.ts';
+import { newPerson } from './people.ts';
 import { picture } from './photos.ts';
 import { migrationHashes, releasesFolder, rowsOf } from './releases.ts';
 
@@ -26,6 +27,12 @@ const identifier = '+5511900000305';
 await ok(ana.post('/me/contact/code', { identifier }));
 await ok(ana.post('/me/contact/verify', { identifier, code: server.lastCode(identifier) }));
 await ok(server.provider.post(`/condominiums/${sample.condominiumId}/gate-key`));
+const { condominium, unit, resident } = await server.addHome({ resident: newPerson() });
+const { serial } = await server.addRemote(unit);
+await ok(server.reportBattery(condominium, [{ serial, battery_pct: 15 }]));
+server.clock.set(`${addDays(dayOf(server.clock.now(), defaultTimeZone), 1)}T15:00:00Z`);
+await server.runJob('battery-messages');
+await ok(server.provider.patch(`/residents/${resident.id}`, { moved_out: true }));
 await server.db
   .updateTable('photos')
   .set({ jpeg: await picture(8, 8).jpeg().toBuffer() })
