@@ -40,11 +40,11 @@ const indented = (text: string) => text.replaceAll('\n', '\n  ');
 /** The questions come first. The last lines, which stay on the screen, say that there are some. */
 function describe({ held, changes, notes, ...counts }: RosterReply, dryRun = false): string {
   const parts = [
-    held.map(({ unit, reason }) =>
+    ...held.map(({ unit, reason }) => [
       indented(`Held: ${unit}. Nobody is added to it until this is answered.\n${reason}`),
-    ),
+    ]),
     changes.map(({ unit, lines }) => indented([unit, ...lines].join('\n'))),
-    notes.map((note) => indented(`Note: ${note}`)),
+    ...notes.map((note) => [indented(`Note: ${note}`)]),
     Object.entries(counts).map(
       ([kind, { added, changed, unchanged }]) =>
         `${`${kind}:`.padEnd(11)}${added} added, ${changed} changed, ${unchanged} unchanged`,

@@ -40,15 +40,13 @@ export function trueLife(monthlyEvents) {
   monthlyEvents.forEach((event, month) => {
     const present = spells.filter(livesIn(month));
     const household = present[0]?.household;
-    // An office that is a month late would never write down a shorter absence.
-    const ownersAreAway = spells.every((spell) => !spell.household.owns || spell.to < month - 1);
     const arrive = (person, into) => spells.push({ person, household: into, from: month, to: Infinity });
     const changeHands = (people, next) => {
       for (const spell of present) spell.to = month;
       for (const person of people) arrive(person, next);
     };
     if (event === 'sold') owners = { people: newCouple('Proprietário'), since: arrivalDay(month) };
-    if (event === 'sold' || (event === 'ownersMoveIn' && ownersAreAway))
+    if (event === 'sold' || (event === 'ownersMoveIn' && !household?.owns))
       changeHands(owners.people, { owns: true });
     if (event === 'let') changeHands(newCouple('Inquilino'), { owns: false });
     if (event === 'vacated' && !household?.owns) changeHands([], undefined);
@@ -65,7 +63,8 @@ export function trueLife(monthlyEvents) {
 
 /**
  * The unit's rows at the end of a month. An office hears of arrivals and departures some months late, or a month ahead.
- * `resides` is its answer if it is asked about that person. It says so in the sheet only for those in `askedAbout`.
+ * `resides` is what it believes. It says so in the sheet only for those in `askedAbout`, and it found out the truth about
+ * them in the month given there.
  */
 export function rowsOf({ spells, ownersIn }, month, habits, askedAbout) {
   const [arrivalsKnown, departuresKnown] = habits.late.map((months) => Math.max(0, month - months));
@@ -77,13 +76,13 @@ export function rowsOf({ spells, ownersIn }, month, habits, askedAbout) {
 
   return [...new Set([...landlords, ...latest.keys()])].flatMap((person) => {
     const spell = latest.get(person);
-    const resides = spell?.to > Math.min(departuresKnown, month);
+    const resides = spell?.to > Math.max(Math.min(departuresKnown, month), askedAbout.get(person) ?? 0);
     const isOwner = landlords.includes(person);
     const hasLeft = !resides && !isOwner;
     if (hasLeft && habits.leavers === 'overwritten') return [];
     const isAhead = spell?.from > month;
-    // An owner's row has the day of buying, unless their move was announced.
-    const date = isOwner && !(habits.late[0] < 0 && spell?.from) ? owners.since : arrivalDay(spell.from);
+    // An owner's row has the day of buying, except while their move is announced.
+    const date = isOwner && !isAhead ? owners.since : arrivalDay(spell.from);
     return {
       person,
       spell,

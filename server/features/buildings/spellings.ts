@@ -13,10 +13,16 @@ const partsOf = (key: string): string[] => key.match(/\p{L}+|\p{N}+/gu) ?? [];
 
 const unitWord = /^(bloco?|blc?o?|torre|torr?|tr|apartamento|apart|apto?|ap)$/;
 
-function looseUnitKey(label: string): string {
+function unitParts(label: string): string[] {
   const parts = partsOf(searchKey(label)).filter((part) => !unitWord.test(part));
   // T is short for Torre in `T1 101`, and is the block's name in `T 101`.
-  return joinParts(parts[0] === 't' && parts.length > 2 ? parts.slice(1) : parts);
+  return parts[0] === 't' && parts.length > 2 ? parts.slice(1) : parts;
+}
+
+/** The loose keys of a unit's label without its first parts, as `101` is of `Bloco A 101`. */
+export function unitEndings(label: string): string[] {
+  const parts = unitParts(label);
+  return parts.slice(1).map((_, index) => joinParts(parts.slice(index + 1)));
 }
 
 /** Two spellings with the same `exact` key are the same. With the same `loose` key, they may be. */
@@ -27,7 +33,7 @@ export interface Spelling {
   undivided?: (text: string) => string;
 }
 
-export const unitSpelling: Spelling = { exact: searchKey, loose: looseUnitKey };
+export const unitSpelling: Spelling = { exact: searchKey, loose: (label) => joinParts(unitParts(label)) };
 
 export const serialSpelling: Spelling = {
   exact: serialKey,

@@ -13,7 +13,7 @@ import {
 } from './timeline.ts';
 
 /** Offices record a move-out up to this long after the next household has arrived. */
-const lateRecordingDays = 60;
+export const lateRecordingDays = 60;
 
 const dayAdded = ({ added_at, time_zone }: Residency) => dayOf(added_at, time_zone);
 

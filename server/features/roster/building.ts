@@ -1,7 +1,7 @@
 import type { Tx } from '../../database/tables.ts';
 import { formerUnits, givenMoveIn, residentRecords } from '../households/records.ts';
 
-const details = ['person_id', 'document', 'email', 'phone', 'provided', 'listed_as'] as const;
+const details = ['person_id', 'document', 'email', 'phone', 'provided', 'listed_as', 'history_from'] as const;
 
 /** What the condominium holds before an import. Call it under `lockRoster`. */
 export async function readBuilding(tx: Tx, condominiumId: string) {

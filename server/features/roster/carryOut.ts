@@ -51,11 +51,11 @@ const movingOut = (
 });
 
 function recordsToSave(person: PlannedPerson, unit: UnitPlan, plan: Plan, target: Target): GivenResident[] {
-  const { row, step, records, verdict } = person;
+  const { row, step, records, verdict, keepsDate } = person;
   const isPast = row.left_on !== null && row.left_on < plan.today;
   if (step === 'goes') return records.map((record) => movingOut(record, isPast ? row.left_on : null));
   // The date on an unclear row may be the day of buying the unit.
-  const takesDate = verdict === 'resides';
+  const takesDate = verdict === 'resides' && !keepsDate;
   // A blank cell, or a column that this file lacks, keeps the stored value.
   return (step === 'comes' ? [undefined] : records).map((before) => ({
     id: before?.id ?? randomUUID(),

@@ -5,6 +5,7 @@ import type { Building, StoredRemote } from './building.ts';
 import { matchSpellings } from './matchSpellings.ts';
 import { type PeoplePlan, type PlanOptions, planPeople } from './planPeople.ts';
 import type { RemoteRow, Roster } from './readRoster.ts';
+import { refuseSecondUnits } from './secondUnits.ts';
 import { refuseRoster } from './sheet.ts';
 
 export interface UnitPlan extends PeoplePlan {
@@ -61,18 +62,21 @@ export function planImport(roster: Roster, building: Building, options: PlanOpti
       ...planPeople(personRows.get(listed.unit) ?? [], residents.get(id) ?? [], options, problems),
     };
   });
+  const listedIds = new Set(units.map(({ id }) => id));
+  const unlistedUnits = building.units.filter(({ id }) => !listedIds.has(id));
+  const newUnits = roster.units.filter((listed) => !unitMatch.recordOf.has(listed));
+  refuseSecondUnits(newUnits, unlistedUnits, problems);
   if (problems.size > 0) throw refuseRoster(problems.byLine());
 
-  const listedIds = new Set(units.map(({ id }) => id));
   return {
     ...options,
     units,
+    isFirstImport: building.units.length === 0,
     /** The units that the file does not list, which stay as they are. */
-    unlistedUnits: building.units.flatMap(({ id, label }) =>
-      listedIds.has(id)
-        ? []
-        : { label, residents: residents.get(id)?.filter(({ moved_out }) => !moved_out) ?? [] },
-    ),
+    unlistedUnits: unlistedUnits.map(({ id, label }) => ({
+      label,
+      residents: residents.get(id)?.filter(({ moved_out }) => !moved_out) ?? [],
+    })),
     lookalikes: { units: unitMatch.lookalikes, remotes: remoteMatch.lookalikes },
     hasLeavingDates: roster.columns.has('left_on'),
     ignoredHeadings: roster.ignoredHeadings,

@@ -1,5 +1,6 @@
 // Who comes to one unit, who stays, who goes, and whether the unit is held.
-import { type Day, isPlaceholderDocument } from '@concierge/rules';
+import { addDays, type Day, isPlaceholderDocument } from '@concierge/rules';
+import { lateRecordingDays } from '../households/handover.ts';
 import type { StoredResident } from './building.ts';
 import { mergeRepeats, type Problems } from './entries.ts';
 import { matchResidents } from './matchResidents.ts';
@@ -19,6 +20,8 @@ export interface PlannedPerson extends JudgedRow {
   step: Step;
   /** Their current records in the unit. The provider may have made more than one. */
   records: StoredResident[];
+  /** The row's move-in date is not used, as it may open another household's history. */
+  keepsDate: boolean;
 }
 
 export interface PeoplePlan {
@@ -32,6 +35,9 @@ export interface PeoplePlan {
   /** It is not known whether a current resident still lives there, so nobody is added. */
   held: boolean;
 }
+
+/** A current resident, with the leaving date that their row gives. */
+type Housemate = StoredResident & { lastDay: Day | null | undefined };
 
 function stepOf({ row, record, verdict }: JudgedRow): Step {
   if (record && !record.moved_out) return verdict === 'resides' || isDoubt(verdict) ? 'stays' : 'goes';
@@ -79,6 +85,24 @@ function refuseSharedDocuments(people: PlannedPerson[], problems: Problems): voi
 const leftBeforeMovingIn = ({ step, row, record }: PlannedPerson) =>
   step === 'goes' && row.left_on !== null && row.left_on < (record?.given_move_in ?? '');
 
+/**
+ * Whether a row moves a newcomer's date back into the time of someone who was there before them. The new date may be the
+ * day of buying the unit. Taken, it would show them that person's history, and make the two count as one household.
+ */
+function reachesBack({ row: { moved_in_on }, record }: JudgedRow, residents: Housemate[], today: Day) {
+  const given = record?.given_move_in;
+  if (!moved_in_on || !given || moved_in_on >= given || moved_in_on >= today) return false;
+  return (
+    addDays(given, lateRecordingDays) >= today &&
+    residents.some(
+      ({ history_from, given_move_in, lastDay }) =>
+        (history_from ?? '') < (record.history_from ?? '') &&
+        given_move_in !== moved_in_on &&
+        moved_in_on < (lastDay ?? today),
+    )
+  );
+}
+
 export function planPeople(
   rows: PersonRow[],
   stored: StoredResident[],
@@ -107,10 +131,11 @@ export function planPeople(
     today,
     problems,
   );
-  const current = Map.groupBy(
-    stored.filter(({ moved_out }) => !moved_out),
-    ({ person_id }) => person_id,
+  const lastDays = new Map(judged.map(({ row, record }) => [record, row.left_on]));
+  const residents = stored.flatMap((record) =>
+    record.moved_out ? [] : { ...record, lastDay: lastDays.get(record) },
   );
+  const current = Map.groupBy(residents, ({ person_id }) => person_id);
   const people = Array.from(
     Map.groupBy(judged, ({ row }) => personOf.get(row)).values(),
     (own): PlannedPerson => {
@@ -118,6 +143,7 @@ export function planPeople(
       return {
         ...person,
         records: person.record?.moved_out === false ? (current.get(person.record.person_id) ?? []) : [],
+        keepsDate: person.verdict === 'resides' && reachesBack(person, residents, today),
       };
     },
   );

@@ -98,7 +98,7 @@ Total: 7`;
   expect((await load(condominium, csv)).body.fields).toEqual({
     'line 6': expect.stringMatching(/^CPF "1,11222E\+10": The spreadsheet turned/),
     'line 7': expect.stringMatching(/^Entrada "12\/31\/2024": .*day first.* Telefone .*area code/),
-    'line 8': 'Unidade "-": Missing.',
+    'line 8': 'Unidade "-": This counts as blank. Fill it in.',
     'line 9': expect.stringContaining('Line 4 has the same unit and document with another name.'),
     'line 10': 'Line 4 has the same remote with another unit. Correct one of them.',
     'line 11': expect.stringContaining('more cells'),
@@ -109,12 +109,17 @@ Total: 7`;
 });
 
 test.each([
-  ['', /No header/],
+  ['', /is empty/],
   ['PK\x03\x04\0\0', /No header/],
   ['Unidade;Nome\n', /no rows/],
   ['Unidade;Nome\n101;"Ana\n', /Quote Not Closed/],
 ])('the file %j gets a message that names the cause', async (csv, cause) => {
   expect((await load(await server.addCondominium(), csv)).body.fields.file).toMatch(cause);
+});
+
+test('a row that needs a column which the file lacks says so', async () => {
+  const { body } = await load(await server.addCondominium(), 'Unidade;CPF;Controle\n101;11122233344;R1');
+  expect(body.fields).toEqual({ 'line 2': 'No name column: Add one, as this row needs it.' });
 });
 
 test.each([

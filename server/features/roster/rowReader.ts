@@ -19,6 +19,11 @@ export const quoted = (text: string) => JSON.stringify(text.slice(0, 60));
 export const firstFilled = (cells: Cell[], kind: ColumnKind): Cell =>
   cells.find(({ text }) => text) ?? cells[0] ?? { heading: `No ${kind} column`, text: '', written: '' };
 
+function whyBlank({ position, written }: Cell): string {
+  if (position === undefined) return 'Add one, as this row needs it.';
+  return written ? 'This counts as blank. Fill it in.' : 'Missing.';
+}
+
 /** Reads cells, collecting what is wrong with them. */
 export class CellReader {
   readonly problems: string[] = [];
@@ -34,9 +39,11 @@ export class CellReader {
     }
     const { data, error } = field.safeParse(text, { reportInput: true });
     const [issue] = error?.issues ?? [];
-    return issue
-      ? this.complain({ ...cell, written: text || cell.written }, text ? explainIssue(issue).en : 'Missing.')
-      : data;
+    if (!issue) return data;
+    return this.complain(
+      { ...cell, written: text || cell.written },
+      text ? explainIssue(issue).en : whyBlank(cell),
+    );
   }
 }
 

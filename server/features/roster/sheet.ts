@@ -90,6 +90,7 @@ async function rowsUnder(header: SheetRow, lines: string[], delimiter: string): 
 /** The header and the rows under it, split by whichever delimiter yields a header. */
 export async function readSheet(csv: string): Promise<{ header: SheetRow; rows: SheetRow[] }> {
   const lines = splitLines(csv);
+  if (!lines.some(Boolean)) throw refuseRoster({ file: 'The file is empty.' });
   for (const delimiter of [';', ',', '\t']) {
     const header = await findHeader(lines, delimiter);
     if (!header) continue;

@@ -30,6 +30,7 @@ test('two spellings that both appear are two things, with a note', async () => {
   const { notes } = await office.load(remotes('1;77', '01;0077'));
   expect(await office.stored('remotes', 'serial')).toEqual(['01|0077', '1|77']);
   expect(notes).toEqual([
+    expect.stringContaining('units are new'),
     expect.stringContaining('"1" and "01" are taken as different units'),
     expect.stringContaining('"77" and "0077" are taken as different remotes'),
   ]);
@@ -53,7 +54,7 @@ test.each(['01/jan', '1-Feb', 'jan/01', 'out-12', '01/02/2026', '1/2/26', '2026-
 );
 
 test('a remote missing beside others of its unit is named, and --missing remove retires it', async () => {
-  await office.load(remotes('1;R1, R2, R3', '2;R4', '3;R5'));
+  await office.load(remotes('1;R1, R2, R3', '2;R4', '3;R5', '4;'));
   const next = remotes('1;R1', '2;', '4;R3');
   const retired = async () =>
     (await office.list('remotes')).filter((one) => one.retired).map(({ serial }) => serial);
@@ -70,4 +71,33 @@ test('a remote missing beside others of its unit is named, and --missing remove 
     expect.stringMatching(/are retired.*\n1: R2/),
   ]);
   expect(await retired()).toEqual(['R2']);
+});
+
+test.each([
+  [
+    ['Bloco A 101', 'Bloco A 102'],
+    ['101', '102'],
+  ],
+  [
+    ['01', '02'],
+    ['Torre 3 1', 'Torre 3 2'],
+  ],
+  [
+    ['Bloco A 1', 'Bloco A 2'],
+    ['Prédio A 1', 'Prédio A 2'],
+  ],
+])('the units %j are not loaded again as %j, unless the file lists both', async (stored, given) => {
+  await office.load(remotes(...stored));
+  expect((await office.post(remotes(...given))).body.fields).toEqual({
+    'line 2': expect.stringMatching(`"${given[0]}" may be the stored unit "${stored[0]}".* 1 more like it`),
+  });
+  expect(await office.list('units')).toHaveLength(2);
+  expect((await office.load(remotes(...stored, ...given))).units.added).toBe(2);
+});
+
+test('another block loads from a file of its own, and its units are named as new', async () => {
+  expect((await office.load(remotes('Bloco 1 2'))).notes).toEqual([]);
+  expect((await office.load(remotes('Bloco 2 1', 'Bloco 2 2'))).notes).toEqual([
+    expect.stringMatching(/units are new.*"Bloco 2 1" and "Bloco 2 2"/),
+  ]);
 });

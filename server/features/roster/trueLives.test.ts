@@ -44,7 +44,7 @@ async function importMonth({ office, units, habits, askedAbout }, month) {
     // Nobody complains about a landlord who was kept out, so that row stays as it is.
     for (const { person, resides } of units.flatMap(({ rows }) => rows))
       if (held.delete(person.name) || (resides && unclear.includes(person.name))) {
-        askedAbout.add(person);
+        askedAbout.set(person, month);
         answers.add('row');
         asked = true;
       }
@@ -110,8 +110,25 @@ async function live({ office, units }, month) {
   }
 }
 
+/**
+ * The one thing that no import can know: a row that says "residente" throughout a month's absence, beside the people who
+ * lived there meanwhile. The office has then said that they share the unit.
+ */
+function noteUnwrittenAbsences({ units, askedAbout }, month) {
+  for (const { rows, spells } of units) {
+    const residing = rows.filter(({ resides }) => resides);
+    const meanwhile = residing.find(({ spell }) => livesIn(month)(spell))?.spell.household;
+    for (const { person } of residing.filter((row) => askedAbout.has(row.person)))
+      if (spells.some((spell) => spell.person === person && spell.from === month + 1))
+        person.saidToLiveWith = meanwhile;
+  }
+}
+
 async function checkResident({ things, spells }, { person, household }, api, month) {
-  const ownHouseholds = spells.filter((spell) => spell.person === person).map((spell) => spell.household);
+  const ownHouseholds = spells
+    .filter((spell) => spell.person === person)
+    .map((spell) => spell.household)
+    .concat(person.saidToLiveWith);
   const stillThere = (by) => !by || spells.some((spell) => spell.person === by && livesIn(month)(spell));
   for (const kind of ['visitors', 'vehicles', 'access-logs']) {
     const items = await allItems(api, `/${kind}${kind === 'access-logs' ? '?from=2015-01-01' : ''}`);
@@ -145,7 +162,7 @@ async function play(lives, habits) {
     return { number, label: `Bloco B ${number}`, things: [], ...trueLife([...life, ...quietMonths]) };
   });
   await goTo(0, 28);
-  const world = { office: await openOffice(server), units, habits, askedAbout: new Set() };
+  const world = { office: await openOffice(server), units, habits, askedAbout: new Map() };
   await importMonth(world, 0);
   for (const { id, label } of await world.office.list('units'))
     units.find((unit) => unit.label === label).id = id;
@@ -158,6 +175,7 @@ async function play(lives, habits) {
     await live(world, month);
     await goTo(month, 28);
     await correct(world, await importMonth(world, month), recordBefore);
+    noteUnwrittenAbsences(world, month);
   }
   await check(world, lastMonth);
 }
@@ -182,10 +200,18 @@ const examples = [
   [[['sold', 'let', 'vacated', 'ownersMoveIn']], { ...punctual, leavers: 'overwritten', listsOwners: true }],
   [[['sold', 'oneLeaves', 'let']], { ...punctual, leavers: 'overwritten', listsOwners: true }],
   [[['sold', 'let', 'nothing', 'ownersMoveIn']], { ...punctual, leavers: 'dated' }],
+  [[['sold', 'let', 'ownersMoveIn']], { ...punctual, late: [0, 1], leavers: 'inactive', listsOwners: true }],
+  [
+    [
+      ['let', 'ownersMoveIn', 'nothing'],
+      ['let', 'nothing', 'ownersMoveIn'],
+    ],
+    { ...punctual, late: [-1, -1], leavers: 'inactive', listsOwners: true },
+  ],
 ];
 
 test('however an office writes lives down, nobody ends up seeing another household or losing their own', async () => {
   const property = fc.asyncProperty(fc.tuple(life, life), habits, play);
   await fc.assert(property, { seed: 17, numRuns: 27, examples, unbiased: true });
   expect(answers).toEqual(new Set(['row', 'remove', 'return', 'undo']));
-});
+}, 300_000);

@@ -5,12 +5,13 @@ import type { Problems } from './entries.ts';
 import { hasLeft } from './readPeople.ts';
 import type { PersonRow } from './readRoster.ts';
 
-/** Why a row may be the landlord's side of a let unit. */
+/** Why a row may be the landlord's side of a let unit, or what is left of the last household. */
 export const doubts = [
   'owner_beside_tenant',
   'owner_after_tenant',
   'owner_beside_unlisted',
   'relative',
+  'relative_left_behind',
 ] as const;
 export type Doubt = (typeof doubts)[number];
 
@@ -63,6 +64,19 @@ function ownerJudge(tenants: MatchedRow[], unlisted: Unlisted, today: Day) {
   };
 }
 
+/** When a unit changes hands, offices mark the owner or tenant who left, and forget the rows of the family. */
+function doubtRelativesLeftBehind(judged: JudgedRow[]): void {
+  const { staying = [], coming = [] } = Object.groupBy(
+    judged.filter(({ verdict }) => verdict === 'resides'),
+    (one) => (isResident(one) ? 'staying' : 'coming'),
+  );
+  const isHead = ({ row: { facts, document } }: JudgedRow) =>
+    document && (facts.has('owner') || facts.has('tenant'));
+  const isOnlyRelative = ({ row: { facts } }: JudgedRow) => facts.has('relative') && !facts.has('resides');
+  if (coming.some(isHead) && staying.every(isOnlyRelative))
+    for (const one of staying) one.verdict = 'relative_left_behind';
+}
+
 /** Where the unit's cells are merged, a blank status may be merged too, or may mean that there is nothing to say. */
 function followMergedCells(judged: JudgedRow[], problems: Problems): void {
   judged.forEach((one, index) => {
@@ -93,18 +107,12 @@ export function judgeRows(
     .filter(({ row: { facts } }) => (facts.has('owner') || facts.has('landlord')) && !facts.has('relative'))
     .map((owner) => ownVerdict(owner.row, today) ?? judgeOwner(owner));
   const ownerMayBeAway = owners.some((verdict) => verdict === 'elsewhere' || isDoubt(verdict));
-  // Where no owner lives, a relative who was there before the tenants may be the one who lets the unit.
-  const presentTenants = tenants.filter(({ row }) => !hasLeft(row, today));
-  const isNewlyLet =
-    presentTenants.some(({ row }) => row.document) &&
-    !presentTenants.some(isResident) &&
-    !owners.includes('resides');
 
   function judgeByOthers(matched: MatchedRow): Verdict {
     const { facts, line } = matched.row;
     if (facts.has('owner')) return facts.has('relative') && ownerMayBeAway ? 'relative' : judgeOwner(matched);
     if (isTenants(matched.row)) return 'resides';
-    if (facts.has('relative') && (ownerMayBeAway || (isNewlyLet && isResident(matched)))) return 'relative';
+    if (facts.has('relative') && ownerMayBeAway) return 'relative';
     if (facts.has('rented') && matched.row.document)
       problems.add(line, [
         'The unit is rented, and the row does not say whether this is the owner or the tenant. Say so under Tipo.',
@@ -112,6 +120,7 @@ export function judgeRows(
     return 'resides';
   }
   const judged = rows.map((one) => ({ ...one, verdict: ownVerdict(one.row, today) ?? judgeByOthers(one) }));
+  doubtRelativesLeftBehind(judged);
   followMergedCells(judged, problems);
   return judged;
 }

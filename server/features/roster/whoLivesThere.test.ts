@@ -164,6 +164,20 @@ describe("a current resident's unclear row", () => {
     expect(await living()).toEqual(['Téo']);
   });
 
+  test.each([
+    ['Inquilino', 'Cônjuge', 'Inquilino'],
+    ['Inquilino', 'Cônjuge do inquilino', 'Inquilino'],
+    ['Inquilino', 'Cônjuge', 'Proprietário residente'],
+    ['Proprietário', 'Dependente', 'Proprietário'],
+  ])("a former %s's %s holds the unit against a new %s", async (head, relative, next) => {
+    await load(`Ivo;${head};;01/02/2023`, `Lia;${relative};;01/02/2023`);
+    const others = [`Ivo;${head};Inativo;01/02/2023`, `Nina;${next}`];
+    expect((await load(...others, `Lia;${relative};;01/02/2023`)).held).toMatchObject([{ names: ['Lia'] }]);
+    expect(await living()).toEqual(['Lia']);
+    expect(changesIn(await load(...others, 'Lia;Não residente'))).toContain('This is a handover');
+    expect(await living()).toEqual(['Nina']);
+  });
+
   test.each(['remove', 'keep'])('--missing %s does not answer for it', async (missing) => {
     await load('Ivo;Proprietário');
     expect((await answer(missing, 'Ivo;Proprietário', 'Téo;Inquilino')).held).toMatchObject([
@@ -230,7 +244,10 @@ describe('someone missing from the file', () => {
       notes: [],
     });
     const { notes } = await office.load('Apto;Nome\n106;', { missing: 'remove' });
-    expect(notes).toEqual([expect.stringMatching(/units are not in the file.*\n105: Ivo$/)]);
+    expect(notes).toEqual([
+      expect.stringMatching(/units are new.*"106"/),
+      expect.stringMatching(/units are not in the file.*\n105: Ivo$/),
+    ]);
     expect(await living()).toEqual(['Ivo']);
   });
 
@@ -257,6 +274,9 @@ describe('the same resident', () => {
         reason: expect.stringContaining('the name in one import and the document in the next'),
       },
     ]);
+    expect(changesIn(await office.load(sheet('Beatriz'), { missing: 'remove', dry_run: true }))).toMatch(
+      /Moving out.*Beatris.\nBeatriz \(line 2\) may be the same person/,
+    );
     expect(changesIn(await office.load(sheet('Beatris').replace('Beatris', 'Beatriz')))).toContain(
       'Beatris is now called Beatriz',
     );
@@ -315,6 +335,18 @@ describe('the same resident', () => {
   });
 });
 
+test('the way that is offered to someone marked Inativo by mistake brings everything back', async () => {
+  await load('Ivo');
+  const { id, unit_id } = await liveAMonth('Ivo');
+  await load('Ivo;;Inativo');
+  expect((await load('Ivo')).notes.join()).toMatch(/"moved_out": false.*"unit_id".*"backdate": true/);
+  const undo = { moved_out: false, unit_id, backdate: true };
+  expect(await ok(server.provider.patch(`/residents/${id}`, undo))).toMatchObject({
+    restored: { visitors: 1, vehicles: 1 },
+  });
+  expect(await seenBy('Ivo')).toEqual([1, 1, 1]);
+});
+
 describe('dates', () => {
   test("a wife with no date keeps the car and the gate's visitors when her husband leaves", async () => {
     await load('Ivo;;;01/01/2010', 'Lia');
@@ -331,6 +363,31 @@ describe('dates', () => {
     const { notes } = await office.load(sheet('Ivo', 'Nina'), { moved_in_on: '01/01/2020' });
     expect(notes.join()).toMatch(/--moved-in was not used.*\n105: Nina/);
     expect((await seenBy('Nina'))[2]).toBe(0);
+  });
+
+  test.each(['Inativo', 'Ativo'])(
+    "a newcomer's date is not moved back into the time of a tenant who is %s",
+    async (status) => {
+      await load('Téo;Inquilino;;01/01/2024', 'Ivo;Proprietário residente;;01/04/2026');
+      await liveAMonth('Téo');
+      const owner = 'Ivo;Proprietário residente;;01/01/2015';
+      const { notes } = await load(`Téo;Inquilino;${status};01/01/2024`, owner);
+      expect(notes.join()).toMatch(/earlier move-in date was not used.*\n105: Ivo/);
+      expect((await seenBy('Ivo'))[2]).toBe(0);
+      await load('Téo;Inquilino;Inativo;01/01/2024', owner);
+      await load(owner);
+      expect(await seenBy('Ivo')).toEqual([0, 0, 0]);
+    },
+  );
+
+  test.each([
+    ['a day still to come', '', '2026-03-20'],
+    ['the day on which the other left', '2026-03-05', '2026-03-05'],
+    ["the other's own date", '', '2024-01-01'],
+  ])("a newcomer's date may be moved back to %s", async (_to, left, day) => {
+    await load('Téo;;;01/01/2024', 'Ivo;;;01/04/2026');
+    await load(`Téo;;;01/01/2024;${left}`, `Ivo;;;${day}`);
+    expect(await office.withAccess('moved_in_on')).toContain(`105|Ivo|${day}`);
   });
 
   const leaving = 'Ivo;;;01/01/2020;31/03/2026';

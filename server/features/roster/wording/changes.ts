@@ -5,6 +5,7 @@ import type { Result } from '../carryOut.ts';
 import type { Plan, UnitPlan } from '../plan.ts';
 import type { PlannedPerson } from '../planPeople.ts';
 import type { RosterReply } from '../shapes.ts';
+import { explainLookalikes } from './held.ts';
 import { about, dateOf, nameOf, storedNames } from './names.ts';
 
 const count = (number: number, thing: string) => `${number} ${thing}${number === 1 ? '' : 's'}`;
@@ -60,6 +61,7 @@ function describeMoves(unit: UnitPlan, plan: Plan, { outcomeOf }: Result, depart
     ),
     ...about(missing('remove'), (names) => `Moving out, as they are no longer in the file: ${names}.`),
     ...about(missing('keep'), (names) => `Kept, although no longer in the file: ${names}.`),
+    ...(plan.missing ? explainLookalikes(unit) : []),
     ...(departure ? describeDeparture(departure, staying) : []),
   ];
 }

@@ -11,10 +11,12 @@ const causes: Record<Doubt, string> = {
   owner_after_tenant: 'is an owner, and the unit has been let',
   owner_beside_unlisted: 'is an owner, and the unit has residents who are not in the file',
   relative: 'may be family of an owner who lives elsewhere',
+  relative_left_behind: 'is listed as family, and was there before the new owner or tenant',
 };
 
 function whatToWrite({ row, verdict }: PlannedPerson): string {
-  if (verdict === 'relative') return 'Under Tipo, write "Morador" if they live there, or "Não residente".';
+  if (verdict === 'relative' || verdict === 'relative_left_behind')
+    return 'Under Tipo, write "Morador" if they live there, or "Não residente".';
   const where = row.sharesRow ? 'Give them a row of their own, and under Tipo' : 'Under Tipo,';
   return `${where} write "Proprietário residente" or "Proprietário não residente".`;
 }
@@ -26,14 +28,18 @@ export const explainDoubt = (person: PlannedPerson) =>
 const explainDates = (person: PlannedPerson) =>
   `${nameAndLine(person)} has a leaving date from before they moved in. Correct it, or list them as Ativo without it.`;
 
-function explainMissing({ missing, people }: UnitPlan): string[] {
+const explainMissing = ({ missing }: UnitPlan) =>
+  about(
+    storedNames(missing),
+    (names) =>
+      `No longer in the file: ${names}. If they have left, list them as Inativo or use --missing remove. If not, list them again or use --missing keep.`,
+  );
+
+/** The new rows that may be a missing resident's, corrected. */
+export function explainLookalikes({ missing, people }: UnitPlan): string[] {
+  if (missing.length === 0) return [];
   const unknown = people.filter(({ record }) => !record);
   return [
-    ...about(
-      storedNames(missing),
-      (names) =>
-        `No longer in the file: ${names}. If they have left, list them as Inativo or use --missing remove. If not, list them again or use --missing keep.`,
-    ),
     ...about(
       unknown.filter(({ row }) => missing.some((record) => shareContact(row, record))).map(nameAndLine),
       (names) =>
@@ -63,7 +69,7 @@ export const describeHeld = (plan: Plan): RosterReply['held'] =>
           ...unit.inDoubt.flatMap((person) =>
             person.step === 'goes' ? explainDates(person) : explainDoubt(person),
           ),
-          ...(plan.missing ? [] : explainMissing(unit)),
+          ...(plan.missing ? [] : [...explainMissing(unit), ...explainLookalikes(unit)]),
           ...about(waiting.map(nameAndLine), (names) => `Not added until then: ${names}.`),
         ].join('\n'),
       };

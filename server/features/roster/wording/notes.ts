@@ -5,7 +5,7 @@ import type { Plan } from '../plan.ts';
 import type { PlannedPerson } from '../planPeople.ts';
 import { quoted } from '../rowReader.ts';
 import { explainDoubt } from './held.ts';
-import { dateOf, listOf, nameAndLine, storedNames } from './names.ts';
+import { about, dateOf, listOf, nameAndLine, storedNames } from './names.ts';
 
 function byUnit<Unit extends { label: string }>(
   heading: string,
@@ -32,7 +32,7 @@ const canSignIn = ({ row, record }: PlannedPerson) =>
 
 const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Concerns][] => [
   [
-    'No access, as they were moved out, which an import does not undo. If they live there, send "moved_out": false and the "unit_id" to PATCH /provider/residents/{id}.',
+    'No access, as they were moved out, which an import does not undo. If they live there, send "moved_out": false and the "unit_id" to PATCH /provider/residents/{id}. If they never left, add "backdate": true, which for 30 days also brings back their visitors and vehicles.',
     ({ step, record }) => step === 'stays_out' && `has the id ${record?.id}`,
   ],
   [
@@ -65,6 +65,10 @@ const notesOnPeople = ({ movedInOn }: Target): [heading: string, concerns: Conce
   [
     'The move-in date was not used, as it is that of an earlier move of theirs. If it is right, send it with "backdate": true to PATCH /provider/residents/{id}.',
     (_, outcome) => outcome?.refused_date === 'earlier_residency',
+  ],
+  [
+    'Their earlier move-in date was not used, as it would show them the history of someone who was there before them. If it is right, send it as "moved_in_on" to PATCH /provider/residents/{id}.',
+    ({ keepsDate, record }) => keepsDate && `has the id ${record?.id}`,
   ],
   [
     'Their history starts after their move-in date, when the last household ended. If they were part of it, send the date with "backdate": true to PATCH /provider/residents/{id}.',
@@ -103,6 +107,10 @@ export function describeNotes(plan: Plan, { outcomeOf }: Result, target: Target)
       'They are not in the file, and keep their access. If they have left, list them as Inativo.',
       units,
       ({ others }) => storedNames(others),
+    ),
+    ...about(
+      plan.isFirstImport ? [] : units.flatMap(({ isNew, label }) => (isNew ? quoted(label) : [])),
+      (labels) => `These units are new, so check their spelling: ${labels}.`,
     ),
     ...byUnit(
       'These units are not in the file, so their residents keep their access.',
