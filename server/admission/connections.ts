@@ -2,23 +2,21 @@
 import { subscribe } from 'node:diagnostics_channel';
 import type { Server, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
+import { Server as TlsServer } from 'node:tls';
 import { addressOf } from './caller.ts';
 import { limits } from './limits.ts';
+import { joinPieces, type Reader, readInSlices } from './reading.ts';
 
-/** How many of something each address has. */
-class Tally extends Map<string, number> {
-  add(address: string, step: number): number {
-    const count = (this.get(address) ?? 0) + step;
-    if (count > 0) this.set(address, count);
-    else this.delete(address);
-    return count;
-  }
+/** What one address has. Its oldest connection comes first. */
+interface Peer {
+  connections: Set<Socket>;
+  pipelined: number;
 }
 
-const peerOf = (socket: Socket) => addressOf({ ip: socket.remoteAddress ?? '' });
+const connections = new WeakMap<Socket, { peer: Peer; unanswered: number; reader: Reader }>();
 
-/** Node's documented calls stop the next read, but not the parsing of this one, which may hold thousands of requests. */
-function dropRestOfRead(socket: Socket & { parser?: { onIncoming(): number } }): void {
+/** Node's documented calls cannot stop the parsing of a slice, which may hold a hundred requests. */
+function dropRestOfSlice(socket: Socket & { parser?: { onIncoming(): number } }): void {
   const stopParsing = 2;
   if (socket.parser) socket.parser.onIncoming = () => stopParsing;
 }
@@ -32,62 +30,64 @@ interface Pipelined {
 /** The requests that were sent before the previous one on their connection was answered. */
 export const pipelined = new WeakMap<ServerResponse, Pipelined>();
 
-const pipelinedByAddress = new WeakMap<Server, Tally>();
-const unanswered = new WeakMap<Socket, number>();
-
-/** Node resumes reading after each request that it parses. */
-function stayPaused(this: Socket): void {
-  this.pause();
-}
-
 interface Exchange {
-  server: Server;
   socket: Socket;
   response: ServerResponse;
 }
 
 // These channels also tell of the requests that Node or the router refuses before any hook runs.
 subscribe('http.server.request.start', (message) => {
-  const { server, socket, response } = message as Exchange;
-  const tally = pipelinedByAddress.get(server);
-  if (!tally) return;
-  const ahead = unanswered.get(socket) ?? 0;
-  unanswered.set(socket, ahead + 1);
-  if (ahead === 0) return;
-  if (ahead === 1) socket.pause().on('resume', stayPaused);
+  const { socket, response } = message as Exchange;
+  const connection = connections.get(socket);
+  if (!connection) return;
+  const { peer } = connection;
+  if (response.req.headers['transfer-encoding']) joinPieces(response.req);
+  if (connection.unanswered++ === 0) return;
 
-  const address = peerOf(socket);
-  const isOneTooMany = tally.add(address, 1) > limits.waiting.perCaller;
+  const isOneTooMany = ++peer.pipelined > limits.waiting.perCaller;
   if (isOneTooMany) {
     response.setHeader('connection', 'close');
-    dropRestOfRead(socket);
-    // What was dropped is never answered, so the connection is not read again.
-    unanswered.set(socket, Infinity);
+    dropRestOfSlice(socket);
+    connection.reader.stop();
   }
   const isNext = new Promise((resolve) => response.once('socket', resolve).once('close', resolve)).then(
-    () => void tally.add(address, -1),
+    () => void peer.pipelined--,
   );
   pipelined.set(response, { isNext, isOneTooMany });
 });
 
 subscribe('http.server.response.finish', (message) => {
-  const { server, socket, response } = message as Exchange;
-  if (!pipelinedByAddress.has(server)) return;
+  const { socket, response } = message as Exchange;
+  const connection = connections.get(socket);
+  if (!connection) return;
+  if (--connection.unanswered === 0) connection.reader.renew();
   // Node would go on reading a body that nobody wants, however long it is.
   if (!response.req.complete) socket.destroySoon();
-  const left = (unanswered.get(socket) ?? 1) - 1;
-  unanswered.set(socket, left);
-  if (left === 1) socket.off('resume', stayPaused).resume();
 });
 
 /** Behind a proxy, every connection is the proxy's, so their number is for it to limit. */
 export function limitConnections(server: Server, isBehindProxy: boolean): void {
-  pipelinedByAddress.set(server, new Tally());
-  if (isBehindProxy) return;
-  const open = new Tally();
+  const peers = new Map<string, Peer>();
+  const addressOfPeer = (socket: Socket) => addressOf({ ip: socket.remoteAddress ?? '' });
+
   server.on('connection', (socket) => {
-    const address = peerOf(socket);
-    socket.once('close', () => open.add(address, -1));
-    if (open.add(address, 1) > limits.connectionsPerAddress) socket.destroy();
+    const address = addressOfPeer(socket);
+    const peer = peers.get(address) ?? { connections: new Set<Socket>(), pipelined: 0 };
+    peers.set(address, peer);
+    peer.connections.add(socket);
+    socket.once('close', () => {
+      if (peer.connections.delete(socket) && peer.connections.size === 0) peers.delete(address);
+    });
+    if (isBehindProxy || peer.connections.size <= limits.connectionsPerAddress) return;
+    // The newest may bring the panic of a neighbour who shares the address.
+    const [oldest = socket] = peer.connections;
+    peer.connections.delete(oldest.destroy());
+  });
+
+  server.on(server instanceof TlsServer ? 'secureConnection' : 'connection', (socket: Socket) => {
+    // A connection that was reset has no address any more.
+    const peer = peers.get(addressOfPeer(socket));
+    if (!peer) return void socket.destroy();
+    connections.set(socket, { peer, unanswered: 0, reader: readInSlices(socket) });
   });
 }

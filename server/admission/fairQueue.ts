@@ -1,15 +1,21 @@
-import PQueue from 'p-queue';
+import fastq from 'fastq';
 import type { Share } from './limits.ts';
+
+/** Is called on being let in, with the function that lets the next one in. */
+type Entrant = (leave: () => void) => void;
+
+const letIn = (entrant: Entrant, done: fastq.done) => entrant(() => done(null));
 
 /** A queue in which callers take turns: each has only its own share in the common line, however many it has waiting. */
 export class FairQueue {
-  readonly #common: PQueue;
+  readonly #common: fastq.queue<Entrant>;
   readonly #perCaller: number;
-  readonly #callers = new Map<string, { line: PQueue; size: number }>();
+  readonly #callers = new Map<string, { waiting: Entrant[]; size: number }>();
   #size = 0;
 
   constructor({ perCaller, inAll }: Share) {
-    this.#common = new PQueue({ concurrency: inAll });
+    // Every request passes here twice, and p-queue takes many times as long.
+    this.#common = fastq(letIn, inAll);
     this.#perCaller = perCaller;
   }
 
@@ -22,19 +28,25 @@ export class FairQueue {
     return this.#callers.get(caller)?.size ?? 0;
   }
 
-  /** Waits until the caller is let in, and gives the function that lets the next one in. */
+  /** Waits until the caller is let in, and gives the function that leaves. Calling that again does nothing. */
   enter(caller: string): Promise<() => void> {
-    const own = this.#callers.get(caller) ?? { line: new PQueue({ concurrency: this.#perCaller }), size: 0 };
+    const own = this.#callers.get(caller) ?? { waiting: [], size: 0 };
     this.#callers.set(caller, own);
-    own.size++;
     this.#size++;
-    const forget = () => {
-      this.#size--;
-      if (--own.size === 0) this.#callers.delete(caller);
-    };
-    return new Promise((letIn) => {
-      const stay = () => new Promise<void>((leave) => letIn(leave)).then(forget);
-      void own.line.add(() => this.#common.add(stay));
+    return new Promise((resolve) => {
+      let hasLeft = false;
+      const entrant: Entrant = (leave) =>
+        resolve(() => {
+          if (hasLeft) return;
+          hasLeft = true;
+          this.#size--;
+          if (--own.size === 0) this.#callers.delete(caller);
+          leave();
+          const next = own.waiting.shift();
+          if (next) this.#common.push(next);
+        });
+      if (++own.size > this.#perCaller) own.waiting.push(entrant);
+      else this.#common.push(entrant);
     });
   }
 }

@@ -28,6 +28,8 @@ export const limits = {
   waiting: { perCaller: 1_000, inAll: 5_000 },
   /** A larger body needs a route that allows it, and goes in the lane of files or batches. */
   smallBodyBytes: 64 * 1024,
+  /** How much of a connection is parsed at a time, and for how long in each turn of the event loop. */
+  parsing: { sliceBytes: 2_048, msPerTurn: 1 },
   /** How long an upload or a download may stand still. */
   stalledMs: 30_000,
   /** Far more than the phones of one building's Wi-Fi open. */

@@ -44,7 +44,8 @@ export async function startHeldRoutes() {
       arrived.set(request.params.task, request.socket);
     },
   });
-  const hold = ({ params }, left?) => new Promise((finish) => started.set(params.task, { left, finish }));
+  const hold = ({ params, body }, left?) =>
+    new Promise((finish) => started.set(params.task, { body, left, finish }));
   app.all('/ordinary/:task', { bodyLimit: 1e6 }, (request) => hold(request));
   app.get('/urgent/:task', { config: { lane: 'urgent' } }, (request) => hold(request));
   app.get('/export/:task', { config: { lane: 'files' } }, (request) =>
