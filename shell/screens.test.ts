@@ -64,7 +64,7 @@ beforeAll(async () => {
 
 /** Each screen's name, its link, and a text that shows only once it has drawn its data. */
 const screens = [
-  ['Home', () => links.home, 'A remote needs a new battery'],
+  ['Home', () => links.home, 'Replace the battery'],
   ['Inbox', () => links.inbox, 'Mark all as read'],
   ['Remotes', () => links.remotes, 'Battery low · 15%'],
   ['Remote', () => links.remote(made.remote.id), 'Next reminder'],
