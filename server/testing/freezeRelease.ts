@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { addSampleData } from '../demo/addSampleData.ts';
 import { sample } from '../demo/cast.ts';
 import { ok, startTestServer } from './index.ts';
-import { newPerson } from './people.ts';
+import { newPerson } from './signIns.ts';
 import { picture } from './photos.ts';
 import { migrationHashes, releasesFolder, rowsOf } from './releases.ts';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dayMs } from '@concierge/rules';
 import { expect, test } from 'vitest';
 import { ok, openSocket } from '../../testing/index.ts';
-import { newEmail, newPerson, newPhone, only, signInTools } from '../../testing/people.ts';
+import { newEmail, newPerson, newPhone, only, signInTools } from '../../testing/signIns.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();

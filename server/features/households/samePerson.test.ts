@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { householdTools } from '../../testing/households.ts';
 import { allItems, formOf, homeWithGate, ok } from '../../testing/index.ts';
-import { newEmail, newPerson, signInTools } from '../../testing/people.ts';
+import { newEmail, newPerson, signInTools } from '../../testing/signIns.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();

@@ -1,7 +1,7 @@
 import { addDays, dayMs, dayOf, defaultTimeZone } from '@concierge/rules';
 import { beforeEach, expect, test } from 'vitest';
 import { ok, openSocket, testProviderKey } from '../../testing/index.ts';
-import { newPhone, only, signInTools } from '../../testing/people.ts';
+import { newPhone, only, signInTools } from '../../testing/signIns.ts';
 import { serverForFile } from '../../testing/suite.ts';
 import { reviewSample } from './sampleIds.ts';
 import { setUpReviewer } from './setUp.ts';

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { allItems, ok } from '../../testing/index.ts';
 import { openOffice } from '../../testing/office.ts';
-import { newPerson } from '../../testing/people.ts';
+import { newPerson } from '../../testing/signIns.ts';
 import { formOf } from '../../testing/photos.ts';
 import { serverForFile } from '../../testing/suite.ts';
 import { gateOf } from '../../testing/visits.ts';

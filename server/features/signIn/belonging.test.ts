@@ -1,7 +1,7 @@
 import { dayMs } from '@concierge/rules';
 import { describe, expect, test } from 'vitest';
 import { ok, openSocket, postgresUrl } from '../../testing/index.ts';
-import { newEmail, newPerson, newPhone, only, signInTools } from '../../testing/people.ts';
+import { newEmail, newPerson, newPhone, only, signInTools } from '../../testing/signIns.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();

@@ -3,7 +3,7 @@ import { dayMs, hourMs, minuteMs } from '@concierge/rules';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { smsLength, toGsm7 } from '../../sms.ts';
 import { ok } from '../../testing/index.ts';
-import { newEmail, newPhone, signInTools } from '../../testing/people.ts';
+import { newEmail, newPhone, signInTools } from '../../testing/signIns.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();

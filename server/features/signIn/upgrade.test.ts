@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { sample } from '../../demo/cast.ts';
 import { hashSecret } from '../../http/secrets.ts';
 import { startTestServer } from '../../testing/index.ts';
-import { only, signInTools } from '../../testing/people.ts';
+import { only, signInTools } from '../../testing/signIns.ts';
 import { openReleasedDatabase } from '../../testing/releases.ts';
 
 const { ana, bruno, carlos, carlosUpstairs, paula } = sample;
