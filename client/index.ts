@@ -19,6 +19,7 @@ export * from './http/download';
 export type { RequestOptions } from './http/request';
 export * from './http/usePhotos';
 export { useFrames } from './live/frames';
+export { isListening, useListening } from './live/listening';
 export * from './live/useLiveUpdates';
 export type { AlertPointer } from './push/announce';
 export * from './push/devicePushChannel';

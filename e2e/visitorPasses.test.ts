@@ -106,6 +106,34 @@ test("a visitor's page says why they were cancelled", async ({ page, server, gat
   await expect(shown(page, /the person who registered them moved out/)).toBeVisible();
   await expect(button(page, 'Invite again')).toBeVisible();
   await expectAccessible(page);
+
+  const friend = await addGuest(gate);
+  await openApp(home.resident, links.visitor(friend.id));
+  await home.api.delete(`/visitors/${friend.id}`);
+  await expect(shown(page, 'Cancelled by someone in your unit.')).toBeVisible();
+});
+
+test('someone who moves back in reads that the handover cancelled their visitor', async ({
+  page,
+  server,
+  home,
+  openApp,
+}) => {
+  const { resident, unit } = home;
+  const { body: cleaner } = await home.api.post('/visitors', {
+    name: 'Lia Campos',
+    document: '413368521',
+    recurring: true,
+    valid_from: '2026-07-08T00:00',
+    valid_until: '2026-12-31T23:59',
+  });
+  await resident.update({ unit_id: (await server.addUnit(home.condominium)).id, moved_in_on: '2026-07-08' });
+  server.clock.set('2026-07-28T12:00:00-03:00');
+  await resident.update({ unit_id: unit.id, moved_in_on: '2026-07-28' });
+
+  await openApp(resident, links.visitor(cleaner.id));
+  await expect(shown(page, 'Cancelled when the unit changed hands.')).toBeVisible();
+  await expect(button(page, 'Invite again')).toBeVisible();
 });
 
 test('saving a visitor shows one toast, and one registered elsewhere is still announced', async ({

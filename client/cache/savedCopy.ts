@@ -24,6 +24,8 @@ function settled(query: SavedQuery): SavedQuery {
       error: null,
       fetchFailureReason: null,
       fetchMeta: null,
+      // However recent, a saved copy hears of no change while the app is closed or in another unit.
+      isInvalidated: true,
     },
   };
 }

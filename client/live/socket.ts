@@ -4,6 +4,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 import { accountPath, refreshLists } from '../cache/queryClient';
 import { createSocketTicket } from '../generated';
 import { emitFrame } from './frames';
+import { setListening } from './listening';
 import './messageEvent';
 
 const heartbeatMs = 25_000;
@@ -53,11 +54,15 @@ export function openSocket(): () => void {
   };
   const wake = () => (isOpen() ? ping() : socket.reconnect());
 
-  socket.onclose = stopWaiting;
+  socket.onclose = () => {
+    stopWaiting();
+    setListening(false);
+  };
   socket.onmessage = ({ data }) => {
     stopWaiting();
     const frame = JSON.parse(data) as TicketFrame;
     isTicketUnanswered = false;
+    setListening(true);
     refreshFor(frame);
     emitFrame(frame);
   };

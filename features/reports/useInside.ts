@@ -1,7 +1,8 @@
-import { refreshLists, useGetVisitSummary } from '@concierge/client';
+import { refreshLists, useGetVisitSummary, useListening } from '@concierge/client';
 import { useOnline } from '@concierge/device';
-import { believableStayMs, minuteMs } from '@concierge/rules';
-import { useDates, useNow, useWhenPast } from '@concierge/ui';
+import { minuteMs } from '@concierge/rules';
+import { useDates, useNow } from '@concierge/ui';
+import { useClockChanges } from './useClockChanges';
 
 /** For a pull on the list, and a return to it. */
 export const refreshInside = () => refreshLists('/visit-records/summary');
@@ -11,17 +12,16 @@ export function useInside() {
   const { today } = useDates();
   const now = useNow();
   const online = useOnline();
+  const listening = useListening();
   const { data, dataUpdatedAt, error, isFetching, isFetchedAfterMount } = useGetVisitSummary({
     from: today,
     to: today,
   });
   const inside = data?.inside;
-  // A visit stops counting as inside after a day, and no gate event tells of that.
-  useWhenPast(inside?.map(({ arrived_at }) => Date.parse(arrived_at) + believableStayMs) ?? [], () =>
-    refreshLists('/visit-records'),
-  );
+  useClockChanges(inside?.map(({ arrived_at }) => arrived_at) ?? []);
 
   const failed = !online || !!error;
-  const isOld = failed || !isFetchedAfterMount || (isFetching && now - dataUpdatedAt > minuteMs);
+  const mayHaveChanged = isFetching || !listening;
+  const isOld = failed || !isFetchedAfterMount || (mayHaveChanged && now - dataUpdatedAt > minuteMs);
   return { inside, failed, asOf: inside && isOld ? new Date(dataUpdatedAt).toISOString() : undefined };
 }

@@ -3,6 +3,7 @@ import { type Period, wholeMonth } from '@concierge/rules';
 import { useDates, useHasPeriodInRoute, usePeriod } from '@concierge/ui';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { reportQuery } from './reportQuery';
+import { useClockChanges } from './useClockChanges';
 
 // The reply's own dates are cut to the resident's history, so the period that was asked for is kept beside it.
 const statementOf = (visitor_id: string, period: Period) =>
@@ -26,5 +27,7 @@ export function useStatement(visitorId: string) {
     // This month's empty result must not show on the way to the month of the last visit.
     ...(!control.isChosen && { placeholderData: undefined }),
   });
-  return { control, query, statement: query.data?.statement, period: query.data?.period ?? control.period };
+  const statement = query.data?.statement;
+  useClockChanges(statement?.inside_since ? [statement.inside_since] : []);
+  return { control, query, statement, period: query.data?.period ?? control.period };
 }

@@ -50,7 +50,6 @@ function Presets({ preset, choose, onPick }: PresetsProps) {
 const noteAfterMs = 300;
 
 function LoadingNote({ words }: { words: string }) {
-  const t = useStrings(strings);
   const [isLate, setIsLate] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsLate(true), noteAfterMs);
@@ -59,7 +58,7 @@ function LoadingNote({ words }: { words: string }) {
   if (!isLate) return null;
   return (
     <Text kind="caption" numberOfLines={1}>
-      {t('loading', { period: words })}
+      {words}
     </Text>
   );
 }
@@ -68,6 +67,8 @@ interface DateFilterProps {
   control: PeriodControl;
   /** The period of the result on screen, which lags the chosen one while that loads. */
   shown: Period;
+  /** The result on screen is being fetched again, and may be out of date. */
+  updating: boolean;
   /** Says so when the period reaches back before this day. */
   historyFrom?: Day;
   /** True when the server cut the period to the resident's history. After a handover, that can start within a day. */
@@ -82,6 +83,7 @@ interface DateFilterProps {
 export function DateFilter({
   control: { period, preset, choose, keepInRoute },
   shown,
+  updating,
   historyFrom,
   cutByHistory,
   saved,
@@ -123,7 +125,9 @@ export function DateFilter({
               <Text kind="title" maxFontSizeMultiplier={1.6}>
                 {words}
               </Text>
-              {loading && <LoadingNote words={wordsOf(period)} />}
+              {(loading || updating) && (
+                <LoadingNote words={loading ? t('loading', { period: wordsOf(period) }) : t('updating')} />
+              )}
             </Column>
           </Touchable>
         </Stepper>

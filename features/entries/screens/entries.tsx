@@ -58,6 +58,7 @@ export function EntriesScreen() {
           <DateFilter
             control={control}
             shown={filter}
+            updating={query.isRefetching}
             historyFrom={moved_in_on}
             saved={savedInstead(query, '/access-logs')}
             onShowSaved={filters.clear}

@@ -13,7 +13,12 @@ export function IncidentsTab({ control }: { control: PeriodControl }) {
     <List
       query={query}
       header={
-        <DateFilter control={control} shown={period} saved={savedInstead(query, '/incident-reports')} />
+        <DateFilter
+          control={control}
+          shown={period}
+          updating={query.isRefetching}
+          saved={savedInstead(query, '/incident-reports')}
+        />
       }
       keyOf={({ id }) => id}
       dayOf={({ occurred_at }) => dates.dayOf(occurred_at)}

@@ -44,9 +44,8 @@ function Strip({ title, text, tone = 'muted', onPress }: StripProps) {
   );
 }
 
-// The period on screen may not hold the visit in progress.
-const openStatement = ({ person_id }: VisitorInside) =>
-  router.navigate({ pathname: links.visitorReport(person_id), params: { period: 'this-month' } });
+// With no period, a statement opens on the month in which the last visit began.
+const openStatement = ({ person_id }: VisitorInside) => router.navigate(links.visitorReport(person_id));
 
 /** Who is inside at this moment. It stands above the date filter, which does not govern it. */
 export function InsideNow() {

@@ -2,24 +2,30 @@ import type { StatementDay as DayOfStatement } from '@concierge/client';
 import { formatMinutes, links, unitUnsureHint } from '@concierge/rules';
 import { StatusWord, Text } from '@concierge/ui';
 import { router } from 'expo-router';
-import { useVisitWords } from '../useVisitWords';
+import type { VisitWords } from '../useVisitWords';
 import { ReportRow } from './reportRow';
 
+interface StatementDayProps {
+  day: DayOfStatement;
+  visitorId: string;
+  words: VisitWords;
+}
+
 /** One day's times and why it is to check. It opens the gate's records of that day, where there are any to show. */
-export function StatementDay({ day, visitorId }: { day: DayOfStatement; visitorId: string }) {
-  const { t, language, weekdayAndDay, timeOn, timesOn, doubtOf } = useVisitWords();
+export function StatementDay({ day, visitorId, words }: StatementDayProps) {
+  const { t, language, weekdayAndDay, timeOn, timesOn, doubtOf } = words;
   const { date, visits, lone_exits, name_only, long_stay_left_at: lastExit, check } = day;
 
   const reads = [
-    ...visits.map((visit) => ({ at: visit.arrived_at, words: timesOn(date, visit) })),
-    ...lone_exits.map((at) => ({ at, words: `? – ${timeOn(date, at)}` })),
+    ...visits.map((visit) => ({ at: visit.arrived_at, text: timesOn(date, visit) })),
+    ...lone_exits.map((at) => ({ at, text: `? – ${timeOn(date, at)}` })),
     ...name_only.map(({ at, name }) => ({
       at,
-      words: t('statement.asName', { time: timeOn(date, at), name }),
+      text: t('statement.asName', { time: timeOn(date, at), name }),
     })),
   ];
   if (lastExit && !visits.some(({ left_at }) => left_at === lastExit))
-    reads.push({ at: lastExit, words: t('statement.leftAt', { time: timeOn(date, lastExit) }) });
+    reads.push({ at: lastExit, text: t('statement.leftAt', { time: timeOn(date, lastExit) }) });
   reads.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 
   const timed = visits.filter(({ minutes, over_24_hours }) => minutes !== null && !over_24_hours);
@@ -35,7 +41,7 @@ export function StatementDay({ day, visitorId }: { day: DayOfStatement; visitorI
     <ReportRow
       title={weekdayAndDay(date)}
       value={timed.length > 0 ? formatMinutes(day.minutes) : undefined}
-      detail={reads.map(({ words }) => words).join(' · ')}
+      detail={reads.map(({ text }) => text).join(' · ')}
       onPress={reads.length > 0 ? open : undefined}
     >
       {doubt && <StatusWord {...doubt} />}

@@ -38,6 +38,7 @@ export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTa
       <DateFilter
         control={control}
         shown={filter}
+        updating={query.isRefetching}
         historyFrom={summary?.history_from ?? moved_in_on}
         cutByHistory={summary?.cut_by_history}
         saved={savedInstead(query, '/visit-records', { view })}

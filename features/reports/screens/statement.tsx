@@ -1,5 +1,4 @@
 import { savedInstead, useResident } from '@concierge/client';
-import { useLanguage, useStrings } from '@concierge/i18n';
 import { formatMonth, links, wholeMonth } from '@concierge/rules';
 import { Chip, DateFilter, List, Row, Screen, Text } from '@concierge/ui';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
@@ -11,12 +10,12 @@ import { StatementCalendar } from '../components/statementCalendar';
 import { StatementDay } from '../components/statementDay';
 import { StatementTotals } from '../components/statementTotals';
 import { TextLink } from '../components/textLink';
-import { strings } from '../strings';
 import { useStatement } from '../useStatement';
+import { useVisitWords } from '../useVisitWords';
 
 export function StatementScreen() {
-  const t = useStrings(strings);
-  const language = useLanguage();
+  const words = useVisitWords();
+  const { t, language } = words;
   const { id: visitor_id } = useLocalSearchParams<{ id: string }>();
   const { moved_in_on } = useResident();
   const { control, query, statement, period } = useStatement(visitor_id);
@@ -30,6 +29,7 @@ export function StatementScreen() {
       <DateFilter
         control={control}
         shown={period}
+        updating={query.isRefetching}
         historyFrom={statement?.history_from ?? moved_in_on}
         cutByHistory={statement?.cut_by_history}
         saved={savedInstead(query, '/visit-records/statement', { visitor_id })}
@@ -68,7 +68,7 @@ export function StatementScreen() {
         header={header}
         tallHeader
         keyOf={({ date }) => date}
-        renderItem={(day) => <StatementDay day={day} visitorId={visitor_id} />}
+        renderItem={(day) => <StatementDay day={day} visitorId={visitor_id} words={words} />}
         empty={{
           icon: faUserClock,
           title: t('empty.statement'),
