@@ -288,6 +288,22 @@ test('"Inside now" follows the gate, whatever the period', async ({ page, gate, 
   await expect(button(page, /^Tue, 7 Jul/)).toContainText('since 21:00');
 });
 
+test('on the first of the month, "Inside now" opens the month that counts the night shift', async ({
+  page,
+  server,
+  gate,
+  home,
+  openApp,
+}) => {
+  server.clock.set('2026-08-01T06:30:00-03:00');
+  await page.clock.setSystemTime('2026-08-01T06:30:00-03:00');
+  await gate.visitor('Rosa Nunes', [['07-31 19:00']]);
+  await openApp(home.resident, links.reports);
+  await button(page, /^Inside now: Rosa/).click();
+  await expect(total(page, 'Days: 1')).toBeVisible();
+  await expect(heading(page)).toHaveText('July 2026');
+});
+
 test('on a slow link, an old copy of who is inside says when it was true', async ({
   page,
   gate,

@@ -57,7 +57,9 @@ export function InsideNow() {
   const [latest] = inside;
   if (!latest && listing) setListing(false);
   const title = asOf ? t('inside.then', { when: timeOn(today, asOf) }) : t('inside.now');
-  const since = ({ arrived_at }: VisitorInside) => t('inside.since', { when: timeOn(today, arrived_at) });
+  // After a long name, "since 17:36" moves to the next line in one piece.
+  const since = ({ arrived_at }: VisitorInside) =>
+    t('inside.since', { when: timeOn(today, arrived_at) }).replace(' ', '\u00a0');
   if (!latest) return <Strip title={title} text={t('inside.nobody')} />;
 
   const others = inside.length - 1;
