@@ -40,8 +40,11 @@ function preparing(pool: pg.Pool): PostgresPool {
       // With pg's own promise, V8 keeps every result in memory until a full garbage collection.
       const query = (text: string, values: unknown[]) =>
         new Promise((resolve, reject) => {
-          const name = values.length ? nameOf(text) : undefined;
-          client.query({ text, values, name }, (error, result) => (error ? reject(error) : resolve(result)));
+          const statement = new pg.Query(text, values, (error, result) =>
+            error ? reject(error) : resolve(result),
+          );
+          // Given an object of settings instead, pg makes a slow copy of it.
+          client.query(Object.assign(statement, { name: values.length ? nameOf(text) : undefined }));
         });
       return { query, release: client.release } as unknown as Awaited<ReturnType<PostgresPool['connect']>>;
     },

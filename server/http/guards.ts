@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
-import { type RawBuilder, sql } from 'kysely';
+import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import { lastLanguage, noteLanguage } from '../features/account/lastLanguage.ts';
@@ -48,12 +48,19 @@ export function bearerToken(request: FastifyRequest): string {
  * Asks the database on every request, so a sign-out, a move-out or a suspension holds from the next one. Nothing is
  * remembered, but requests that arrive together share one query, and only one runs at a time.
  */
-function secretReader<Row>(read: (anyHash: RawBuilder<string>) => Promise<(Row & { hash: string })[]>) {
+function secretReader<Row extends { hash: string }>(
+  db: Db,
+  compile: (anyHash: RawBuilder<string>) => CompiledQuery<Row>,
+) {
+  const blank = Symbol('hashes');
+  let compiled: CompiledQuery<Row> | undefined;
   let reading: Promise<unknown> = Promise.resolve();
   const loader = new DataLoader(
     async (hashes: readonly string[]) => {
       // The subquery hides the list's length, or PostgreSQL would plan anew for each.
-      const rows = read(sql`any((select ${[...new Set(hashes)]}::text[])::text[])`);
+      compiled ??= compile(sql`any((select ${blank}::text[])::text[])`);
+      const parameters = compiled.parameters.map((value) => (value === blank ? [...new Set(hashes)] : value));
+      const rows = db.executeQuery<Row>({ ...compiled, parameters }).then(({ rows }) => rows);
       reading = rows.catch(() => {});
       const byHash = Map.groupBy(await rows, ({ hash }) => hash);
       return hashes.map((hash) => byHash.get(hash) ?? []);
@@ -64,7 +71,7 @@ function secretReader<Row>(read: (anyHash: RawBuilder<string>) => Promise<(Row &
 }
 
 const signInReader = (db: Db) =>
-  secretReader((anyHash) =>
+  secretReader(db, (anyHash) =>
     sessionRecords(db)
       .select(['sessions.token_hash as hash', 'sessions.shared', 'residents.id', 'residents.unit_id'])
       .select(accessColumns)
@@ -72,16 +79,16 @@ const signInReader = (db: Db) =>
       .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
       .select(lastLanguage.as('last_language'))
       .where('token_hash', '=', anyHash)
-      .execute(),
+      .compile(),
   );
 
 const gateKeyReader = (db: Db) =>
-  secretReader((anyHash) =>
+  secretReader(db, (anyHash) =>
     db
       .selectFrom('gate_keys')
       .select(['key_hash as hash', 'condominium_id'])
       .where('key_hash', '=', anyHash)
-      .execute(),
+      .compile(),
   );
 
 type SignInReader = ReturnType<typeof signInReader>;
