@@ -73,10 +73,11 @@ test('on a network that lets no socket through', async ({ page, gate, home, open
   await expect(shown(page, /^Inside at 06:3\d: no visitors/)).toBeVisible();
 });
 
+/** Call it after a change has come through the socket. One that opens later would fetch everything anyway. */
 async function waitUntil(page, server, time) {
   server.clock.set(time);
   await page.clock.setSystemTime(time);
-  await page.clock.runFor(minuteMs);
+  await page.clock.fastForward(minuteMs);
 }
 
 test("at midnight, yesterday's guest is no longer expected", async ({
@@ -86,8 +87,9 @@ test("at midnight, yesterday's guest is no longer expected", async ({
   home,
   openApp,
 }) => {
-  await gate.visitor('Eva Futura', [], ['07-08', '07-08']);
   await openApp(home.resident, `${links.reports}?from=2026-07-06&to=2026-07-08&view=visitors`);
+  await expect(shown(page, 'No visitors in this period')).toBeVisible();
+  await gate.visitor('Eva Futura', [], ['07-08', '07-08']);
   await expect(button(page, /^Eva/)).toContainText('Expected');
   await waitUntil(page, server, '2026-07-09T00:00:00-03:00');
   await expect(button(page, /^Eva/)).toContainText('No entry recorded');
@@ -100,8 +102,10 @@ test('after 24 hours, an open statement stops saying that someone is inside', as
   home,
   openApp,
 }) => {
-  const rui = await gate.visitor('Rui Pintor', [['07-07 08:00']]);
+  const rui = await gate.visitor('Rui Pintor');
   await openApp(home.resident, links.visitorReport(rui.id));
+  await expect(shown(page, 'No entry recorded in this period')).toBeVisible();
+  await gate.stay(rui, '2026-07-07T08:00');
   await expect(button(page, /^Tue, 7 Jul/)).toContainText('since 08:00');
   await waitUntil(page, server, '2026-07-08T08:01:00-03:00');
   await expect(total(page, 'To check: 1')).toBeVisible();
