@@ -91,6 +91,9 @@ test("at midnight, yesterday's guest is no longer expected", async ({
   await expect(shown(page, 'No visitors in this period')).toBeVisible();
   await gate.visitor('Eva Futura', [], ['07-08', '07-08']);
   await expect(button(page, /^Eva/)).toContainText('Expected');
+  await gate.visitor('Rui Pintor', [['07-08 06:00']]);
+  await expect(button(page, /^Inside now: Rui/)).toBeVisible();
+  await expect(button(page, /^Rui/)).toContainText('since 06:00');
   await waitUntil(page, server, '2026-07-09T00:00:00-03:00');
   await expect(button(page, /^Eva/)).toContainText('No entry recorded');
 });
