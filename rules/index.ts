@@ -11,6 +11,7 @@ export * from './periods.ts';
 export * from './photos.ts';
 export * from './plainSpelling.ts';
 export * from './search.ts';
+export * from './visitorStatus.ts';
 export * from './visits.ts';
 export * from './wording.ts';
 
@@ -80,8 +81,6 @@ export {
   vehicleTypes,
 } from './vehicles.ts';
 export {
-  type CancelReason,
-  cancelReasons,
   mainEntrance,
   maxVisitorDays,
   validityOfDays,
@@ -89,8 +88,5 @@ export {
   visitorFormEndingFromToday,
   visitorFormSchema,
   visitorSchema,
-  type VisitorStatus,
-  visitorStatuses,
-  visitorStatusNames,
 } from './visitors.ts';
 export * from './visitNotes.ts';

@@ -3,19 +3,6 @@ import { type Day, dayMs, dayOf } from './calendar.ts';
 import { blankable, dayField, documentField, instantField, nameField, phoneField } from './fields.ts';
 import { problem, type Wording } from './wording.ts';
 
-export const visitorStatuses = ['active', 'expired', 'cancelled'] as const;
-export type VisitorStatus = (typeof visitorStatuses)[number];
-
-/** Who cancelled a visitor, or which kind of departure did. */
-export const cancelReasons = ['resident', 'staff', 'host_left', 'handover'] as const;
-export type CancelReason = (typeof cancelReasons)[number];
-
-export const visitorStatusNames: Record<VisitorStatus, Wording> = {
-  active: { pt: 'Ativo', en: 'Active' },
-  expired: { pt: 'Expirado', en: 'Expired' },
-  cancelled: { pt: 'Cancelado', en: 'Cancelled' },
-};
-
 /** How long a visitor who is not recurring may be valid. */
 export const maxVisitorDays = 30;
 
