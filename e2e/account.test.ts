@@ -11,7 +11,7 @@ import {
   test,
 } from './harness/index.ts';
 
-import { newPerson, newPhone } from '@concierge/server/testing/people.ts';
+import { newPerson, newPhone } from '@concierge/server/testing/signIns.ts';
 
 const notEnabled = 'Your condominium is not enabled for this service';
 

@@ -1,6 +1,6 @@
 import { links } from '@concierge/rules';
 import { picture } from '@concierge/server/testing';
-import { newPerson, newPhone } from '@concierge/server/testing/people.ts';
+import { newPerson, newPhone } from '@concierge/server/testing/signIns.ts';
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { button, expect, expectAccessible, field, ok, shown, tab, test } from './harness/index.ts';

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { allItems, ok, postgresUrl } from '../testing/index.ts';
 import { formOf, picture } from '../testing/photos.ts';
 import { byPhone, prepareServe, runCli, scratchFolder, startServe } from '../testing/process.ts';
+import { newPerson } from '../testing/signIns.ts';
 import { gateOf } from '../testing/visits.ts';
 
 /** PostgreSQL outlives the server, so a few rounds show as much there. */
@@ -18,6 +19,10 @@ test(
     let server = await startServe(setup);
     const home = await server.addHome({ resident: byPhone() });
     const api = () => server.callerFor(home.resident.token);
+    // A resident may send only 40 photos a day, so several take turns.
+    const senders = [home.resident];
+    while (senders.length < 10) senders.push((await server.addHome({ resident: newPerson() })).resident);
+    let photosSent = 0;
     const photo = await picture().jpeg().toBuffer();
 
     /** Each makes one write, and gives what its list must show from then on. */
@@ -51,7 +56,8 @@ test(
           body: 'Obra fora de hora.',
           photos: photo,
         });
-        const { id, photos } = await ok(api().post('/occurrences', form));
+        const { token } = senders[photosSent++ % senders.length];
+        const { id, photos } = await ok(server.callerFor(token).post('/occurrences', form));
         return { id, photos };
       },
     };
@@ -75,13 +81,18 @@ test(
       server = await startServe(setup);
     }
 
+    const occurrences = [];
+    for (const sender of senders.map(({ token }) => server.callerFor(token)))
+      for (const occurrence of await allItems(sender, '/occurrences')) {
+        await ok(sender.get(occurrence.photos[0]));
+        occurrences.push(occurrence);
+      }
     for (const [list, writes] of Object.entries(acknowledged)) {
       expect(writes, list).not.toEqual([]);
-      expect(await allItems(api(), list)).toEqual(
+      expect(list === '/occurrences' ? occurrences : await allItems(api(), list)).toEqual(
         expect.arrayContaining(writes.map((write) => expect.objectContaining(write))),
       );
     }
-    for (const { photos } of await allItems(api(), '/occurrences')) await ok(api().get(photos[0]));
   },
 );
 
