@@ -250,15 +250,17 @@ test('holding again after a minute of lost replies does not double the alarm', a
   home,
   openApp,
 }) => {
+  let heldAgain = false;
   let losing = true;
-  await loseReplies(page, () => losing);
+  // Replies return with the second press's own. Any sooner, and the list of alarms would show that the first was sent.
+  await loseReplies(page, (request) => (losing &&= !(heldAgain && request.method() === 'POST')));
   await openApp(home.resident, links.panic);
   await hold(page);
   await expect(shown(page, noConnection)).toBeVisible();
   server.clock.advance(61_000);
   await page.clock.fastForward(61_000);
   await expect(shown(page, 'Alert not sent')).toBeVisible();
-  losing = false;
+  heldAgain = true;
   await hold(page);
   await expect(shown(page, sent)).toBeVisible();
   expect(await alarmsOf(home)).toHaveLength(1);
