@@ -238,26 +238,30 @@ test('a corrected try that is found after a restart leaves no draft', async ({ p
   await expect(banner(page)).toHaveCount(0);
 });
 
-test('a correction that a slow first try overtakes is kept, and not called saved', async ({
-  page,
-  home,
-  openApp,
-}) => {
-  await correctFailedCar({ page, home, openApp });
-  const save = await holdNextWrite(page, '/vehicles');
-  const [request] = await Promise.all([
-    page.waitForRequest((sent) => 'draft-id' in sent.headers()),
-    button(page, 'Save').click(),
-  ]);
-  await ok(
-    home.api.post('/vehicles', { ...uno, type: 'car' }, { 'draft-id': request.headers()['draft-id'] }),
-  );
-  await save.pass();
-  await expect(wentThrough(page)).toBeVisible();
-  await expect(field(page, 'Plate')).toHaveValue(gol.plate);
-  await expect(shown(page, 'Vehicle saved')).toHaveCount(0);
-  expect(await plates(home)).toEqual([uno.plate]);
-});
+for (const [reply, answer] of [
+  ['arrives', 'pass'],
+  ['is lost', 'loseReply'],
+])
+  test(`a correction that a slow first try overtakes is kept, and not called saved, when its reply ${reply}`, async ({
+    page,
+    home,
+    openApp,
+  }) => {
+    await correctFailedCar({ page, home, openApp });
+    const save = await holdNextWrite(page, '/vehicles');
+    const [request] = await Promise.all([
+      page.waitForRequest((sent) => 'draft-id' in sent.headers()),
+      button(page, 'Save').click(),
+    ]);
+    await ok(
+      home.api.post('/vehicles', { ...uno, type: 'car' }, { 'draft-id': request.headers()['draft-id'] }),
+    );
+    await save[answer]();
+    await expect(wentThrough(page)).toBeVisible();
+    await expect(field(page, 'Plate')).toHaveValue(gol.plate);
+    await expect(shown(page, 'Vehicle saved')).toHaveCount(0);
+    expect(await plates(home)).toEqual([uno.plate]);
+  });
 
 test('an open form learns by itself that its save went through', async ({ page, server, home, openApp }) => {
   await openApp(home.resident, links.newVehicle);

@@ -25,6 +25,7 @@ export function useDraft(
   const id = useRef(randomId());
   /** The latest try that may have arrived. Its fields are sent again even if the resident undoes them. */
   const unanswered = useRef<Draft>(undefined);
+  const corrected = useRef(false);
 
   function current(): Draft {
     const tried = unanswered.current;
@@ -35,6 +36,7 @@ export function useDraft(
 
   function begin(newId: string = randomId(), recordId?: string) {
     id.current = newId;
+    corrected.current = false;
     unanswered.current = undefined;
     setRestored(undefined);
     setEarlierRecordId(recordId);
@@ -71,8 +73,11 @@ export function useDraft(
     async ruleOutEarlierTry(residentId: string) {
       const recordId = unanswered.current && (await recordOf(id.current, residentId));
       if (recordId) throw Object.assign(new Error('An earlier try was saved.'), { recordId });
+      if (current().adjusted) corrected.current = true;
       unanswered.current = undefined;
     },
+    /** A try with other content went before this one, and may yet arrive. */
+    wasCorrected: () => corrected.current,
     markUnanswered: (draft: Draft) => void (unanswered.current = draft),
     markSaved: () => begin(),
     async store() {

@@ -108,7 +108,7 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
     if (createdLink) await draft.ruleOutEarlierTry(residentId);
   }
 
-  function send(): Promise<Saved<Result>> {
+  function send(isRepeat = false): Promise<Saved<Result>> {
     // Parsed again, since photos may have come while the save waited.
     const values = schema.parse(form.getValues());
     const sent = draft.current();
@@ -120,7 +120,10 @@ export function useSaveForm<Input extends FieldValues, Output extends object, Re
       draft.markUnanswered(sent);
       const id = createdLink && (await recordOf(sent.id, residentId).catch(() => null));
       if (!id) throw error;
-      return { id };
+      // Only the server's reply to a repeat tells which of two different tries made the record.
+      if (!draft.wasCorrected()) return { id };
+      if (isRepeat) throw error;
+      return send(true);
     });
   }
 

@@ -11,19 +11,21 @@ async function onNextWrite(page, path, handle) {
   );
 }
 
-/** The next write to this path reaches the server, and a proxy's error comes back in place of its reply. */
-export const loseNextReply = (page, path) =>
-  onNextWrite(page, path, async (route) => {
-    await route.fetch();
-    await route.fulfill({ status: 500 });
-  });
+async function loseReply(route) {
+  await route.fetch();
+  await route.fulfill({ status: 500 });
+}
 
-/** The next write to this path waits, until the test lets it `pass()` or makes it `fail(body)` with a 503. */
+/** The next write to this path reaches the server, and a proxy's error comes back in place of its reply. */
+export const loseNextReply = (page, path) => onNextWrite(page, path, loseReply);
+
+/** The next write to this path waits, until the test lets it `pass()` or `loseReply()`, or makes it `fail(body)` with a 503. */
 export async function holdNextWrite(page, path) {
   const { promise: held, resolve } = Promise.withResolvers();
   await onNextWrite(page, path, resolve);
   return {
     pass: async () => (await held).fallback(),
+    loseReply: async () => loseReply(await held),
     fail: async (json = { code: 'unavailable', message: 'The service is unavailable.' }) =>
       (await held).fulfill({ status: 503, json }),
   };
