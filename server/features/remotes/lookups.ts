@@ -42,7 +42,11 @@ export function remotesOf(db: Db, resident: CurrentResident, now: Date) {
     sql<string | null>`case when ${sql.ref(column)} >= ${heldSince} then ${sql.ref(column)} end`.as(column);
   return remoteStates(db, now)
     .select([heldSince.as('held_since'), whileHeld('last_alert_at'), whileHeld('battery_changed_at')])
-    .select(sql<boolean>`(last_alert_at >= ${heldSince} and ${alertStands})`.as('alert_stands'))
+    .select(
+      sql<boolean>`(last_alert_at >= ${historyStart(resident)}::timestamptz and ${alertStands})`.as(
+        'alert_stands',
+      ),
+    )
     .where('unit_id', '=', resident.unit_id)
     .where(sql.lit(hasMovedIn(resident, now)));
 }

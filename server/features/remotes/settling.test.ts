@@ -244,6 +244,16 @@ describe('the remote', () => {
     expect(await page()).toMatchObject({ battery_changed_at: null });
   });
 
+  test('that was in another unit for a while says on its page when its alert stands again', async () => {
+    const unit = await server.addUnit(home.condominium, { label: 'Casa 7' });
+    await reads(15);
+    clock.advance(minuteMs);
+    await remote.update({ unit_id: unit.id });
+    await remote.update({ unit_id: home.unit.id });
+    await reads(19, 21);
+    expect([await unread(), (await page()).alert_stands]).toEqual([1, true]);
+  });
+
   test('has its present name in its alerts', async () => {
     await reads(15);
     await remote.update({ label: 'Garagem', battery_type: 'A23' });
