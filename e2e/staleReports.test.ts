@@ -98,6 +98,24 @@ test("at midnight, yesterday's guest is no longer expected", async ({
   await expect(button(page, /^Eva/)).toContainText('No entry recorded');
 });
 
+test('a guest whose pass ends during the day is no longer expected', async ({
+  page,
+  server,
+  gate,
+  home,
+  openApp,
+}) => {
+  await gate.addVisitor({
+    name: 'Eva Futura',
+    valid_from: '2026-07-08T06:00',
+    valid_until: '2026-07-08T07:00',
+  });
+  await openApp(home.resident, `${links.reports}?from=2026-07-06&to=2026-07-08&view=visitors`);
+  await expect(button(page, /^Eva/)).toContainText('Expected');
+  await waitUntil(page, server, '2026-07-08T07:01:00-03:00');
+  await expect(button(page, /^Eva/)).toContainText('No entry recorded');
+});
+
 test('after 24 hours, an open statement stops saying that someone is inside', async ({
   page,
   server,

@@ -3,7 +3,7 @@ import { believableStayMs } from '@concierge/rules';
 import { useDates, useWhenPast } from '@concierge/ui';
 import { useEffect, useRef } from 'react';
 
-const refreshReports = () => refreshLists('/visit-records');
+export const refreshReports = () => refreshLists('/visit-records');
 
 /**
  * Fetches the reports again for changes that no gate event tells of: at midnight, yesterday's guests are no longer

@@ -8,8 +8,10 @@ import {
   type VisitRecord,
 } from '@concierge/client';
 import type { Period } from '@concierge/rules';
+import { useWhenPast } from '@concierge/ui';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { reportQuery } from './reportQuery';
+import { refreshReports } from './useClockChanges';
 
 const lists = { visits: listVisitRecords, visitors: listVisitsByVisitor, 'to-check': listDaysToCheck };
 
@@ -33,6 +35,12 @@ async function fetchPage(filter: ReportFilter, cursor: string | undefined, signa
   return { filter, summary, items: items as ReportItem[], next_cursor };
 }
 
+/** A guest who has not come is expected until their dates end. */
+const expectedUntil = (item: ReportItem) =>
+  'attendance' in item && item.attendance === 'expected' && item.dates_end_at
+    ? Date.parse(item.dates_end_at)
+    : [];
+
 /** The totals and the rows are one query that names its own filter, so they change together and under the right heading. */
 export function useVisitReport(wanted: ReportFilter) {
   const query = useInfiniteQuery({
@@ -44,6 +52,7 @@ export function useVisitReport(wanted: ReportFilter) {
     // Searches would crowd whole periods out of the saved copy.
     meta: { saved: !wanted.q },
   });
+  useWhenPast(query.data?.pages.flatMap(({ items }) => items.flatMap(expectedUntil)) ?? [], refreshReports);
   const first = query.data?.pages[0];
   return { query, summary: first?.summary, filter: first?.filter ?? wanted };
 }

@@ -90,6 +90,7 @@ export function selectPeople(db: Db, filter: Filter) {
         when entered_at is not null then 'no_exit'
         when least(found.valid_until, ${end}) > ${now} and found.valid_until is not null then 'expected'
         else 'did_not_come' end as attendance,
+      case when found.valid_until > ${now} and found.valid_until < ${end} then found.valid_until end as dates_end_at,
       ${totalsOrZero}, coalesce(arrival_days, 0) + coalesce(exit_days, 0) as days,
       coalesce(last_visit[1], entered_at) as last_arrived_at, last_visit[2] as last_left_at, last_lone_exit_at,
       (inside.arrived_at is not null)::int as inside_now, inside.arrived_at as inside_since

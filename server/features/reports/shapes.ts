@@ -115,6 +115,9 @@ export const personShape = z
     attendance: z
       .enum(attendances)
       .describe('`no_exit`: they entered before the range, at `last_arrived_at`, and no exit is recorded'),
+    dates_end_at: instant
+      .nullable()
+      .describe('When their dates end, if that is in the range and still to come'),
     ...counts,
     days: z.int().describe('Days on which a visit began, or with a lone exit and no visit'),
     inside_now: z.int().describe('1 while they are inside, if the range includes today'),
