@@ -11,7 +11,7 @@ export const doubts = [
   'owner_after_tenant',
   'owner_beside_unlisted',
   'relative',
-  'relative_left_behind',
+  'left_behind',
 ] as const;
 export type Doubt = (typeof doubts)[number];
 
@@ -64,17 +64,19 @@ function ownerJudge(tenants: MatchedRow[], unlisted: Unlisted, today: Day) {
   };
 }
 
+const ownsOrRents = (facts: PersonRow['facts']) => facts.has('owner') || facts.has('tenant');
+
 /** When a unit changes hands, offices mark the owner or tenant who left, and forget the rows of the family. */
-function doubtRelativesLeftBehind(judged: JudgedRow[]): void {
+function doubtThoseLeftBehind(judged: JudgedRow[]): void {
   const { staying = [], coming = [] } = Object.groupBy(
     judged.filter(({ verdict }) => verdict === 'resides'),
     (one) => (isResident(one) ? 'staying' : 'coming'),
   );
-  const isHead = ({ row: { facts, document } }: JudgedRow) =>
-    document && (facts.has('owner') || facts.has('tenant'));
-  const isOnlyRelative = ({ row: { facts } }: JudgedRow) => facts.has('relative') && !facts.has('resides');
-  if (coming.some(isHead) && staying.every(isOnlyRelative))
-    for (const one of staying) one.verdict = 'relative_left_behind';
+  const isHead = ({ row: { facts, document } }: JudgedRow) => document && ownsOrRents(facts);
+  const mayBeForgotten = ({ row: { facts } }: JudgedRow) =>
+    !facts.has('resides') && (facts.has('relative') || !ownsOrRents(facts));
+  if (coming.some(isHead) && staying.every(mayBeForgotten))
+    for (const one of staying) one.verdict = 'left_behind';
 }
 
 /** Where the unit's cells are merged, a blank status may be merged too, or may mean that there is nothing to say. */
@@ -120,7 +122,7 @@ export function judgeRows(
     return 'resides';
   }
   const judged = rows.map((one) => ({ ...one, verdict: ownVerdict(one.row, today) ?? judgeByOthers(one) }));
-  doubtRelativesLeftBehind(judged);
+  doubtThoseLeftBehind(judged);
   followMergedCells(judged, problems);
   return judged;
 }

@@ -169,13 +169,24 @@ describe("a current resident's unclear row", () => {
     ['Inquilino', 'Cônjuge do inquilino', 'Inquilino'],
     ['Inquilino', 'Cônjuge', 'Proprietário residente'],
     ['Proprietário', 'Dependente', 'Proprietário'],
-  ])("a former %s's %s holds the unit against a new %s", async (head, relative, next) => {
+    ['Inquilino', '', 'Inquilino'],
+    ['Proprietário', 'Responsável', 'Proprietário'],
+  ])("a former %s's %j holds the unit against a new %s", async (head, relative, next) => {
     await load(`Ivo;${head};;01/02/2023`, `Lia;${relative};;01/02/2023`);
     const others = [`Ivo;${head};Inativo;01/02/2023`, `Nina;${next}`];
     expect((await load(...others, `Lia;${relative};;01/02/2023`)).held).toMatchObject([{ names: ['Lia'] }]);
     expect(await living()).toEqual(['Lia']);
     expect(changesIn(await load(...others, 'Lia;Não residente'))).toContain('This is a handover');
     expect(await living()).toEqual(['Nina']);
+  });
+
+  test.each([
+    [['Ivo;;Inativo', 'Lia', 'Nina']],
+    [['Ivo;;Inativo', 'Lia', 'Nina;Dependente']],
+    [['Ivo;;Inativo', 'Lia;Moradora', 'Nina;Inquilino']],
+  ])('%j holds nothing, and the output says who shares the unit', async (rows) => {
+    await load('Ivo', 'Lia');
+    expect(changesIn(await load(...rows))).toContain('Moving in: Nina. They share the unit with Lia.');
   });
 
   test.each(['remove', 'keep'])('--missing %s does not answer for it', async (missing) => {

@@ -11,11 +11,11 @@ const causes: Record<Doubt, string> = {
   owner_after_tenant: 'is an owner, and the unit has been let',
   owner_beside_unlisted: 'is an owner, and the unit has residents who are not in the file',
   relative: 'may be family of an owner who lives elsewhere',
-  relative_left_behind: 'is listed as family, and was there before the new owner or tenant',
+  left_behind: 'was there before the new owner or tenant',
 };
 
 function whatToWrite({ row, verdict }: PlannedPerson): string {
-  if (verdict === 'relative' || verdict === 'relative_left_behind')
+  if (verdict === 'relative' || verdict === 'left_behind')
     return 'Under Tipo, write "Morador" if they live there, or "Não residente".';
   const where = row.sharesRow ? 'Give them a row of their own, and under Tipo' : 'Under Tipo,';
   return `${where} write "Proprietário residente" or "Proprietário não residente".`;
