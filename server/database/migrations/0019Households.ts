@@ -28,12 +28,11 @@ alter table residencies
   add leaves_on date,
   add hands_over boolean,
   add undone_at timestamptz(3),
+  add mistaken boolean not null default false,
   add departure_id uuid references departures;
 create index on residencies (leaves_on) where left_at is null and leaves_on is not null;
 
-alter table residents add person_id uuid, add name_key text, add listed_as text;
-alter table occurrences add former_holder text;
-alter table photos add former_holder text;
+alter table residents add person_id uuid, add name_key text, add listed_as text, add split_from uuid;
 alter table visitors add cancel_reason text check (cancel_reason in ('resident', 'staff', 'host_left', 'handover'));
 alter table access_passes add shown_to uuid[], add voided_by uuid references departures;
 create index on access_passes (voided_by) where voided_by is not null;
@@ -91,6 +90,14 @@ update access_passes as pass set shown_to = case when resident_id is not null th
   where visitors.id = pass.visitor_id and residents.created_at <= pass.created_at
 ) end;
 alter table access_passes drop resident_id, alter shown_to set not null;
+`;
+
+// Nobody left with a residency that was entered as already over, so it loses its unit until `constraints`. Every past one
+// of 1.0.0 looks the same, and must count, so this goes by when 1.1.0 took over.
+const neverOpen = `
+update residencies set unit_id = null
+  where left_at = added_at and not handover
+    and added_at > (select timestamp::timestamptz from kysely_migration where name = 'm0011Stays');
 `;
 
 // Release 1.0.0 kept no time of departure. Its handovers show only in the visitors and vehicles that they hid.
@@ -163,6 +170,24 @@ update departures set household_ended_at = first.added_at from (
 );
 `;
 
+// An undo in 1.1.0 added a residency with the same first day. The household went on, unless another came meanwhile.
+const undoneMoves = `
+create temporary table undos on commit drop as
+  select resident_id, unit_id, gone.id as gone_id, back.id as back_id, gone.left_at as gone_at, back.added_at as back_at
+  from residencies as gone join residencies as back using (resident_id, unit_id, moved_in_on)
+  where back.id > gone.id and back.added_at <= gone.left_at + interval '30 days';
+
+update residencies set mistaken = true from undos
+  where residencies.resident_id = undos.resident_id and residencies.unit_id <> undos.unit_id
+    and id between gone_id and back_id;
+update departures set household_ended_at = null from undos
+  where departures.unit_id = undos.unit_id and recorded_at between gone_at and back_at and not exists (
+    select from residencies as other
+    where other.unit_id = undos.unit_id and added_at between gone_at and back_at and not mistaken
+      and other.id not in (select back_id from undos)
+  );
+`;
+
 // No history starts earlier than it did. One that reaches over 60 days into another household's time is closed.
 const histories = `
 update residencies set closed_until = case
@@ -199,5 +224,5 @@ create index on residents (person_id);
 export const m0019Households = [
   tables,
   linkRecords,
-  passes + departures + householdEnds + histories + constraints,
+  passes + neverOpen + departures + householdEnds + undoneMoves + histories + constraints,
 ];

@@ -38,11 +38,11 @@ export const lockPersonIds = (tx: Tx) => lockName(tx, 'person ids');
  * Makes this resident's other writes wait, and their move-out too, which then undoes whatever this one adds. Refuses
  * someone who left after the guard let them in.
  */
-export async function lockResident(tx: Tx, { id, unit_id }: CurrentResident): Promise<void> {
+export async function lockResident(tx: Tx, { id, unit_id, person_id }: CurrentResident): Promise<void> {
   await tx
     .selectFrom('residents')
     .select('id')
-    .where((row) => row.and({ id, unit_id }))
+    .where((row) => row.and({ id, unit_id, person_id }))
     .where(hasAccess)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notEnabled);

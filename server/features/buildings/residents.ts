@@ -7,6 +7,7 @@ import { listOf, newestFirst } from '../../lists/paging.ts';
 import { hasWords } from '../../lists/nameSearch.ts';
 import { matchesPerson, personSearchField } from '../../lists/personSearch.ts';
 import { idParams } from '../../http/shapes.ts';
+import { partFromFormerHolder } from '../households/reassign.ts';
 import { residentRecords } from '../households/records.ts';
 import { lockProvidedResident, lockRoster } from './locks.ts';
 import { inScope, providerListQuery, unitInBody } from './lookups.ts';
@@ -36,12 +37,14 @@ async function saveResident(tx: Tx, given: GivenResident, timeZone: string, now:
   const { leaves_on } = given;
   const hasLeft = leaves_on && (given.moved_out ?? leaves_on < dayOf(now, timeZone));
   const asked = hasLeft ? { ...given, moved_out: true, left_on: leaves_on } : given;
-  const { outcomes, departures, restored } = await saveResidents(tx, [asked], timeZone, now);
+  const { records, former_id } = await partFromFormerHolder(tx, asked);
+  const { outcomes, departures, restored } = await saveResidents(tx, records, timeZone, now);
   const saved = await oneResident(tx, given.id);
   if (leaves_on && !saved.moved_out && saved.leaves_on !== leaves_on)
     throw invalid({ leaves_on: unusableLeavingDate });
   if (leaves_on && !hasLeft && saved.moved_out) throw invalid({ leaves_on: alreadyLeft });
-  return { ...outcomes[0], ...saved, cancelled: departures[0]?.cancelled, restored };
+  const [handover] = outcomes.flatMap((outcome) => outcome.handover ?? []);
+  return { ...outcomes.at(-1), ...saved, former_id, handover, cancelled: departures[0]?.cancelled, restored };
 }
 
 const searched = {

@@ -4,10 +4,9 @@ import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tables, Tx } from '../../database/tables.ts';
 import { tellUnits } from '../../realtime/events.ts';
-import { changeHolders, findPersonIds } from '../households/personIds.ts';
+import { findPersonIds } from '../households/personIds.ts';
 import type { AskedResidency } from '../households/planMove.ts';
 import { carryOutResidencies, prepareResidencies } from '../households/residencies.ts';
-import { isCorrection } from '../households/samePerson.ts';
 import { updateSignIns } from '../signIn/updateSignIns.ts';
 import { lockHouseholds } from './locks.ts';
 import type { EditableDetails } from './tables.ts';
@@ -18,6 +17,8 @@ export interface GivenResident extends AskedResidency, EditableDetails {
   document: string;
   /** The details that replace the resident's own edit, even where they repeat what the provider sent before. */
   overrides?: (keyof EditableDetails)[];
+  /** The record was someone else's until now, so their sign-ins lose it. */
+  reassigned?: boolean;
   /** Stored only with a new record. */
   listed_as?: Tables['residents']['listed_as'];
 }
@@ -41,10 +42,6 @@ const asProvided = <Record extends Details>(record: Record) => ({
   name: record.provided.name ?? record.name,
 });
 
-/** The provider may have the contacts that it gave, or those that the resident changed them to. */
-const namesSomeoneElse = (given: GivenResident, before: Details) =>
-  ![asProvided(before), { ...before, ...before.provided }].some((known) => isCorrection(known, given));
-
 /**
  * Stores the provider's view of residents of one condominium, under `lockRoster`. Gives the outcome for each, in the
  * order given, and the departures that followed. `changed` is also true for a resident who is new.
@@ -57,10 +54,7 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
   const edits = residents.flatMap((given) => {
     const before = storedById.get(given.id);
     const after = withDetails(given, before);
-    if (isDeepStrictEqual(before, after)) return [];
-    const isReassigned = before && namesSomeoneElse(given, before);
-    // A contact that the former holder added would let them sign in as the next.
-    return { given, before, after: isReassigned ? withDetails(given) : after, isReassigned };
+    return isDeepStrictEqual(before, after) ? [] : { given, before, after };
   });
   const identities = edits.map(({ before, after }) => ({
     before: before && asProvided(before),
@@ -68,10 +62,6 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
   }));
   const personIds = await findPersonIds(tx, identities);
   const personOf = (id: string) => personIds.get(id) ?? storedById.get(id)!.person_id;
-  const reassigned = edits.flatMap(({ given, before, isReassigned }) =>
-    before && isReassigned ? { id: given.id, before: asProvided(before), after: given } : [],
-  );
-  const reassignedIds = new Set(reassigned.map(({ id }) => id));
   const asked = residents.map((given) => ({ ...given, person_id: personOf(given.id) }));
   const plan = await prepareResidencies(tx, asked, stored, timeZone, now);
 
@@ -92,16 +82,15 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
     on conflict (id) do update set (${columns}) = (${sql.join(edited.map((column) => sql.ref(`excluded.${column}`)))})`.execute(
     tx,
   );
-  await changeHolders(tx, reassigned);
   const historyStarts = new Map([...plan.historyStarts].filter(([id]) => storedById.has(id)));
   const effects = await carryOutResidencies(tx, { ...plan, historyStarts }, now);
 
   const outcomes = plan.outcomes.map((outcome) => ({
     ...outcome,
-    reassigned: reassignedIds.has(outcome.id) || undefined,
     changed: outcome.changed || personIds.has(outcome.id),
   }));
   const changedIds = outcomes.flatMap(({ id, changed }) => (changed ? id : []));
+  const reassignedIds = new Set(residents.flatMap(({ id, reassigned }) => (reassigned ? id : [])));
   await updateSignIns(tx, changedIds, now, reassignedIds);
   const changedUnits = residents.flatMap(({ id, unit_id }, index) =>
     outcomes[index]?.changed ? [unit_id, storedById.get(id)?.unit_id ?? unit_id] : [],

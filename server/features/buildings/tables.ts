@@ -30,6 +30,8 @@ declare module '../../database/tables.ts' {
       document: string;
       /** The same for all of one person's records. See households/samePerson.ts. */
       person_id: string;
+      /** The record that was theirs until it was given to someone else. See households/reassign.ts. */
+      split_from: string | null;
       /** The `searchKey` of `name`. */
       name_key: string;
       /** How the last roster listed them. Null if none has, or if they were kept though it left them out. */

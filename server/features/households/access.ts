@@ -96,19 +96,14 @@ const ownRecordIds = (resident: CurrentResident) =>
     where person_id = ${resident.person_id} and not ${hasAccess} and condominium_id = ${resident.condominium_id}
   ))`;
 
-/** Keeps the rows that this person made, and not those of someone who had the record before them. */
-function madeBy(table: 'occurrences' | 'photos', resident: CurrentResident) {
-  const row = sql.table(table);
-  return sql<boolean>`${row}.resident_id = any(${ownRecordIds(resident)}) and ${row}.former_holder is null`;
-}
-
 /** Keeps the `occurrences` that this person opened in this condominium, from whichever unit. */
 export const occurrencesSeenBy = (resident: CurrentResident) =>
-  sql<boolean>`${madeBy('occurrences', resident)}
+  sql<boolean>`occurrences.resident_id = any(${ownRecordIds(resident)})
     and (select condominium_id from units where units.id = occurrences.unit_id) = ${resident.condominium_id}`;
 
 /** Keeps the `photos` that this person sent. */
-export const photosSeenBy = (resident: CurrentResident) => madeBy('photos', resident);
+export const photosSeenBy = (resident: CurrentResident) =>
+  sql<boolean>`photos.resident_id = any(${ownRecordIds(resident)})`;
 
 /** Keeps the `vehicles` that this person left in another unit of the condominium, and may bring to their present one. */
 export const vehiclesLeftBy = (resident: CurrentResident) =>

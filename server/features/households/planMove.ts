@@ -21,7 +21,7 @@ export interface AskedResidency extends AskedDate {
 }
 
 export interface Setting {
-  timelineOf(unitId: string): Timeline;
+  timelineOf: (unitId: string) => Timeline;
   timeZone: string;
   today: Day;
   now: Date;
@@ -71,9 +71,24 @@ function addResidency(asked: AskedResidency, own: Residency[], isOver: boolean, 
     left_at: isOver ? added_at : null,
     departure_id: null,
     undone_at: null,
+    mistaken: false,
   };
   timeline.residencies.push(residency);
   return residency;
+}
+
+/** Whoever never left was never in the units that they were moved to, nor did anyone from those take their place. */
+function markMistakes(left: Residency, own: Residency[], { timelineOf }: Setting) {
+  const detours = own.slice(own.indexOf(left)).filter(({ unit_id }) => unit_id !== left.unit_id);
+  const there = detours.flatMap(({ unit_id }) => timelineOf(unit_id).residencies);
+  const here = timelineOf(left.unit_id).residencies;
+  const swapped = here
+    .slice(here.indexOf(left) + 1)
+    .filter(({ resident_id }) => resident_id !== left.resident_id)
+    .filter((next) =>
+      there.some(({ resident_id, left_at }) => resident_id === next.resident_id && left_at === next.added_at),
+    );
+  for (const residency of [...detours, ...swapped]) residency.mistaken = true;
 }
 
 /** Someone who is put back in a unit with `backdate` and the date that they had there never left it. */
@@ -84,11 +99,18 @@ function undoMove(asked: AskedResidency, own: Residency[], setting: Setting): Pa
   const day = asked.moved_in_on ?? dropped?.moved_in_on;
   if (!left || (day && day > left.residency.moved_in_on)) return {};
   const { residency, departure, timeline } = left;
+  markMistakes(residency, own, setting);
   const undo_refused = whyNotUndone(departure, timeline, setting.now);
   if (undo_refused) return { undo_refused };
 
   const undone_at = setting.now.toISOString();
-  Object.assign(residency, { left_at: null, departure_id: null, leaves_on: null, undone_at });
+  Object.assign(residency, {
+    left_at: null,
+    departure_id: null,
+    leaves_on: null,
+    undone_at,
+    mistaken: false,
+  });
   timeline.residencies = timeline.residencies.filter((other) => other !== dropped);
   return { residency, dropped, redone: reopenHousehold(departure, timeline) };
 }

@@ -86,6 +86,7 @@ const changing: (keyof Residency)[] = [
   'left_at',
   'departure_id',
   'undone_at',
+  'mistaken',
 ];
 
 /** Updates those that have an id, and inserts the others in the order given. */

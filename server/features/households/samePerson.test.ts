@@ -72,7 +72,7 @@ test.each([
     const priscila = await resident.update(
       newPerson({ name: 'Priscila Luz', document: nextDocument, email: null }),
     );
-    expect(priscila).toMatchObject({ reassigned: true, email: null });
+    expect(priscila).toMatchObject({ former_id: expect.any(String), email: null });
     expect(await readsIt(await signedIn(priscila))).toBe(false);
     expect(await readsIt(await signedIn(await resident.update(otavio)))).toBe(true);
   },

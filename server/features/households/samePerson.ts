@@ -1,6 +1,7 @@
 // Whether two resident records are one person. The answer is stored in `residents.person_id` when a record is saved.
 import { randomUUID } from 'node:crypto';
 import {
+  contactKinds,
   identityOf,
   isDocumentCorrection,
   isPlaceholderDocument,
@@ -33,6 +34,11 @@ export const isCorrection = (before: Identified, after: Identified) =>
   before.document === after.document
     ? isConfirmed(before, after) || mayBeOneName(before.name, after.name)
     : isDocumentCorrection(before, after);
+
+/** An edit that is no sure correction, but replaces no contact, is more likely one than a move. */
+export const mayBeCorrection = (before: Identified, after: Identified) =>
+  contactKinds.every((kind) => !before[kind] || !after[kind] || before[kind] === after[kind]) &&
+  (shareContact(before, after) || mayBeOneName(before.name, after.name));
 
 /**
  * Gives the person of each record that is being saved, by the record's id. `others` are the stored records that have

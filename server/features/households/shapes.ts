@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day } from '../../http/shapes.ts';
+import { day, id } from '../../http/shapes.ts';
 import { undoRefusals } from './undo.ts';
 
 const count = z.number().int();
@@ -13,9 +13,7 @@ export const decisionsShape = z
     history_cut_to: day.describe(
       "Their history starts on this day, when the unit's last household ended. `backdate` opens it",
     ),
-    reassigned: z
-      .boolean()
-      .describe('The record now names someone else. That is no move: it keeps its history and visitors'),
+    former_id: id.describe('The record now names someone else. This one keeps the past of whoever had it'),
     handover: z.boolean().describe('Whether their departure hands the unit over to another household'),
     cancelled: countsShape.describe('What this call cancelled that still worked'),
     restored: countsShape.describe('What this undo brought back'),

@@ -30,6 +30,8 @@ declare module '../../database/tables.ts' {
       departure_id: string | null;
       /** When its move-out was last undone. */
       undone_at: OptionalInstant;
+      /** The move that began it was taken back, so it was no other household's arrival. */
+      mistaken: boolean;
     };
     /** Residents who left one unit together, with what an undo needs. */
     departures: {

@@ -140,6 +140,63 @@ describe('undoing a move', () => {
   });
 });
 
+describe("undoing moves into each other's units", () => {
+  /** Each of them lives alone and has a guest, and is then moved to the next one's unit. */
+  async function mixUp(names) {
+    at('03-20T12:00');
+    const condominium = await server.addCondominium();
+    const people = [];
+    for (const name of names) {
+      const person = await addPerson(await server.addUnit(condominium, { label: name }), name, '2015-01-01');
+      await invite(person, `Guest of ${name}`);
+      people.push(person);
+    }
+    at('03-21T09:00');
+    for (const [index, person] of people.entries()) {
+      await patch(person, { unit_id: people[(index + 1) % people.length].unit_id });
+      server.clock.advance(60_000);
+    }
+    return people;
+  }
+
+  async function expectUndone(people) {
+    for (const person of people) expect((await undo(person)).undo_refused).toBeUndefined();
+    for (const person of people)
+      expect([(await activeIn({ id: person.unit_id })).visitors, await historyFrom(person)]).toEqual([
+        [`Guest of ${person.name}`],
+        '2015-01-01',
+      ]);
+  }
+
+  test.each(['slice', 'toReversed'])('works for a swap in either order: %s', async (order) => {
+    await expectUndone((await mixUp(['Ana', 'Bia']))[order]());
+  });
+
+  test('works after they were swapped back without `backdate`', async () => {
+    const people = await mixUp(['Ana', 'Bia']);
+    for (const person of people) await patch(person, { unit_id: person.unit_id });
+    await expectUndone(people);
+  });
+
+  test('is still refused when the next household came from a third unit', async () => {
+    const { condominium, unit, resident } = await settledHome();
+    const [wrong, third] = await Promise.all(
+      ['101', '102'].map((label) => server.addUnit(condominium, { label })),
+    );
+    const nina = await patch(await addPerson(wrong, 'Nina', '2015-01-01'), { unit_id: third.id });
+    at('03-21T09:00');
+    await patch(resident, { unit_id: wrong.id });
+    await patch(nina, { unit_id: unit.id });
+    expect((await undo(resident)).undo_refused).toBe('another_household');
+  });
+
+  test('works in a longer ring once the move into the unit is undone too', async () => {
+    const [ana, bia, cid] = await mixUp(['Ana', 'Bia', 'Cid']);
+    expect((await undo(ana)).undo_refused).toBe('another_household');
+    await expectUndone([bia, cid, ana]);
+  });
+});
+
 describe('undoing a handover alone', () => {
   test("gives the partner the household's history, visitors and car, and the leaver nothing", async () => {
     const { unit, resident, cleaner, codes, scan } = await settledHome();

@@ -27,10 +27,11 @@ function hasAnotherHouseholdCome(handover: DepartureRow, timeline: Timeline, now
     .flatMap((departure) => leaversOf(departure, timeline))
     .map(({ resident_id }) => resident_id);
   return timeline.residencies.filter(wasEverOpen).some((residency) => {
-    const { id = Infinity, resident_id, left_at } = residency;
+    const { id = Infinity, resident_id, left_at, mistaken } = residency;
+    if (mistaken || oldHousehold.includes(resident_id)) return false;
     const arrival = firstDayStart(residency);
     const isNewSince = id > handover.last_residency_id || arrival > handover.recorded_at;
-    return isNewSince && arrival <= (left_at ?? now.toISOString()) && !oldHousehold.includes(resident_id);
+    return isNewSince && arrival <= (left_at ?? now.toISOString());
   });
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { sample } from '../../demo/cast.ts';
 import { column, householdTools } from '../../testing/households.ts';
@@ -17,24 +18,81 @@ const cases = [
   ['partner', 'had lived there all along', false, '2018-01-01', '2029-06-01', '2018-01-01'],
 ] as const;
 
+const stay = (added, left?, handover = false, moved_in_on = '2020-01-01') => ({
+  ...{ added_at: `${added}T15:00Z`, left_at: left ? `${left}T15:00Z` : null },
+  ...{ handover, moved_in_on },
+});
+const mistakenMoveOut = stay('2029-01-01', '2030-03-01', true);
+
+/** Each is one unit's stays, in order. Those of `away` are in another. The history is that of `ana`. */
+const pasts = [
+  [
+    'a former resident was entered as already moved out',
+    '2020-01-01',
+    [
+      ['ivo', stay('2030-03-01', '2030-03-01', false, '2010-01-01')],
+      ['ana', stay('2030-03-02')],
+    ],
+  ],
+  [
+    '1.0.0 moved someone out, at a time that it did not keep',
+    '2030-03-02',
+    [
+      ['ivo', stay('2028-03-01', '2028-03-01', false, '2024-01-01')],
+      ['ana', stay('2030-03-02')],
+    ],
+  ],
+  [
+    "her husband's move-out was undone before she was added",
+    '2020-01-01',
+    [
+      ['ivo', mistakenMoveOut],
+      ['ivo', stay('2030-03-02')],
+      ['ana', stay('2030-03-05')],
+    ],
+  ],
+  [
+    'a swap of units was undone',
+    '2020-01-01',
+    [
+      ['ana', mistakenMoveOut],
+      ['ivo', stay('2029-01-01', '2030-03-02', true), 'away'],
+      ['ana', stay('2030-03-01', '2030-03-04', false, '2030-03-01'), 'away'],
+      ['ivo', stay('2030-03-02', '2030-03-03', true, '2030-03-02')],
+      ['ivo', stay('2030-03-03'), 'away'],
+      ['ana', stay('2030-03-04')],
+    ],
+  ],
+  [
+    'she came back with her old date after a tenant',
+    '2030-03-10',
+    [
+      ['ana', mistakenMoveOut],
+      ['ivo', stay('2030-03-02', '2030-03-10', true, '2030-03-02')],
+      ['ana', stay('2030-03-11')],
+    ],
+  ],
+] as const;
+
 function addHouseholds({ units, residents, stays, vehicles, occurrences }) {
   const addUnit = (label) =>
     units.at(units.push({ ...units[0], id: randomUUID(), label, condominium_id: sample.condominiumId }) - 1)
       .id;
   function addResident(name, unit_id, stay, document = `RG0${name.toUpperCase()}`) {
     const provided = { name, email: `${name}@example.com`, phone: null };
-    const history_from = stay.left_at ? null : `${stay.moved_in_on}T03:00Z`;
-    const record = {
-      ...residents[0],
-      ...provided,
-      id: randomUUID(),
-      unit_id,
-      document,
-      provided,
-      history_from,
-    };
+    const record = { ...residents[0], ...provided, id: randomUUID(), document, provided };
     residents.push((people[name] = record));
-    stays.push({ ...stays[0], id: 9000 + stays.length, resident_id: record.id, unit_id, ...stay });
+    addStay(name, unit_id, stay);
+  }
+  function addStay(name, unit_id, stay) {
+    const history_from = stay.left_at ? null : `${stay.moved_in_on}T03:00Z`;
+    const { id } = Object.assign(people[name], { unit_id, history_from });
+    stays.push({ ...stays[0], id: 9000 + stays.length, resident_id: id, unit_id, ...stay });
+  }
+  for (const [index, [, , past]] of pasts.entries()) {
+    const [here, elsewhere] = [addUnit(`here${index}`), addUnit(`away${index}`)];
+    for (const [name, stay, away] of past)
+      (people[name + index] ? addStay : addResident)(name + index, away ? elsewhere : here, stay);
   }
   const past = { moved_in_on: '2020-01-01', added_at: '2029-01-01T15:00Z', left_at: leftAt, handover: true };
   for (const [name, , handover, moved_in_on, added] of cases) {
@@ -73,7 +131,10 @@ function addHouseholds({ units, residents, stays, vehicles, occurrences }) {
   });
 }
 
-const server = await startTestServer({ database: await openReleasedDatabase('1.1.0', addHouseholds) });
+const database = await openReleasedDatabase('1.1.0', addHouseholds);
+// This is when 1.1.0 took over from 1.0.0.
+await sql`update kysely_migration set timestamp = '2028-12-01T00:00:00.000Z'`.execute(database.db);
+const server = await startTestServer({ database });
 afterAll(() => server.close());
 server.clock.set('2030-03-20T12:00Z');
 const { patch, historyFrom, addPerson } = householdTools(server);
@@ -88,6 +149,13 @@ test.each(cases)(
     expect(await startOf(name)).toBe(start);
     await patch(people[name], { backdate: true });
     expect(await startOf(name)).toBe(date);
+  },
+);
+
+test.each(pasts.map(([what, start], index) => [what, start, index]))(
+  "1.1.0: where %s, a resident's history starts on %s",
+  async (_what, start, index) => {
+    expect(await startOf(`ana${index}`)).toBe(start);
   },
 );
 
