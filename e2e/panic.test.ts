@@ -80,8 +80,8 @@ test('an alarm carries the place, says when nobody answers, follows the operator
   await expect(shown(page, sent)).toBeVisible();
   await expect(dialButton(page)).toBeVisible();
   await expectAccessible(page);
+  await expect.poll(() => alarmsOf(home)).toMatchObject([{ lat: -23.5614, lng: -46.6559 }]);
   const [alarm] = await alarmsOf(home);
-  expect(alarm).toMatchObject({ lat: -23.5614, lng: -46.6559 });
 
   await page.clock.fastForward(30_000);
   await expect(shown(page, unanswered)).toBeVisible();

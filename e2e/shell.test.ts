@@ -92,7 +92,8 @@ test('a page that fails to load keeps the list, and comes on a retry', async ({
   await addLowRemotes(server, home, 55);
   const { items } = await ok(home.api.get('/alerts?limit=200'));
   const laterPages = (url) => url.searchParams.has('cursor');
-  await page.route(laterPages, (route) => route.fulfill({ status: 500 }));
+  // The long wait keeps the app from trying again by itself before the button is tapped.
+  await page.route(laterPages, (route) => route.fulfill({ status: 500, headers: { 'retry-after': '600' } }));
   const scrollTo = (target) =>
     expect(async () => {
       await page.mouse.move(200, 500);
