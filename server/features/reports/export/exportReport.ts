@@ -26,7 +26,8 @@ async function collect(parts: AsyncIterable<string | Buffer>, signal: AbortSigna
   const all = [];
   for await (const part of parts) {
     signal.throwIfAborted();
-    all.push(Buffer.from(part));
+    // A small buffer is a view of a far larger one, all of which would be kept with it.
+    all.push(new Uint8Array(Buffer.from(part)));
   }
   return Buffer.concat(all);
 }
