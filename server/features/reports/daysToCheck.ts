@@ -1,6 +1,6 @@
 // The days on which the gate's reads leave a doubt about someone. Every report takes them from here.
 import { type CheckReason, checkReasons, dayField, idField } from '@concierge/rules';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../database/tables.ts';
 import { withinRange } from '../../lists/dateRange.ts';
@@ -23,11 +23,19 @@ const passagesInRange = (db: Db, filter: Filter) =>
 export const entriesByNameAlone = (db: Db, filter: Filter) =>
   passagesInRange(db, filter).where(byNameAlone).where('direction', '=', 'in');
 
+/** The last visit that began by the end of a `doubt`'s day. */
+const lastVisit = ({ resident }: Filter) => sql`lateral (
+  select arrived_at, left_at from visits
+  where person_id = doubt.person_id and arrived_at >= ${historyStart(resident)}
+    and arrived_at < (day + 1)::timestamp at time zone ${resident.time_zone}
+  order by arrived_at desc limit 1
+) as last_visit`;
+
 // Each of the next four selects a person, a day, a reason, and the time and name that the statement shows for it.
 
-const doubtfulVisits = (db: Db, filter: Filter) => sql`
+const doubtfulVisits = (visits: Expression<unknown>, filter: Filter) => sql`
   select person_id, ${localDay(sql`moment`, filter)}, reason, shown, null::text
-  from ${countedVisits(db, filter)} as counted, lateral (values
+  from ${visits} as counted, lateral (values
     (state = 'no_exit', 'no_exit', arrived_at, null::timestamptz),
     (over_24_hours, 'long_stay', arrived_at, null),
     (over_24_hours, 'long_stay', last_moment, left_at)
@@ -58,9 +66,19 @@ const namesLetIn = (db: Db, filter: Filter) => sql`(
     select person_id, day, at, person_name from entry full join invited
       on ${mayBeOnePerson(sql`entry.words`, sql`invited.words`)} and day between first_day and last_day
   )
-  select distinct person_id, day, 'name_only', at, person_name from matched
-  where person_id is not null and day is not null
+  select distinct person_id, day, 'name_only', at, person_name
+  from matched as doubt left join ${lastVisit(filter)} on true
+  where person_id is not null and day is not null and ${localDay(sql`arrived_at`, filter)} is distinct from day
 )`;
+
+const doubts = (db: Db, filter: Filter, visits: Expression<unknown>) => sql`(
+  ${doubtfulVisits(visits, filter)} union all ${exitsWithNoEntry(db, filter)}
+  union all ${unsureReads(db, filter)} union all ${namesLetIn(db, filter)}
+) as doubt (person_id, day, reason, shown, name)`;
+
+/** How many rows `daysToCheck` has, for a statement that has read its `countedVisits` already. */
+export const countDaysToCheck = (db: Db, filter: Filter, visits: Expression<unknown>) =>
+  sql`(select count(distinct (person_id, day)) from ${doubts(db, filter, visits)})`;
 
 export interface DoubtfulDay extends Pick<
   StatementDay,
@@ -78,25 +96,14 @@ const reasonsInOrder = sql.raw(
 /** One row for each person and day of the range that is to check. */
 export const daysToCheck = (db: Db, filter: Filter) => sql<DoubtfulDay>`(
   select person_id, day as date, array_remove(array[${reasonsInOrder}], null) as "check",
-    bool_or(reason = 'no_entry' and (last_visit.ended_on >= day) is not true) as counts_by_exit,
+    bool_or(reason = 'no_entry' and (ended_on >= day) is not true) as counts_by_exit,
     coalesce(json_agg(shown order by shown) filter (where reason = 'no_entry'), '[]') as lone_exits,
     coalesce(
       json_agg(json_build_object('name', name, 'at', shown) order by shown) filter (where reason = 'name_only'), '[]'
     ) as name_only,
     max(shown) filter (where reason = 'long_stay') as long_stay_left_at
-  from (
-    ${doubtfulVisits(db, filter)} union all ${exitsWithNoEntry(db, filter)}
-    union all ${unsureReads(db, filter)} union all ${namesLetIn(db, filter)}
-  ) as doubt (person_id, day, reason, shown, name)
-  left join lateral (
-    select ${localDay(sql`arrived_at`, filter)} as began_on,
-      ${localDay(sql`greatest(arrived_at, left_at - interval '1 millisecond')`, filter)} as ended_on
-    from visits
-    where person_id = doubt.person_id and arrived_at >= ${historyStart(filter.resident)}
-      and arrived_at < (day + 1)::timestamp at time zone ${filter.resident.time_zone}
-    order by arrived_at desc limit 1
-  ) as last_visit on true
-  where reason <> 'name_only' or last_visit.began_on is distinct from day
+  from ${doubts(db, filter, countedVisits(db, filter))} left join ${lastVisit(filter)} on true,
+    lateral (select ${localDay(sql`greatest(arrived_at, left_at - interval '1 millisecond')`, filter)}) as last_day (ended_on)
   group by person_id, day
 )`;
 

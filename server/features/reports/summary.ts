@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../database/tables.ts';
 import { hasWords } from '../../lists/nameSearch.ts';
 import { firstDay } from '../households/access.ts';
-import { daysToCheck, entriesByNameAlone } from './daysToCheck.ts';
+import { countDaysToCheck, entriesByNameAlone } from './daysToCheck.ts';
 import type { Filter } from './filter.ts';
 import type { Summary } from './shapes.ts';
 import {
@@ -33,12 +33,12 @@ function peopleLetInByName(db: Db, filter: Filter) {
   return filter.search ? entries.where(hasWords(sql.ref('person_key'), filter.search)) : entries;
 }
 
-/** The columns of `Extras`, in a query on `countedVisits`. */
+/** The columns of `Extras`, in a query on `countedVisits` that names them `counted`. */
 const selectExtras = (db: Db, filter: Filter) => sql`
   floor(percentile_cont(0.5) within group (order by minutes))::int as median_minutes,
   (select count(*) from ${loneExitsInRange(db, filter)} as exits) as lone_exits,
   ${peopleLetInByName(db, filter)} as name_only,
-  (select count(*) from ${daysToCheck(db, filter)} as days) as days_to_check,
+  ${countDaysToCheck(db, filter, sql`counted`)} as days_to_check,
   (select coalesce(json_agg(inside order by arrived_at desc, person_id), '[]')
    from ${visitsInsideNow(db, filter)} as inside) as inside`;
 
@@ -56,7 +56,7 @@ async function readFigures<Figures extends Extras>(db: Db, query: RawBuilder<Fig
 export const readExtras = (db: Db, filter: Filter): Promise<Extras> =>
   readFigures(
     db,
-    sql<Extras>`select ${selectExtras(db, filter)} from ${countedVisits(db, filter)} as counted`,
+    sql<Extras>`with counted as not materialized ${countedVisits(db, filter)} select ${selectExtras(db, filter)} from counted`,
   );
 
 const distinctDays = (days: RawBuilder<unknown>) =>
