@@ -1,5 +1,7 @@
-import { expect, test } from 'vitest';
+import { setImmediate } from 'node:timers/promises';
+import { expect, test, vi } from 'vitest';
 import { sendRaw, setLimits, startHeldRoutes } from '../testing/heldRoutes.ts';
+import { letRequestsRun } from '../time/turns.ts';
 
 const tasksOf = (caller, count) =>
   Array.from({ length: count }, (_, index) => caller + (index + 1)).join(' ');
@@ -26,6 +28,30 @@ test('when every turn is taken callers alternate, and urgent requests go at once
   await routes.expectStarted(`${running} a7 b5 e1`);
   routes.finish('e1');
   await routes.expectStarted(`${running} a7 b5 e1 a5`);
+});
+
+test('other requests and long work pause for a running urgent request, but not for the ones that follow it', async () => {
+  setLimits({ headStartMs: 60_000 });
+  const { url, textOf, parsed, started, finish } = await startHeldRoutes();
+  async function send(route, task) {
+    const before = parsed();
+    sendRaw(url, textOf(route, task));
+    await expect.poll(parsed).toBe(before + 1);
+    for (let turn = 0; turn < 20; turn++) await setImmediate();
+  }
+  await letRequestsRun();
+  await send('urgent', 'a1');
+  const nextStep = vi.fn();
+  void letRequestsRun().then(nextStep);
+  await send('ordinary', 'b1');
+  await send('urgent', 'c1');
+  expect([...started.keys()]).toEqual(['a1', 'c1']);
+  expect(nextStep).not.toHaveBeenCalled();
+
+  finish('a1');
+  await expect.poll(() => nextStep).toHaveBeenCalled();
+  finish('c1');
+  await expect.poll(() => started.has('b1')).toBe(true);
 });
 
 test.each([

@@ -8,7 +8,7 @@ export interface Share {
 
 /**
  * A request holds a place from before its body is read until its reply has left, which bounds memory. It holds a turn
- * only while its handler runs, which bounds the use of the processor and the database. No lane waits for another.
+ * only while its handler runs, which bounds the use of the processor and the database. Lanes share neither.
  */
 export const lanes = {
   urgent: { places: { perCaller: 16, inAll: Infinity }, turns: { perCaller: 1, inAll: 4 } },
@@ -26,6 +26,8 @@ export const limits = {
   heavyTurns: { perCaller: 1, inAll: 2 },
   /** In each lane. Past `inAll`, a caller that has a place free is still let in. */
   waiting: { perCaller: 1_000, inAll: 5_000 },
+  /** The longest that other work pauses for one urgent request. */
+  headStartMs: 50,
   /** A larger body needs a route that allows it, and goes in the lane of files or batches. */
   smallBodyBytes: 64 * 1024,
   /** How much of a connection is parsed at a time, and for how long in each turn of the event loop. */

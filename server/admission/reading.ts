@@ -2,7 +2,7 @@
 // that work, which comes before any caller is known.
 import type { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { letConnectionsIn } from '../time/turns.ts';
+import { giveWay } from '../time/turns.ts';
 import { limits } from './limits.ts';
 
 const ignore = () => {};
@@ -17,7 +17,7 @@ async function join(parseSlice: () => void): Promise<void> {
   isMoving = true;
   while (line.size > 0) {
     await setImmediate();
-    await letConnectionsIn();
+    await giveWay();
     const until = performance.now() + limits.parsing.msPerTurn;
     for (const next of line) {
       line.delete(next);

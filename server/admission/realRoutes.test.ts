@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -115,6 +116,29 @@ test.skipIf(postgresUrl)(
       run(server.context.urgentDb, 'urgent'),
     ]);
     expect(order).toEqual(['urgent', 'first', 'second']);
+  },
+);
+
+test.skipIf(postgresUrl)(
+  "on the embedded database a console's flood of the panic routes takes turns with a panic",
+  async () => {
+    const { resident } = await server.addHome();
+    const textOf = (request, token) =>
+      `${request} HTTP/1.1\r\nhost: test\r\nauthorization: Bearer ${token}\r\n\r\n`;
+    const connections = times(31, () => sendRaw(server.url, textOf('GET /health', 'none')));
+    const replies = () => connections.flatMap(({ statuses }) => statuses());
+    await expect.poll(replies).toHaveLength(31);
+
+    const order = [];
+    const noteReply = ({ request }) => order.push(request.method);
+    subscribe('http.server.response.finish', noteReply);
+    onTestFinished(() => void unsubscribe('http.server.response.finish', noteReply));
+    const [phone, ...desks] = connections;
+    for (const { socket } of desks) socket.write(textOf('GET /provider/panic-events', testProviderKey));
+    phone.socket.write(textOf('POST /panic', resident.token));
+    await expect.poll(replies).toHaveLength(62);
+    expect(phone.statuses()).toEqual([200, 201]);
+    expect(order.indexOf('POST')).toBeLessThan(10);
   },
 );
 
