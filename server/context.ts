@@ -77,6 +77,8 @@ export interface CurrentResident {
   history_from: string;
   /** The same for all of one person's records. */
   person_id: string;
+  /** For http/idempotency.ts. */
+  key_salt: string | null;
   condominium_id: string;
   time_zone: string;
   reservations_enabled: boolean;

@@ -74,7 +74,7 @@ const signInReader = (db: Db) =>
   secretReader(db, (anyHash) =>
     sessionRecords(db)
       .select(['sessions.token_hash as hash', 'sessions.shared', 'residents.id', 'residents.unit_id'])
-      .select(accessColumns)
+      .select([...accessColumns, 'residents.key_salt'])
       .select(['units.label as unit_label', 'units.condominium_id', 'condominiums.time_zone'])
       .select(['condominiums.reservations_enabled', 'condominiums.qr_access_enabled'])
       .select(lastLanguage.as('last_language'))

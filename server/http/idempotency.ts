@@ -11,7 +11,7 @@ const digest = (value: unknown) => (Buffer.isBuffer(value) ? hash('sha256', valu
 /** A UUID that follows from a key that a resident chose, so that no other resident's key can give it. */
 export function idFromKey(resident: CurrentResident, path: string, key: string, content: object = {}) {
   const fields = Object.entries(content).flat(2).map(digest);
-  return idFromText(JSON.stringify([resident.id, resident.unit_id, path, key, fields]));
+  return idFromText(JSON.stringify([resident.key_salt ?? resident.id, resident.unit_id, path, key, fields]));
 }
 
 /**

@@ -32,7 +32,7 @@ alter table residencies
   add departure_id uuid references departures;
 create index on residencies (leaves_on) where left_at is null and leaves_on is not null;
 
-alter table residents add person_id uuid, add name_key text, add listed_as text, add split_from uuid;
+alter table residents add person_id uuid, add name_key text, add listed_as text, add split_from uuid, add key_salt uuid;
 alter table visitors add cancel_reason text check (cancel_reason in ('resident', 'staff', 'host_left', 'handover'));
 alter table access_passes add shown_to uuid[], add voided_by uuid references departures;
 create index on access_passes (voided_by) where voided_by is not null;

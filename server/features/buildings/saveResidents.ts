@@ -54,7 +54,7 @@ export async function saveResidents(tx: Tx, residents: GivenResident[], timeZone
   const edits = residents.flatMap((given) => {
     const before = storedById.get(given.id);
     const after = withDetails(given, before);
-    return isDeepStrictEqual(before, after) ? [] : { given, before, after };
+    return isDeepStrictEqual(before, after) && !given.reassigned ? [] : { given, before, after };
   });
   const identities = edits.map(({ before, after }) => ({
     before: before && asProvided(before),

@@ -32,6 +32,8 @@ declare module '../../database/tables.ts' {
       person_id: string;
       /** The record that was theirs until it was given to someone else. See households/reassign.ts. */
       split_from: string | null;
+      /** New for each later holder of the record, so that their request keys find nothing of an earlier one's. */
+      key_salt: string | null;
       /** The `searchKey` of `name`. */
       name_key: string;
       /** How the last roster listed them. Null if none has, or if they were kept though it left them out. */

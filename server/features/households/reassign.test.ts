@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { column, householdTools } from '../../testing/households.ts';
 import { allItems, ok } from '../../testing/index.ts';
-import { newPerson } from '../../testing/signIns.ts';
+import { newEmail, newPerson, newPhone, signInTools } from '../../testing/signIns.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
 const { provider } = server;
 const { at, invite, patch, moveOut, historyFrom, addPerson, activeIn, settledHome } = householdTools(server);
+const { changeContact, reached } = signInTools(server);
 
 const everything = { visitors: ['Cleaner', 'Nurse', 'Old guest'], plates: ['OLD1233'] };
 const signedIn = async ({ id, email, phone }) => ({
@@ -92,6 +93,50 @@ describe('a record that is overwritten with the next tenant', () => {
     expect((await server.addVehicle(await signedIn(next), { plate: 'OLD1233' })).status).toBe(409);
   });
 
+  test("does not answer the new holder's keys with what the last one made", async () => {
+    const { resident } = await livedInHome();
+    const occurrence = { type: 'complaint', subject: 'Vazamento', body: 'Há água na vaga 42.' };
+    const send = async ({ api }) => [
+      (await ok(api.post('/occurrences', occurrence, { 'draft-id': '1' }))).id,
+      (await ok(api.post('/panic', undefined, { 'idempotency-key': '1' }))).id,
+    ];
+    const first = await send(resident);
+    const second = await send(await signedIn(await overwrite(resident)));
+    expect(new Set([...first, ...second]).size).toBe(4);
+    expect(await send(await signedIn(await putBack(resident)))).toEqual(first);
+  });
+
+  test('keeps a housemate from getting back a number that the new holder now has', async () => {
+    const { resident, unit } = await server.addHome({ resident: { phone: newPhone() } });
+    const { phone } = resident;
+    const bruno = await server.addResident(unit, newPerson({ name: 'Bruno', phone }));
+    await changeContact(bruno.api, newPhone());
+    await overwrite(resident, { phone, email: newEmail() });
+    const restore = provider.post(`/residents/${bruno.id}/sign-out`, { restore_contacts: true });
+    expect(await ok(restore)).toMatchObject({ phone: null });
+  });
+
+  test("opens no history with the record's old date, however often it changes hands", async () => {
+    const { resident, condominium } = await livedInHome();
+    const unit = await server.addUnit(condominium, { label: '101' });
+    await addPerson(unit, 'Bruno', '2015-01-01');
+    const [bia, caio] = [newPerson({ name: 'Bia' }), newPerson({ name: 'Caio' })];
+    for (const [index, holder] of [{}, bia, caio, bia, caio].entries()) {
+      at(`04-1${index}T09:00`);
+      const saved = await patch(resident, { ...holder, unit_id: unit.id, moved_in_on: '2015-01-01' });
+      expect(await historyFrom(await signedIn(saved))).toBe(`2026-04-1${index}`);
+    }
+  });
+
+  test('is undone in one call after two wrong holders', async () => {
+    const { resident, unit } = await livedInHome();
+    await overwrite(resident);
+    at('03-23T09:00');
+    await overwrite(resident, { name: 'Caio' });
+    expect(await putBack(resident, { backdate: true })).toMatchObject({ moved_in_on: '2015-01-01' });
+    expect(await activeIn(unit)).toEqual(everything);
+  });
+
   test.each([
     ['at once', () => {}],
     ['after it was put back', putBack],
@@ -126,4 +171,18 @@ test('a name and a document corrected at once, with the same contacts, cancel no
   await addPerson(unit, 'Bruno', '2015-01-01');
   await moveOut(resident);
   expect(await scan(codes[1]), 'the code is still theirs').toMatchObject({ valid: false });
+});
+
+test.each([
+  ['other contacts', () => ({})],
+  ['the same contacts', ({ email }) => ({ email, phone: null })],
+])("a PUT that undoes an overwrite with %s brings back the resident's own edits", async (_kind, contacts) => {
+  const { resident, api } = await livedInHome();
+  const email = newEmail();
+  await changeContact(api, email);
+  const next = await overwrite(resident, contacts(resident));
+  const token = await server.signIn(next.email ?? next.phone);
+  expect(await resident.update({ backdate: true })).toMatchObject({ name: resident.name, email });
+  expect(await column(provider, `/residents?unit_id=${resident.unit_id}&q=ana`, 'id')).toEqual([resident.id]);
+  expect(await reached(token)).toBe(401);
 });

@@ -25,6 +25,9 @@ async function moveRows(tx: Tx, from: string, to: string, withHousehold: boolean
         update ${sql.table(table)} set ${sql.ref(column)} = ${to} where ${sql.ref(column)} = ${from}`.execute(
         tx,
       );
+  await sql`
+    update contact_changes set old_holders = (old_holders - ${from}::text) || ${jsonb([to])}
+    where old_holders @> ${jsonb([from])}`.execute(tx);
   if (withHousehold)
     await sql`
       update access_passes set shown_to = array_replace(shown_to, ${from}::uuid, ${to}::uuid)
@@ -40,7 +43,7 @@ async function splitOff(tx: Tx, id: string, isMove: boolean) {
   await moveRows(tx, id, copy.id, isMove);
   await tx
     .updateTable('residents')
-    .set({ photo_url: null, push_token: null, alert_prefs: sql`default` })
+    .set({ photo_url: null, push_token: null, alert_prefs: sql`default`, key_salt: randomUUID() })
     .set(isMove ? { history_from: null, listed_as: null } : {})
     .where('id', '=', id)
     .execute();
@@ -57,22 +60,32 @@ async function findOwnCopy(tx: Tx, given: GivenResident) {
   return rows.find((copy) => personKey(copy) === personKey(given));
 }
 
-/** Undoes `splitOff`. */
-async function rejoin(tx: Tx, copyId: string, id: string) {
-  await sql`delete from residencies where resident_id = ${copyId} and departure_id is null`.execute(tx);
+/** Those who have had the record since this copy left it were no other household. */
+async function markLaterHolders(tx: Tx, copyId: string, id: string) {
+  await sql`
+    update residencies set mistaken = true
+    where resident_id in (select id from residents where split_from = ${id} and not ${hasAccess})
+      and coalesce(left_at, 'infinity') > (select max(left_at) from residencies where resident_id = ${copyId})
+  `.execute(tx);
+}
+
+/** Undoes `splitOff`. Without a move, the record still has its residencies, and the copy's only stood in for them. */
+async function rejoin(tx: Tx, copyId: string, id: string, isMove: boolean) {
+  if (!isMove) await tx.deleteFrom('residencies').where('resident_id', '=', copyId).execute();
   await moveRows(tx, copyId, id, true);
-  const columns = sql`person_id, document, provided, photo_url, alert_prefs, listed_as`;
+  const columns = sql`person_id, document, name, name_key, email, phone, provided, photo_url, alert_prefs, listed_as, key_salt`;
   await sql`
     with copy as (delete from residents where id = ${copyId} returning ${columns})
     update residents set (${columns}) = (select * from copy) where id = ${id}`.execute(tx);
 }
 
-/** Other systems keep one date for a record. Under this residency, which was never open, that date needs `backdate`. */
-async function keepFormerDate(tx: Tx, id: string, formerId: string) {
+/** Other systems keep one date for a record. Under these residencies, which were never open, its dates need `backdate`. */
+async function keepFormerDates(tx: Tx, id: string, formerId: string) {
   await sql`
     insert into residencies (resident_id, unit_id, moved_in_on, date_source, imported, added_at, left_at)
-    select ${id}, unit_id, moved_in_on, date_source, false, added_at, added_at
-    from residencies where resident_id = ${formerId} order by left_at desc limit 1`.execute(tx);
+    select ${id}, unit_id, moved_in_on, date_source, false, max(added_at), max(added_at)
+    from residencies where resident_id = ${formerId}
+    group by unit_id, moved_in_on, date_source order by max(id)`.execute(tx);
 }
 
 /**
@@ -99,16 +112,13 @@ export async function partFromFormerHolder(
   const isMove = ownCopy?.has_left === true || !known.some((holder) => mayBeCorrection(holder, given));
   const former_id = await splitOff(tx, given.id, isMove);
   if (ownCopy) {
-    await rejoin(tx, ownCopy.id, given.id);
-    await tx
-      .updateTable('residencies')
-      .set({ mistaken: true })
-      .where('resident_id', '=', former_id)
-      .execute();
-  } else await keepFormerDate(tx, given.id, former_id);
+    await markLaterHolders(tx, ownCopy.id, given.id);
+    await rejoin(tx, ownCopy.id, given.id, isMove);
+  } else await keepFormerDates(tx, given.id, former_id);
 
   const former: GivenResident = { ...provided, id: former_id, unit_id, document, moved_out: true };
-  const next: GivenResident = { ...given, overrides: [...editableDetails], reassigned: true };
+  const next: GivenResident = { ...given, reassigned: true };
+  if (!ownCopy) next.overrides = [...editableDetails];
   if (isMove) {
     [former.handover, next.handover] = [given.handover, undefined];
     next.moved_out ??= !current;
