@@ -1,10 +1,9 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Feature } from '../../context.ts';
-import type { Db } from '../../database/tables.ts';
-import { notFound } from '../../http/errors.ts';
 import { idParams } from '../../http/shapes.ts';
 import { photosSeenBy } from '../households/access.ts';
+import { photoById, readPhoto } from './store.ts';
 
 const response = {
   200: {
@@ -13,10 +12,8 @@ const response = {
   },
 };
 
-const photoById = (db: Db, id: string) => db.selectFrom('photos').select('jpeg').where('id', '=', id);
-
 async function sendPhoto(reply: FastifyReply, photo: ReturnType<typeof photoById>) {
-  const { jpeg } = await photo.executeTakeFirstOrThrow(notFound);
+  const jpeg = await readPhoto(photo);
   reply.type('image/jpeg');
   return jpeg;
 }

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import { dayMs, hourMs, maxPhotoBytes, photosPerDay } from '@concierge/rules';
 import sharp from 'sharp';
@@ -5,6 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { Place } from '../../admission/place.ts';
 import { formOf, ok, picture } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
+import { storePhotos } from './store.ts';
 
 const server = await serverForFile();
 const upload = (api, photo) => api.put('/me/photo', formOf({ photo }));
@@ -34,6 +36,19 @@ test('a photo is kept upright, scaled down and without its EXIF', async () => {
   const { width, height, exif, orientation } = await sharp(body).metadata();
   expect({ width, height, exif, orientation }).toEqual({ width: 1200, height: 1600 });
 });
+
+test.each([1, 44_999, 45_000, 45_001, 700_000])(
+  'a photo of %i bytes comes back as it was stored',
+  async (size) => {
+    const { api, resident } = await server.addHome();
+    const stored = { jpeg: randomBytes(size) };
+    const [path] = await server.db
+      .transaction()
+      .execute((tx) => storePhotos(tx, resident.id, [stored], server.clock.now()));
+    for (const caller of [api, server.provider])
+      expect(stored.jpeg.equals(await ok(caller.get(path)))).toBe(true);
+  },
+);
 
 test.each(['png', 'webp'])('a %s is kept as a JPEG', async (format) => {
   const { api } = await server.addHome();
