@@ -54,6 +54,17 @@ test('other requests and long work pause for a running urgent request, but not f
   await expect.poll(() => started.has('b1')).toBe(true);
 });
 
+test("a caller's second urgent request does not wait for the steps of other work", async () => {
+  const { url, textOf, send, arrived, started, finish } = await startHeldRoutes();
+  await send('urgent', 'a1');
+  const lastStep = Array.from({ length: 1_000 }, letRequestsRun).at(-1);
+  sendRaw(url, textOf('urgent', 'a2'));
+  while (!arrived.has('a2')) await setImmediate();
+  finish('a1');
+  await lastStep;
+  expect([...started.keys()]).toEqual(['a1', 'a2']);
+});
+
 test.each([
   ["a caller's", { perCaller: 3, inAll: 100 }],
   ["the server's", { perCaller: 100, inAll: 19 }],

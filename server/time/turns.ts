@@ -48,6 +48,11 @@ export const letRequestsRun = (): Promise<void> =>
     await giveWay();
   });
 
+const resumingUrgently = new PQueue({ concurrency: 1 });
+
+/** The same for an urgent request, which must not stand in line with other work. */
+export const letOthersArrive = (): Promise<void> => resumingUrgently.add(waitForQuietTurns);
+
 /** Yields the rows in slices, and lets waiting requests run in between. */
 export async function* inSlices<Row>(rows: Row[], sliceRows = 100): AsyncGenerator<Row[]> {
   for (let start = 0; start < rows.length; start += sliceRows) {
