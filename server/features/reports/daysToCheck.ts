@@ -61,10 +61,10 @@ const namesLetIn = (db: Db, filter: Filter) => sql`(
       ${localDay(sql`(valid_until - interval '1 millisecond')`, filter)} as last_day
     from ${invitationsInRange(filter)} as invitation,
       string_to_table((select all_names from people where id = person_id), chr(10)) as name_key
-    where exists (select from entry)
   ), matched as materialized (
     select person_id, day, at, person_name from entry full join invited
       on ${mayBeOnePerson(sql`entry.words`, sql`invited.words`)} and day between first_day and last_day
+    where exists (select from entry)
   )
   select distinct person_id, day, 'name_only', at, person_name
   from matched as doubt left join ${lastVisit(filter)} on true
