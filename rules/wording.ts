@@ -34,6 +34,10 @@ export function explainIssue(issue: z.core.$ZodIssue): Wording {
       return (issue.params as Wording | undefined) ?? unreadable;
     case 'invalid_type':
       return issue.input == null ? required : (wrongType[issue.expected] ?? unreadable);
+    case 'invalid_union': {
+      const ofFirstChoice = issue.errors[0]?.[0];
+      return ofFirstChoice ? explainIssue(ofFirstChoice) : unreadable;
+    }
     case 'invalid_value':
       return {
         pt: `Use um destes: ${issue.values.join(', ')}.`,

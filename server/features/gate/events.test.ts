@@ -123,6 +123,8 @@ test('an event that does not tell who or where is rejected with the cause', asyn
     [{ serial: 'RC-9' }, /^serial: No remote/],
     [{ person_name: 'Rui' }, /^unit: Give/],
     [{ person_name: 'Rui', unit: 'casa 1' }, /^unit: Several/],
+    [{ person_name: 'Rui', unit: 101, gate: undefined }, /^gate: Fill in this field/],
+    [{ person_name: 'Rui', unit: 101, gate: true }, /^gate: Use a string/],
   ];
   const clear = [
     { document: '284179035', unit: 101 },
