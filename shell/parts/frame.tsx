@@ -2,7 +2,6 @@ import { columnWidth, fontFamilies, useColors, useScheme } from '@concierge/them
 import { ThemeProvider } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 const regular = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } as const;
 const semibold = { ...regular, fontFamily: fontFamilies.semibold };
@@ -23,7 +22,7 @@ export function Frame({ children }: PropsWithChildren) {
     fonts: { regular, medium: semibold, bold: semibold, heavy: semibold },
   };
   return (
-    <GestureHandlerRootView style={{ flex: 1, alignItems: 'center', backgroundColor: colors.fill }}>
+    <View style={{ flex: 1, alignItems: 'center', backgroundColor: colors.fill }}>
       <View
         style={{
           flex: 1,
@@ -34,6 +33,6 @@ export function Frame({ children }: PropsWithChildren) {
       >
         <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
