@@ -63,6 +63,14 @@ test.describe('from Home', () => {
     await expect(page).toHaveURL(/from=2026-05-01&to=2026-05-31/);
   });
 
+  test('a period that is left at once is kept, and reaches the address on return', async ({ page }) => {
+    await tap(button(page, 'Reports'), chip(page, 'Last month'), button(page, /^Entries$/));
+    await expect(page).toHaveURL(/entries\?period=last-month$/);
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL(/reports\?period=last-month$/);
+    await expect(heading(page)).toHaveText('June 2026');
+  });
+
   test("a visitor's calendar leads to the months that hold the rest of their days", async ({ page }) => {
     await tap(
       button(page, 'Reports'),
@@ -101,10 +109,11 @@ test.describe('from Home', () => {
 
   test('did my guest ever turn up?', async ({ page }) => {
     await tap(button(page, 'Reports'), chip(page, 'All'), chip(page, 'By visitor'));
-    await expect(button(page, /Nuno Faltou/)).toContainText('No entry recorded');
-    await expect(button(page, /Eva Futura/)).toContainText('Expected');
     await expect(button(page, /Maria/)).toHaveText(/31 h 38 min.*5 days · last on 3 Jul · 1 day to check$/);
     await expect(button(page, /Lia Campos/)).toHaveText(/45 min.*Sun, 5 Jul · 00:00 – 00:45$/);
+    await page.mouse.wheel(0, 400);
+    await expect(button(page, /Nuno Faltou/)).toContainText('No entry recorded');
+    await expect(button(page, /Eva Futura/)).toContainText('Expected');
     await expectAccessible(page);
   });
 });
@@ -500,4 +509,31 @@ test('20,000 visits keep a bounded number of rows mounted, also under another sc
   await expect(page.getByRole('heading', { name: 'Rita Frequente' })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Days/ })).toBeVisible();
   expect(await mounted.count()).toBeLessThan(100);
+});
+
+test('few rows are drawn out of sight, and more fill the room when the header shrinks', async ({
+  page,
+  gate,
+  home,
+  openApp,
+}) => {
+  await gate.visitor(
+    'Rui Pintor',
+    Array.from({ length: 15 }, (_, index) => [`06-${index + 12} 08:00`, `06-${index + 12} 09:00`]),
+  );
+  await openApp(home.resident, links.reports);
+  const pastTheScreen = () =>
+    visitCards(page).evaluateAll(
+      (cards) =>
+        (cards.at(-1)?.getBoundingClientRect().bottom ?? 0) -
+        document.querySelector('[role=tablist]:has(a)').getBoundingClientRect().top,
+    );
+  await expect(visitCards(page).first()).toBeVisible();
+  await expect(shown(page, 'Inside now')).toBeVisible();
+  await expect.poll(pastTheScreen).toBeGreaterThan(0);
+  await expect.poll(pastTheScreen).toBeLessThan(150);
+
+  await button(page, /^Search/).click();
+  await expect(shown(page, 'Inside now')).toHaveCount(0);
+  await expect.poll(pastTheScreen).toBeGreaterThan(0);
 });

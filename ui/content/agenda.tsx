@@ -51,35 +51,41 @@ interface AgendaCardProps extends PropsWithChildren {
   onPress?: () => void;
 }
 
+function TitleLine({ title, time, unread }: AgendaCardProps) {
+  const t = useStrings(common);
+  return (
+    <Row columnGap="gap" alignItems="flex-start" flexWrap={useLargeText() ? 'wrap' : 'nowrap'}>
+      <Text kind="title" flexGrow={1}>
+        {title}
+      </Text>
+      <Row gap={6} minHeight={22} maxWidth="100%">
+        {!!time && <Text kind="detail">{time}</Text>}
+        {unread && (
+          <Column
+            accessible
+            role="img"
+            aria-label={t('unread')}
+            width={10}
+            height={10}
+            borderRadius="pill"
+            backgroundColor="accent"
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}
+
 /** The card of every list. Its children go under the status. */
 export function AgendaCard(props: AgendaCardProps) {
   const { title, detail, detailLines, time, status, leading, unread, onPress, children } = props;
-  const t = useStrings(common);
   const colors = useColors();
   const largeText = useLargeText();
   const content = (
     <Row gap="inner">
       {!!leading && !largeText && <Column alignSelf={time ? 'flex-start' : 'center'}>{leading}</Column>}
       <Column flex={1} gap={2}>
-        <Row columnGap="gap" alignItems="flex-start" flexWrap={largeText ? 'wrap' : 'nowrap'}>
-          <Text kind="title" flexGrow={1}>
-            {title}
-          </Text>
-          <Row gap={6} minHeight={time || unread ? 22 : 0} maxWidth="100%">
-            {!!time && <Text kind="detail">{time}</Text>}
-            {unread && (
-              <Column
-                accessible
-                role="img"
-                aria-label={t('unread')}
-                width={10}
-                height={10}
-                borderRadius="pill"
-                backgroundColor="accent"
-              />
-            )}
-          </Row>
-        </Row>
+        {time || unread ? <TitleLine {...props} /> : <Text kind="title">{title}</Text>}
         {!!detail && (
           <Text kind="detail" numberOfLines={detailLines}>
             {detail}

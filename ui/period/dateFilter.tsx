@@ -1,4 +1,5 @@
 import { useLanguage, useStrings } from '@concierge/i18n';
+import { useIsOnScreen } from '@concierge/navigation';
 import {
   capitalize,
   type Day,
@@ -63,6 +64,9 @@ function LoadingNote({ words }: { words: string }) {
   );
 }
 
+/** Taps in a row come sooner than this, so the route is changed once, after the last of them. */
+const pauseMs = 400;
+
 interface DateFilterProps {
   control: PeriodControl;
   /** The period of the result on screen, which lags the chosen one while that loads. */
@@ -98,11 +102,12 @@ export function DateFilter({
     formatPeriod({ from: from && from <= to ? from : undefined, to }, language);
   const words = capitalize(wordsOf(shown));
   const loading = shown.from !== period.from || shown.to !== period.to;
+  const isSeen = useIsOnScreen() && !loading;
   useEffect(() => {
-    if (loading) return undefined;
-    const frame = requestAnimationFrame(keepInRoute);
-    return () => cancelAnimationFrame(frame);
-  }, [loading, keepInRoute]);
+    if (!isSeen) return undefined;
+    const timer = setTimeout(keepInRoute, pauseMs);
+    return () => clearTimeout(timer);
+  }, [isSeen, keepInRoute]);
   const step = (direction: -1 | 1) => {
     const next = stepPeriod(period, direction, dates.today);
     return next && (() => choose(next));

@@ -15,7 +15,7 @@ const textOf = ({ period, from, to }: PeriodChoice) => [period, from, to].join()
 
 /**
  * The choice is state, with a copy in the route so that it survives a reload. A change of route renders every navigator,
- * so the copy is made by `keepInRoute`, once the result is on screen.
+ * so the copy is made by `keepInRoute`, once the resident pauses over a result.
  */
 function useChoice() {
   const navigation = useNavigation<{ setParams(choice: PeriodChoice): void }>();
@@ -46,16 +46,21 @@ export function usePeriod(initial?: Period) {
   const { today } = useDates();
   const { choice, choose, keepInRoute } = useChoice();
   const { preset, ...period } = readPeriod(initial && !isChosen(choice) ? initial : choice, today);
+  // In a ref, so that links need not be drawn again for each period.
+  const linked = useRef<PeriodChoice>({});
+  useEffect(() => {
+    linked.current = preset ? { period: preset } : period;
+  });
   return {
     period,
     preset,
     choose,
     keepInRoute,
     isChosen: isChosen(choice),
-    /** A link to another screen, for the same period. */
+    /** A link to another screen, for the same period. Call it at the tap. */
     linkTo: (pathname: string, narrowing?: Record<string, string | undefined>) => ({
       pathname,
-      params: { ...(preset ? { period: preset } : period), ...narrowing },
+      params: { ...linked.current, ...narrowing },
     }),
     /** The button of an empty state. */
     widen(empty: Period): ButtonProps | undefined {

@@ -27,14 +27,14 @@ interface ListProps<Item> {
   dayOf?: (item: Item) => Day | undefined;
   /** Scrolls with the list and shows in every state: filters, totals. */
   header?: ReactNode;
-  /** The header fills much of the screen. FlashList draws as much of rows out of sight, which is enough until a scroll. */
+  /** For a header with a filter. Until a scroll, about one row is drawn out of sight, so a change is quick. */
   tallHeader?: boolean;
   /** Under the last item. */
   footer?: ReactNode;
   /** Leave it out only where the header already tells the whole story. */
   empty: EmptyStateProps | undefined;
-  /** Names the search whose result this is. When it changes, the list goes back to its top. */
-  searchKey?: string;
+  /** When it changes, as for a new search, the list goes back to its top. */
+  resetKey?: string;
   /** Refreshes what the header shows, on a pull and on a return to the screen. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -85,7 +85,7 @@ export function List<Item>({
   tallHeader,
   footer,
   empty,
-  searchKey,
+  resetKey,
   onRefresh,
 }: ListProps<Item>) {
   const { data, offline } = useQueryView(query);
@@ -99,11 +99,11 @@ export function List<Item>({
   );
   const list = useRef<FlashListRef<ListRow<Item>>>(null);
   const [drawsAhead, setDrawsAhead] = useState(!tallHeader);
-  const searched = useRef(searchKey);
+  const lastReset = useRef(resetKey);
   useEffect(() => {
-    if (searched.current !== searchKey) list.current?.scrollToOffset({ offset: 0, animated: false });
-    searched.current = searchKey;
-  }, [searchKey]);
+    if (lastReset.current !== resetKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    lastReset.current = resetKey;
+  }, [resetKey]);
   const onEndReached = useNextPage(query, lastKey);
   const isCut = query.hasNextPage && data !== undefined && (offline || !!query.error);
   return (
@@ -116,7 +116,7 @@ export function List<Item>({
         getItemType={kindOfRow}
         renderItem={renderRow}
         // 250 is a phone's default. A browser's would draw twice as many rows out of sight.
-        drawDistance={drawsAhead ? 250 : 0}
+        drawDistance={drawsAhead ? 250 : 30}
         onScroll={drawsAhead ? undefined : () => setDrawsAhead(true)}
         ListHeaderComponent={
           <Column gap="gap" paddingTop="gap" paddingBottom={header ? 'inner' : 0}>

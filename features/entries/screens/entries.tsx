@@ -53,7 +53,7 @@ export function EntriesScreen() {
       )}
       <List
         query={query}
-        searchKey={JSON.stringify(narrowing)}
+        resetKey={JSON.stringify(narrowing)}
         header={
           <DateFilter
             control={control}

@@ -45,7 +45,7 @@ export function InboxScreen() {
     <Screen large title={t('title')} scroll={false}>
       <List
         query={query}
-        searchKey={String(shownResets)}
+        resetKey={String(shownResets)}
         keyOf={(alert) => alert.id}
         dayOf={(alert) => dates.dayOf(alert.created_at)}
         empty={{ icon: faInbox, ...empty }}

@@ -3,7 +3,6 @@ import { links } from '@concierge/rules';
 import { DateFilter, List, type PeriodControl } from '@concierge/ui';
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { refreshInside } from '../useInside';
 import { type ReportView, useVisitReport } from '../useVisitReport';
 import { useVisitWords } from '../useVisitWords';
@@ -27,8 +26,7 @@ export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTa
   const { t } = words;
   const { moved_in_on } = useResident();
   const { query, summary, filter } = useVisitReport({ ...control.period, view, q });
-  // Links look the same for every period, so they follow once the result is drawn.
-  const { linkTo } = useDeferredValue(control);
+  const { linkTo } = control;
   const openEntries = (narrowing?: { name_only: 'true' }) =>
     router.navigate(linkTo(links.entries, { ...narrowing, ...(q && { person: q }) }));
 
@@ -57,7 +55,7 @@ export function VisitsTab({ control, view, q, searching, onEndSearch }: VisitsTa
       header={header}
       tallHeader
       onRefresh={refreshInside}
-      searchKey={filter.q}
+      resetKey={filter.q}
       keyOf={keyOfItem}
       renderItem={(item) => <ItemRow item={item} words={words} period={filter} />}
       empty={{

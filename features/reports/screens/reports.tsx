@@ -2,7 +2,7 @@ import { useStrings } from '@concierge/i18n';
 import { Column, IconButton, Row, Screen, Segments, usePeriod, useSettledText } from '@concierge/ui';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { IncidentsTab } from '../components/incidentsTab';
 import { NameSearch } from '../components/nameSearch';
 import { ShareReport } from '../components/shareReport';
@@ -33,13 +33,12 @@ export function ReportsScreen() {
   const [typed, setTyped] = useState<string>();
   const searching = typed !== undefined;
   const q = useSettledText(typed ?? '') || undefined;
-  const filePeriod = useDeferredValue(control.period);
   const fileView = view === 'to-check' ? 'visitors' : view;
 
   const actions = (
     <Row>
       {!searching && <IconButton icon={faMagnifyingGlass} label={t('search')} onPress={() => setTyped('')} />}
-      <ShareReport period={filePeriod} q={q} view={fileView} subject={t(`view.${fileView}`)} />
+      <ShareReport period={control.period} q={q} view={fileView} subject={t(`view.${fileView}`)} />
     </Row>
   );
   return (

@@ -35,7 +35,7 @@ export function VisitorsScreen() {
       </Column>
       <List
         query={query}
-        searchKey={q}
+        resetKey={q}
         keyOf={({ id }) => id}
         renderItem={(visitor) => <VisitorCard visitor={visitor} />}
         header={
