@@ -18,7 +18,7 @@ const PATH = process.env.PATH.split(delimiter)
 const npm = (cwd, ...args) =>
   execFileSync('npm', args, { cwd, env: { ...process.env, PATH }, encoding: 'utf8' });
 
-const [{ filename }] = JSON.parse(npm(root, 'pack', '--json', '--pack-destination', folder));
+const [{ filename, version }] = JSON.parse(npm(root, 'pack', '--json', '--pack-destination', folder));
 writeFileSync(join(folder, 'package.json'), '{}');
 npm(folder, 'install', '--prefer-offline', `./${filename}`);
 
@@ -60,6 +60,10 @@ test('the tests run on the versions that the package installs', () => {
   for (const [name, version] of Object.entries(read('package.json').dependencies))
     if (name !== 'node')
       assert.equal(read(`server/node_modules/${name}/package.json`).version, version, name);
+});
+
+test('the installed command prints its version', async (t) => {
+  assert.deepEqual(await concierge(t, ['--version']).ended, { code: 0, output: `${version}\n` });
 });
 
 test(

@@ -1,7 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { Option, program } from 'commander';
 import { StartupError } from '../startupError.ts';
 
-program.name('concierge').description('The Condominium Concierge server');
+// This file and its bundle, in `dist/server`, both sit two folders below the root.
+const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
+
+program.name('concierge').description('The Condominium Concierge server').version(version);
 
 // Each command loads its own code, so that help and mistakes answer at once.
 program
