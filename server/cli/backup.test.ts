@@ -68,7 +68,9 @@ test.skipIf(postgresUrl).each([
 ])('a backup that %s leaves no file', async (_name, end) => {
   let pending;
   const halfway = createServer((_request, response) =>
-    (pending = response).write(gzipSync('data').subarray(0, 12)),
+    (pending = response)
+      .setHeader('content-type', 'application/gzip')
+      .write(gzipSync('data').subarray(0, 12)),
   );
   const folder = scratchFolder();
   const command = backUp(join(folder, 'backup.tar.gz'), `http://127.0.0.1:${await listenForTest(halfway)}`);

@@ -21,7 +21,7 @@ const verify = (file: string) =>
 
 export async function backup(file: string): Promise<void> {
   refuseToOverwrite(file);
-  const { body } = await callProvider('GET', '/backup');
+  const { body } = await callProvider('GET', '/backup', { replyType: 'application/gzip' });
   const draft = `${file}.${process.pid}.partial`;
   removeOnExit(draft);
   try {

@@ -26,7 +26,7 @@ async function readText(file: string): Promise<string> {
 function explain(error: unknown, file: string, condominium: string): unknown {
   if (!(error instanceof ProviderRefusal)) return error;
   if (error.status === 404)
-    return new StartupError(`--condominium: the server has no condominium ${condominium}.`);
+    return new StartupError(`--condominium: the server has no condominium with the id "${condominium}".`);
   if (!error.body.fields) return error;
   const places: Record<string, string> = { file, moved_in_on: '--moved-in' };
   const problems = Object.entries(error.body.fields).map(
@@ -60,11 +60,8 @@ export async function importRoster(
   { condominium, movedIn, missing, dryRun }: ImportOptions,
 ): Promise<void> {
   const body = { csv: await readText(file), moved_in_on: movedIn, missing, dry_run: dryRun };
-  const response = await callProvider(
-    'POST',
-    `/condominiums/${encodeURIComponent(condominium)}/roster`,
-    body,
-  ).catch((error: unknown) => {
+  const path = `/condominiums/${encodeURIComponent(condominium)}/roster`;
+  const response = await callProvider('POST', path, { body }).catch((error: unknown) => {
     throw explain(error, file, condominium);
   });
   const reply = (await response.json()) as RosterReply;

@@ -11,7 +11,14 @@ import { StartupError } from '../startupError.ts';
 import { makeCertificate } from '../testing/certificate.ts';
 import { ok, openSocket, postgresUrl } from '../testing/index.ts';
 import { deadPort, listenForTest } from '../testing/network.ts';
-import { byPhone, prepareServe, runCli, scratchFolder, startServe } from '../testing/process.ts';
+import {
+  byPhone,
+  folderWithCluster,
+  prepareServe,
+  runCli,
+  scratchFolder,
+  startServe,
+} from '../testing/process.ts';
 import { callProvider } from './providerApi.ts';
 import { serve } from './serve.ts';
 
@@ -80,6 +87,10 @@ describe.skipIf(postgresUrl)('start-up', () => {
     ],
     ['CONCIERGE_DATA_DIR: cannot write', () => ({ CONCIERGE_DATA_DIR: join(fileWith(''), 'data') })],
     ['CONCIERGE_DATA_DIR: .* not a whole database', () => ({ CONCIERGE_DATA_DIR: folderWithRemains() })],
+    [
+      "CONCIERGE_DATA_DIR: .* a database's own files",
+      async () => ({ CONCIERGE_DATA_DIR: join(await folderWithCluster(), 'postgres') }),
+    ],
     ['DATABASE_URL: use an address', () => ({ DATABASE_URL: 'mysql://ana:hunter2@127.0.0.1/db' })],
     [
       'DATABASE_URL: cannot use the database',
@@ -138,6 +149,9 @@ test.skipIf(postgresUrl)(
     tls.setDefaultCACertificates([readFileSync(certificate.CONCIERGE_TLS_CERT)]);
     onTestFinished(() => tls.setDefaultCACertificates(trusted));
     expect(await call()).toBe('Not found.');
+    expect(await call({ CONCIERGE_URL: server.url.replace('127.0.0.1', 'localhost') })).toMatch(
+      /^CONCIERGE_URL: the certificate of .* is for another name/,
+    );
     const wrongKey = { CONCIERGE_URL: server.url, CONCIERGE_PROVIDER_KEY: 'hunter2'.repeat(5) };
     expect(await refusalOf(() => callProvider('GET', '/units'), wrongKey)).toMatch(
       /^CONCIERGE_PROVIDER_KEY: .* refused/,

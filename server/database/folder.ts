@@ -18,6 +18,11 @@ export const clusterIn = (folder: string) => join(folder, 'postgres');
 
 /** Makes the data folder if need be, and locks it. Returns the function that unlocks. */
 export function claimFolder(folder: string): () => void {
+  // A second, empty database would be made inside the first, and all the data would seem to be gone.
+  if (existsSync(join(folder, 'PG_VERSION')) && !existsSync(clusterIn(folder)))
+    throw new StartupError(
+      `CONCIERGE_DATA_DIR: ${folder} holds a database's own files. Name the folder that holds "postgres".`,
+    );
   try {
     if (mkdirSync(folder, { recursive: true, mode: 0o700 })) syncPath(dirname(resolve(folder)));
     for (const path of [folder, clusterIn(folder), join(folder, 'lock')].filter((path) => existsSync(path)))
