@@ -4,7 +4,8 @@ import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
 import type { Audience, Context, CurrentResident } from '../context.ts';
 import type { Db } from '../database/tables.ts';
 import { lastLanguage, noteLanguage } from '../features/account/lastLanguage.ts';
-import { accessColumns, hasAccess } from '../features/households/access.ts';
+import { accessColumns } from '../features/households/access.ts';
+import { sessionRecords } from '../features/signIn/sessionRecords.ts';
 import { invalid, notEnabled, unauthenticated } from './errors.ts';
 import { hashSecret } from './secrets.ts';
 
@@ -28,17 +29,6 @@ declare module 'fastify' {
     guard?: Guard;
   }
 }
-
-/** Sessions joined to the records they reach, a row for each; a session that reaches none has one row of nulls. */
-export const sessionRecords = (db: Db) =>
-  db
-    .selectFrom('sessions')
-    .leftJoin('residents', (join) =>
-      join.on(sql<boolean>`residents.id = any(sessions.resident_ids) and ${hasAccess}`),
-    )
-    .leftJoin('units', 'units.id', 'residents.unit_id')
-    .leftJoin('condominiums', 'condominiums.id', 'units.condominium_id')
-    .select(['sessions.id as session_id', 'sessions.identifier', 'condominiums.status']);
 
 export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';

@@ -5,13 +5,14 @@ import { sql } from 'kysely';
 import PQueue from 'p-queue';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../database/tables.ts';
-import { type Session, sessionRecords } from '../../http/guards.ts';
+import type { Session } from '../../http/guards.ts';
 import { closeCodes, keepAlive, sendFrame } from '../../realtime/connection.ts';
 import type { Events } from '../../realtime/events.ts';
 import type { Clock } from '../../time/clock.ts';
 import { alertShape } from '../alerts/shapes.ts';
 import { wordAlert } from '../alerts/wording.ts';
 import { hasAccess, livesThereSince } from '../households/access.ts';
+import { sessionRecords } from '../signIn/sessionRecords.ts';
 import { refetchSpreader } from './spread.ts';
 
 export const maxSocketsPerAccount = 20;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Context, Feature } from '../../context.ts';
 import { notEnabled, notFound, unauthenticated } from '../../http/errors.ts';
-import { sessionRecords } from '../../http/guards.ts';
 import { languageOf } from '../../http/language.ts';
 import { hashSecret } from '../../http/secrets.ts';
+import { sessionRecords } from '../signIn/sessionRecords.ts';
 import { Hub } from './hub.ts';
 import { isTicket, issueTicket, redeemTicket, ticketReply } from './tickets.ts';
 
