@@ -83,10 +83,21 @@ export function pairReads<Passage extends Read>(reads: Passage[]) {
 }
 
 /**
+ * An exit that an entry follows is never stray, so the person was outside then. Gives the times at which stays began
+ * after the first such exit, which no earlier read can change.
+ */
+function arrivalsOnceOutside(reads: Read[]): Set<string> {
+  const outside = byInstant(reads).find(({ entry }, index, all) => !entry && all[index + 1]?.entry)?.exit;
+  const { stays } = pairReads(outside ? reads.filter(({ at }) => at >= outside.at) : []);
+  return new Set(stays.map(({ entry }) => entry.at));
+}
+
+/**
  * The instants among these reads that begin a stay or are a lone exit, whatever was read earlier or later. A history can
  * be cut there, and each part paired alone.
  */
 export function freshStarts(reads: Read[]): string[] {
+  const arrivals = arrivalsOnceOutside(reads);
   const instants = byInstant(reads).map(({ ms, ...ends }, index, all) => ({
     ...ends,
     quietMs: ms - (all[index - 1]?.ms ?? ms),
@@ -95,7 +106,7 @@ export function freshStarts(reads: Read[]): string[] {
     const previous = instants[index - 1];
     if (!previous || (entry && exit)) return [];
     const isFresh = entry
-      ? quietMs > (previous.entry ? secondGateMs : strayReadMs)
+      ? arrivals.has(entry.at) || quietMs > (previous.entry ? secondGateMs : strayReadMs)
       : quietMs > secondGateMs && !previous.entry && previous.quietMs > strayReadMs;
     return isFresh ? ((entry ?? exit)?.at ?? []) : [];
   });

@@ -1,7 +1,7 @@
 // Judging only the trips around each change must give what judging a person's whole history gives.
 import { validityOfDays } from '@concierge/rules';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { homeWithGate, ok } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 import { freshStarts } from './pairing.ts';
@@ -83,3 +83,38 @@ test('in three units, any order of delivery and voiding leaves the standings of 
   };
   await fc.assert(fc.asyncProperty(history, check), { seed: 18, numRuns: 15 });
 });
+
+test.each(['in out', 'in in out out'])(
+  'the rows that a batch reads grow in step with a chain of shared reads, five seconds apart: %s',
+  async (turns) => {
+    const directions = turns.split(' ');
+    let rowsRead = 0;
+    server.context.db = server.db.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        rowsRead += result.rows.length;
+        return result;
+      },
+    });
+    onTestFinished(() => void (server.context.db = server.db));
+
+    async function rowsReadFor(length) {
+      const { condominium, unit, addVisitor, report } = await homeWithGate(server);
+      const unitIds = [unit.id, (await server.addUnit(condominium)).id];
+      for (const unit_id of unitIds)
+        await addVisitor({ unit_id, document: '284179035', valid_until: '2027-01-01T00:00' });
+      const events = Array.from({ length }, (_, step) => ({
+        at: new Date(Date.UTC(2026, 2, 10, 12, 0, 5 * step)),
+        direction: directions[step % directions.length],
+        gate: 'Portaria',
+        method: 'face',
+        document: '284179035',
+        unit_id: unitIds[step % 5],
+      }));
+      rowsRead = 0;
+      expect(await report(events)).toMatchObject({ accepted: length });
+      return rowsRead;
+    }
+    expect((await rowsReadFor(1_500)) / (await rowsReadFor(500))).toBeLessThan(3.5);
+  },
+);
