@@ -17,6 +17,8 @@ export interface Passer {
   person_name: string;
   /** Set when the read may be about several units. */
   standing_by_dates: Standing | null;
+  /** See `Candidate.is_shared`. */
+  is_shared?: true;
 }
 
 interface Problem {
@@ -61,20 +63,21 @@ const findRemotes = (db: Db, condominiumId: string, serials: string[]) =>
       .execute(),
   );
 
-function toPassers(candidates: Candidate[]): Passer[] {
+export function toPassers(candidates: Candidate[]): Passer[] {
   const covering = candidates.filter(({ covers }) => covers).length;
   function standingByDates(covers: boolean) {
     if (candidates.length === 1 && covers) return null;
     if (covering > 0 && !covers) return 'explained';
     return covering === 1 ? 'sure' : 'unsure';
   }
-  return candidates.map(({ unit_id, visitor_id, person_id, name, covers }) => ({
+  return candidates.map(({ unit_id, visitor_id, person_id, name, covers, is_shared }) => ({
     unit_id,
     visitor_id,
     person_id,
     remote_id: null,
     person_name: name,
     standing_by_dates: standingByDates(covers),
+    is_shared,
   }));
 }
 

@@ -11,7 +11,7 @@ import { tellUnits } from '../../realtime/events.ts';
 import { inSlices } from '../../time/turns.ts';
 import { condominiumInPath } from '../buildings/lookups.ts';
 import { ingestReadingsInEvents } from '../remotes/ingest.ts';
-import { identifierFor } from './identify.ts';
+import { identifierFor, type Passer } from './identify.ts';
 import { eventRow, type EventsReply, type GateEvent } from './shapes.ts';
 import { type NewPassage, storeReads } from './storePassages.ts';
 
@@ -24,29 +24,33 @@ interface Unidentified {
 }
 
 /** A read is one passage, or a copy for each unit that it may be about. */
+export const toCopies = (
+  id: string,
+  { direction, gate, method, at }: Pick<NewPassage, 'direction' | 'gate' | 'method' | 'at'>,
+  passers: Passer[],
+): NewPassage[] =>
+  passers.map(({ is_shared, ...passer }, copy) => ({
+    ...passer,
+    id: copy === 0 ? id : idFromText(`${id} ${passer.unit_id}`),
+    shared_read_id: is_shared ? id : null,
+    person_key: searchKey(passer.person_name),
+    direction,
+    gate,
+    method,
+    at,
+  }));
+
 async function toReads(db: Db, condominiumId: string, events: (GateEvent & { index: number })[]) {
   const identify = await identifierFor(db, condominiumId, events);
   const reads: NewPassage[][] = [];
   const unidentified: Unidentified[] = [];
   for await (const slice of inSlices(events))
     for (const event of slice) {
-      const { index, direction, gate, method, at } = event;
+      const { index, direction, gate, at } = event;
       const { who, terms } = identify(event);
       const id = idFromText(JSON.stringify([condominiumId, terms, gate, direction, at]));
       if ('problem' in who) unidentified.push({ index, id: terms ? id : null, problem: who.problem });
-      else
-        reads.push(
-          who.map((passer, copy) => ({
-            ...passer,
-            id: copy === 0 ? id : idFromText(`${id} ${passer.unit_id}`),
-            shared_read_id: passer.standing_by_dates ? id : null,
-            person_key: searchKey(passer.person_name),
-            direction,
-            gate,
-            method,
-            at,
-          })),
-        );
+      else reads.push(toCopies(id, event, who));
     }
   return { reads, unidentified };
 }

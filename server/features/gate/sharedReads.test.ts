@@ -1,7 +1,7 @@
 // A cleaner who works for units A and B, at a gate whose face reader knows only her document.
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { allItems, homeWithGate, ok } from '../../testing/index.ts';
+import { allItems, homeWithGate, ok, postgresUrl } from '../../testing/index.ts';
 import { serverForFile } from '../../testing/suite.ts';
 
 const server = await serverForFile();
@@ -238,20 +238,91 @@ test("newcomers learn nothing of the old household's cleaner from her days elsew
   expect(await statementOf({ ...hosts.A, api })).toMatchObject({ days_to_check: 1 });
 });
 
-test("an undone move-out in A changes none of B's days, and the provider can move one to A", async () => {
-  const { unit, resident, neighbour, report, eventsOf, days } = await setUp();
+/** A's resident is moved out by mistake at noon on the 20th, and the clock goes on to the 25th. */
+async function moveOutByMistake(resident) {
   const move = (body) => ok(server.provider.patch(`/residents/${resident.id}`, body));
-  await report(eventsOf('in 20T08:00 A'));
   await move({ moved_out: true });
   server.clock.set(march('25T12:00-03:00'));
-  const whileCancelled = eventsOf('in 23T08:00, out 23T12:00');
-  await report([...eventsOf('out 20T16:00'), ...whileCancelled]);
-  await move({ moved_out: false, backdate: true });
-  expect(await report(whileCancelled)).toMatchObject({ ignored: 2 });
-  expect(await days()).toEqual(['20 480min', '23 240min']);
+  return () => move({ moved_out: false, backdate: true });
+}
 
-  for (const { id } of await allItems(neighbour.api, '/access-logs'))
-    await ok(server.provider.delete(`/access-logs/${id}`));
-  await report(whileCancelled.map((event) => ({ ...event, unit_id: unit.id })));
-  expect(await days()).toEqual(['20 480min, 23 240min', '']);
+test.each([
+  ['a day by face', 'in 23T08:00, out 23T12:00', '23 unit_unsure', '23 unit_unsure'],
+  ['the afternoon of the mistake', 'in 20T14:00, out 20T18:00', '20 unit_unsure', '20 unit_unsure'],
+  ['a visit that was open', 'in 20T08:00 A, out 20T16:00', '20 480min', ''],
+  ['a long stay', 'in 20T08:00 A, out 22T16:00', '20 0min long_stay, 22 long_stay', '22 unit_unsure'],
+  ["a day begun by B's code", 'in 23T08:00 B, out 23T12:00', '', '23 240min'],
+  ["a day after A's dates", 'in 23T08:00, out 23T12:00', '', '23 240min', { A: '01T00:00 21T00:00' }],
+  ["an exit after B's dates", 'out 20T16:00', '20 0min no_entry', '', { B: '01T00:00 20T13:00' }],
+  ["an exit long after B's dates", 'out 20T16:00', '20 0min no_entry', '', { B: '01T00:00 02T00:00' }],
+])('undoing a move-out gives what no mistake would have: %s', async (_case, story, inA, inB, dates?) => {
+  for (const isMistaken of [false, true]) {
+    const { resident, report, eventsOf, days } = await setUp(dates);
+    const undo = isMistaken ? await moveOutByMistake(resident) : undefined;
+    server.clock.set(march('25T12:00-03:00'));
+    expect(await report(eventsOf(story))).toMatchObject({ rejected: [] });
+    await undo?.();
+    expect(await days()).toEqual([inA, inB]);
+    expect(await report(eventsOf(story))).toMatchObject({ accepted: 0, rejected: [] });
+  }
+});
+
+test('an undone move-out leaves alone the reads that named a unit or were voided', async () => {
+  const { resident, neighbour, report, eventsOf, days } = await setUp();
+  const undo = await moveOutByMistake(resident);
+  await report(eventsOf('in 22T08:00'));
+  const [wrong] = await allItems(neighbour.api, '/access-logs');
+  await ok(server.provider.delete(`/access-logs/${wrong.id}`));
+  await report(eventsOf('in 23T08:00, out 23T12:00').map((event) => ({ ...event, unit: '101' })));
+  await undo();
+  expect(await days()).toEqual(['', '23 240min']);
+});
+
+test('an undone move-out gives no read to her son with the same document, nor to a unit that registered her later', async () => {
+  const { api, condominium, resident, document, addVisitor, report, eventsOf, statementOf, days } =
+    await setUp();
+  const allMarch = { document, valid_from: march('01T00:00'), valid_until: march('30T00:00') };
+  const son = await addVisitor({ name: 'João', ...allMarch });
+  const third = await server.addResident(await server.addUnit(condominium, { label: '102' }));
+  const undo = await moveOutByMistake(resident);
+  await report(eventsOf('in 23T08:00').map((event) => ({ ...event, person_name: 'Maria' })));
+  const later = await addVisitor({ name: 'Maria', unit_id: third.unit_id, ...allMarch });
+  await undo();
+  expect(await days()).toEqual(['23 unit_unsure', '23 unit_unsure']);
+  for (const host of [
+    { api, id: son.id },
+    { api: third.api, id: later.id },
+  ])
+    expect(await statementOf(host)).toMatchObject({ rows: [] });
+});
+
+test('a read that an undone move-out shared can be settled or voided like any other', async () => {
+  const { unit, resident, report, eventsOf, days } = await setUp();
+  const undo = await moveOutByMistake(resident);
+  const events = eventsOf('in 23T08:00, out 23T12:00, in 24T08:00');
+  await report(events);
+  await undo();
+  await report([{ ...events[0], unit_id: unit.id }]);
+  const [copy] = await allItems(server.provider, `/access-logs?unit_id=${unit.id}&standing=unsure`);
+  await ok(server.provider.delete(`/access-logs/${copy.id}`));
+  expect(await days()).toEqual(['23 240min', '']);
+});
+
+test.skipIf(!postgresUrl)("an undo locks the two units in the same order as a gate's batch", async () => {
+  const { resident, neighbour, report, eventsOf, days } = await setUp();
+  const [first, second] = [resident, neighbour].sort((a, b) => (a.unit_id < b.unit_id ? -1 : 1));
+  const undo = await moveOutByMistake(second);
+  await report(eventsOf('in 23T08:00'));
+  const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let undone;
+  await server.db.transaction().execute(async (tx) => {
+    const lock = ({ unit_id }) =>
+      sql`select from units where id = ${unit_id} for no key update nowait`.execute(tx);
+    await lock(first);
+    undone = undo();
+    await expect.poll(async () => (await waiters.execute(server.db)).rows).toHaveLength(1);
+    await lock(second);
+  });
+  await undone;
+  expect(await days()).toEqual(['23 unit_unsure', '23 unit_unsure']);
 });

@@ -70,18 +70,25 @@ const isStored = sql`case when given.person_id is null
   then ${isStoredAs(sql`given.person_key`)} or ${isStoredAs(sql`given.remote_id::text`)}
   else ${isStoredForVisitor} or exists (select from access_logs where id = given.shared_read_id offset 0) end`;
 
-/** A copy counts for nothing until it is settled. Inserting in the order of ids keeps two batches from deadlocking. */
-async function insertNew(tx: Tx, passages: NewPassage[]) {
+/** Inserting in the order of ids keeps two batches from deadlocking. */
+const unlessStored = sql`
+  where coalesce(shared_read_id, id) <> all(array(select coalesce(shared_read_id, id) from given where ${isStored}))
+  order by id on conflict do nothing`;
+
+const orUpdateStanding = sql`
+  on conflict (id) do update set standing_by_dates = excluded.standing_by_dates,
+    standing = case when excluded.standing_by_dates is null then 'sure' else access_logs.standing end`;
+
+/** A copy that leaves doubt counts for nothing until it is settled. */
+async function insertPassages(tx: Tx, passages: NewPassage[], lastClauses: RawBuilder<unknown>) {
   const asGiven = sql`id, unit_id, visitor_id, remote_id, person_name, person_key, direction, gate, method, at,
     shared_read_id, standing_by_dates`;
   const { rows } = await sql<Changed>`
     with given as (select * from jsonb_populate_recordset(null::access_logs, ${jsonb(passages)}))
     insert into access_logs (${asGiven}, person_id, standing)
     select ${asGiven}, (select coalesce(corrected_to, id) from people where id = person_id),
-      case when shared_read_id is null then 'sure' else 'explained' end
-    from given
-    where coalesce(shared_read_id, id) <> all(array(select coalesce(shared_read_id, id) from given where ${isStored}))
-    order by id on conflict do nothing returning ${sql.raw(changedColumns.join())}`.execute(tx);
+      case when standing_by_dates is null then 'sure' else 'explained' end
+    from given ${lastClauses} returning ${sql.raw(changedColumns.join())}`.execute(tx);
   return rows;
 }
 
@@ -92,9 +99,17 @@ async function insertNew(tx: Tx, passages: NewPassage[]) {
 export async function storeReads(tx: Tx, condominiumId: string, reads: NewPassage[][]) {
   const passages = reads.flat();
   const { written, changedUnits } = await changePassages(tx, condominiumId, passages, () =>
-    insertNew(tx, passages),
+    insertPassages(tx, passages, unlessStored),
   );
   return { accepted: new Set(written.map((copy) => copy.shared_read_id ?? copy.id)).size, changedUnits };
+}
+
+/** Adds copies to stored reads, gives their other copies a new `standing_by_dates`, and stores the visits that follow. */
+export async function reviseCopies(tx: Tx, condominiumId: string, copies: NewPassage[]): Promise<void> {
+  const { changedUnits } = await changePassages(tx, condominiumId, copies, () =>
+    insertPassages(tx, copies, orUpdateStanding),
+  );
+  await tellUnits(tx, ['passages'], changedUnits);
 }
 
 /** Takes a wrong passage, and any other unit's copy of it, out of residents' lists and visits. Safe to repeat. */

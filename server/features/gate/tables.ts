@@ -25,9 +25,12 @@ declare module '../../database/tables.ts' {
       voided_at: OptionalInstant;
       /** Always `sure`, except on the copies of a shared read, where settleSharedReads.ts keeps it. */
       standing: Generated<Standing>;
-      /** A read that may be for several units is stored once for each. This is the id of its first copy. */
+      /**
+       * A read that names no unit, of a document that several know, is stored once for each unit whose dates fit. This is
+       * the id of its first copy, which may be the only one.
+       */
       shared_read_id: string | null;
-      /** A copy's standing when no other read tells whose it was. */
+      /** A copy's standing when no other read tells whose it was. Null when the event or the dates leave no doubt. */
       standing_by_dates: Standing | null;
     };
     /** Derived from `access_logs`, and written only by deriveVisits.ts. */

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../database/tables.ts';
 import { tellUnits } from '../../realtime/events.ts';
-import { lockUnits } from '../buildings/locks.ts';
+import { cancelledByDepartures, lockUnitsWithHolders, restoreReads } from '../gate/restoreReads.ts';
 import { cancelWhere } from '../reservations/records.ts';
 import { tellThoseWhoRemain } from './departureMessage.ts';
 import { applyDepartures, takeBackDepartures } from './departureSteps.ts';
@@ -54,9 +54,14 @@ export async function carryOutDepartures(
 ): Promise<{ departures: Departure[]; restored?: Counts }> {
   const unitIds = [...added, ...redone].map(({ unit_id }) => unit_id);
   if (unitIds.length === 0) return { departures: [] };
-  await lockUnits(tx, unitIds);
+  const mayComeBack = await cancelledByDepartures(
+    tx,
+    redone.map(({ unit_id }) => unit_id),
+  );
+  await lockUnitsWithHolders(tx, unitIds, mayComeBack);
   const before = await countWorking(tx, unitIds, now);
   if (redone.length > 0) await redo(tx, redone, now);
+  await restoreReads(tx, mayComeBack);
   await applyDepartures(tx, added, now);
   const leaverIds = added.flatMap(({ resident_ids }) => resident_ids);
   await cancelWhere(tx, sql`resident_id = any(${leaverIds}::uuid[]) and starts_at > ${now}`);

@@ -4,7 +4,8 @@ import type { Named } from '@concierge/rules';
 import { sql } from 'kysely';
 import { jsonb } from '../../database/sqlParts.ts';
 import type { Tx } from '../../database/tables.ts';
-import { lockHouseholds, lockPersonIds, lockUnits } from '../buildings/locks.ts';
+import { lockHouseholds, lockPersonIds } from '../buildings/locks.ts';
+import { cancelledByDepartures, lockUnitsWithHolders } from '../gate/restoreReads.ts';
 import { editableDetails, type GivenResident } from '../buildings/saveResidents.ts';
 import { hasAccess } from './access.ts';
 import { providedName } from './records.ts';
@@ -108,7 +109,8 @@ export async function partFromFormerHolder(
   const { unit_id, document, provided, current } = before;
   const ownCopy = await findOwnCopy(tx, given);
   await lockPersonIds(tx);
-  await lockUnits(tx, [unit_id, given.unit_id]);
+  const unitIds = [unit_id, given.unit_id];
+  await lockUnitsWithHolders(tx, unitIds, await cancelledByDepartures(tx, unitIds));
   const isMove = ownCopy?.has_left === true || !known.some((holder) => mayBeCorrection(holder, given));
   const former_id = await splitOff(tx, given.id, isMove);
   if (ownCopy) {

@@ -21,6 +21,8 @@ export interface Registration {
 export interface Candidate extends Registration {
   /** False when its dates had ended, so that the read is its own only if it ends a visit. */
   covers: boolean;
+  /** The read named no unit, and several know its document, so dates chose among them. */
+  is_shared?: true;
 }
 
 /**
@@ -102,16 +104,19 @@ export const keepsDocument = ({ name, corrected_at }: Named, registered: Named[]
 const differIn = (field: 'unit_id' | 'person_id', holders: Holder[]) =>
   holders.some((holder) => holder[field] !== holders[0]?.[field]);
 
+const validAt = (at: string, holders: Holder[]) =>
+  holders.filter(({ valid_from, valid_until }) => valid_from <= at && at < valid_until);
+
 /** In each unit, the newest registration that covers the read, or else one that had ended within a day of it. */
-function candidatesAmong(valid: Holder[], possible: Holder[], at: string): Candidate[] {
+function candidatesAmong(possible: Holder[], at: string): Candidate[] {
   const dayBefore = new Date(Date.parse(at) - believableStayMs).toISOString();
   const justEnded = possible.filter(
     ({ valid_from, valid_until }) =>
       valid_from < valid_until && dayBefore <= valid_until && valid_until <= at,
   );
-  return [...Map.groupBy([...valid, ...justEnded], ({ unit_id }) => unit_id).values()]
+  return [...Map.groupBy([...validAt(at, possible), ...justEnded], ({ unit_id }) => unit_id).values()]
     .flatMap((ofUnit) => ofUnit.slice(0, 1))
-    .map((holder) => ({ ...holder, covers: at < holder.valid_until }));
+    .map((holder) => ({ ...holder, covers: at < holder.valid_until, is_shared: true }));
 }
 
 function chooseHolders(all: Holder[], document: string, { at, direction, person_name: name }: Read): Found {
@@ -126,7 +131,7 @@ function chooseHolders(all: Holder[], document: string, { at, direction, person_
   const named = name ? holders.filter((holder) => isSamePerson(holder, { name, document })) : holders;
   // Readers spell names their own way, so with a real document a name that matches nobody is ignored.
   const possible = named.length > 0 || isPlaceholder ? named : holders;
-  const valid = possible.filter(({ valid_from, valid_until }) => valid_from <= at && at < valid_until);
+  const valid = validAt(at, possible);
   const fitting = valid.length > 0 ? valid : possible;
   const [newest] = fitting;
   if (!newest) return { problem: 'document: No visitor is registered with this document.', unknown: true };
@@ -136,11 +141,23 @@ function chooseHolders(all: Holder[], document: string, { at, direction, person_
     return { problem: 'document: Several people hold this placeholder. Give `person_name` or `visitor_id`.' };
   const isShared = !isPlaceholder && differIn('unit_id', possible);
   const candidates =
-    isShared && (valid.length > 0 || direction === 'out') ? candidatesAmong(valid, possible, at) : [];
+    isShared && (valid.length > 0 || direction === 'out') ? candidatesAmong(possible, at) : [];
   if (candidates.length > 0) return candidates;
   if (differIn('unit_id', fitting))
     return { problem: 'document: This document is registered in several units. Give `unit` or `unit_id`.' };
   return [{ ...newest, covers: true }];
+}
+
+/** Gives a function that finds a shared read's candidates among some of the visitors who have these documents. */
+export async function candidateFinder(db: Db, condominiumId: string, documents: string[]) {
+  const holders = await holdersOf(db, condominiumId, documents);
+  return (visitors: Pick<Registration, 'visitor_id' | 'person_id'>[], at: string) => {
+    const isGiven = (holder: Holder) =>
+      visitors.some(
+        ({ visitor_id, person_id }) => visitor_id === holder.visitor_id && person_id === holder.person_id,
+      );
+    return candidatesAmong(holders.filter(isGiven), at);
+  };
 }
 
 /** Looks up all of a batch's visitor ids and cleaned documents at once. */
